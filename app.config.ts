@@ -1,0 +1,52 @@
+import type { ExpoConfig } from "expo/config";
+import { version } from "./package.json";
+
+const ACCENT = "#aa33ff";
+const NAME = "官能評価";
+
+// The development variant installs beside the release, and needs the network to reach Metro.
+const isDevelopment = process.env.APP_VARIANT === "development";
+const appId = `org.sensoryevaluation.app${isDevelopment ? ".dev" : ""}`;
+
+const STORAGE_PERMISSIONS = ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE"];
+const DEVELOPMENT_PERMISSIONS = ["INTERNET", "ACCESS_NETWORK_STATE", "SYSTEM_ALERT_WINDOW"];
+const blocked = [...STORAGE_PERMISSIONS, ...(isDevelopment ? [] : DEVELOPMENT_PERMISSIONS)];
+
+const config: ExpoConfig = {
+  name: isDevelopment ? `${NAME} dev` : NAME,
+  slug: "sensory-evaluation",
+  scheme: "sensory-evaluation",
+  version,
+  orientation: "default",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/images/icon.png",
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: "ja" },
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    // Predictive back would bypass the handler that keeps panelists in the app.
+    predictiveBackGestureEnabled: false,
+    blockedPermissions: blocked.map((name) => `android.permission.${name}`),
+    adaptiveIcon: { foregroundImage: "./assets/images/mark.png", backgroundColor: ACCENT },
+  },
+  web: { output: "single", lang: "ja", favicon: "./assets/images/icon.png" },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/images/mark.png", imageWidth: 200, backgroundColor: ACCENT },
+    ],
+    "expo-asset",
+    "expo-font",
+    "expo-sqlite",
+  ],
+};
+
+export default config;

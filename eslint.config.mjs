@@ -1,0 +1,74 @@
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig } from "eslint/config";
+import globals from "globals";
+import { configs as typescript } from "typescript-eslint";
+
+/** Top to bottom: a layer imports only from those after it. */
+const LAYERS = [
+  "app",
+  "lib/components",
+  "lib/hooks",
+  "lib/state",
+  "lib/export",
+  "lib/storage",
+  "lib/device",
+  ["lib/theme.ts", "lib/i18n.ts", "lib/log.ts"],
+  "lib/methods",
+  "lib/study",
+  "lib/stats",
+].map((layer) => [layer].flat());
+
+const TESTS = ["**/*.test.{ts,tsx}", "test/**", "e2e/**", "bench/**"];
+
+const onlyImports = (regex, message) => ({
+  "@typescript-eslint/no-restricted-imports": ["error", { patterns: [{ regex, message }] }],
+});
+
+export default defineConfig(
+  { ignores: ["dist", ".expo", "android", "ios", "test-results"] },
+  expo,
+  { linterOptions: { reportUnusedDisableDirectives: "error" } },
+  {
+    files: ["**/*.{ts,tsx}"],
+    extends: [typescript.recommended],
+    rules: { "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_" }] },
+  },
+  {
+    files: ["{app,lib}/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    extends: [typescript.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_" }],
+      "@typescript-eslint/no-unnecessary-condition": [
+        "error",
+        { allowConstantLoopConditions: true },
+      ],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: LAYERS.map((target, index) => ({
+            target,
+            from: ["test", "e2e", ...LAYERS.slice(0, index).flat()],
+            message: "A folder imports only from those below it.",
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ["lib/{methods,study}/**"],
+    ignores: [...TESTS, "lib/study/message.ts"],
+    rules: onlyImports(
+      "^(?!\\.|@/lib/|zod/mini$|fast-deep-equal$)",
+      "Methods and studies know nothing of React, Expo or Japanese.",
+    ),
+  },
+  {
+    files: ["lib/stats/**"],
+    ignores: TESTS,
+    rules: onlyImports("^(?!\\./)", "Statistics import nothing."),
+  },
+  { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  { files: ["scripts/**", "*.config.*"], languageOptions: { globals: globals.node } },
+);

@@ -1,0 +1,14 @@
+// Bundles the JavaScript for both tablets, which catches imports that only the browser accepts.
+import { run } from "./run.mjs";
+
+run("npx", [
+  "expo",
+  "export",
+  "--platform",
+  "android",
+  "--platform",
+  "ios",
+  "--no-bytecode",
+  "--output-dir",
+  ".expo/native-bundles",
+]);

@@ -1,0 +1,25 @@
+const { existsSync } = require("node:fs");
+const { delimiter, join } = require("node:path");
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** CHROMIUM_PATH, else the system's Chromium, else Playwright's own; undefined where there is none. */
+function findChromium() {
+  const onPath = (process.env.PATH ?? "")
+    .split(delimiter)
+    .flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  const playwrights = require("@playwright/test").chromium.executablePath();
+  return process.env.CHROMIUM_PATH ?? [...onPath, playwrights].find((path) => existsSync(path));
+}
+
+const launchOptions = () => ({
+  executablePath: findChromium(),
+  args: [
+    "--disable-background-networking",
+    "--disable-component-update",
+    "--disable-sync",
+    "--disable-quic",
+  ],
+});
+
+module.exports = { findChromium, launchOptions };
