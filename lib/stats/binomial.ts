@@ -1,0 +1,34 @@
+import { solveIncreasing } from "./solve";
+import { betaLower } from "./special-functions";
+
+export type Interval = [low: number, high: number];
+
+/** P(X ≥ x). */
+export function binomialUpper(x: number, n: number, p: number): number {
+  if (x <= 0) return 1;
+  return x > n ? 0 : betaLower(p, x, n - x + 1);
+}
+
+/** P(X ≤ x). */
+export function binomialLower(x: number, n: number, p: number): number {
+  return binomialUpper(n - x, n, 1 - p);
+}
+
+/** The smallest x with P(X ≥ x) ≤ alpha, or null where even n is too likely. */
+export function minimumCount(n: number, p: number, alpha: number): number | null {
+  let tooFew = 0;
+  let enough = n + 1;
+  while (enough - tooFew > 1) {
+    const middle = (tooFew + enough) >> 1;
+    if (binomialUpper(middle, n, p) <= alpha) enough = middle;
+    else tooFew = middle;
+  }
+  return enough > n ? null : enough;
+}
+
+/** Clopper–Pearson limits that leave `tail` outside each end. */
+export function exactInterval(x: number, n: number, tail: number): Interval {
+  const lowerLimit = (count: number) =>
+    count === 0 ? 0 : solveIncreasing((p) => binomialUpper(count, n, p), tail, 0, count / n);
+  return [lowerLimit(x), 1 - lowerLimit(n - x)];
+}

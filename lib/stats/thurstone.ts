@@ -1,0 +1,55 @@
+import { normalLower } from "./distributions";
+import { solveIncreasing } from "./solve";
+
+/** A forced-choice task: how often a guess is right, and how often a difference of d′ is. */
+export interface Protocol {
+  chance: number;
+  proportionCorrect: (dPrime: number) => number;
+}
+
+const SIMPSON_STEPS = 48;
+const LARGEST_D_PRIME = 20;
+
+export const TWO_ALTERNATIVE: Protocol = {
+  chance: 1 / 2,
+  proportionCorrect: (d) => normalLower(d / Math.SQRT2),
+};
+
+export const DUO_TRIO: Protocol = {
+  chance: 1 / 2,
+  proportionCorrect(d) {
+    const a = normalLower(d / Math.SQRT2);
+    const b = normalLower(d / Math.sqrt(6));
+    return 1 - a - b + 2 * a * b;
+  },
+};
+
+export const TRIANGLE: Protocol = {
+  chance: 1 / 3,
+  /** 1 − 4·T(d/√6, √3), with Owen's T integrated over the angle by Simpson's rule. */
+  proportionCorrect(d) {
+    const step = Math.PI / 3 / SIMPSON_STEPS;
+    let total = 0;
+    for (let i = 0; i <= SIMPSON_STEPS; i++) {
+      const weight = i === 0 || i === SIMPSON_STEPS ? 1 : i & 1 ? 4 : 2;
+      total += weight * Math.exp((-d * d) / (12 * Math.cos(i * step) ** 2));
+    }
+    return 1 - (2 * total * step) / (3 * Math.PI);
+  },
+};
+
+/** The share who truly tell the samples apart (pd); it stops at 0. */
+export function discriminatorShare({ chance }: Protocol, correctShare: number): number {
+  return Math.max(0, (correctShare - chance) / (1 - chance));
+}
+
+export function expectedCorrectShare({ chance }: Protocol, discriminators: number): number {
+  return chance + discriminators * (1 - chance);
+}
+
+/** Thurstone's d′: 0 at or below chance, and infinite where every answer is right. */
+export function dPrime(protocol: Protocol, correctShare: number): number {
+  if (correctShare <= protocol.chance) return 0;
+  if (correctShare >= 1) return Infinity;
+  return solveIncreasing(protocol.proportionCorrect, correctShare, 0, LARGEST_D_PRIME);
+}
