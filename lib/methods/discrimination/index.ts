@@ -1,0 +1,97 @@
+import { localTime } from "@/lib/study/figures";
+import { say } from "@/lib/study/message";
+import type { Method } from "@/lib/study/method";
+import { codesInOrder } from "@/lib/study/trays";
+import { outcome } from "./analysis";
+import {
+  answersShape,
+  configShape,
+  defaultConfig,
+  type DiscriminationAnswers,
+  type DiscriminationConfig,
+} from "./config";
+import { dealTrays, trayOrderName } from "./deal";
+import { oneSidedReport } from "./one-sided-report";
+import { describeChoice } from "./report-parts";
+import { takesNoPreference, type Task } from "./tasks";
+import { twoSidedReport } from "./two-sided-report";
+
+/** The sheet's one mark is a position in `codes`, or the position past them for no preference. */
+export interface DiscriminationView {
+  task: Task["name"];
+  attribute: string;
+  reference: string | null;
+  codes: string[];
+  offersNoPreference: boolean;
+}
+
+export function discrimination(
+  task: Task,
+): Method<DiscriminationConfig, DiscriminationAnswers, DiscriminationView> {
+  return {
+    hint: task.hint,
+    configShape,
+    answersShape,
+    defaultConfig,
+    sampleCount: { min: 2, max: 2 },
+    codesPerSample: task.codesPerSample,
+    minimumResponses: 2,
+
+    check: (config) => task.check?.(config) ?? [],
+    isAnalysable: ({ config, trays }) =>
+      task.tail(config) === "both" ||
+      trays.every((tray) => task.rightSample(config, tray) !== null),
+    describe: (study) => [
+      ...task.describe(study),
+      { label: say("field.codes"), value: say(`option.${study.config.codes}`) },
+    ],
+    deal: (study, count) => dealTrays(task, study, count),
+
+    sheet: (config, tray) => ({
+      view: {
+        task: task.name,
+        attribute: config.directionAttribute,
+        reference: tray.references.at(0)?.code ?? null,
+        codes: tray.cups.map((cup) => cup.code),
+        offersNoPreference: takesNoPreference(task, config),
+      },
+      pageSizes: [1],
+      takesComment: true,
+    }),
+    collect: (_, tray, [[mark]]) => ({ chosenCode: tray.cups.at(mark)?.code ?? null }),
+    fits: (config, tray, { chosenCode }) =>
+      chosenCode === null
+        ? takesNoPreference(task, config)
+        : tray.cups.some((cup) => cup.code === chosenCode),
+
+    report: (study, counted) =>
+      (task.tail(study.config) === "both" ? twoSidedReport : oneSidedReport)(task, study, counted),
+    recap: (study, served) => [describeChoice(task, study, served)],
+    columns: [
+      "tray",
+      "order",
+      "codes",
+      "chosen_code",
+      "chosen_sample",
+      "correct",
+      "comment",
+      "submitted_at",
+    ],
+    rows(study, served) {
+      const { response, tray } = served;
+      const { chosen, correct } = outcome(task, study.config, served);
+      return [
+        [
+          tray.number,
+          trayOrderName(tray),
+          codesInOrder(tray).join(" "),
+          response.answers.chosenCode ?? "",
+          chosen === null ? "" : study.samples[chosen].label,
+          correct === null ? "" : Number(correct),
+          response.comment,
+          localTime(response.submittedAt),
+        ],
+      ];
+    },
+  };
+}

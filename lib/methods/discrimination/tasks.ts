@@ -1,0 +1,143 @@
+import type { BinomialTest } from "@/lib/stats/binomial-test";
+import {
+  DUO_TRIO,
+  expectedCorrectShare,
+  TRIANGLE,
+  TWO_ALTERNATIVE,
+  type Protocol,
+} from "@/lib/stats/thurstone";
+import type { HintId } from "@/lib/study/hint-ids";
+import { say } from "@/lib/study/message";
+import type { Setting } from "@/lib/study/method";
+import { checkText, incomplete, type Problem } from "@/lib/study/problems";
+import type { Tray } from "@/lib/study/shapes";
+import type { DiscriminationConfig, DiscriminationStudy } from "./config";
+
+export interface Order {
+  reference?: number;
+  cups: number[];
+}
+
+/** What sets one of the four discrimination tests apart from the others. */
+export interface Task {
+  name: "stronger" | "preferred" | "odd" | "matching";
+  hint: HintId;
+  protocol: Protocol;
+  codesPerSample: number;
+  orders(config: DiscriminationConfig): Order[];
+  tail(config: DiscriminationConfig): BinomialTest["tail"];
+  /** The sample that a right answer picks; null where no answer is right or wrong. */
+  rightSample(config: DiscriminationConfig, tray: Tray): number | null;
+  check?(config: DiscriminationConfig): Problem[];
+  describe(study: DiscriminationStudy): Setting[];
+}
+
+const BOTH_WAYS: Order[] = [{ cups: [0, 1] }, { cups: [1, 0] }];
+
+const tailForPurpose = ({ purpose }: DiscriminationConfig) =>
+  purpose === "similarity" ? "lower" : "upper";
+
+function describePurpose({ purpose, similarityLimit }: DiscriminationConfig): Setting {
+  const value =
+    purpose === "similarity"
+      ? say("design.similarity", { limit: similarityLimit })
+      : say("option.difference");
+  return { label: say("field.purpose"), value };
+}
+
+export const STRONGER: Task = {
+  name: "stronger",
+  hint: "method-paired-difference",
+  protocol: TWO_ALTERNATIVE,
+  codesPerSample: 1,
+  orders: () => BOTH_WAYS,
+  tail: ({ sidedness }) => (sidedness === "one" ? "upper" : "both"),
+  rightSample: ({ sidedness, expectedSample }) => (sidedness === "one" ? expectedSample : null),
+  check: ({ directionAttribute, sidedness, expectedSample }) => [
+    ...checkText("directionAttribute", directionAttribute),
+    ...(sidedness === "one" && expectedSample === null
+      ? [incomplete("expectedSample", say("problem.expectedSample"))]
+      : []),
+  ],
+  describe: ({ config, samples }) => [
+    { label: say("field.attribute"), value: config.directionAttribute },
+    {
+      label: say("field.sidedness"),
+      value:
+        config.sidedness === "one" && config.expectedSample !== null
+          ? say("design.oneSided", { sample: samples[config.expectedSample].label })
+          : say("option.twoSided"),
+    },
+  ],
+};
+
+export const PREFERRED: Task = {
+  name: "preferred",
+  hint: "method-paired-preference",
+  protocol: TWO_ALTERNATIVE,
+  codesPerSample: 1,
+  orders: () => BOTH_WAYS,
+  tail: () => "both",
+  rightSample: () => null,
+  describe: ({ config }) => [
+    {
+      label: say("field.noPreference"),
+      value: say(config.allowNoPreference ? "option.allow" : "option.forbid"),
+    },
+  ],
+};
+
+export const ODD: Task = {
+  name: "odd",
+  hint: "method-triangle",
+  protocol: TRIANGLE,
+  codesPerSample: 2,
+  orders: () => [
+    { cups: [0, 0, 1] },
+    { cups: [0, 1, 0] },
+    { cups: [1, 0, 0] },
+    { cups: [1, 1, 0] },
+    { cups: [1, 0, 1] },
+    { cups: [0, 1, 1] },
+  ],
+  tail: tailForPurpose,
+  rightSample: (_, { cups }) => (cups.filter((cup) => cup.sample === 0).length === 1 ? 0 : 1),
+  describe: ({ config }) => [describePurpose(config)],
+};
+
+export const MATCHING: Task = {
+  name: "matching",
+  hint: "method-duo-trio",
+  protocol: DUO_TRIO,
+  codesPerSample: 1,
+  orders: ({ constantReference }) =>
+    (constantReference === null ? [0, 1] : [constantReference]).flatMap((reference) =>
+      BOTH_WAYS.map(({ cups }) => ({ reference, cups })),
+    ),
+  tail: tailForPurpose,
+  rightSample: (_, tray) => tray.references[0].sample,
+  describe: ({ config, samples }) => [
+    describePurpose(config),
+    {
+      label: say("field.reference"),
+      value:
+        config.constantReference === null
+          ? say("option.balancedReference")
+          : say("option.constantReference", { sample: samples[config.constantReference].label }),
+    },
+  ],
+};
+
+export function binomialTestOf(
+  task: Task,
+  config: DiscriminationConfig,
+  alpha: number,
+): BinomialTest {
+  const tail = task.tail(config);
+  const nullShare = tail === "lower" ? config.similarityLimit / 100 : 0;
+  return { tail, alpha, nullP: expectedCorrectShare(task.protocol, nullShare) };
+}
+
+export function takesNoPreference(task: Task, config: DiscriminationConfig): boolean {
+  return task.name === "preferred" && config.allowNoPreference;
+}

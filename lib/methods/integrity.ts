@@ -1,0 +1,64 @@
+import equal from "fast-deep-equal";
+import { isWholeWithin } from "@/lib/study/limits";
+import type { Cup, Tray } from "@/lib/study/shapes";
+import { codesInOrder } from "@/lib/study/trays";
+import { methodOf, type Response, type Study, type StudyRecord } from "./table";
+
+const allDistinct = (values: readonly string[]) => new Set(values).size === values.length;
+const samplesIn = (cups: readonly Cup[]) =>
+  [...new Set(cups.map((cup) => cup.sample))].sort((a, b) => a - b);
+
+/** What all trays of a study have in common, whatever their order and codes. */
+function makeUp({ references, cups, pairs }: Tray) {
+  return {
+    references: references.length,
+    referenceSamples: samplesIn(references).length,
+    cups: cups.length,
+    samples: samplesIn(cups),
+    pairs: pairs.map((pair) => String([...pair].sort())).sort(),
+  };
+}
+
+function traysAreSound(study: Study): boolean {
+  const { samples, trays } = study;
+  const method = methodOf(study.method);
+  if (!isWholeWithin(samples.length, method.sampleCount)) return false;
+  if (samples.some(({ codes }) => codes.length !== method.codesPerSample)) return false;
+  if (study.state === "draft") return trays.length === 0;
+
+  const expected = makeUp(method.deal(study, 1)[0]);
+  const isSound = (tray: Tray, index: number) =>
+    tray.number === index + 1 &&
+    allDistinct(codesInOrder(tray)) &&
+    allDistinct(tray.pairs.map(String)) &&
+    tray.references.every(({ sample }) => sample < samples.length) &&
+    equal(makeUp(tray), expected);
+  return (
+    trays.length >= study.targetPanelists &&
+    trays.every(isSound) &&
+    (method.isAnalysable?.(study) ?? true)
+  );
+}
+
+function responseFits({ study, sessions }: StudyRecord, response: Response): boolean {
+  const tray = study.trays.find(({ number }) => number === response.tray);
+  return (
+    tray !== undefined &&
+    response.studyId === study.id &&
+    sessions.some(({ id }) => id === response.sessionId) &&
+    equal(response.presentation, codesInOrder(tray)) &&
+    methodOf(study.method).fits(study.config, tray, response.answers)
+  );
+}
+
+/** What is wrong with a well-shaped record from outside, if anything. */
+export function recordFault(record: StudyRecord): "design" | "answers" | null {
+  const { study, sessions, responses } = record;
+  if (!traysAreSound(study)) return "design";
+  const fits =
+    allDistinct(sessions.map(({ id }) => id)) &&
+    allDistinct(responses.map(({ id }) => id)) &&
+    sessions.every(({ studyId }) => studyId === study.id) &&
+    responses.every((response) => responseFits(record, response));
+  return fits ? null : "answers";
+}

@@ -1,0 +1,155 @@
+import * as z from "zod/mini";
+import { decimal } from "@/lib/study/figures";
+import type { Bounds } from "@/lib/study/limits";
+import { say } from "@/lib/study/message";
+import type { Method, Served } from "@/lib/study/method";
+import { checkNames, checkOptionalText } from "@/lib/study/problems";
+import type { Report, Table } from "@/lib/study/report";
+import { sampleLetter } from "@/lib/study/samples";
+import { idShape, listShape, type StudyWith } from "@/lib/study/shapes";
+import { testCells } from "../shared/anova-report";
+import {
+  meansTable,
+  profileConclusion,
+  profileSeries,
+  verdictCell,
+} from "../shared/profile-report";
+import {
+  analyseScales,
+  honestDifferences,
+  ratingMethod,
+  type RatingAnswers,
+  type RatingView,
+  type Scale,
+} from "../shared/ratings";
+import { gapsBeyond, isSignificant } from "../shared/verdicts";
+
+export const QDA_ATTRIBUTES: Bounds = { min: 3, max: 20 };
+const LINE: Bounds = { min: 0, max: 100 };
+
+const configShape = z.object({
+  attributes: listShape(
+    z.object({ id: idShape, name: z.string(), leftAnchor: z.string(), rightAnchor: z.string() }),
+    QDA_ATTRIBUTES,
+  ),
+});
+
+export type QdaConfig = z.infer<typeof configShape>;
+
+export const blankAttribute = (id: string) => ({ id, name: "", leftAnchor: "", rightAnchor: "" });
+
+const scalesOf = ({ attributes }: QdaConfig): Scale[] =>
+  attributes.map(({ id, name, leftAnchor, rightAnchor }) => ({
+    id,
+    name,
+    low: leftAnchor,
+    high: rightAnchor,
+  }));
+
+/** `A > C, D / B > D`: short enough for the 45 pairs of ten samples. */
+function pairList(means: number[], hsd: number): string {
+  const gaps = gapsBeyond(means, hsd);
+  return [...new Set(gaps.map((gap) => gap.higher))]
+    .map((higher) => {
+      const lower = gaps
+        .filter((gap) => gap.higher === higher)
+        .map((gap) => sampleLetter(gap.lower));
+      return `${sampleLetter(higher)} > ${lower.sort().join(", ")}`;
+    })
+    .join(" / ");
+}
+
+function report(study: StudyWith<QdaConfig>, counted: Served<RatingAnswers>[]): Report {
+  const { alpha } = study;
+  const scales = scalesOf(study.config);
+  const analyses = analyseScales(scales, counted);
+  const hsds = honestDifferences(analyses, alpha);
+  const pairs: Table = {
+    title: say("qda.pairs"),
+    hint: "result-pairs",
+    columns: [say("profile.scale"), say("result.pairs"), say("qda.hsd")],
+    rows: analyses.flatMap(({ means, twoWay }, index) =>
+      isSignificant(twoWay.sample, alpha)
+        ? [
+            [
+              scales[index].name,
+              pairList(means, hsds[index]) || say("qda.noPairs"),
+              decimal(hsds[index]),
+            ],
+          ]
+        : [],
+    ),
+    textColumns: 2,
+  };
+  return {
+    ...profileConclusion(
+      study,
+      scales,
+      analyses.map(({ twoWay }) => twoWay.sample),
+    ),
+    charts: [
+      {
+        kind: "radar",
+        title: say("qda.chart"),
+        axis: { title: say("qda.axis"), ...LINE },
+        scales,
+        series: profileSeries(study, analyses),
+      },
+    ],
+    figures: [],
+    tables: [
+      meansTable(study, scales, analyses, 1),
+      {
+        title: say("qda.anova", {
+          df1: analyses[0].twoWay.sample.df,
+          df2: analyses[0].twoWay.error.df,
+        }),
+        hint: "result-anova",
+        columns: [
+          say("profile.scale"),
+          say("anova.f"),
+          say("anova.p"),
+          say("profile.verdict"),
+          say("qda.panelistP"),
+        ],
+        rows: analyses.map(({ twoWay }, index) => [
+          scales[index].name,
+          ...testCells(twoWay.sample),
+          verdictCell(twoWay.sample, alpha),
+          testCells(twoWay.panelist)[1],
+        ]),
+      },
+      ...(pairs.rows.length > 0 ? [pairs] : []),
+    ],
+  };
+}
+
+export const qda: Method<QdaConfig, RatingAnswers, RatingView> = {
+  ...ratingMethod(scalesOf, () => LINE),
+  hint: "method-qda",
+  configShape,
+  defaultConfig: { attributes: ["a1", "a2", "a3"].map(blankAttribute) },
+  check: ({ attributes }) => [
+    ...checkNames(
+      "attributes",
+      attributes.map(({ name }) => name),
+      QDA_ATTRIBUTES,
+    ),
+    ...attributes.flatMap(({ leftAnchor, rightAnchor }, index) => [
+      ...checkOptionalText(`attributes.${index}.leftAnchor`, leftAnchor),
+      ...checkOptionalText(`attributes.${index}.rightAnchor`, rightAnchor),
+    ]),
+  ],
+  describe: ({ config }) => [
+    {
+      label: say("field.attributes"),
+      value: config.attributes.map(({ name }) => name).join(" / "),
+    },
+  ],
+  report,
+  columns: ["code", "attribute", "value"],
+  rows: ({ config }, { response, tray }) =>
+    tray.cups.flatMap(({ code }) =>
+      config.attributes.map(({ id, name }) => [code, name, response.answers.values[id][code]]),
+    ),
+};

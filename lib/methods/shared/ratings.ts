@@ -1,0 +1,115 @@
+import * as z from "zod/mini";
+import { panelAnova, type PanelAnova } from "@/lib/stats/anova";
+import { studentizedRangeQuantile } from "@/lib/stats/studentized-range";
+import { decimal } from "@/lib/study/figures";
+import type { Bounds } from "@/lib/study/limits";
+import { say } from "@/lib/study/message";
+import type { Method, Served } from "@/lib/study/method";
+import { dealOneCupEach } from "@/lib/study/orders";
+import { numbersByCodeShape } from "@/lib/study/shapes";
+import { marksByCode, marksBySample, marksFit } from "./marks-by-code";
+
+// What scoring, SD and QDA share: every sample is rated on each of a set of scales.
+
+const answersShape = z.object({ values: z.record(z.string(), numbersByCodeShape) });
+
+export type RatingAnswers = z.infer<typeof answersShape>;
+
+export interface Scale {
+  id: string;
+  name: string;
+  low: string;
+  high: string;
+}
+
+/** A page for each code, and on it an item for each scale. */
+export interface RatingView {
+  codes: string[];
+  scales: Scale[];
+  bounds: Bounds;
+}
+
+type RatingMethod<Config> = Method<Config, RatingAnswers, RatingView>;
+type OwnParts = "hint" | "configShape" | "defaultConfig" | "check" | "describe" | "report";
+
+export function ratingMethod<Config>(
+  scalesOf: (config: Config) => Scale[],
+  boundsOf: (config: Config) => Bounds,
+): Omit<RatingMethod<Config>, OwnParts> {
+  return {
+    answersShape,
+    sampleCount: { min: 2, max: 10 },
+    codesPerSample: 1,
+    minimumResponses: 2,
+    isAnalysable: ({ config }) => scalesOf(config).length > 0,
+    deal: dealOneCupEach,
+    sheet(config, { cups }) {
+      const scales = scalesOf(config);
+      return {
+        view: { codes: cups.map((cup) => cup.code), scales, bounds: boundsOf(config) },
+        pageSizes: cups.map(() => scales.length),
+      };
+    },
+    collect: (config, tray, pages) => ({
+      values: Object.fromEntries(
+        scalesOf(config).map(({ id }, item) => [
+          id,
+          marksByCode(
+            tray,
+            pages.map((page) => page[item]),
+          ),
+        ]),
+      ),
+    }),
+    fits(config, tray, { values }) {
+      const scales = scalesOf(config);
+      const bounds = boundsOf(config);
+      return (
+        Object.keys(values).length === scales.length &&
+        scales.every(({ id }) => marksFit(tray, values[id], bounds))
+      );
+    },
+    recap({ config, samples }, { response, tray }) {
+      const rows = scalesOf(config).map(({ id }) =>
+        marksBySample(tray, response.answers.values[id]),
+      );
+      return samples.map(({ label }, sample) =>
+        say("recap.entry", {
+          name: label,
+          value: rows.map((row) => decimal(row[sample], 0)).join(", "),
+        }),
+      );
+    },
+    columns: ["tray", "code", "sample", "attribute", "value"],
+    rows({ config, samples }, { response, tray }) {
+      const scales = scalesOf(config);
+      return tray.cups.flatMap(({ code, sample }) =>
+        scales.map(({ id, name }) => [
+          tray.number,
+          code,
+          samples[sample].label,
+          name,
+          response.answers.values[id][code],
+        ]),
+      );
+    },
+  };
+}
+
+export function analyseScales(
+  scales: readonly Scale[],
+  counted: readonly Served<RatingAnswers>[],
+): PanelAnova[] {
+  return scales.map(({ id }) =>
+    panelAnova(
+      counted.map(({ response, tray }) => marksBySample(tray, response.answers.values[id])),
+    ),
+  );
+}
+
+/** Tukey's HSD for each scale. They share one design, so the costly q is found once. */
+export function honestDifferences(analyses: readonly PanelAnova[], alpha: number): number[] {
+  const { sample, panelist, error } = analyses[0].twoWay;
+  const q = studentizedRangeQuantile(alpha, sample.df + 1, error.df);
+  return analyses.map(({ twoWay }) => q * Math.sqrt(twoWay.error.ms / (panelist.df + 1)));
+}

@@ -1,0 +1,73 @@
+import * as z from "zod/mini";
+import type { Method } from "@/lib/study/method";
+import {
+  commonResponseShape,
+  commonStudyShape,
+  type ResponseWith,
+  type Session,
+  type StudyWith,
+} from "@/lib/study/shapes";
+import { conjoint } from "./conjoint";
+import { discrimination } from "./discrimination";
+import { MATCHING, ODD, PREFERRED, STRONGER } from "./discrimination/tasks";
+import { matching } from "./matching";
+import { pairedComparison } from "./paired-comparison";
+import { qda } from "./qda";
+import { ranking } from "./ranking";
+import { scoring } from "./scoring";
+import { sd } from "./sd";
+
+const METHODS = {
+  triangle: discrimination(ODD),
+  duo_trio: discrimination(MATCHING),
+  paired_difference: discrimination(STRONGER),
+  paired_preference: discrimination(PREFERRED),
+  ranking,
+  scoring,
+  paired_comparison: pairedComparison,
+  matching,
+  sd,
+  qda,
+  conjoint,
+};
+
+type Methods = typeof METHODS;
+
+export type MethodId = keyof Methods;
+export type ConfigOf<Id extends MethodId = MethodId> = Methods[Id]["defaultConfig"];
+export type ViewOf<Id extends MethodId = MethodId> = ReturnType<Methods[Id]["sheet"]>["view"];
+export type Answers = ReturnType<Methods[MethodId]["collect"]>;
+export type Study = { [Id in MethodId]: StudyWith<ConfigOf<Id>> & { method: Id } }[MethodId];
+export type Response = ResponseWith<Answers>;
+
+/** A study with everything that belongs to it. */
+export interface StudyRecord {
+  study: Study;
+  sessions: Session[];
+  responses: Response[];
+}
+
+export const METHOD_IDS = Object.keys(METHODS) as MethodId[];
+export const methodIdShape = z.enum(METHOD_IDS);
+
+/** Pass the result only a study of that method: the types cannot tie the two together. */
+export function methodOf(id: MethodId): Method<ConfigOf, Answers, ViewOf> {
+  return METHODS[id];
+}
+
+/** The one place where a method's id and its settings are vouched to belong together. */
+export function asStudy(study: StudyWith<ConfigOf> & { method: MethodId }): Study {
+  return study as Study;
+}
+
+export function studyShapeOf(id: MethodId) {
+  const shape = z.extend(commonStudyShape, {
+    method: z.literal(id),
+    config: methodOf(id).configShape,
+  });
+  return z.pipe(shape, z.transform(asStudy));
+}
+
+export function responseShapeOf(id: MethodId) {
+  return z.extend(commonResponseShape, { answers: methodOf(id).answersShape });
+}

@@ -1,0 +1,37 @@
+import { ALPHAS } from "./limits";
+
+/** A fixed number of decimals, with a real minus sign and no "−0.00". */
+export function decimal(value: number, digits = 2): string {
+  const text = Math.abs(value).toFixed(digits);
+  return value < 0 && Number(text) !== 0 ? `−${text}` : text;
+}
+
+export function signed(value: number, digits = 0): string {
+  const text = decimal(value, digits);
+  return Number(text) > 0 ? `+${text}` : text;
+}
+
+export function percent(share: number, digits = 0): string {
+  return `${decimal(100 * share, digits)}%`;
+}
+
+/** Three decimals, and more where three would round a p-value down onto a significance level. */
+export function pFigure(p: number): string {
+  if (p < 0.001) return "< 0.001";
+  if (p > 1 - 1e-12) return "1";
+  let digits = 3;
+  const misleads = (alpha: number) => p > alpha && Number(p.toFixed(digits)) <= alpha;
+  while (digits < 10 && ALPHAS.some(misleads)) digits++;
+  return p.toFixed(digits);
+}
+
+export function pStatement(p: number): string {
+  return p < 0.001 ? `p ${pFigure(p)}` : `p = ${pFigure(p)}`;
+}
+
+/** Local time, in a form that spreadsheets read as a date. */
+export function localTime(iso: string): string {
+  const time = new Date(iso);
+  const shifted = new Date(time.getTime() - time.getTimezoneOffset() * 60_000);
+  return shifted.toISOString().slice(0, 19).replace("T", " ");
+}

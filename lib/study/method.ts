@@ -1,0 +1,53 @@
+import type { ZodMiniType } from "zod/mini";
+import type { HintId } from "./hint-ids";
+import type { Bounds } from "./limits";
+import type { Message, Wording } from "./message";
+import type { Problem } from "./problems";
+import type { Report } from "./report";
+import type { CommonStudy, ResponseWith, StudyWith, Tray } from "./shapes";
+import type { BlindSheet } from "./sheet";
+
+export type Cell = string | number;
+
+/** A response with the tray that it answers. */
+export interface Served<Answers> {
+  response: ResponseWith<Answers>;
+  tray: Tray;
+}
+
+export interface Setting {
+  label: Message;
+  value: Wording;
+}
+
+/** Everything that the app needs to know of one test method, apart from its components. */
+export interface Method<Config, Answers, View> {
+  hint: HintId;
+  configShape: ZodMiniType<Config>;
+  answersShape: ZodMiniType<Answers>;
+  defaultConfig: Config;
+  sampleCount: Bounds;
+  codesPerSample: number;
+  minimumResponses: number;
+
+  /** What keeps the method's own settings from being ready to run. */
+  check(config: Config): Problem[];
+  /** For a method that works out its samples from its settings; runs on every save. */
+  deriveSamples?(study: StudyWith<Config>): Pick<CommonStudy, "samples"> & { config: Config };
+  /** Whether settings that arrived in a backup can be analysed. */
+  isAnalysable?(study: StudyWith<Config>): boolean;
+  describe(study: StudyWith<Config>): Setting[];
+  deal(study: StudyWith<Config>, count: number): Tray[];
+
+  sheet(config: Config, tray: Tray): BlindSheet<View>;
+  /** Turns a finished sheet's marks[page][item] into the stored answers. */
+  collect(config: Config, tray: Tray, marks: number[][]): Answers;
+  fits(config: Config, tray: Tray, answers: Answers): boolean;
+
+  report(study: StudyWith<Config>, counted: Served<Answers>[]): Report;
+  /** One response in a few lines, for the list of responses. */
+  recap(study: StudyWith<Config>, served: Served<Answers>): Wording[];
+  /** The CSV columns that follow `study` and `panelist`. */
+  columns: string[];
+  rows(study: StudyWith<Config>, served: Served<Answers>): Cell[][];
+}

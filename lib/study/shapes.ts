@@ -1,0 +1,84 @@
+import * as z from "zod/mini";
+import { ALPHAS, MAX_TRAYS, PANELISTS, SEEDS, type Bounds } from "./limits";
+
+// These shapes are structural. Whether a study is ready to run is a separate
+// check, so that drafts can be stored and a tighter rule never hides old data.
+
+export const wholeNumberShape = ({ min, max }: Bounds) => z.int().check(z.gte(min), z.lte(max));
+export const listShape = <Item extends z.ZodMiniType>(item: Item, { max }: Bounds) =>
+  z.array(item).check(z.maxLength(max));
+export const indexShape = z.int().check(z.gte(0));
+export const idShape = z.string().check(z.regex(/^[\w~-]{1,100}$/));
+export const timeShape = z.iso.datetime();
+export const alphaShape = z.literal(ALPHAS);
+const codeShape = z.string().check(z.regex(/^[1-9]\d\d$/));
+
+/**
+ * A number for each code. z.record would copy it key by key, and V8 backs an object
+ * built from keys like "873" with an array that long: tens of MB for a large study.
+ */
+export const numbersByCodeShape = z.custom<Record<string, number>>(
+  (value: unknown) =>
+    typeof value === "object" &&
+    value !== null &&
+    Object.values(value).every((entry) => typeof entry === "number"),
+);
+
+const sampleShape = z.object({ id: idShape, label: z.string(), codes: z.array(codeShape) });
+
+const trayShape = z.object({
+  number: wholeNumberShape({ min: 1, max: MAX_TRAYS }),
+  /** Cups marked with a letter, which stand first and cannot be chosen. */
+  references: z.array(z.object({ code: z.string().check(z.regex(/^[A-Z]$/)), sample: indexShape })),
+  /** Left to right. `sample` is a position in the study's samples. */
+  cups: z.array(z.object({ code: codeShape, sample: indexShape })),
+  /** Positions in `cups`, in the order that they are compared. */
+  pairs: z.array(z.tuple([indexShape, indexShape])),
+});
+
+export const commonStudyShape = z.object({
+  id: idShape,
+  name: z.string(),
+  state: z.enum(["draft", "ready", "running", "closed"]),
+  alpha: alphaShape,
+  targetPanelists: wholeNumberShape(PANELISTS),
+  orderMode: z.enum(["balanced", "random"]),
+  seed: wholeNumberShape(SEEDS),
+  note: z.string(),
+  samples: z.array(sampleShape),
+  trays: z.array(trayShape),
+  createdAt: timeShape,
+  updatedAt: timeShape,
+});
+
+export const sessionShape = z.object({
+  id: idShape,
+  studyId: idShape,
+  startedAt: timeShape,
+  endedAt: z.nullable(timeShape),
+  lastTray: indexShape,
+});
+
+export const commonResponseShape = z.object({
+  id: idShape,
+  studyId: idShape,
+  sessionId: idShape,
+  tray: indexShape,
+  panelistLabel: z.string(),
+  presentation: z.array(z.string()),
+  comment: z.string(),
+  excluded: z.boolean(),
+  excludeReason: z.string(),
+  submittedAt: timeShape,
+});
+
+export type Alpha = z.infer<typeof alphaShape>;
+export type Sample = z.infer<typeof sampleShape>;
+export type Tray = z.infer<typeof trayShape>;
+export type Cup = Tray["cups"][number];
+export type Session = z.infer<typeof sessionShape>;
+export type CommonStudy = z.infer<typeof commonStudyShape>;
+export type CommonResponse = z.infer<typeof commonResponseShape>;
+export type StudyState = CommonStudy["state"];
+export type StudyWith<Config> = CommonStudy & { config: Config };
+export type ResponseWith<Answers> = CommonResponse & { answers: Answers };

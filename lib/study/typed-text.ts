@@ -1,0 +1,32 @@
+const KATAKANA_TO_HIRAGANA = "ァ".charCodeAt(0) - "ぁ".charCodeAt(0);
+
+/** The whole number that was typed, in either width, or NaN. */
+export function parseWholeNumber(typed: string): number {
+  // A Japanese keyboard gives the long-vowel mark for the minus key.
+  const plain = typed
+    .normalize("NFKC")
+    .trim()
+    .replace(/^[−ー‐]/, "-");
+  return /^[+-]?\d+$/.test(plain) ? Number(plain) + 0 : NaN;
+}
+
+export function textLength(text: string): number {
+  return [...text.trim()].length;
+}
+
+/** Shortens `text` so that it still fits `limit` with the suffix. */
+export function withSuffix(text: string, suffix: string, limit: number): string {
+  return [...text].slice(0, limit - textLength(suffix)).join("") + suffix;
+}
+
+/** Text that reads the same compares the same: width and outer spaces are ignored. */
+export function sameTextKey(text: string): string {
+  return text.normalize("NFKC").trim();
+}
+
+/** Also ignores case, and hiragana against katakana. */
+export function searchKey(text: string): string {
+  return sameTextKey(text)
+    .toLowerCase()
+    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA));
+}
