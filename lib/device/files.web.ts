@@ -1,0 +1,37 @@
+import { Asset } from "expo-asset";
+import { getDocumentAsync } from "expo-document-picker";
+import type { LogKeeper } from "@/lib/log";
+import { FILE_TYPES, type IncomingFile, type OutgoingFile } from "./file-types";
+
+const LOG_KEY = "errors";
+
+let offeredUrl = "";
+
+export function shareFile({ name, type, text }: OutgoingFile): Promise<void> {
+  eraseCachedFiles();
+  offeredUrl = URL.createObjectURL(new Blob([text], { type: FILE_TYPES[type].mimeType }));
+  Object.assign(document.createElement("a"), { href: offeredUrl, download: name }).click();
+  return Promise.resolve();
+}
+
+export function eraseCachedFiles() {
+  URL.revokeObjectURL(offeredUrl);
+}
+
+export async function pickFile(): Promise<IncomingFile | null> {
+  const file = (await getDocumentAsync({ base64: false })).assets?.at(0)?.file;
+  return file
+    ? { size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) }
+    : null;
+}
+
+export async function readTextAsset(id: number): Promise<string> {
+  const response = await fetch(Asset.fromModule(id).uri);
+  if (!response.ok) throw new Error(`An asset answered ${response.status}`);
+  return response.text();
+}
+
+export const logKeeper: LogKeeper = {
+  read: () => localStorage.getItem(LOG_KEY) ?? "",
+  write: (text) => localStorage.setItem(LOG_KEY, text),
+};

@@ -1,0 +1,16 @@
+// What a browser needs before and around the app. An installed app has its
+// storage to itself and no tab to close, so here there is nothing to do.
+
+export function isSupportedHost(): boolean {
+  return true;
+}
+
+export function claimStorage(_onWaiting: () => void): Promise<void> {
+  return Promise.resolve();
+}
+
+export function restartHost() {}
+
+export function warnBeforeClosing(): () => void {
+  return () => undefined;
+}

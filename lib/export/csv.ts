@@ -1,0 +1,52 @@
+import { unparse } from "papaparse";
+import { servedOf } from "@/lib/methods/results";
+import { methodOf, type Response, type Study } from "@/lib/methods/table";
+import type { Cell } from "@/lib/study/method";
+import { shownLabel } from "@/lib/study/panelist-labels";
+import { cupsInOrder } from "@/lib/study/trays";
+
+const FORMULA_START = /^[=+\-@＝＋－−＠\t\r]/;
+
+/** With a BOM and CRLF, which Japanese Excel needs. Only strings are escaped, so −3 stays a number. */
+function csvText(rows: Cell[][]): string {
+  return `\uFEFF${unparse(rows, { newline: "\r\n", escapeFormulae: FORMULA_START })}\r\n`;
+}
+
+export function responsesCsv(
+  study: Study,
+  responses: readonly Response[],
+  withExcluded: boolean,
+): string {
+  const method = methodOf(study.method);
+  const rows: Cell[][] = [
+    [
+      "study",
+      "panelist",
+      ...method.columns,
+      ...(withExcluded ? ["excluded", "exclude_reason"] : []),
+    ],
+  ];
+  for (const response of responses) {
+    if (response.excluded && !withExcluded) continue;
+    const before: Cell[] = [study.name, shownLabel(response)];
+    const after = withExcluded ? [Number(response.excluded), response.excludeReason] : [];
+    for (const row of method.rows(study, servedOf(study, response)))
+      rows.push(before.concat(row, after));
+  }
+  return csvText(rows);
+}
+
+export function servingCsv({ name, trays, samples }: Study): string {
+  return csvText([
+    ["study", "tray", "position", "code", "sample"],
+    ...trays.flatMap((tray) =>
+      cupsInOrder(tray).map(({ code, sample }, place) => [
+        name,
+        tray.number,
+        place + 1,
+        code,
+        samples[sample].label,
+      ]),
+    ),
+  ]);
+}

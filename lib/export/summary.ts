@@ -1,0 +1,79 @@
+import { phrase } from "@/lib/i18n";
+import { designOf, reportOf } from "@/lib/methods/results";
+import type { Response, Study } from "@/lib/methods/table";
+import { localTime } from "@/lib/study/figures";
+import { say, type Wording } from "@/lib/study/message";
+import { shownLabel } from "@/lib/study/panelist-labels";
+import type { Chart, Table } from "@/lib/study/report";
+import { barFigures } from "./bar-figures";
+import { pourTable } from "./pour-table";
+
+/** A line break in a comment must not pass for a new line of the record. */
+const oneLine = (wording: Wording) => phrase(wording).replace(/\s*[\r\n]+\s*/g, " ");
+const entry = (name: Wording, value: Wording) => say("recap.entry", { name, value });
+
+function section(title: Wording, lines: Wording[]): string[] {
+  return lines.length === 0 ? [] : ["", `■ ${oneLine(title)}`, ...lines.map(oneLine)];
+}
+
+function tableSection({ title, columns, rows }: Table): string[] {
+  return section(
+    title,
+    [columns, ...rows].map((row) => row.map(phrase).join(" | ")),
+  );
+}
+
+/** A line chart's figures are in the report's table of means already. */
+function chartSection(chart: Chart): string[] {
+  if (chart.kind !== "bars") return [];
+  return section(
+    chart.title,
+    chart.rows.map(({ label, values }) => entry(label, barFigures(chart, values))),
+  );
+}
+
+/** A record fit for filing, from the same report that the results screen shows. */
+export function summaryText(study: Study, responses: readonly Response[], now: string): string {
+  const report = reportOf(study, responses);
+  const times = responses.map((response) => response.submittedAt).sort();
+  const period = { min: localTime(times.at(0) ?? now), max: localTime(times.at(-1) ?? now) };
+  const exclusions = responses
+    .filter((response) => response.excluded)
+    .map((response) =>
+      say("summary.exclusion", {
+        label: shownLabel(response),
+        tray: response.tray,
+        reason: response.excludeReason,
+      }),
+    );
+
+  const lines = [
+    oneLine(say("summary.title", { name: study.name })),
+    oneLine(entry(say("summary.written"), localTime(now))),
+    ...section(say("summary.conclusion"), [
+      entry(
+        say(report.interim ? "summary.interimVerdict" : "summary.verdict"),
+        report.verdict.label,
+      ),
+      ...report.conclusion,
+      ...report.cautions,
+    ]),
+    ...section(say("detail.design"), [
+      ...designOf(study).map(({ label, value }) => entry(label, value)),
+      entry(say("summary.state"), say(`state.${study.state}`)),
+      ...(times.length > 0 ? [entry(say("summary.period"), say("design.range", period))] : []),
+    ]),
+    ...tableSection({ ...pourTable(study), title: say("summary.codeKey") }),
+    ...section(
+      say("result.figures"),
+      report.figures.map(({ label, value }) => entry(label, value)),
+    ),
+    ...report.charts.flatMap(chartSection),
+    ...report.tables.flatMap(tableSection),
+    ...section(
+      say("summary.exclusions"),
+      exclusions.length > 0 ? exclusions : [say("summary.none")],
+    ),
+  ];
+  return `\uFEFF${lines.join("\r\n")}\r\n`;
+}
