@@ -1,0 +1,17 @@
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
+import type { OpenFault } from "@/lib/state/studies-slice";
+import { openStudy } from "@/lib/state/study-thunks";
+import { useAppDispatch, useAppSelector } from "./use-store";
+
+/** Only one study is held in memory, so a screen takes its own back whenever it comes into view. */
+export function useOpenStudy(id: string) {
+  const dispatch = useAppDispatch();
+  const record = useAppSelector(({ studies: { current } }) =>
+    current?.study.id === id ? current : null,
+  );
+  const [fault, setFault] = useState<OpenFault | null>(null);
+  const open = useCallback(() => void dispatch(openStudy(id)).then(setFault), [dispatch, id]);
+  useFocusEffect(open);
+  return { record, fault, retry: open };
+}

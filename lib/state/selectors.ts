@@ -1,0 +1,20 @@
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { reportOf } from "@/lib/methods/results";
+import type { StudyRecord } from "@/lib/methods/table";
+import { trayStatuses } from "@/lib/study/trays";
+
+const studyOf = (record: StudyRecord) => record.study;
+const responsesOf = (record: StudyRecord) => record.responses;
+const latestOnly = { memoize: lruMemoize, argsMemoize: lruMemoize };
+
+export const selectReport = createSelector([studyOf, responsesOf], reportOf, latestOnly);
+
+export const selectTrayStatuses = createSelector(
+  [studyOf, responsesOf],
+  (study, responses) => trayStatuses(study.trays.length, responses),
+  latestOnly,
+);
+
+export function countedIn({ responses }: StudyRecord): number {
+  return responses.filter((response) => !response.excluded).length;
+}

@@ -1,0 +1,20 @@
+import type { IncomingFile, OutgoingFile } from "@/lib/device/file-types";
+import type { Repositories } from "@/lib/storage/repositories";
+
+/** Everything outside the store that thunks touch. */
+export interface Services extends Repositories {
+  device: {
+    toast(text: string): void;
+    shareFile(file: OutgoingFile): Promise<void>;
+    pickFile(): Promise<IncomingFile | null>;
+    eraseCachedFiles(): void;
+    printPage(html: string): Promise<void>;
+    discardPrintedPage(): void;
+    newId(): string;
+    newSeed(): number;
+    sha256(text: string): Promise<string>;
+    now(): string;
+    /** Milliseconds on a clock that nobody can set. */
+    uptime(): number;
+  };
+}

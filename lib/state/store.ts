@@ -1,0 +1,39 @@
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+import { panelSlice } from "./panel-slice";
+import { pinSlice, pinStatus } from "./pin-slice";
+import type { Services } from "./services";
+import { settingsSlice } from "./settings-slice";
+import { studiesSlice } from "./studies-slice";
+
+const reducer = combineSlices(settingsSlice, studiesSlice, pinSlice, panelSlice);
+
+export type State = ReturnType<typeof reducer>;
+export type Thunk<Result = boolean> = ThunkAction<Promise<Result>, State, Services, UnknownAction>;
+
+/** Reads the lock before there is a store, so that nothing can render without it. A failed read throws. */
+export async function openStore(services: Services) {
+  const [settings, pin] = await Promise.all([services.settings.load(), services.pin.load()]);
+  return configureStore({
+    reducer,
+    preloadedState: {
+      settings,
+      pin: pinStatus(pin, services.device.uptime()),
+      panel: { ...panelSlice.getInitialState(), lock: pin?.lock ?? null },
+    },
+    devTools: false,
+    middleware: (defaults) =>
+      // Both checks walk the whole state on every action, which a large study makes too slow.
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}
+
+export type Store = Awaited<ReturnType<typeof openStore>>;
