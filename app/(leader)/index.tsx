@@ -1,0 +1,1 @@
+export { StudyListScreen as default } from "@/lib/components/list/study-list-screen";

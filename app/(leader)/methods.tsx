@@ -1,0 +1,1 @@
+export { MethodPickerScreen as default } from "@/lib/components/setup/method-picker-screen";

@@ -1,0 +1,1 @@
+export { ChangePinScreen as default } from "@/lib/components/settings/change-pin-screen";

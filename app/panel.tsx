@@ -1,0 +1,1 @@
+export { PanelScreen as default } from "@/lib/components/panel/panel-screen";

@@ -1,0 +1,20 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from "@react-native-vector-icons/material-design-icons";
+import { usePalette, type Colour } from "@/lib/theme";
+
+export type IconName = MaterialDesignIconsIconName;
+
+/** Always decoration: the control around it carries the label. */
+export function Icon({
+  name,
+  size = 24,
+  colour = "softInk",
+}: {
+  name: IconName;
+  size?: number;
+  colour?: Colour;
+}) {
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={usePalette()[colour]} />;
+}

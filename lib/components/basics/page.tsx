@@ -1,0 +1,94 @@
+import { router } from "expo-router";
+import type { PropsWithChildren, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { READABLE_WIDTH, usePalette, WIDE_WIDTH } from "@/lib/theme";
+import { AppText } from "./app-text";
+import { IconAction } from "./button";
+import { Hairline, layout } from "./layout";
+
+export function goBack() {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
+interface Props {
+  title: string;
+  /** Null for a screen that has nowhere to go back to. */
+  onBack?: (() => void) | null;
+  actions?: ReactNode;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+  wide?: boolean;
+  /** For content that scrolls by itself; give it `pageStyles.list`. */
+  unscrolled?: boolean;
+  /** A new value starts the content afresh, at its top. */
+  contentKey?: string | number;
+}
+
+/** The frame of every screen: safe area, top bar, room for the keyboard, and a readable width. */
+export function Page({
+  title,
+  onBack = goBack,
+  actions,
+  footer,
+  wide,
+  unscrolled,
+  contentKey,
+  children,
+}: PropsWithChildren<Props>) {
+  const { t } = useTranslation();
+  const column = [pageStyles.column, wide && styles.wide];
+  return (
+    <SafeAreaView role="main" style={[layout.fill, { backgroundColor: usePalette().page }]}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <View style={[styles.bar, !onBack && styles.barWithoutBack]}>
+          {onBack && <IconAction icon="arrow-left" label={t("common.back")} onPress={onBack} />}
+          <AppText size="title" level={1} numberOfLines={2} style={layout.fill}>
+            {title}
+          </AppText>
+          {actions}
+        </View>
+        {unscrolled ? (
+          children
+        ) : (
+          <ScrollView
+            key={contentKey}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer !== undefined && (
+          <>
+            <Hairline />
+            <View style={[column, styles.footer]}>{footer}</View>
+          </>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const column = {
+  alignSelf: "center",
+  width: "100%",
+  maxWidth: READABLE_WIDTH,
+  paddingHorizontal: 16,
+} as const;
+
+export const pageStyles = StyleSheet.create({
+  column,
+  list: { ...column, flexGrow: 1, gap: 8, paddingBottom: 24 },
+});
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: "row", alignItems: "center", gap: 8, minHeight: 64, paddingHorizontal: 8 },
+  barWithoutBack: { paddingLeft: 20 },
+  wide: { maxWidth: WIDE_WIDTH },
+  content: { flexGrow: 1, gap: 12, paddingBottom: 24 },
+  footer: { gap: 8, paddingVertical: 12 },
+});

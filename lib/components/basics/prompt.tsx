@@ -1,0 +1,75 @@
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { usePalette } from "@/lib/theme";
+import { AppText } from "./app-text";
+import { Button } from "./button";
+import { layout, Surface } from "./layout";
+
+export const BOTH_ORIENTATIONS: ("portrait" | "landscape")[] = ["portrait", "landscape"];
+
+interface Props {
+  title: string;
+  body?: string;
+  /** Left out, the dialog cannot be dismissed. */
+  onClose?: () => void;
+  closeLabel?: string;
+  action?: { label: string; onPress: () => unknown; danger?: boolean };
+}
+
+/** A dialog, shown for as long as it is rendered. */
+export function Prompt({
+  title,
+  body,
+  onClose,
+  closeLabel,
+  action,
+  children,
+}: PropsWithChildren<Props>) {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      supportedOrientations={BOTH_ORIENTATIONS}
+      onRequestClose={() => onClose?.()}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[layout.fill, { backgroundColor: usePalette().scrim }]}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+          <Surface style={styles.box}>
+            <AppText bold size="large" level={2}>
+              {title}
+            </AppText>
+            {body !== undefined && <AppText>{body}</AppText>}
+            {children}
+            <View style={[layout.wrap, styles.actions]}>
+              {onClose && (
+                <Button
+                  look="plain"
+                  label={closeLabel ?? t(action ? "common.cancel" : "common.close")}
+                  onPress={onClose}
+                />
+              )}
+              {action && (
+                <Button
+                  look={action.danger ? "danger" : "main"}
+                  label={action.label}
+                  onPress={action.onPress}
+                />
+              )}
+            </View>
+          </Surface>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: 16 },
+  box: { width: "100%", maxWidth: 560, padding: 24, paddingBottom: 16 },
+  actions: { justifyContent: "flex-end" },
+});

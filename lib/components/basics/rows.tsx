@@ -1,0 +1,103 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "./app-text";
+import { Icon, type IconName } from "./icon";
+import { layout } from "./layout";
+import { Tappable } from "./tappable";
+
+interface ActionRowProps {
+  label: string;
+  onPress: () => unknown;
+  detail?: string;
+  value?: string;
+  icon?: IconName;
+  danger?: boolean;
+  disabled?: boolean;
+  /** A second control at the end of the row. */
+  beside?: ReactNode;
+}
+
+export function ActionRow({
+  label,
+  onPress,
+  detail,
+  value,
+  icon,
+  danger,
+  disabled,
+  beside,
+}: ActionRowProps) {
+  const quietOrDanger = danger ? "danger" : "softInk";
+  return (
+    <View style={styles.outer}>
+      <Tappable
+        disabled={disabled}
+        onPress={onPress}
+        style={[styles.action, disabled && styles.disabled]}
+      >
+        {icon && <Icon name={icon} size={28} colour={quietOrDanger} />}
+        <View style={layout.fill}>
+          <AppText size="large" colour={danger ? "danger" : "ink"}>
+            {label}
+          </AppText>
+          {detail !== undefined && (
+            <AppText size="small" colour="softInk">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && <AppText colour="softInk">{value}</AppText>}
+      </Tappable>
+      {beside !== undefined && <View style={styles.beside}>{beside}</View>}
+    </View>
+  );
+}
+
+interface FactRowProps {
+  label: string;
+  value: string;
+  prominent?: boolean;
+  beside?: ReactNode;
+}
+
+export function FactRow({ label, value, prominent, beside }: FactRowProps) {
+  return (
+    <View style={styles.outer}>
+      <View style={[styles.fact, beside !== undefined && styles.tight]}>
+        <AppText colour="softInk" style={layout.shrink}>
+          {label}
+        </AppText>
+        <AppText bold={prominent} size={prominent ? "title" : "body"} style={styles.value}>
+          {value}
+        </AppText>
+      </View>
+      {beside}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outer: { flexDirection: "row", alignItems: "center" },
+  action: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 16,
+    minHeight: 60,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
+  disabled: { opacity: 0.5 },
+  beside: { paddingRight: 4 },
+  fact: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 24,
+    paddingHorizontal: 16,
+    paddingVertical: 11,
+  },
+  tight: { paddingRight: 0 },
+  value: { flexShrink: 1, marginLeft: "auto" },
+});

@@ -1,0 +1,132 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useAppDispatch } from "@/lib/hooks/use-store";
+import { phrase } from "@/lib/i18n";
+import { designOf } from "@/lib/methods/results";
+import { countedIn } from "@/lib/state/selectors";
+import { duplicateStudy, setStudyClosed } from "@/lib/state/study-thunks";
+import { sampleLetter } from "@/lib/study/samples";
+import { AppText } from "../basics/app-text";
+import { Button, IconAction } from "../basics/button";
+import { Callout } from "../basics/callout";
+import { Divided, layout, Section, Surface } from "../basics/layout";
+import { Meter } from "../basics/meter";
+import { goBack, Page } from "../basics/page";
+import { ActionRow, FactRow } from "../basics/rows";
+import { DeleteStudyPrompt } from "../list/delete-study-prompt";
+import { StateTag } from "../list/state-tag";
+import type { StudyScreenProps } from "../shell/study-route";
+
+const LINKS = [
+  { path: "serving", icon: "tray-full" },
+  { path: "results", icon: "chart-bar" },
+  { path: "responses", icon: "format-list-checks" },
+  { path: "export", icon: "export-variant" },
+] as const;
+
+export function DetailScreen({ record }: StudyScreenProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [deleting, setDeleting] = useState(false);
+  const { study } = record;
+  const { state, targetPanelists: target } = study;
+  const counted = countedIn(record);
+  const visit = (path: string) => router.navigate(`/study/${study.id}/${path}`);
+
+  async function duplicate() {
+    const id = await dispatch(duplicateStudy(study.id));
+    if (id !== null) router.replace(`/study/${id}`);
+  }
+
+  return (
+    <Page
+      title={t("detail.title")}
+      actions={
+        <>
+          <IconAction
+            icon="content-copy"
+            size={26}
+            label={t("common.duplicate")}
+            onPress={duplicate}
+          />
+          <IconAction
+            icon="trash-can-outline"
+            label={t("common.delete")}
+            onPress={() => setDeleting(true)}
+          />
+        </>
+      }
+    >
+      <Surface>
+        <AppText bold size="title" level={2}>
+          {study.name || t("list.untitled")}
+        </AppText>
+        <View style={layout.wrap}>
+          <StateTag state={state} />
+          <AppText colour="softInk" style={layout.fill}>
+            {t(`method.${study.method}.name`)}
+          </AppText>
+          <AppText bold size="large">
+            {t("list.progress", { n: counted, target })}
+          </AppText>
+        </View>
+        <Meter label={t("result.responses")} done={counted} total={target} />
+        {state === "draft" && <Callout text={t("detail.draft")} />}
+        {state === "running" && counted >= target && (
+          <Callout tone="accent" text={t("detail.targetReached")} />
+        )}
+        <Button
+          icon="play"
+          label={t("detail.start")}
+          disabled={state === "draft" || state === "closed"}
+          onPress={() => visit("start")}
+        />
+        {(state === "running" || state === "closed") && (
+          <Button
+            look="outlined"
+            label={t(state === "closed" ? "detail.reopen" : "detail.close")}
+            onPress={() => dispatch(setStudyClosed(study, state !== "closed"))}
+          />
+        )}
+      </Surface>
+      <Divided>
+        {LINKS.map(({ path, icon }) => (
+          <ActionRow
+            key={path}
+            icon={icon}
+            label={t(`${path}.title`)}
+            detail={t(`${path}.summary`)}
+            disabled={state === "draft"}
+            onPress={() => visit(path)}
+          />
+        ))}
+        <ActionRow
+          icon="pencil-outline"
+          label={t("setup.editTitle")}
+          onPress={() => visit("edit")}
+        />
+      </Divided>
+      {state !== "draft" && (
+        <Section title={t("detail.design")}>
+          <Divided>
+            {study.samples.map(({ id, label }, index) => (
+              <FactRow
+                key={id}
+                label={t("setup.sample", { letter: sampleLetter(index) })}
+                value={label}
+              />
+            ))}
+            {designOf(study).map(({ label, value }, index) => (
+              <FactRow key={index} label={phrase(label)} value={phrase(value)} />
+            ))}
+          </Divided>
+        </Section>
+      )}
+      {deleting && (
+        <DeleteStudyPrompt study={study} onClose={() => setDeleting(false)} onDeleted={goBack} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,130 @@
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
+import { duplicateStudy, readList } from "@/lib/state/study-thunks";
+import type { StudySummary } from "@/lib/storage/repositories";
+import { searchKey } from "@/lib/study/typed-text";
+import { Button, IconAction } from "../basics/button";
+import { Drawer } from "../basics/drawer";
+import { Explanation } from "../basics/explanation";
+import { Page, pageStyles } from "../basics/page";
+import { ActionRow } from "../basics/rows";
+import { SearchField } from "../basics/search-field";
+import { DeleteStudyPrompt } from "./delete-study-prompt";
+import { StudyRow, type RowAction } from "./study-row";
+
+function Studies({ studies }: { studies: StudySummary[] }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [query, setQuery] = useState("");
+  const [open, setOpen] = useState<{ action: RowAction; study: StudySummary } | null>(null);
+  const close = () => setOpen(null);
+
+  const act = useCallback(
+    async (action: RowAction, study: StudySummary) => {
+      setOpen(action === "duplicate" ? null : { action, study });
+      if (action === "duplicate" && (await dispatch(duplicateStudy(study.id))) !== null)
+        await dispatch(readList());
+    },
+    [dispatch],
+  );
+
+  const words = searchKey(query).split(/\s+/);
+  const found = studies.filter(({ name, method }) => {
+    const text = searchKey(`${name} ${t(`method.${method}.name`)}`);
+    return words.every((word) => text.includes(word));
+  });
+
+  return (
+    <>
+      <View style={[pageStyles.column, styles.tools]}>
+        <Button icon="plus" label={t("list.create")} onPress={() => router.navigate("/methods")} />
+        <SearchField onChange={setQuery} />
+      </View>
+      <FlatList
+        data={found}
+        renderItem={({ item }) => <StudyRow study={item} onAction={act} />}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={pageStyles.list}
+        ListEmptyComponent={
+          <Explanation icon="magnify" title={t("list.noMatchTitle")} body={t("list.noMatchBody")} />
+        }
+      />
+      {open?.action === "menu" && (
+        <Drawer title={open.study.name || t("list.untitled")} onClose={close}>
+          <ActionRow
+            icon="content-copy"
+            label={t("common.duplicate")}
+            onPress={() => act("duplicate", open.study)}
+          />
+          <ActionRow
+            danger
+            icon="trash-can-outline"
+            label={t("common.delete")}
+            onPress={() => act("delete", open.study)}
+          />
+        </Drawer>
+      )}
+      {open?.action === "delete" && (
+        <DeleteStudyPrompt study={open.study} onClose={close} onDeleted={close} />
+      )}
+    </>
+  );
+}
+
+export function StudyListScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const studies = useAppSelector((state) => state.studies.list);
+  const [failed, setFailed] = useState(false);
+  const refresh = useCallback(
+    () => void dispatch(readList()).then((read) => setFailed(!read)),
+    [dispatch],
+  );
+  useFocusEffect(refresh);
+
+  const hasStudies = studies !== null && studies.length > 0;
+  return (
+    <Page
+      title={t("app.name")}
+      onBack={null}
+      unscrolled={hasStudies}
+      actions={
+        <IconAction
+          icon="cog"
+          label={t("settings.title")}
+          onPress={() => router.navigate("/settings")}
+        />
+      }
+    >
+      {hasStudies && <Studies studies={studies} />}
+      {studies?.length === 0 && (
+        <Explanation icon="cup-outline" title={t("list.emptyTitle")} body={t("list.emptyBody")}>
+          <Button label={t("list.createFirst")} onPress={() => router.navigate("/methods")} />
+          <Button
+            look="plain"
+            icon="compass-outline"
+            label={t("wizard.link")}
+            onPress={() => router.navigate("/wizard")}
+          />
+        </Explanation>
+      )}
+      {studies === null && failed && (
+        <Explanation
+          icon="alert-circle-outline"
+          title={t("open.failed.title")}
+          body={t("open.failed.body")}
+        >
+          <Button label={t("common.retry")} onPress={refresh} />
+        </Explanation>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { gap: 12, paddingBottom: 12 },
+});

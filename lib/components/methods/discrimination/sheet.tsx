@@ -1,0 +1,98 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import type { DiscriminationView } from "@/lib/methods/discrimination";
+import { CORNER, usePalette } from "@/lib/theme";
+import { AppText } from "../../basics/app-text";
+import { Icon } from "../../basics/icon";
+import type { SheetProps } from "../parts";
+import { Choice, choiceInk } from "../shared/choice";
+import { Instruction } from "../shared/instruction";
+
+const LARGEST_CODE = 76;
+
+export function DiscriminationSheet({
+  view,
+  marks: [mark],
+  onMark,
+}: SheetProps<DiscriminationView>) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { width, height } = useWindowDimensions();
+  const { task, attribute, reference, codes, offersNoPreference } = view;
+  // Already as large as its card allows, so the code does not grow with the text size.
+  const fontSize = Math.min(LARGEST_CODE, width / 11);
+  const codeProps = {
+    bold: true,
+    allowFontScaling: false,
+    style: { fontSize, lineHeight: 1.3 * fontSize },
+  };
+  const card = [styles.card, { minHeight: Math.min(width / 3, height / 4) }];
+  const undecided = mark === codes.length;
+
+  return (
+    <>
+      <Instruction
+        text={t(`sheet.${task}.instruction`, { attribute })}
+        help={`${t(`sheet.${task}.order`)}\n${t(offersNoPreference ? "sheet.mayAbstain" : "sheet.mustGuess")}`}
+      />
+      <View role="radiogroup" aria-label={t("sheet.answer")} style={styles.answers}>
+        <View style={styles.cups}>
+          {reference !== null && (
+            <View style={[card, styles.reference, { borderColor: palette.outline }]}>
+              <AppText {...codeProps} colour="softInk">
+                {reference}
+              </AppText>
+              <AppText centred colour="softInk">
+                {t("sheet.reference")}
+              </AppText>
+            </View>
+          )}
+          {codes.map((code, place) => (
+            <Choice
+              key={code}
+              label={code}
+              chosen={mark === place}
+              onPress={() => onMark(0, place)}
+              style={card}
+            >
+              <AppText {...codeProps} colour={choiceInk(mark === place)}>
+                {code}
+              </AppText>
+              <Icon
+                name={mark === place ? "check-circle" : "circle-outline"}
+                size={28}
+                colour={mark === place ? "onAccent" : "outline"}
+              />
+            </Choice>
+          ))}
+        </View>
+        {offersNoPreference && (
+          <Choice
+            label={t("sheet.noPreference")}
+            chosen={undecided}
+            onPress={() => onMark(0, codes.length)}
+            style={styles.neither}
+          >
+            <AppText size="large" colour={choiceInk(undecided)}>
+              {t("sheet.noPreference")}
+            </AppText>
+          </Choice>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  answers: { gap: 12 },
+  cups: { flexDirection: "row", gap: 12 },
+  card: { flex: 1, gap: 8 },
+  reference: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderRadius: CORNER,
+  },
+  neither: { minHeight: 64 },
+});

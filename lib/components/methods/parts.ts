@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import type { StudyWith } from "@/lib/study/shapes";
+import type { PageMarks } from "@/lib/study/sheet";
+import type { IconName } from "../basics/icon";
+
+// Functions are declared as methods here, which lets one table hold components for different settings.
+
+export interface FormProps<Config> {
+  study: StudyWith<Config>;
+  onChange(this: void, changes: Partial<Config>): void;
+}
+
+/** A sheet gets the blind view alone, so it has no sample to leak. */
+export interface SheetProps<View> {
+  view: View;
+  page: number;
+  marks: PageMarks;
+  onMark(this: void, item: number, mark: number): void;
+}
+
+export interface MethodComponents<Config, View> {
+  icon: IconName;
+  family: "twoSamples" | "severalSamples" | "profiles";
+  /** Below the samples. */
+  Fields?(this: void, props: FormProps<Config>): ReactNode;
+  /** Below the panel size. */
+  Planner?(this: void, props: FormProps<Config>): ReactNode;
+  /** Under "more settings". */
+  MoreFields?(this: void, props: FormProps<Config>): ReactNode;
+  usesSampleCodes?(config: Config): boolean;
+  Sheet(this: void, props: SheetProps<View>): ReactNode;
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../../basics/app-text";
+
+interface Props {
+  text: string;
+  help?: string;
+  /** The code of the one sample that the page is about. */
+  code?: string;
+}
+
+export function Instruction({ text, help, code }: Props) {
+  return (
+    <View style={styles.frame}>
+      <AppText bold centred size="title" level={2}>
+        {text}
+      </AppText>
+      {help !== undefined && (
+        <AppText centred colour="softInk">
+          {help}
+        </AppText>
+      )}
+      {code !== undefined && (
+        <AppText bold centred style={styles.code}>
+          {code}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: 8, paddingVertical: 12 },
+  code: { fontSize: 56, lineHeight: 72 },
+});

@@ -1,0 +1,57 @@
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "@/lib/theme";
+import { AppText } from "../../basics/app-text";
+import { layout, Surface } from "../../basics/layout";
+
+export interface ItemCardProps {
+  title?: string;
+  /** The words at the two ends of the scale. */
+  low?: string;
+  high?: string;
+  answered: boolean;
+  clashes?: boolean;
+}
+
+/** One question on a sheet, which says when it is still open or clashes with another. */
+export function ItemCard({
+  title,
+  low,
+  high,
+  answered,
+  clashes,
+  children,
+}: PropsWithChildren<ItemCardProps>) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const status = clashes ? t("sheet.clash") : answered ? "" : t("sheet.unanswered");
+  return (
+    <Surface style={[styles.card, { borderColor: clashes ? palette.danger : palette.surface }]}>
+      <View style={layout.row}>
+        <AppText bold size="title" style={layout.fill}>
+          {title}
+        </AppText>
+        <AppText size="small" bold={clashes} colour={clashes ? "danger" : "softInk"}>
+          {status || "\u00a0"}
+        </AppText>
+      </View>
+      {low !== undefined && (
+        <View style={layout.row}>
+          <AppText size="large" style={layout.fill}>
+            {low}
+          </AppText>
+          <AppText size="large" style={[layout.fill, styles.high]}>
+            {high}
+          </AppText>
+        </View>
+      )}
+      {children}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 4, padding: 10, paddingTop: 6, borderWidth: 2 },
+  high: { textAlign: "right" },
+});

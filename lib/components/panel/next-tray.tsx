@@ -1,0 +1,77 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { withTrays } from "@/lib/methods/setup";
+import type { StudyRecord } from "@/lib/methods/table";
+import { selectTrayStatuses } from "@/lib/state/selectors";
+import { AppText } from "../basics/app-text";
+import { Button } from "../basics/button";
+import { Callout } from "../basics/callout";
+import { layout, Surface } from "../basics/layout";
+import { TrayCups } from "../serving/tray-cups";
+import { TrayPicker } from "./tray-picker";
+
+interface Props {
+  record: StudyRecord;
+  number: number;
+  lastShown: number;
+  onPick: (tray: number) => void;
+}
+
+/** The tray about to be served. What is in its cups stays hidden until asked for, since a panelist may be looking. */
+export function NextTray({ record, number, lastShown, onPick }: Props) {
+  const { t } = useTranslation();
+  const [revealed, setRevealed] = useState(false);
+  const [picking, setPicking] = useState(false);
+  const { trays, samples, targetPanelists } = withTrays(record.study, number);
+  const statuses = selectTrayStatuses(record);
+  const lastWasLeft = statuses[lastShown - 1] === "free";
+
+  return (
+    <Surface>
+      <AppText bold size="display" level={2}>
+        {t("panel.tray", { n: number })}
+      </AppText>
+      {statuses[number - 1] === "repour" && <Callout text={t("panel.repour")} />}
+      {number > targetPanelists && <Callout tone="accent" text={t("panel.pastTarget")} />}
+      {lastWasLeft && lastShown === number && <Callout text={t("panel.sameTrayAgain")} />}
+      {lastWasLeft && lastShown !== number && (
+        <Callout text={t("panel.leftUnanswered", { n: lastShown })}>
+          <Button
+            look="outlined"
+            label={t("panel.redoTray", { n: lastShown })}
+            onPress={() => onPick(lastShown)}
+          />
+        </Callout>
+      )}
+      <TrayCups large tray={trays[number - 1]} samples={revealed ? samples : undefined} />
+      <View style={layout.wrap}>
+        <Button
+          look="outlined"
+          icon={revealed ? "eye-off-outline" : "eye-outline"}
+          label={t(revealed ? "panel.conceal" : "panel.reveal")}
+          onPress={() => setRevealed(!revealed)}
+          style={layout.column}
+        />
+        <Button
+          look="outlined"
+          icon="swap-horizontal"
+          label={t("panel.pickTray")}
+          onPress={() => setPicking(true)}
+          style={layout.column}
+        />
+      </View>
+      {picking && (
+        <TrayPicker
+          statuses={statuses}
+          current={number}
+          onClose={() => setPicking(false)}
+          onPick={(tray) => {
+            setPicking(false);
+            onPick(tray);
+          }}
+        />
+      )}
+    </Surface>
+  );
+}

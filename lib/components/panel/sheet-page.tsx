@@ -1,0 +1,146 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useAppDispatch } from "@/lib/hooks/use-store";
+import { phrase } from "@/lib/i18n";
+import {
+  commentTyped,
+  itemMarked,
+  leaderAdmitted,
+  pageTurned,
+  type OpenSheet,
+} from "@/lib/state/panel-slice";
+import { isSendable, submitSheet } from "@/lib/state/panel-thunks";
+import { REMARK_LENGTH } from "@/lib/study/limits";
+import { lengthFault } from "@/lib/study/problems";
+import { pageGaps } from "@/lib/study/sheet";
+import { AppText } from "../basics/app-text";
+import { Button, IconAction } from "../basics/button";
+import { Callout } from "../basics/callout";
+import { layout } from "../basics/layout";
+import { Meter } from "../basics/meter";
+import { Page } from "../basics/page";
+import { TextField } from "../form/entry";
+import { componentsOf } from "../methods/table";
+import { PinCheck } from "../pin/pin-check";
+import { PinLayout } from "../pin/pin-layout";
+
+function SheetFooter({ sheet }: { sheet: OpenSheet }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { blind, page, marks } = sheet;
+  const { missing, repeated, finished } = pageGaps(blind, marks[page]);
+  const unanswered =
+    marks[page].length === 1 ? t("sheet.chooseOne") : t("sheet.missing", { n: missing });
+  const status = repeated ? t("sheet.repeated") : missing > 0 ? unanswered : "\u00a0";
+
+  return (
+    <>
+      <AppText centred aria-live="polite" colour={repeated ? "danger" : "softInk"}>
+        {status}
+      </AppText>
+      <View style={layout.row}>
+        {page > 0 && (
+          <Button
+            large
+            look="outlined"
+            label={t("sheet.previous")}
+            onPress={() => dispatch(pageTurned(page - 1))}
+          />
+        )}
+        {page < marks.length - 1 ? (
+          <Button
+            large
+            label={t("sheet.next")}
+            disabled={!finished}
+            onPress={() => dispatch(pageTurned(page + 1))}
+            style={layout.fill}
+          />
+        ) : (
+          <Button
+            large
+            label={t("sheet.submit")}
+            disabled={!isSendable(sheet)}
+            onPress={() => dispatch(submitSheet())}
+            style={layout.fill}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+function AbandonPage({ onResume }: { onResume: () => void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  return (
+    <Page
+      title={t("sheet.abandonTitle")}
+      onBack={null}
+      footer={<Button label={t("sheet.resume")} onPress={onResume} />}
+    >
+      <PinLayout>
+        <AppText centred colour="softInk">
+          {t("sheet.abandonBody")}
+        </AppText>
+        <PinCheck title={t("pin.leaderEnter")} onPassed={() => dispatch(leaderAdmitted())} />
+      </PinLayout>
+    </Page>
+  );
+}
+
+export function SheetPage({ sheet }: { sheet: OpenSheet }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [abandoning, setAbandoning] = useState(false);
+  const onMark = useCallback(
+    (item: number, mark: number) => dispatch(itemMarked({ item, mark })),
+    [dispatch],
+  );
+  if (abandoning) return <AbandonPage onResume={() => setAbandoning(false)} />;
+
+  const { blind, page, marks, note, comment } = sheet;
+  const { Sheet } = componentsOf(sheet.method);
+  const tooLong = lengthFault(comment, REMARK_LENGTH);
+  const progress = t("sheet.page", { n: page + 1, pages: marks.length });
+
+  return (
+    <Page
+      wide
+      title={t("panel.tray", { n: sheet.tray })}
+      onBack={null}
+      contentKey={page}
+      actions={
+        <>
+          {marks.length > 1 && <AppText colour="softInk">{progress}</AppText>}
+          <IconAction
+            icon="lock-outline"
+            size={22}
+            label={t("sheet.abandon")}
+            onPress={() => setAbandoning(true)}
+          />
+        </>
+      }
+      footer={<SheetFooter sheet={sheet} />}
+    >
+      {marks.length > 1 && <Meter label={progress} done={page + 1} total={marks.length} />}
+      {note !== "" && page === 0 && <Callout tone="quiet" text={note} />}
+      <View style={styles.questions}>
+        <Sheet view={blind.view} page={page} marks={marks[page]} onMark={onMark} />
+      </View>
+      {blind.takesComment && (
+        <TextField
+          multiline
+          label={t("sheet.comment")}
+          initial={comment}
+          error={tooLong && phrase(tooLong)}
+          onChange={(text) => dispatch(commentTyped(text))}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  questions: { flexGrow: 1, justifyContent: "center", gap: 12 },
+});

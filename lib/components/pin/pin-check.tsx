@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { buzzRefusal } from "@/lib/device/haptics";
+import { useLockout } from "@/lib/hooks/use-lockout";
+import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
+import { MAX_FAILURES } from "@/lib/state/pin-slice";
+import { tryPin } from "@/lib/state/pin-thunks";
+import { Keypad } from "./keypad";
+
+/** Asks for the PIN that is set. */
+export function PinCheck({ title, onPassed }: { title: string; onPassed: () => unknown }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const failures = useAppSelector((state) => state.pin.failures);
+  const seconds = useLockout();
+
+  async function check(digits: string) {
+    const outcome = await dispatch(tryPin(digits));
+    if (outcome === "right") await onPassed();
+    else buzzRefusal();
+  }
+
+  const wrong = failures > 0 ? t("pin.wrong", { left: MAX_FAILURES - failures }) : undefined;
+  return (
+    <Keypad
+      title={title}
+      error={seconds > 0 ? t("pin.blocked", { seconds }) : wrong}
+      disabled={seconds > 0}
+      onEntered={check}
+    />
+  );
+}

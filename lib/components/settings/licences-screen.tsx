@@ -1,0 +1,43 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+import licences from "@/assets/licences.json";
+import { AppText } from "../basics/app-text";
+import { Drawer } from "../basics/drawer";
+import { Surface } from "../basics/layout";
+import { Page, pageStyles } from "../basics/page";
+import { ActionRow } from "../basics/rows";
+
+type Package = (typeof licences.packages)[number];
+
+export function LicencesScreen() {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<Package | null>(null);
+  return (
+    <Page unscrolled title={t("licences.title")}>
+      <FlatList
+        data={licences.packages}
+        keyExtractor={({ name }) => name}
+        initialNumToRender={16}
+        contentContainerStyle={pageStyles.list}
+        renderItem={({ item }) => (
+          <Surface flush>
+            <ActionRow label={item.name} detail={item.licence} onPress={() => setOpen(item)} />
+          </Surface>
+        )}
+      />
+      {open && (
+        <Drawer title={open.name} onClose={() => setOpen(null)}>
+          <AppText size="small" style={styles.text}>
+            {open.texts.map((index) => licences.texts[index]).join("\n\n") ||
+              t("licences.noText", { licence: open.licence })}
+          </AppText>
+        </Drawer>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { paddingHorizontal: 16 },
+});

@@ -1,0 +1,123 @@
+import { Fragment, useContext, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { withMethod, withSeed } from "@/lib/methods/setup";
+import { asStudy, methodOf, type ConfigOf, type Study } from "@/lib/methods/table";
+import { percent } from "@/lib/study/figures";
+import { ALPHAS } from "@/lib/study/limits";
+import type { CommonStudy } from "@/lib/study/shapes";
+import { Button } from "../basics/button";
+import { Surface } from "../basics/layout";
+import { NumberField, TextField } from "../form/entry";
+import { ProblemsContext, ReadOnlyContext } from "../form/form-context";
+import { OptionField } from "../form/option-field";
+import { componentsOf } from "../methods/table";
+import { MethodCard } from "./method-card";
+import { SamplesField } from "./samples-field";
+
+const FOLDED_FIELDS = ["seed", "note"];
+
+interface Props {
+  study: Study;
+  locked: boolean;
+  onChange: (study: Study) => void;
+}
+
+export function StudyFields({ study, locked, onChange }: Props) {
+  const { t } = useTranslation();
+  const [unfolded, setUnfolded] = useState(false);
+  const hidesProblem = useContext(ProblemsContext).some(({ field }) =>
+    FOLDED_FIELDS.includes(field),
+  );
+  const showsMore = unfolded || hidesProblem;
+  const { Fields, MoreFields, Planner } = componentsOf(study.method);
+  const change = (changes: Partial<CommonStudy>) => onChange({ ...study, ...changes });
+  const methodProps = {
+    study,
+    onChange: (changes: Partial<ConfigOf>) =>
+      onChange(asStudy({ ...study, config: Object.assign({}, study.config, changes) })),
+  };
+
+  return (
+    <>
+      <ReadOnlyContext value={locked}>
+        <MethodCard
+          method={study.method}
+          onChange={(method) => onChange(withMethod(study, method))}
+        />
+      </ReadOnlyContext>
+      <Surface>
+        <TextField
+          field="name"
+          label={t("field.name")}
+          hint="setup-name"
+          placeholder={t("setup.namePlaceholder")}
+          initial={study.name}
+          onChange={(name) => change({ name })}
+        />
+        <ReadOnlyContext value={locked}>
+          <Fragment key={study.method}>
+            {!("deriveSamples" in methodOf(study.method)) && (
+              <SamplesField study={study} onChange={(samples) => change({ samples })} />
+            )}
+            {Fields && <Fields {...methodProps} />}
+          </Fragment>
+        </ReadOnlyContext>
+        <NumberField
+          field="targetPanelists"
+          label={t("field.target")}
+          hint="setup-target"
+          initial={study.targetPanelists}
+          onChange={(targetPanelists) => change({ targetPanelists })}
+        />
+        {Planner && <Planner {...methodProps} />}
+      </Surface>
+      <Button
+        look="plain"
+        icon={showsMore ? "chevron-up" : "chevron-down"}
+        label={t(showsMore ? "setup.fewerSettings" : "setup.moreSettings")}
+        onPress={() => setUnfolded(!showsMore)}
+      />
+      {showsMore && (
+        <Surface>
+          <ReadOnlyContext value={locked}>
+            {MoreFields && <MoreFields {...methodProps} />}
+            <OptionField
+              label={t("field.alpha")}
+              hint="setup-alpha"
+              options={ALPHAS.map((value) => ({ value, label: percent(value) }))}
+              value={study.alpha}
+              onChange={(alpha) => change({ alpha })}
+            />
+            <OptionField
+              label={t("field.order")}
+              hint="setup-order"
+              options={(["balanced", "random"] as const).map((value) => ({
+                value,
+                label: t(`option.${value}`),
+              }))}
+              value={study.orderMode}
+              onChange={(orderMode) => change({ orderMode })}
+            />
+            <NumberField
+              field="seed"
+              label={t("field.seed")}
+              hint="setup-seed"
+              initial={study.seed}
+              onChange={(seed) => onChange(withSeed(study, seed))}
+            />
+          </ReadOnlyContext>
+          <TextField
+            multiline
+            field="note"
+            label={t("field.note")}
+            hint="setup-note"
+            help={t("setup.noteHelp")}
+            placeholder={t("setup.notePlaceholder")}
+            initial={study.note}
+            onChange={(note) => change({ note })}
+          />
+        </Surface>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { Redirect, useLocalSearchParams } from "expo-router";
+import type { ComponentType } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+import { useOpenStudy } from "@/lib/hooks/use-open-study";
+import type { StudyRecord } from "@/lib/methods/table";
+import { usePalette } from "@/lib/theme";
+import { Button } from "../basics/button";
+import { Explanation } from "../basics/explanation";
+import { layout } from "../basics/layout";
+import { Page } from "../basics/page";
+
+export interface StudyScreenProps {
+  record: StudyRecord;
+}
+
+interface Props {
+  screen: ComponentType<StudyScreenProps>;
+  /** A draft has no trays, which most screens need. */
+  allowsDraft?: boolean;
+}
+
+/** Opens the study that the address names, then shows `screen` with it. */
+export function StudyRoute({ screen: Screen, allowsDraft }: Props) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { record, fault, retry } = useOpenStudy(id);
+  if (record?.study.state === "draft" && !allowsDraft) return <Redirect href={`/study/${id}`} />;
+  if (record) return <Screen record={record} />;
+  return (
+    <Page title={t("detail.title")}>
+      {fault ? (
+        <Explanation
+          icon="file-alert-outline"
+          title={t(`open.${fault}.title`)}
+          body={t(`open.${fault}.body`)}
+        >
+          {fault === "failed" && <Button label={t("common.retry")} onPress={retry} />}
+        </Explanation>
+      ) : (
+        <ActivityIndicator
+          aria-label={t("common.loading")}
+          size="large"
+          color={palette.accent}
+          style={layout.fill}
+        />
+      )}
+    </Page>
+  );
+}
