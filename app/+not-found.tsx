@@ -1,5 +1,6 @@
 import { Redirect } from "expo-router";
+import { useAppSelector } from "@/lib/hooks/use-store";
 
 export default function NotFound() {
-  return <Redirect href="/" />;
+  return <Redirect href={useAppSelector((state) => (state.panel.lock ? "/panel" : "/"))} />;
 }

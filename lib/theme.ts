@@ -8,6 +8,7 @@ const LIGHT = {
   outline: "#83838f",
   ink: "#17171c",
   softInk: "#565662",
+  placeholder: "#70707c",
   accent: "#aa33ff",
   onAccent: "#ffffff",
   /** The accent, dark enough for text on the page. */
@@ -44,6 +45,7 @@ const DARK: Palette = {
   outline: "#7c7c88",
   ink: "#ececf1",
   softInk: "#b0b0bb",
+  placeholder: "#8c8c98",
   accent: "#aa33ff",
   onAccent: "#ffffff",
   accentInk: "#d29bff",

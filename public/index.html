@@ -18,6 +18,10 @@
         background: light-dark(#eeeef2, #09090b);
         line-break: strict;
       }
+      h1,
+      h2 {
+        word-break: auto-phrase;
+      }
       body {
         overflow: hidden;
       }

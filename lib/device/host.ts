@@ -11,6 +11,6 @@ export function claimStorage(_onWaiting: () => void): Promise<void> {
 
 export function restartHost() {}
 
-export function warnBeforeClosing(): () => void {
+export function holdPage(_onBack: () => void): () => void {
   return () => undefined;
 }

@@ -34,8 +34,19 @@ export function restartHost() {
   location.reload();
 }
 
-export function warnBeforeClosing(): () => void {
-  const warn = (event: Event) => event.preventDefault();
-  window.addEventListener("beforeunload", warn);
-  return () => window.removeEventListener("beforeunload", warn);
+/** Until the result is called, closing the tab warns, and the browser's Back calls `onBack` in place of leaving. */
+export function holdPage(onBack: () => void): () => void {
+  const release = new AbortController();
+  const here = { state: history.state as unknown, address: location.href };
+  const stay = (event: Event) => {
+    // The router would reset its nested stack, which asks no screen before removing it.
+    event.stopImmediatePropagation();
+    history.pushState(here.state, "", here.address);
+    onBack();
+  };
+  window.addEventListener("popstate", stay, { capture: true, signal: release.signal });
+  window.addEventListener("beforeunload", (event) => event.preventDefault(), {
+    signal: release.signal,
+  });
+  return () => release.abort();
 }

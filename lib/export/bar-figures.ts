@@ -10,7 +10,7 @@ export function barFigures(
   return values
     .map(
       (value, index) =>
-        `${series ? `${phrase(series[index])} ` : ""}${decimal(value, digits)}${unit}`,
+        `${series ? `${phrase(series[index])} ` : ""}${decimal(value, digits[index])}${unit}`,
     )
     .join(" / ");
 }

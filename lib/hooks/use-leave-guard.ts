@@ -1,14 +1,17 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
-import { warnBeforeClosing } from "@/lib/device/host";
+import { holdPage } from "@/lib/device/host";
 
 /** Holds up any way of leaving the screen while `unsaved`, until the user has chosen. */
 export function useLeaveGuard(unsaved: boolean) {
   const navigation = useNavigation();
   const [held, setHeld] = useState<Parameters<typeof navigation.dispatch>[0] | null>(null);
   usePreventRemove(unsaved, ({ data }) => setHeld(data.action));
-  useEffect(() => (unsaved ? warnBeforeClosing() : undefined), [unsaved]);
+  useEffect(
+    () => (unsaved ? holdPage(() => navigation.goBack()) : undefined),
+    [unsaved, navigation],
+  );
   return {
     asking: held !== null,
     stay: () => setHeld(null),

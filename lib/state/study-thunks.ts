@@ -1,6 +1,6 @@
 import { phrase } from "@/lib/i18n";
 import { logError } from "@/lib/log";
-import { duplicateOf } from "@/lib/methods/setup";
+import { duplicateOf, type Origin } from "@/lib/methods/setup";
 import type { Response, Study } from "@/lib/methods/table";
 import { UnreadableData } from "@/lib/storage/stored-json";
 import { NAME_LENGTH } from "@/lib/study/limits";
@@ -56,6 +56,14 @@ export const setStudyClosed =
       saveStudy({ ...study, state: closed ? "closed" : "running", updatedAt: device.now() }),
     );
 
+export function namedCopy(study: Study, origin: Origin): Study {
+  return duplicateOf(
+    study,
+    withSuffix(study.name, phrase(say("list.copySuffix")), NAME_LENGTH),
+    origin,
+  );
+}
+
 /** Gives the copy's id, or null. */
 export const duplicateStudy =
   (id: string): Thunk<string | null> =>
@@ -64,8 +72,7 @@ export const duplicateStudy =
     try {
       const original = (await studies.load(id))?.study;
       if (!original) return null;
-      const name = withSuffix(original.name, phrase(say("list.copySuffix")), NAME_LENGTH);
-      const copy = duplicateOf(original, name, {
+      const copy = namedCopy(original, {
         id: device.newId(),
         seed: device.newSeed(),
         now: device.now(),

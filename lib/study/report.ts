@@ -41,7 +41,8 @@ export interface BarChart {
   /** Names the values of a row, where it has more than one. */
   series?: Message[];
   rows: { label: Wording; values: number[] }[];
-  digits: number;
+  /** The decimals of each series. */
+  digits: number[];
   unit?: string;
   /** A threshold, drawn across every bar unless it bears on the first alone. */
   marker?: { value: number; label: Message; firstRowOnly?: boolean };

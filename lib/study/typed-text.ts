@@ -3,11 +3,9 @@ const KATAKANA_TO_HIRAGANA = "ァ".charCodeAt(0) - "ぁ".charCodeAt(0);
 /** The whole number that was typed, in either width, or NaN. */
 export function parseWholeNumber(typed: string): number {
   // A Japanese keyboard gives the long-vowel mark for the minus key.
-  const plain = typed
-    .normalize("NFKC")
-    .trim()
-    .replace(/^[−ー‐]/, "-");
-  return /^[+-]?\d+$/.test(plain) ? Number(plain) + 0 : NaN;
+  const plain = typed.trim().replace(/^[−－ー‐]/, "-");
+  // Checked before normalizing, which would also turn 3² into 32.
+  return /^[+＋-]?[0-9０-９]+$/.test(plain) ? Number(plain.normalize("NFKC")) + 0 : NaN;
 }
 
 export function textLength(text: string): number {

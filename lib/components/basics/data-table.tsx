@@ -1,14 +1,17 @@
 import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { phrase } from "@/lib/i18n";
+import { sum } from "@/lib/stats/arrays";
 import type { Table } from "@/lib/study/report";
-import { usePalette } from "@/lib/theme";
+import { usePalette, WIDE_WIDTH } from "@/lib/theme";
 import { HintButton } from "../hints/hint-button";
 import { AppText } from "./app-text";
 import { Section, Surface } from "./layout";
 
 const CHARACTER_WIDTH = 11.5;
 const CELL_PADDING = 8;
+const PAGE_AND_ROW_PADDING = 48;
 const WIDEST_TEXT = 190;
 const WIDEST_FIGURE = 120;
 
@@ -18,7 +21,8 @@ const breadth = (text: string) => text.length + text.replace(/[ -~−]/g, "").le
 /** Columns share the width in proportion to their content, and scroll sideways where it runs out. */
 export const DataTable = memo(function DataTable({ table }: { table: Table }) {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { t } = useTranslation();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
   const { hint, textColumns = 1 } = table;
   const title = phrase(table.title);
   const lines = [table.columns, ...table.rows].map((row) => row.map(phrase));
@@ -37,6 +41,11 @@ export const DataTable = memo(function DataTable({ table }: { table: Table }) {
 
   return (
     <Section title={title} beside={hint && <HintButton id={hint} topic={title} />}>
+      {sum(widths) + PAGE_AND_ROW_PADDING > Math.min(windowWidth, WIDE_WIDTH) && (
+        <AppText size="small" colour="softInk" style={styles.figure}>
+          {t("common.scrollSideways")}
+        </AppText>
+      )}
       <Surface flush>
         <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grow}>
           <View role="table" aria-label={title} style={styles.grow}>

@@ -27,6 +27,7 @@ export function Prompt({
   children,
 }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
+  const palette = usePalette();
   return (
     <Modal
       transparent
@@ -36,10 +37,10 @@ export function Prompt({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[layout.fill, { backgroundColor: usePalette().scrim }]}
+        style={[layout.fill, { backgroundColor: palette.scrim }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <Surface style={styles.box}>
+          <Surface style={[styles.box, { borderColor: palette.hairline }]}>
             <AppText bold size="large" level={2}>
               {title}
             </AppText>
@@ -70,6 +71,6 @@ export function Prompt({
 
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: 16 },
-  box: { width: "100%", maxWidth: 560, padding: 24, paddingBottom: 16 },
+  box: { width: "100%", maxWidth: 560, padding: 24, paddingBottom: 16, borderWidth: 1 },
   actions: { justifyContent: "flex-end" },
 });

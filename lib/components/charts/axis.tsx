@@ -24,11 +24,11 @@ export function ticksOf({ min, max }: Axis): number[] {
 }
 
 /** The figures and title under a horizontal axis. */
-export function AxisLabels({ axis }: { axis: Axis }) {
+export function AxisLabels({ axis, ticks = ticksOf(axis) }: { axis: Axis; ticks?: number[] }) {
   return (
     <View>
       <View style={styles.ticks}>
-        {ticksOf(axis).map((tick) => (
+        {ticks.map((tick) => (
           <AppText
             key={tick}
             centred

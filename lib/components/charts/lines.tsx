@@ -27,14 +27,6 @@ export function Lines({ chart }: { chart: LineChart }) {
   const Plot = chart.kind === "radar" ? Radar : Profile;
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={t("chart.seeTable", { title: phrase(chart.title) })}
-        onLayout={onLayout}
-      >
-        {width > 0 && <Plot chart={chart} width={width} focus={focus} />}
-      </View>
       <Legend
         focus={{ index: focus, onChange: setFocus }}
         entries={chart.series.map(({ label }, index) => ({
@@ -54,6 +46,14 @@ export function Lines({ chart }: { chart: LineChart }) {
       <AppText size="small" colour="softInk">
         {t("chart.tapLegend")}
       </AppText>
+      <View
+        accessible
+        role="img"
+        aria-label={t("chart.seeTable", { title: phrase(chart.title) })}
+        onLayout={onLayout}
+      >
+        {width > 0 && <Plot chart={chart} width={width} focus={focus} />}
+      </View>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import { usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
@@ -7,7 +7,9 @@ import { along, AxisLabels, ticksOf } from "./axis";
 import type { LinePlotProps } from "./lines";
 import { SeriesLine, type Point } from "./series-line";
 
-const WORD_SHARE = 0.26;
+const LARGEST_WORD_SHARE = 0.24;
+const CHARACTER_WIDTH = 14;
+const ROOM_FOR_EVERY_TICK = 220;
 /** Room between the words and the plot's edge, for a mark that sits on it. */
 const INSET = 16;
 
@@ -16,7 +18,9 @@ export function Profile({ chart: { axis, scales, series }, width, focus }: LineP
   const palette = usePalette();
   // Words wrap, so the lines follow the rows to wherever they were laid out.
   const [middles, setMiddles] = useState<Record<number, number>>({});
-  const wordWidth = WORD_SHARE * width;
+  const { fontScale } = useWindowDimensions();
+  const longestWord = Math.max(...scales.flatMap(({ low, high }) => [low.length, high.length]));
+  const wordWidth = Math.min(LARGEST_WORD_SHARE * width, longestWord * CHARACTER_WIDTH * fontScale);
   const margin = wordWidth + INSET;
   const x = (value: number) => margin + along(axis, value) * (width - 2 * margin);
   const measured = scales.every((_, row) => row in middles);
@@ -64,7 +68,14 @@ export function Profile({ chart: { axis, scales, series }, width, focus }: LineP
         </Svg>
       </View>
       <View style={{ paddingHorizontal: margin }}>
-        <AxisLabels axis={axis} />
+        <AxisLabels
+          axis={axis}
+          ticks={
+            width - 2 * margin < ROOM_FOR_EVERY_TICK * fontScale
+              ? [axis.min, 0, axis.max]
+              : undefined
+          }
+        />
       </View>
     </>
   );

@@ -9,7 +9,7 @@ import { pathThrough, SeriesLine, type Point } from "./series-line";
 
 const FONT_SIZE = 14;
 const LARGEST_RADIUS = 240;
-const SMALLEST_RADIUS = 110;
+const SMALLEST_RADIUS = 90;
 const LABEL_GAP = 14;
 
 /** The QDA radar. Where names would squeeze it, the spokes are numbered and a key follows. */

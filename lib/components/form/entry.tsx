@@ -37,7 +37,7 @@ export function Entry({ label, initial, onChange, field, error, style, ...rest }
         // Off, so that a browser or keyboard never offers one person's words to the next.
         autoComplete="off"
         autoCapitalize="none"
-        placeholderTextColor={palette.softInk}
+        placeholderTextColor={palette.placeholder}
         style={[
           styles.input,
           rest.multiline && styles.multiline,

@@ -66,18 +66,16 @@ export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
           onPress={() => swiped.current || router.navigate(`/study/${study.id}`)}
           style={styles.main}
         >
-          <View style={styles.words}>
-            <AppText size="large">{name}</AppText>
-            <View style={layout.wrap}>
-              <StateTag state={study.state} />
-              <AppText size="small" colour="softInk">
-                {t(`method.${study.method}.name`)}
-              </AppText>
-            </View>
+          <AppText size="large">{name}</AppText>
+          <View style={layout.wrap}>
+            <StateTag state={study.state} />
+            <AppText size="small" colour="softInk">
+              {t(`method.${study.method}.name`)}
+            </AppText>
+            <AppText colour="softInk" style={styles.count}>
+              {t("list.progress", { n: study.counted, target: study.targetPanelists })}
+            </AppText>
           </View>
-          <AppText colour="softInk">
-            {t("list.progress", { n: study.counted, target: study.targetPanelists })}
-          </AppText>
         </Tappable>
         <IconAction
           icon="dots-vertical"
@@ -93,16 +91,8 @@ export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
 const styles = StyleSheet.create({
   frame: { borderRadius: CORNER },
   row: { flexDirection: "row", alignItems: "center", paddingRight: 4 },
-  main: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
-    paddingLeft: 16,
-    paddingRight: 8,
-    paddingVertical: 12,
-  },
-  words: { flex: 1, gap: 4 },
+  main: { flex: 1, gap: 4, paddingLeft: 16, paddingRight: 8, paddingVertical: 12 },
+  count: { marginLeft: "auto" },
   actions: { flexDirection: "row" },
   action: { width: 88, alignItems: "center", justifyContent: "center" },
 });

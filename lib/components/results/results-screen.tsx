@@ -55,7 +55,7 @@ export function ResultsScreen({ record }: StudyScreenProps) {
         <AppText bold size="title" level={2}>
           {headline}
         </AppText>
-        <AppText>{explanation.join("")}</AppText>
+        <AppText>{explanation.join("\n")}</AppText>
         {cautions.map((caution) => (
           <Callout key={caution.key} text={phrase(caution)} />
         ))}

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import equal from "fast-deep-equal";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,7 +5,7 @@ import { useLeaveGuard } from "@/lib/hooks/use-leave-guard";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { changesTrays, settle, studyProblems } from "@/lib/methods/setup";
 import type { Response, Study } from "@/lib/methods/table";
-import { duplicateStudy, saveStudy } from "@/lib/state/study-thunks";
+import { saveStudy } from "@/lib/state/study-thunks";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
 import { Page } from "../basics/page";
@@ -20,9 +19,11 @@ interface Props {
   responses: readonly Response[];
   isNew?: boolean;
   onSaved: () => void;
+  /** Offered where responses have locked the study. */
+  onDuplicate?: () => void;
 }
 
-export function StudyForm({ original, responses, isNew, onSaved }: Props) {
+export function StudyForm({ original, responses, isNew, onSaved, onDuplicate }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [study, setStudy] = useState(original);
@@ -49,14 +50,9 @@ export function StudyForm({ original, responses, isNew, onSaved }: Props) {
   async function save() {
     setChecked(true);
     if (problems.some(({ refused }) => refused)) return;
-    if (changesTrays(original, settled())) setQuestion("trays");
+    if (!isNew && changesTrays(original, settled())) setQuestion("trays");
     else if (problems.length > 0) setQuestion("draft");
     else await store();
-  }
-
-  async function editCopy() {
-    const id = await dispatch(duplicateStudy(original.id));
-    if (id !== null) router.replace(`/study/${id}/edit`);
   }
 
   return (
@@ -79,7 +75,7 @@ export function StudyForm({ original, responses, isNew, onSaved }: Props) {
             look="outlined"
             icon="content-copy"
             label={t("setup.duplicateToChange")}
-            onPress={editCopy}
+            onPress={() => onDuplicate?.()}
           />
         </Callout>
       )}

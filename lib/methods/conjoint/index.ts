@@ -98,7 +98,7 @@ function report({ config }: StudyWith<ConjointConfig>, counted: Served<ConjointA
         hint: "result-part-worths",
         axis: { title: say("conjoint.axis"), min: 0, max: 100 },
         rows: factors.map(({ name }, factor) => ({ label: name, values: [importance[factor]] })),
-        digits: 1,
+        digits: [1],
         unit: "%",
       },
     ],

@@ -118,7 +118,7 @@ export function oneSidedReport(task: Task, study: DiscriminationStudy, counted: 
           { label: say("discrimination.correct"), values: [correct] },
           { label: say("discrimination.wrong"), values: [n - correct] },
         ],
-        digits: 0,
+        digits: [0],
         marker: marker && { ...marker, firstRowOnly: true },
       },
     ],

@@ -74,7 +74,7 @@ export function twoSidedReport(task: Task, study: DiscriminationStudy, counted: 
         title: say(undecided > 0 ? "discrimination.splitVoteChart" : "discrimination.voteChart"),
         axis: { title: say("axis.people"), min: 0, max: n },
         rows: samples.map(({ label }, sample) => ({ label, values: [votes[sample]] })),
-        digits: 0,
+        digits: [0],
         marker: criticalMarker(judged, alpha, "discrimination.twoSided.marker"),
       },
     ],

@@ -71,7 +71,7 @@ function report({ alpha, samples }: CommonStudy, counted: Served<MatchingAnswers
           label: say("matching.right", { n: right }),
           values: [seen, n * chance],
         })),
-        digits: 1,
+        digits: [0, 1],
       },
     ],
     figures: [

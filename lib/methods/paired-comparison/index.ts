@@ -70,7 +70,7 @@ function report(
         hint: "result-preference-scale",
         axis: { title: say("pairedComparison.axis"), min: -reach, max: reach },
         rows: samples.map(({ label }, sample) => ({ label, values: [preferences[sample]] })),
-        digits: 2,
+        digits: [2],
       },
     ],
     tables: [...judged.tables, anovaTable(sources, error, total)],

@@ -52,7 +52,7 @@ function report(
         title: say("ranking.chart"),
         axis: { title: say("ranking.axis"), min: 0, max: counted.length * samples.length },
         rows: samples.map(({ label }, sample) => ({ label, values: [rankSums[sample]] })),
-        digits: 0,
+        digits: [0],
       },
     ],
     figures: [

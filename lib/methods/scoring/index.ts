@@ -64,7 +64,7 @@ function report(study: StudyWith<ScoringConfig>, counted: Served<RatingAnswers>[
           max: Math.max(0, config.max),
         },
         rows: samples.map(({ label }, sample) => ({ label, values: [means[sample]] })),
-        digits: 2,
+        digits: [2],
       },
     ],
     tables: [

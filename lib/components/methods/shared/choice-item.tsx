@@ -35,6 +35,7 @@ interface Props extends Omit<ItemCardProps, "answered"> {
 }
 
 const GAP = 4;
+const ROOM_FOR_BODY_TEXT = 80;
 const PAGE_AND_CARD_PADDING = 56;
 
 /** A question answered by one of a row of steps. A tap redraws only the question that it answers. */
@@ -52,6 +53,7 @@ export const ChoiceItem = memo(function ChoiceItem({
   const lines = worded
     ? 1
     : Math.ceil((steps.length * (TOUCH_SIZE * fontScale + GAP) - GAP) / room);
+  const wordSize = room / steps.length / fontScale < ROOM_FOR_BODY_TEXT ? "small" : "body";
   const perLine = Math.ceil(steps.length / lines);
   return (
     <ItemCard {...card} answered={mark !== null}>
@@ -71,7 +73,7 @@ export const ChoiceItem = memo(function ChoiceItem({
               <AppText
                 centred
                 bold={!worded}
-                size={worded ? "small" : "large"}
+                size={worded ? wordSize : "large"}
                 colour={choiceInk(step.mark === mark, card.clashes)}
               >
                 {step.text}

@@ -33,6 +33,7 @@ export function Choice({
   return (
     <Tappable
       role="radio"
+      hitSlop={2}
       aria-label={label}
       aria-checked={chosen}
       onPress={onPress}
