@@ -1,0 +1,76 @@
+import { parse } from "papaparse";
+import { METHOD_IDS } from "@/lib/methods/table";
+import { reading } from "@/test/support/reading";
+import { correctRecord, readyStudy, tastingRecord } from "@/test/support/studies";
+import { responsesCsv, servingCsv } from "./csv";
+import { fileName } from "./file-name";
+import { servingPage } from "./serving-page";
+
+const rowsOf = (csv) => parse(csv, { header: true, skipEmptyLines: true, delimiter: "," }).data;
+const csvOf = ({ study, responses }, withExcluded = false) =>
+  responsesCsv(study, responses, withExcluded);
+const HOSTILE = { name: '<b>"a,b"/[1]', samples: ["=1+1", "<script>"] };
+
+test.each(METHOD_IDS)("a %s CSV has a BOM, CRLF and a cell under every heading", (method) => {
+  const csv = csvOf(tastingRecord(readyStudy(method), 3));
+  expect(csv).toMatch(/^\uFEFFstudy,panelist,[^\n]+\r\n/);
+  expect(csv).not.toMatch(/undefined|NaN|[^\r]\n/);
+  expect(new Set(parse(csv, { skipEmptyLines: true }).data.map((row) => row.length)).size).toBe(1);
+});
+
+test.each(["=1+1", "+1", "-1", "@a", "＝1", "＋1", "－1", "＠a", "\t1", "\r1", "=1\n2"])(
+  "%j stays text in a spreadsheet",
+  (comment) => {
+    const record = correctRecord(readyStudy("triangle"), 1, 1);
+    record.responses[0].comment = comment;
+    expect(rowsOf(csvOf(record))[0].comment).toBe(`'${comment}`);
+  },
+);
+
+test("a score of −3 stays a number", () => {
+  expect(csvOf(tastingRecord(readyStudy("sd"), 1, { taste: () => 0, noise: 0 }))).toContain(
+    ",-3\r\n",
+  );
+});
+
+test("excluded responses are left out unless asked for, and then marked", () => {
+  const record = correctRecord(readyStudy("triangle"), 1, 2);
+  Object.assign(record.responses[1], { excluded: true, excludeReason: "かぜ", panelistLabel: "" });
+  expect(rowsOf(csvOf(record))).toMatchObject([{ panelist: "P01", correct: "1" }]);
+  expect(rowsOf(csvOf(record, true))).toMatchObject([
+    { excluded: "0" },
+    { panelist: "#2", correct: "0", excluded: "1", exclude_reason: "かぜ" },
+  ]);
+  expect(reading(record)).toContain("#2（トレイ 2）：かぜ");
+});
+
+test("the serving CSV has a row for each cup", () => {
+  const rows = rowsOf(servingCsv(readyStudy("duo_trio", HOSTILE)));
+  expect(rows).toHaveLength(36);
+  expect(rows[0]).toMatchObject({ study: HOSTILE.name, tray: "1", position: "1", code: "R" });
+  expect(new Set(rows.map(({ sample }) => sample))).toEqual(new Set(["'=1+1", "<script>"]));
+});
+
+test("users' text is never markup on paper", () => {
+  const page = servingPage(readyStudy("triangle", HOSTILE));
+  expect(page).not.toMatch(/<script>|<b>"a/);
+  expect(page).toContain("&#60;b&#62;&#34;a,b&#34;/[1]");
+});
+
+test("the summary gives the key from every code to its sample", () => {
+  const record = correctRecord(readyStudy("triangle", { config: { codes: "perCup" } }), 8, 12);
+  const keyLines = reading(record)
+    .split("\r\n")
+    .filter((line) => /^[AB] .* \| 18$/.test(line));
+  for (const { code, sample } of record.study.trays.flatMap(({ cups }) => cups))
+    expect(keyLines[sample]).toContain(code);
+});
+
+test.each([
+  [HOSTILE.name, "b_a,b_1_回答.csv"],
+  ["../..", "回答.csv"],
+  ["50% #1|a\nb", "50_1_a_b_回答.csv"],
+  ["🍙".repeat(60), `${"🍙".repeat(50)}_回答.csv`],
+])("a study named %j is saved as %s", (title, name) =>
+  expect(fileName(title, "回答", "csv")).toBe(name),
+);

@@ -1,0 +1,65 @@
+import { memoryRepositories } from "@/test/support/repositories";
+import { testStore } from "@/test/support/store";
+import { endLockout, setPin, tryPin } from "./pin-thunks";
+
+let stored;
+let app;
+
+const tryEach = (...pins) => Promise.all(pins.map((pin) => app.dispatch(tryPin(pin))));
+const FIVE_WRONG = ["0000", "0001", "0002", "0003", "0004"];
+
+beforeEach(async () => {
+  stored = await memoryRepositories();
+  app = await testStore(stored);
+  await app.dispatch(setPin("2580"));
+});
+
+test("the PIN is stored only as a salted hash", async () => {
+  const first = await stored.pin.load();
+  await app.dispatch(setPin("2580"));
+  expect(first.hash).toMatch(/^[0-9a-f]{64}$/);
+  expect((await stored.pin.load()).hash).not.toBe(first.hash);
+});
+
+test("the fifth wrong try shuts input for 30 seconds, even to the right PIN and to tries made at once", async () => {
+  expect(await tryEach(...FIVE_WRONG, "2580")).toEqual([
+    ...FIVE_WRONG.map(() => "wrong"),
+    "blocked",
+  ]);
+  app.clock.uptime = 29_999;
+  await app.dispatch(endLockout());
+  expect(await tryEach("2580")).toEqual(["blocked"]);
+  app.clock.uptime = 30_000;
+  expect(await tryEach("0000", "2580")).toEqual(["wrong", "right"]);
+});
+
+test("a right fifth try opens, and starts the count again", async () => {
+  expect(
+    (await tryEach(...FIVE_WRONG.slice(1), "2580", ...FIVE_WRONG.slice(1), "2580")).filter(
+      (outcome) => outcome === "right",
+    ),
+  ).toHaveLength(2);
+});
+
+test("a restart forgets no wrong try and shortens no lockout, but does not repeat one that is over", async () => {
+  await tryEach(...FIVE_WRONG.slice(1));
+  app = await testStore(stored);
+  await tryEach("0000");
+  app = await testStore(stored);
+  expect(await tryEach("2580")).toEqual(["blocked"]);
+  app.clock.uptime = 30_000;
+  await app.dispatch(endLockout());
+  app = await testStore(stored);
+  expect(await tryEach("2580")).toEqual(["right"]);
+});
+
+test("a try that cannot be recorded is not judged", async () => {
+  stored.failNextWrite();
+  expect(await tryEach("2580")).toEqual(["failed"]);
+  expect(app.device.toast).toHaveBeenCalledTimes(1);
+});
+
+test("no store opens while the lock cannot be read", async () => {
+  stored.pin.load = () => Promise.reject(new Error("Keychain unavailable"));
+  await expect(testStore(stored)).rejects.toThrow("Keychain unavailable");
+});

@@ -1,0 +1,195 @@
+import { assert, asyncProperty, constantFrom, nat } from "fast-check";
+import { responsesCsv } from "@/lib/export/csv";
+import { servingPage } from "@/lib/export/serving-page";
+import { METHOD_IDS, methodOf } from "@/lib/methods/table";
+import { SEEDED } from "@/test/support/properties";
+import { reading } from "@/test/support/reading";
+import { memoryRepositories, sqlRepositories } from "@/test/support/repositories";
+import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";
+import { createBackup, restoreBackup } from "./backup";
+import { BackupRefused, backupText } from "./backup-file";
+
+const RECORDS = METHOD_IDS.map((method) =>
+  tastingRecord(readyStudy(method, { targetPanelists: 4 }), 3),
+);
+const TEXT = backupText(RECORDS, NOW);
+const ignore = () => undefined;
+const restore = ({ studies }, file) => restoreBackup(studies, Buffer.from(file), ignore);
+const loadAll = async ({ studies }) =>
+  Promise.all((await studies.list()).reverse().map(({ id }) => studies.load(id)));
+
+function edited(change) {
+  const file = JSON.parse(TEXT);
+  change(file, (method) => file.studies[METHOD_IDS.indexOf(method)]);
+  return JSON.stringify(file);
+}
+
+test("backup, delete all and restore give identical results for all eleven methods", async () => {
+  const stored = await sqlRepositories();
+  await stored.studies.addAll(RECORDS, ignore);
+  await stored.pin.update(() => ({
+    salt: "secret-salt",
+    hash: "secret-hash",
+    failures: 0,
+    lock: null,
+  }));
+  const { text } = await createBackup(stored.studies, NOW, ignore);
+  await stored.eraseAll();
+  expect(await restore(stored, text)).toEqual({ added: 11, copied: 0, skipped: 0 });
+  expect(await loadAll(stored)).toEqual(RECORDS);
+  expect((await loadAll(stored)).map(reading)).toEqual(RECORDS.map(reading));
+  expect(text).not.toContain("secret");
+});
+
+test("a BOM, CRLF, indenting and the order of keys make no difference", async () => {
+  const stored = await sqlRepositories();
+  await restore(stored, TEXT);
+  const reversed = (_, value) =>
+    value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+  const resaved = `\uFEFF${JSON.stringify(JSON.parse(TEXT), reversed, 2).replaceAll("\n", "\r\n")}\r\n`;
+  expect(await restore(stored, resaved)).toEqual({ added: 0, copied: 0, skipped: 11 });
+});
+
+test("a study that differs arrives as a copy, once, and overwrites nothing", async () => {
+  const stored = await sqlRepositories();
+  await restore(stored, TEXT);
+  const changed = edited((_, of) => of("triangle").responses.pop());
+  expect(await restore(stored, changed)).toEqual({ added: 0, copied: 1, skipped: 10 });
+  expect(await restore(stored, changed)).toEqual({ added: 0, copied: 0, skipped: 11 });
+  const all = await loadAll(stored);
+  expect(all.slice(0, 11)).toEqual(RECORDS);
+  expect([all[11].study.name, all[11].responses.length]).toEqual(["しょうゆの比較（復元）", 2]);
+});
+
+test("a damaged study is named and left out of a backup, and its restored self arrives as a copy", async () => {
+  const stored = await sqlRepositories();
+  await restore(stored, TEXT);
+  await stored.connection.execAsync("UPDATE studies SET body = '' WHERE method = 'sd'");
+  const { text, unreadable } = await createBackup(stored.studies, NOW, ignore);
+  expect([JSON.parse(text).studies.length, unreadable]).toEqual([10, ["しょうゆの比較"]]);
+  expect(await restore(stored, TEXT)).toEqual({ added: 0, copied: 1, skipped: 10 });
+});
+
+const firstAnswers = (of, method) => of(method).responses[0].answers;
+const setAll = (marks, value) => Object.keys(marks).forEach((key) => (marks[key] = value));
+
+test.each([
+  ["a CSV", "study,panelist\r\n", "notBackup"],
+  ["an empty file", "", "notBackup"],
+  ["other JSON", '{"studies":[]}', "notBackup"],
+  [
+    "a file cut mid-character",
+    Buffer.from(TEXT).subarray(0, Buffer.from(TEXT).indexOf("現") + 1),
+    "cutOff",
+  ],
+  ["UTF-16", Buffer.from(`\uFEFF${TEXT}`, "utf16le"), "notUtf8"],
+  ["a newer version", edited((file) => (file.version = 2)), "newer"],
+  ["an unknown method", edited((_, of) => (of("qda").study.method = "tetrad")), "unknownStudy"],
+  [
+    "a cup of no sample",
+    edited((_, of) => (of("sd").study.trays[3].cups[0].sample = 9)),
+    "designFault",
+  ],
+  [
+    "confounded profiles",
+    edited((_, of) => of("conjoint").study.config.profiles.fill([0, 0])),
+    "designFault",
+  ],
+  [
+    "a code that is not on the tray",
+    edited((_, of) => (firstAnswers(of, "triangle").chosenCode = "000")),
+    "answersFault",
+  ],
+  [
+    "no preference where it is forbidden",
+    edited((_, of) => (firstAnswers(of, "paired_preference").chosenCode = null)),
+    "answersFault",
+  ],
+  [
+    "tied ranks",
+    edited((_, of) => setAll(firstAnswers(of, "ranking").rankByCode, 1)),
+    "answersFault",
+  ],
+  [
+    "a score off the scale",
+    edited((_, of) => setAll(firstAnswers(of, "scoring").values.score, 10)),
+    "answersFault",
+  ],
+  [
+    "a response twice",
+    edited((_, of) => of("qda").responses.push(of("qda").responses[0])),
+    "answersFault",
+  ],
+])("%s is refused by name and changes nothing", async (_, file, cause) => {
+  const stored = await memoryRepositories();
+  await expect(restore(stored, file)).rejects.toMatchObject({ reason: { key: `backup.${cause}` } });
+  expect(stored.writeCount()).toBe(0);
+});
+
+test("a restore whose write fails at any statement adds nothing", async () => {
+  const stored = await sqlRepositories();
+  for (let nth = 1; nth <= 3 * RECORDS.length + 1; nth++) {
+    stored.failWrite(nth);
+    await expect(restore(stored, TEXT)).rejects.toThrow("Disk full");
+    expect(await stored.studies.list()).toEqual([]);
+  }
+});
+
+describe("a damaged backup is either refused whole or usable whole", () => {
+  async function expectAllOrNothing(file) {
+    const stored = await memoryRepositories();
+    const outcome = await restore(stored, file).catch((error) => error);
+    if (outcome instanceof Error) {
+      expect(outcome).toBeInstanceOf(BackupRefused);
+      expect(stored.writeCount()).toBe(0);
+      return;
+    }
+    const records = await loadAll(stored);
+    expect(records).toHaveLength(JSON.parse(file).studies.length);
+    for (const record of records) {
+      const { study, responses } = record;
+      const sheets = study.trays.map((tray) => methodOf(study.method).sheet(study.config, tray));
+      const output =
+        reading(record) +
+        responsesCsv(study, responses, true) +
+        servingPage(study) +
+        JSON.stringify(sheets);
+      expect(output).not.toMatch(/NaN|Infinity|undefined/);
+    }
+  }
+
+  const placesIn = (value) =>
+    typeof value === "object" && value !== null
+      ? Object.keys(value).flatMap((key) => [[value, key], ...placesIn(value[key])])
+      : [];
+
+  test("with any value replaced or removed", () =>
+    assert(
+      asyncProperty(
+        constantFrom(...RECORDS),
+        nat(),
+        constantFrom(undefined, null, -1, 0, 1, 2, 1.5, 1e9, "", "412", "one", true, [], {}),
+        (record, place, value) => {
+          const file = JSON.parse(backupText([record], NOW));
+          const places = placesIn(file);
+          const [parent, key] = places[place % places.length];
+          if (value === undefined && Array.isArray(parent)) parent.splice(Number(key), 1);
+          else parent[key] = value;
+          return expectAllOrNothing(JSON.stringify(file));
+        },
+      ),
+      { ...SEEDED, numRuns: 3000 },
+    ));
+
+  test("with any byte changed, or cut off there", () =>
+    assert(
+      asyncProperty(nat(), nat(255), constantFrom("change", "cut"), (place, byte, damage) => {
+        const bytes = Buffer.from(TEXT);
+        bytes[place % bytes.length] = byte;
+        return expectAllOrNothing(
+          damage === "cut" ? bytes.subarray(0, place % bytes.length) : bytes,
+        );
+      }),
+      { ...SEEDED, numRuns: 200 },
+    ));
+});

@@ -1,0 +1,108 @@
+import { randomUUID } from "node:crypto";
+import { DEFAULT_SETTINGS } from "@/lib/storage/repositories";
+import { openRepositories } from "@/lib/storage/sql-repositories";
+import { openSqlJs } from "./sql-js";
+
+const copy = (value) => JSON.parse(JSON.stringify(value));
+
+/** Counts writes, and fails the one that it is told to. */
+function writeFaults() {
+  let writes = 0;
+  let failAt = 0;
+  return {
+    write() {
+      if (++writes === failAt) throw new Error("Disk full");
+    },
+    controls: {
+      failWrite: (nth) => (failAt = writes + nth),
+      failNextWrite: () => (failAt = writes + 1),
+      writeCount: () => writes,
+    },
+  };
+}
+
+function upsert(items, item) {
+  const index = items.findIndex(({ id }) => id === item.id);
+  items[index < 0 ? items.length : index] = copy(item);
+}
+
+export async function memoryRepositories() {
+  const { write, controls } = writeFaults();
+  const records = new Map();
+  let settings = DEFAULT_SETTINGS;
+  let pin = null;
+  const writing =
+    (change) =>
+    async (...args) => {
+      write();
+      return change(...args);
+    };
+
+  return {
+    ...controls,
+    studies: {
+      list: async () =>
+        [...records.values()]
+          .reverse()
+          .sort((a, b) => b.study.createdAt.localeCompare(a.study.createdAt))
+          .map(({ study: { id, name, method, state, targetPanelists }, responses }) => {
+            const counted = responses.filter(({ excluded }) => !excluded).length;
+            return { id, name, method, state, targetPanelists, counted };
+          }),
+      load: async (id) => copy(records.get(id) ?? null),
+      save: writing((study, session) => {
+        records.set(study.id, {
+          sessions: [],
+          responses: [],
+          ...records.get(study.id),
+          study: copy(study),
+        });
+        if (session) upsert(records.get(study.id).sessions, session);
+      }),
+      addAll: writing((added, onProgress) =>
+        added.forEach((record, index) => {
+          records.set(record.study.id, copy(record));
+          onProgress(index + 1, added.length);
+        }),
+      ),
+      remove: writing((id) => void records.delete(id)),
+    },
+    responses: {
+      save: writing((response) => upsert(records.get(response.studyId).responses, response)),
+      remove: writing((studyId, id) => {
+        const record = records.get(studyId);
+        record.responses = record.responses.filter((response) => response.id !== id);
+      }),
+    },
+    settings: { load: async () => settings, save: writing((next) => void (settings = copy(next))) },
+    pin: { load: async () => copy(pin), update: writing((change) => (pin = change(pin))) },
+    eraseAll: writing(() => {
+      records.clear();
+      settings = DEFAULT_SETTINGS;
+      pin = null;
+    }),
+  };
+}
+
+export function memoryVault(beforeWrite = () => undefined) {
+  const vault = {
+    text: null,
+    read: async () => vault.text,
+    async write(text) {
+      beforeWrite();
+      vault.text = text;
+    },
+    erase: async () => void (vault.text = null),
+  };
+  return vault;
+}
+
+/** The app's own repositories on real SQL. Every statement that changes anything, COMMIT included, counts as a write. */
+export async function sqlRepositories(bytes = undefined) {
+  const { write, controls } = writeFaults();
+  const connection = await openSqlJs(bytes);
+  const vault = memoryVault(write);
+  const repositories = await openRepositories(connection, vault, randomUUID);
+  connection.beforeStatement = (sql) => /^\s*(INSERT|DELETE|COMMIT)/.test(sql) && write();
+  return { ...repositories, ...controls, connection, vault };
+}
