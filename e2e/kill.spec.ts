@@ -1,0 +1,88 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { chromium } from "@playwright/test";
+import { seededDraw } from "@/lib/study/random";
+import { App, PIN } from "./support/app";
+import { storedDatabase } from "./support/database";
+import { expect, test, watchForFaults } from "./support/test";
+
+const KILLS = Number(process.env.KILLS ?? 5);
+const HAND_BACK_SHOWN = "hand-back shown";
+const LONGEST_DELAY_MS = 40;
+
+/** A panelist's turn from the locked screen, as the taps that each start a write. */
+function turn(app, label) {
+  return [
+    async () => (await app.typePin(PIN.slice(0, -1)), app.button(PIN.at(-1))),
+    async () => (
+      await app.fill({ "パネリストの番号や名前（任意）": label }),
+      app.button("回答を始める")
+    ),
+    async () => (await app.page.getByRole("radio").first().click(), app.button("回答を送信")),
+  ];
+}
+
+test(`killed at ${KILLS} seeded moments, the app reopens locked with every confirmed response`, async ({
+  baseURL,
+  launchOptions,
+}, testInfo) => {
+  test.setTimeout(60_000 + KILLS * 30_000);
+  const draw = seededDraw(2027, "kills");
+  const confirmed = new Set();
+  let label = "";
+
+  for (let round = 0; round <= KILLS; round++) {
+    const context = await chromium.launchPersistentContext(testInfo.outputPath("profile"), {
+      ...launchOptions,
+      baseURL,
+    });
+    const faults = watchForFaults(context);
+    const app = new App(context.pages()[0]);
+    const { page } = app;
+    page.on("console", (message) => message.text() === HAND_BACK_SHOWN && confirmed.add(label));
+    await page.addInitScript((signal) => {
+      let shown = false;
+      new MutationObserver(() => {
+        const shows = document.body?.textContent.includes("ご協力ありがとうございました");
+        if (shows && !shown) console.log(signal);
+        shown = shows;
+      }).observe(document, { subtree: true, childList: true, characterData: true });
+    }, HAND_BACK_SHOWN);
+
+    if (round === 0) {
+      await app.createTriangle(200);
+      await app.startSession();
+    } else {
+      await app.open();
+      await expect(app.heading("タブレットを実施者に返してください")).toBeVisible();
+      const { sql, responses } = await storedDatabase(page);
+      const labels = responses.map(({ panelistLabel }) => panelistLabel);
+      expect(await sql.getAllAsync("PRAGMA integrity_check")).toEqual([{ integrity_check: "ok" }]);
+      expect(labels).toEqual(expect.arrayContaining([...confirmed]));
+      expect(new Set(labels).size).toBe(labels.length);
+    }
+    expect(faults).toEqual([]);
+    if (round === KILLS) {
+      await context.close();
+      break;
+    }
+
+    // One whole turn, then a kill just after a tap of the next, most often Submit.
+    const fatalTap = Math.min(2, draw(5));
+    for (const prepare of turn(app, (label = `${round}-whole`)).slice(round === 0 ? 1 : 0))
+      await (await prepare()).click();
+    await expect.poll(() => confirmed.has(label)).toBe(true);
+    const taps = turn(app, (label = `${round}-cut`));
+    for (const prepare of taps.slice(0, fatalTap)) await (await prepare()).click();
+    const control = await taps[fatalTap]();
+    const { processInfo } = await (
+      await context.browser().newBrowserCDPSession()
+    ).send("SystemInfo.getProcessInfo");
+    const closed = context.waitForEvent("close");
+    await control.evaluate((button) => button.click());
+    await sleep(draw(LONGEST_DELAY_MS));
+    // The browser leads its own process group, so its renderers die in the same instant.
+    process.kill(-processInfo.find(({ type }) => type === "browser").id, "SIGKILL");
+    await closed;
+  }
+  expect(confirmed.size).toBeGreaterThanOrEqual(KILLS);
+});

@@ -1,0 +1,99 @@
+import { readFileSync } from "node:fs";
+import { storedDatabase } from "./support/database";
+import { SHOWCASE } from "./support/showcase";
+import { expect, test } from "./support/test";
+
+test("defaults and the theme outlive a restart and shape new studies", async ({ app, page }) => {
+  await app.open("/settings");
+  await app.row("有意水準").click();
+  await app.radio("1%").click();
+  await app.row("テーマ").click();
+  await app.radio("ダーク").click();
+  await app.row("予定人数").click();
+  await app.fill({ 予定人数: "0" });
+  await app.tap("保存");
+  await app.sees("1〜200の整数");
+  await app.fill({ 予定人数: "２４" });
+  await app.tap("保存");
+  await app.sees("24人");
+
+  await app.beginStudy("3点試験法");
+  await app.tap("詳細設定");
+  await expect(app.field("予定人数")).toHaveValue("24");
+  await expect(app.radio("1%")).toBeChecked();
+  await expect(page.getByRole("main")).toHaveCSS("background-color", "rgb(9, 9, 11)");
+});
+
+test("changing the PIN takes the current one, and resetting it deletes all data", async ({
+  app,
+}) => {
+  await app.createTriangle();
+  await app.startSession();
+  await app.endSession();
+  await app.open("/settings");
+  await app.row("PINを変更").click();
+  await app.typePin("9999");
+  await app.sees("PINが違います");
+  await app.typePin();
+  await app.sees("新しいPIN");
+  await app.typePin("1357");
+  await app.typePin("1357");
+  await app.sees("PINを保存しました");
+  await app.row("PINを変更").click();
+  await app.typePin();
+  await app.sees("PINが違います");
+  await app.typePin("1357");
+  await app.sees("新しいPIN");
+
+  await app.open("/settings");
+  await app.row("PINを忘れたとき").click();
+  await app.tap("すべて削除する");
+  await expect(app.row("PINを設定")).toBeVisible();
+  await app.tap("戻る");
+  await app.sees("試験はまだありません");
+});
+
+test("backup, delete all and restore bring back the same results for all eleven methods", async ({
+  app,
+  page,
+}) => {
+  async function allResults() {
+    const texts = [];
+    for (const { study } of SHOWCASE) {
+      await app.open(`/study/${study.id}/results`);
+      await app.sees("統計量");
+      texts.push(
+        await page.getByRole("heading", { level: 2 }).or(page.getByRole("table")).allInnerTexts(),
+      );
+    }
+    return texts;
+  }
+  await app.restore(SHOWCASE);
+  const before = await allResults();
+  await app.open("/settings");
+  const backup = await app.download(app.row("バックアップを書き出す"));
+  expect(JSON.parse(backup.text).studies).toEqual(SHOWCASE);
+  await app.tap("すべてのデータを削除");
+  await app.tap("すべて削除する");
+  await app.sees("すべてのデータを削除しました");
+  expect((await storedDatabase(page)).bytes.includes("しょうゆ")).toBe(false);
+
+  await app.chooseBackup(backup.text.slice(0, -9));
+  await app.sees("途中で切れている");
+  await app.tap("閉じる");
+  await app.chooseBackup(`\uFEFF${backup.text}`);
+  await app.sees("追加した試験：11件");
+  expect(await allResults()).toEqual(before);
+});
+
+test("the first release's backup restores", async ({ app }) => {
+  await app.open("/settings");
+  await app.chooseBackup(readFileSync("test/released/1.0.0/backup.json"));
+  await app.sees("追加した試験：11件");
+});
+
+test("the licences include the font's", async ({ app }) => {
+  await app.open("/settings/licences");
+  await app.row("@expo-google-fonts/biz-udpgothic").click();
+  await expect(app.page.getByRole("dialog")).toContainText("SIL OPEN FONT LICENSE");
+});

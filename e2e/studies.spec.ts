@@ -1,0 +1,137 @@
+import { correctRecord, readyStudy, tastingRecord } from "@/test/support/studies";
+import { failNextStatement } from "./support/database";
+import { expect, test } from "./support/test";
+
+const TWO_STUDIES = [
+  correctRecord(readyStudy("triangle", { name: "プリンA" }), 2, 3),
+  tastingRecord(readyStudy("sd", { name: "緑茶" }), 2),
+];
+
+test("the list shows method, state and count, and search ignores width and kana", async ({
+  app,
+  page,
+}) => {
+  await app.restore(TWO_STUDIES);
+  await app.open();
+  await expect(app.row("プリンA")).toHaveText(/実施中.*3点試験法.*3\/12人/);
+  await page.getByRole("searchbox").fill("ぷりんａ");
+  await expect(app.row("緑茶")).toBeHidden();
+  await expect(app.row("プリンA")).toBeVisible();
+  await page.getByRole("searchbox").fill("ようかん");
+  await app.sees("該当する試験がありません");
+});
+
+test("a swipe offers duplicate and delete, without opening the study", async ({ app, page }) => {
+  async function swipeAndTap(name, action) {
+    const { x, y, width, height } = await app.row(name).first().boundingBox();
+    await page.mouse.move(x + width - 50, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(x + width - 350, y + height / 2, { steps: 10 });
+    await page.mouse.up();
+    await page.getByText(action, { exact: true }).first().click();
+  }
+  await app.restore(TWO_STUDIES);
+  await app.open();
+  await swipeAndTap("緑茶", "複製");
+  await expect(app.row("緑茶（コピー）")).toHaveText(/準備完了.*0\/12人/);
+  await swipeAndTap("緑茶（コピー）", "削除");
+  await app.tap("削除する");
+  await expect(app.row("緑茶（コピー）")).toBeHidden();
+  await app.row("緑茶").click();
+  await expect(app.button("セッションを開始")).toBeVisible();
+});
+
+test("errors stand beside their fields; what is missing saves as a draft, and what is past a limit does not", async ({
+  app,
+  page,
+}) => {
+  await app.beginStudy("3点試験法");
+  await app.fill({ 試験名: "途中の試験", 試料A: "現行品", 予定人数: 201 });
+  await app.tap("保存");
+  await app.sees("1〜200の整数で入力してください");
+  await expect(app.field("試料B")).toHaveAttribute("aria-invalid", "true");
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  await app.fill({ 予定人数: " ３０ " });
+  await app.tap("保存");
+  await app.tap("下書きとして保存");
+  await expect(app.button("セッションを開始")).toBeDisabled();
+  await app.row("試験の設定").click();
+  await app.fill({ 試料B: "減塩品" });
+  await app.saveStudy();
+  await app.tap("戻る");
+  await expect(app.row("途中の試験")).toHaveText(/準備完了.*0\/30人/);
+});
+
+test("leaving with unsaved changes asks first, by the arrow or the browser's Back", async ({
+  app,
+  page,
+}) => {
+  await app.beginStudy("順位法");
+  await app.fill({ 試験名: "書きかけ" });
+  for (const leave of [() => app.tap("戻る"), () => page.goBack()]) {
+    await leave();
+    await app.tap("入力を続ける");
+    await expect(app.field("試験名")).toHaveValue("書きかけ");
+  }
+  await app.tap("戻る");
+  await app.tap("破棄する");
+  await expect(app.heading("手法を選ぶ")).toBeVisible();
+});
+
+test("a save that changes trays asks first, one that only adds trays does not, and a failed one keeps the form", async ({
+  app,
+  page,
+}) => {
+  await app.createTriangle(6);
+  await app.row("試験の設定").click();
+  await app.fill({ 予定人数: 12 });
+  await failNextStatement(page, "INSERT INTO studies");
+  await app.tap("保存");
+  await app.sees("保存に失敗しました");
+  await app.saveStudy();
+  await app.row("試験の設定").click();
+  await app.tap("試料Aのコードを作り直す");
+  await app.tap("保存");
+  await app.sees("トレイの内容が変わります");
+  await app.tap("変更して保存");
+  await app.row("提示表").click();
+  await expect(
+    page.getByRole("row", { name: /^A 現行品 \d{3}（9個）, \d{3}（9個） 18$/ }),
+  ).toBeVisible();
+});
+
+test("rows can be added up to the limit, and removing one keeps the others' text", async ({
+  app,
+}) => {
+  await app.beginStudy("配偶法");
+  for (let added = 0; added < 5; added++) await app.tap("試料を追加");
+  await expect(app.button("上限の8個です")).toBeDisabled();
+  await app.fill({ 試料A: "一", 試料B: "二", 試料C: "三" });
+  await app.tap("試料Bを削除");
+  await expect(app.field("試料B")).toHaveValue("三");
+});
+
+test("results are interim until the study is closed, and it can be reopened", async ({ app }) => {
+  await app.show(TWO_STUDIES[0], "results");
+  await expect(app.exactText("途中経過")).toBeVisible();
+  await app.open("/study/triangle-1");
+  await app.tap("試験を終了");
+  await app.row("結果").click();
+  await app.sees("統計量");
+  await expect(app.exactText("途中経過")).toBeHidden();
+  await app.tap("戻る");
+  await app.tap("試験を再開");
+  await expect(app.button("セッションを開始")).toBeEnabled();
+});
+
+test("a failed export toasts", async ({ app, page }) => {
+  await app.show(TWO_STUDIES[0], "export");
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error("Out of memory");
+    };
+  });
+  await app.tap("CSVを書き出す");
+  await expect(page.getByRole("alert")).toHaveText("書き出しに失敗しました");
+});

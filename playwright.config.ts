@@ -1,0 +1,22 @@
+import { defineConfig } from "@playwright/test";
+import { launchOptions } from "./scripts/chromium.cjs";
+
+const port = process.env.E2E_PORT ?? "4121";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 820, height: 1180 },
+    locale: "ja-JP",
+    timezoneId: "Asia/Tokyo",
+    actionTimeout: 30_000,
+    launchOptions: launchOptions(),
+  },
+  webServer: { command: "node scripts/serve.mjs", port: Number(port), env: { PORT: port } },
+});
