@@ -22,7 +22,7 @@ void i18n.use(initReactI18next).init({
 export function phrase(wording: Wording): string {
   if (typeof wording !== "object") return String(wording);
   // i18next fills placeholders one after another, so a sample named "{{b}}" would be filled in too.
-  const template: string = i18n.t(wording.key, { skipInterpolation: true });
+  const template = String(i18n.getResource("ja", "translation", wording.key) ?? wording.key);
   return template.replace(/\{\{(\w+)\}\}/g, (placeholder, name: string) =>
     phrase(wording.values?.[name] ?? placeholder),
   );

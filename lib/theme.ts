@@ -1,4 +1,5 @@
 import { createContext, useContext } from "react";
+import { StyleSheet, type TextStyle } from "react-native";
 
 const LIGHT = {
   page: "#eeeef2",
@@ -35,10 +36,10 @@ const LIGHT = {
   ],
 };
 
-export type Palette = typeof LIGHT;
-export type Colour = Exclude<keyof Palette, "series">;
+type Colours = typeof LIGHT;
+export type Colour = Exclude<keyof Colours, "series">;
 
-const DARK: Palette = {
+const DARK: Colours = {
   page: "#09090b",
   surface: "#1a1a1f",
   hairline: "#34343b",
@@ -71,7 +72,14 @@ const DARK: Palette = {
   ],
 };
 
-export const PALETTES = { light: LIGHT, dark: DARK };
+/** Text styles are made once for each colour: a style written inline is parsed on every render. */
+function withInks(colours: Colours) {
+  const { series: _, ...plain } = colours;
+  const inks = Object.fromEntries(Object.entries(plain).map(([name, color]) => [name, { color }]));
+  return { ...colours, inks: StyleSheet.create(inks) as Record<Colour, TextStyle> };
+}
+
+export const PALETTES = { light: withInks(LIGHT), dark: withInks(DARK) };
 
 export const FONTS = { regular: "BIZUDPGothic_400Regular", bold: "BIZUDPGothic_700Bold" };
 export const CORNER = 8;
@@ -79,8 +87,8 @@ export const TOUCH_SIZE = 48;
 export const READABLE_WIDTH = 820;
 export const WIDE_WIDTH = 1180;
 
-export const PaletteContext = createContext(LIGHT);
+export const PaletteContext = createContext(PALETTES.light);
 
-export function usePalette(): Palette {
+export function usePalette() {
   return useContext(PaletteContext);
 }

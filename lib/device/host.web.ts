@@ -34,19 +34,24 @@ export function restartHost() {
   location.reload();
 }
 
+let interceptBack: ((event: Event) => void) | null = null;
+
+// Listeners on the window run in the order that they were added, and this must precede the router's.
+window.addEventListener("popstate", (event) => interceptBack?.(event));
+
 /** Until the result is called, closing the tab warns, and the browser's Back calls `onBack` in place of leaving. */
 export function holdPage(onBack: () => void): () => void {
-  const release = new AbortController();
   const here = { state: history.state as unknown, address: location.href };
-  const stay = (event: Event) => {
+  const warn = (event: Event) => event.preventDefault();
+  window.addEventListener("beforeunload", warn);
+  interceptBack = (event) => {
     // The router would reset its nested stack, which asks no screen before removing it.
     event.stopImmediatePropagation();
     history.pushState(here.state, "", here.address);
     onBack();
   };
-  window.addEventListener("popstate", stay, { capture: true, signal: release.signal });
-  window.addEventListener("beforeunload", (event) => event.preventDefault(), {
-    signal: release.signal,
-  });
-  return () => release.abort();
+  return () => {
+    window.removeEventListener("beforeunload", warn);
+    interceptBack = null;
+  };
 }

@@ -1,4 +1,4 @@
-import { useFocusEffect } from "expo-router";
+import { useFocusEffect, useIsFocused } from "expo-router";
 import { useCallback, useState } from "react";
 import type { OpenFault } from "@/lib/state/studies-slice";
 import { openStudy } from "@/lib/state/study-thunks";
@@ -7,8 +7,11 @@ import { useAppDispatch, useAppSelector } from "./use-store";
 /** Only one study is held in memory, so a screen takes its own back whenever it comes into view. */
 export function useOpenStudy(id: string) {
   const dispatch = useAppDispatch();
-  const record = useAppSelector(({ studies: { current } }) =>
-    current?.study.id === id ? current : null,
+  const inView = useIsFocused();
+  // A screen that another covers keeps what it had, so that no change pays for redrawing it.
+  const record = useAppSelector(
+    ({ studies: { current } }) => (current?.study.id === id ? current : null),
+    (before, after) => !inView || before === after,
   );
   const [fault, setFault] = useState<OpenFault | null>(null);
   const open = useCallback(() => void dispatch(openStudy(id)).then(setFault), [dispatch, id]);

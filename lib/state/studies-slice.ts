@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
+import equal from "fast-deep-equal";
 import type { Response, Study, StudyRecord } from "@/lib/methods/table";
 import type { StudySummary } from "@/lib/storage/repositories";
 import type { Session } from "@/lib/study/shapes";
@@ -25,7 +26,12 @@ export const studiesSlice = createSlice({
   initialState,
   reducers: {
     listRead(state, { payload }: PayloadAction<StudySummary[]>) {
-      state.list = payload;
+      // Unchanged rows keep their identity, so coming back to the list redraws only what changed.
+      const known = new Map(original(state).list?.map((summary) => [summary.id, summary]));
+      state.list = payload.map((summary) => {
+        const before = known.get(summary.id);
+        return before && equal(before, summary) ? before : summary;
+      });
     },
     studyOpened(state, { payload }: PayloadAction<StudyRecord>) {
       // Freezing each response here spares Immer a walk through up to 40,000 answers.

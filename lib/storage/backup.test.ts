@@ -61,14 +61,20 @@ test("a study that differs arrives as a copy, once, and overwrites nothing", asy
   expect([all[11].study.name, all[11].responses.length]).toEqual(["しょうゆの比較（復元）", 2]);
 });
 
-test("a damaged study is named and left out of a backup, and its restored self arrives as a copy", async () => {
-  const stored = await sqlRepositories();
-  await restore(stored, TEXT);
-  await stored.connection.execAsync("UPDATE studies SET body = '' WHERE method = 'sd'");
-  const { text, unreadable } = await createBackup(stored.studies, NOW, ignore);
-  expect([JSON.parse(text).studies.length, unreadable]).toEqual([10, ["しょうゆの比較"]]);
-  expect(await restore(stored, TEXT)).toEqual({ added: 0, copied: 1, skipped: 10 });
-});
+test.each([
+  "studies SET body = '' WHERE method = 'sd'",
+  "responses SET body = json_set(body, '$.answers.values.a1', json('{}')) WHERE study_id = 'sd-1'",
+])(
+  "a damaged study is named and left out of a backup, and its restored self arrives as a copy: %s",
+  async (damage) => {
+    const stored = await sqlRepositories();
+    await restore(stored, TEXT);
+    await stored.connection.execAsync(`UPDATE ${damage}`);
+    const { text, unreadable } = await createBackup(stored.studies, NOW, ignore);
+    expect([JSON.parse(text).studies.length, unreadable]).toEqual([10, ["しょうゆの比較"]]);
+    expect(await restore(stored, TEXT)).toEqual({ added: 0, copied: 1, skipped: 10 });
+  },
+);
 
 const firstAnswers = (of, method) => of(method).responses[0].answers;
 const setAll = (marks, value) => Object.keys(marks).forEach((key) => (marks[key] = value));

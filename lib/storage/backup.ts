@@ -1,6 +1,7 @@
 import equal from "fast-deep-equal";
 import { phrase } from "@/lib/i18n";
 import { logError } from "@/lib/log";
+import { recordFault } from "@/lib/methods/integrity";
 import type { StudyRecord } from "@/lib/methods/table";
 import { NAME_LENGTH } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
@@ -28,7 +29,8 @@ export async function createBackup(studies: Studies, now: string, onProgress: Pr
   const unreadable: string[] = [];
   for (const [index, { id, name }] of summaries.entries()) {
     const record = await loadIfReadable(studies, id);
-    if (record === "unreadable") unreadable.push(name);
+    // One study that a restore would refuse would make the whole file useless.
+    if (record === "unreadable" || (record && recordFault(record))) unreadable.push(name);
     else if (record) records.push(record);
     onProgress(index + 1, summaries.length);
   }

@@ -14,14 +14,11 @@ export const alphaShape = z.literal(ALPHAS);
 const codeShape = z.string().check(z.regex(/^[1-9]\d\d$/));
 
 /**
- * A number for each code. z.record would copy it key by key, and V8 backs an object
- * built from keys like "873" with an array that long: tens of MB for a large study.
+ * A number for each code; the method checks the numbers against the tray. z.record would copy it
+ * key by key, and V8 backs an object built from keys like "873" with an array that long.
  */
 export const numbersByCodeShape = z.custom<Record<string, number>>(
-  (value: unknown) =>
-    typeof value === "object" &&
-    value !== null &&
-    Object.values(value).every((entry) => typeof entry === "number"),
+  (value: unknown) => typeof value === "object" && value !== null,
 );
 
 const sampleShape = z.object({ id: idShape, label: z.string(), codes: z.array(codeShape) });

@@ -14,7 +14,7 @@ jest.mock("react-native-simple-toast", () => ({
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+jest.mock("expo-font", () => ({ loadAsync: async () => undefined }));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: async () => mockTablet().database }));
 
 jest.mock("expo-keep-awake", () => ({

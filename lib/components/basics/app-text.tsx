@@ -27,7 +27,7 @@ export function AppText({
         styles[size],
         bold ? styles.bold : styles.regular,
         centred && styles.centred,
-        { color: palette[colour] },
+        palette.inks[colour],
         style,
       ]}
       {...rest}

@@ -1,7 +1,7 @@
 import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
-} from "@react-native-vector-icons/material-design-icons";
+} from "@react-native-vector-icons/material-design-icons/static";
 import { usePalette, type Colour } from "@/lib/theme";
 
 export type IconName = MaterialDesignIconsIconName;

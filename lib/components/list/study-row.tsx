@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, useRef } from "react";
+import { memo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -29,27 +29,29 @@ export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
   const palette = usePalette();
   // In a browser, letting go of a swipe also clicks the row.
   const swiped = useRef(false);
+  const [everSwiped, setEverSwiped] = useState(false);
   const name = study.name || t("list.untitled");
 
   // The menu offers the same actions to keyboards and screen readers.
   const swipeActions = (_: unknown, __: unknown, row: SwipeableMethods) => (
     <View aria-hidden style={styles.actions}>
-      {SWIPE_ACTIONS.map(({ action, icon, ink, wash }) => (
-        <Tappable
-          key={action}
-          tabIndex={-1}
-          onPress={() => {
-            row.close();
-            return onAction(action, study);
-          }}
-          style={[styles.action, { backgroundColor: palette[wash] }]}
-        >
-          <Icon name={icon} colour={ink} />
-          <AppText size="small" colour={ink}>
-            {t(`common.${action}`)}
-          </AppText>
-        </Tappable>
-      ))}
+      {everSwiped &&
+        SWIPE_ACTIONS.map(({ action, icon, ink, wash }) => (
+          <Tappable
+            key={action}
+            tabIndex={-1}
+            onPress={() => {
+              row.close();
+              return onAction(action, study);
+            }}
+            style={[styles.action, { backgroundColor: palette[wash] }]}
+          >
+            <Icon name={icon} colour={ink} />
+            <AppText size="small" colour={ink}>
+              {t(`common.${action}`)}
+            </AppText>
+          </Tappable>
+        ))}
     </View>
   );
 
@@ -57,7 +59,10 @@ export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
     <Swipeable
       overshootRight={false}
       renderRightActions={swipeActions}
-      onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableOpenStartDrag={() => {
+        swiped.current = true;
+        setEverSwiped(true);
+      }}
       onSwipeableClose={() => (swiped.current = false)}
       containerStyle={styles.frame}
     >
@@ -93,6 +98,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingRight: 4 },
   main: { flex: 1, gap: 4, paddingLeft: 16, paddingRight: 8, paddingVertical: 12 },
   count: { marginLeft: "auto" },
-  actions: { flexDirection: "row" },
-  action: { width: 88, alignItems: "center", justifyContent: "center" },
+  actions: { flexDirection: "row", width: 176 },
+  action: { flex: 1, alignItems: "center", justifyContent: "center" },
 });

@@ -1,8 +1,10 @@
 import { router } from "expo-router";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { phrase } from "@/lib/i18n";
 import { selectReport } from "@/lib/state/selectors";
+import type { Table } from "@/lib/study/report";
 import { AppText } from "../basics/app-text";
 import { IconAction } from "../basics/button";
 import { Callout, Tag } from "../basics/callout";
@@ -15,12 +17,15 @@ import { HintButton } from "../hints/hint-button";
 import type { StudyScreenProps } from "../shell/study-route";
 
 const TWO_COLUMN_WIDTH = 1000;
+const NO_TABLES: Table[] = [];
 
 export function ResultsScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const { study } = record;
   const { verdict, interim, conclusion, cautions, charts, figures, tables } = selectReport(record);
+  // The details are below the fold, so they are drawn after the conclusion has appeared.
+  const laterTables = useDeferredValue(tables, NO_TABLES);
   const [headline, ...explanation] = conclusion.map(phrase);
   // A line chart needs the whole width for its labels.
   const sideBySide =
@@ -81,7 +86,7 @@ export function ResultsScreen({ record }: StudyScreenProps) {
           </Section>
         </View>
       </View>
-      {tables.map((table, index) => (
+      {laterTables.map((table, index) => (
         <DataTable key={index} table={table} />
       ))}
     </Page>

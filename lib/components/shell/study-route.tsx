@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
-import type { ComponentType } from "react";
+import { useMemo, type ComponentType } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { useOpenStudy } from "@/lib/hooks/use-open-study";
@@ -26,8 +26,9 @@ export function StudyRoute({ screen: Screen, allowsDraft }: Props) {
   const palette = usePalette();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record, fault, retry } = useOpenStudy(id);
+  const screen = useMemo(() => record && <Screen record={record} />, [Screen, record]);
   if (record?.study.state === "draft" && !allowsDraft) return <Redirect href={`/study/${id}`} />;
-  if (record) return <Screen record={record} />;
+  if (screen) return screen;
   return (
     <Page title={t("detail.title")}>
       {fault ? (

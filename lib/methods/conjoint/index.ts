@@ -15,7 +15,7 @@ import {
   numbersByCodeShape,
   type StudyWith,
 } from "@/lib/study/shapes";
-import { marksByCode, marksBySample, marksFit } from "../shared/marks-by-code";
+import { marksByCode, marksFit, unblinder } from "../shared/marks-by-code";
 import { conjointDesign, isOrthogonal, type Profile } from "./design";
 
 export const FACTORS: Bounds = { min: 2, max: 6 };
@@ -56,7 +56,7 @@ const featuresOf = ({ factors }: ConjointConfig, profile: Profile) =>
   }));
 
 const ratingsOf = ({ response, tray }: Served<ConjointAnswers>) =>
-  marksBySample(tray, response.answers.ratings);
+  unblinder(tray)(response.answers.ratings);
 
 function report({ config }: StudyWith<ConjointConfig>, counted: Served<ConjointAnswers>[]): Report {
   const { factors } = config;

@@ -7,7 +7,7 @@ import { dealOneCupEach } from "@/lib/study/orders";
 import { checkText } from "@/lib/study/problems";
 import type { Figure, Report } from "@/lib/study/report";
 import { numbersByCodeShape, type StudyWith } from "@/lib/study/shapes";
-import { marksByCode, marksBySample, marksFit } from "../shared/marks-by-code";
+import { marksByCode, marksFit, unblinder } from "../shared/marks-by-code";
 import { gapsBeyond, samplesConclusion } from "../shared/verdicts";
 
 const configShape = z.object({ criterion: z.string() });
@@ -23,7 +23,7 @@ export interface RankingView {
 }
 
 const ranksOf = ({ response, tray }: Served<RankingAnswers>) =>
-  marksBySample(tray, response.answers.rankByCode);
+  unblinder(tray)(response.answers.rankByCode);
 
 function report(
   { alpha, samples, config }: StudyWith<RankingConfig>,

@@ -16,9 +16,15 @@ export function marksFit(tray: Tray, marks: MarksByCode | undefined, bounds: Bou
   );
 }
 
-/** Undoes the blinding: the marks in the order of the study's samples. */
-export function marksBySample({ cups }: Tray, marks: MarksByCode): number[] {
-  const row = new Array<number>(cups.length);
-  for (const { code, sample } of cups) row[sample] = marks[code];
-  return row;
+/** Undoes a tray's blinding: gives a function from its marks to the same in the order of the study's samples. */
+export function unblinder({ cups }: Tray): (marks: MarksByCode) => number[] {
+  // Engines keep keys like "873" as numbers, and find them several times faster when asked that way.
+  const codes = new Array<number>(cups.length);
+  for (const { code, sample } of cups) codes[sample] = Number(code);
+  return (marks) =>
+    codes.map((code) => {
+      const mark = marks[code];
+      if (!Number.isInteger(mark)) throw new Error("A stored response lacks a mark");
+      return mark;
+    });
 }

@@ -7,7 +7,7 @@ import { say } from "@/lib/study/message";
 import type { Method, Served } from "@/lib/study/method";
 import { dealOneCupEach } from "@/lib/study/orders";
 import { numbersByCodeShape } from "@/lib/study/shapes";
-import { marksByCode, marksBySample, marksFit } from "./marks-by-code";
+import { marksByCode, marksFit, unblinder } from "./marks-by-code";
 
 // What scoring, SD and QDA share: every sample is rated on each of a set of scales.
 
@@ -70,9 +70,7 @@ export function ratingMethod<Config>(
       );
     },
     recap({ config, samples }, { response, tray }) {
-      const rows = scalesOf(config).map(({ id }) =>
-        marksBySample(tray, response.answers.values[id]),
-      );
+      const rows = scalesOf(config).map(({ id }) => unblinder(tray)(response.answers.values[id]));
       return samples.map(({ label }, sample) =>
         say("recap.entry", {
           name: label,
@@ -100,11 +98,11 @@ export function analyseScales(
   scales: readonly Scale[],
   counted: readonly Served<RatingAnswers>[],
 ): PanelAnova[] {
-  return scales.map(({ id }) =>
-    panelAnova(
-      counted.map(({ response, tray }) => marksBySample(tray, response.answers.values[id])),
-    ),
-  );
+  const sheets = counted.map(({ response, tray }) => {
+    const bySample = unblinder(tray);
+    return scales.map(({ id }) => bySample(response.answers.values[id]));
+  });
+  return scales.map((_, scale) => panelAnova(sheets.map((sheet) => sheet[scale])));
 }
 
 /** Tukey's HSD for each scale. They share one design, so the costly q is found once. */
