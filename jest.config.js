@@ -9,7 +9,7 @@ const plainNode = (displayName, testMatch) => ({
   transform: { "\\.[jt]sx?$": "babel-jest" },
 });
 
-const SHIPPED_AS_MODULES = "react-redux|immer|@reduxjs|@gorhom";
+const SHIPPED_AS_MODULES = "react-redux|immer|@reduxjs|@gorhom|@rn-primitives";
 
 const tablet = (platform) => ({
   displayName: platform,

@@ -4,7 +4,11 @@ import { launchOptions } from "./scripts/chromium.cjs";
 const port = process.env.E2E_PORT ?? "4121";
 
 export default defineConfig({
-  testDir: "e2e",
+  projects: [
+    { name: "tests", testDir: "e2e" },
+    { name: "screenshots", testDir: "e2e", testMatch: "screenshots.ts" },
+    { name: "bench", testDir: "bench", testMatch: "screens.ts", workers: 1, timeout: 900_000 },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   timeout: 180_000,

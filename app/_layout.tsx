@@ -1,4 +1,5 @@
 import "@/lib/i18n";
+import { PortalHost } from "@rn-primitives/portal";
 import { Stack } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
@@ -33,6 +34,7 @@ function App() {
       <CrashGuard>
         <Routes />
       </CrashGuard>
+      <PortalHost />
     </Themed>
   );
 }

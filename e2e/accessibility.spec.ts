@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import { PIN } from "./support/app";
 import { expect, test } from "./support/test";
 import { tour } from "./support/tour";

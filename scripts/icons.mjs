@@ -18,6 +18,7 @@ const IMAGES = [
     view: 100,
     background: "#aa33ff",
   },
+  { path: "public/icon.png", size: 512, view: 100, background: "#aa33ff" },
 ];
 
 const browser = await chromium.launch(launchOptions());

@@ -4,10 +4,10 @@ import { fileURLToPath } from "node:url";
 export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 
 /** Runs a command in the project's root, and ends this process if it fails. */
-export function run(command, args, env = {}) {
+export function run(command, args, { env = {}, stdio = "inherit" } = {}) {
   const { status } = spawnSync(command, args, {
     cwd: ROOT,
-    stdio: "inherit",
+    stdio,
     shell: process.platform === "win32",
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
   });

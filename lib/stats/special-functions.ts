@@ -3,7 +3,7 @@ const MAX_TERMS = 2000;
 const LOG_SQRT_TWO_PI = 0.5 * Math.log(2 * Math.PI);
 
 /** Stirling's series, after stepping x up to where five terms reach double precision. */
-export function logGamma(x: number): number {
+function logGamma(x: number): number {
   let stepped = 1;
   for (; x < 15; x++) stepped *= x;
   const r = 1 / (x * x);

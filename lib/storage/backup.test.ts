@@ -41,12 +41,12 @@ test("backup, delete all and restore give identical results for all eleven metho
   expect(text).not.toContain("secret");
 });
 
-test("a BOM, CRLF, indenting and the order of keys make no difference", async () => {
+test("a BOM, CRLF, indenting, the order of keys and the time zone make no difference", async () => {
   const stored = await sqlRepositories();
   await restore(stored, TEXT);
   const reversed = (_, value) =>
     value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
-  const resaved = `\uFEFF${JSON.stringify(JSON.parse(TEXT), reversed, 2).replaceAll("\n", "\r\n")}\r\n`;
+  const resaved = `\uFEFF${JSON.stringify(JSON.parse(TEXT.replaceAll(NOW, "2027-01-06T10:00:00+09:00")), reversed, 2).replaceAll("\n", "\r\n")}\r\n`;
   expect(await restore(stored, resaved)).toEqual({ added: 0, copied: 0, skipped: 11 });
 });
 

@@ -9,7 +9,10 @@ export const listShape = <Item extends z.ZodMiniType>(item: Item, { max }: Bound
   z.array(item).check(z.maxLength(max));
 export const indexShape = z.int().check(z.gte(0));
 export const idShape = z.string().check(z.regex(/^[\w~-]{1,100}$/));
-export const timeShape = z.iso.datetime();
+export const timeShape = z.pipe(
+  z.iso.datetime({ offset: true }),
+  z.transform((time) => new Date(time).toISOString()),
+);
 export const alphaShape = z.literal(ALPHAS);
 const codeShape = z.string().check(z.regex(/^[1-9]\d\d$/));
 
@@ -69,7 +72,6 @@ export const commonResponseShape = z.object({
   submittedAt: timeShape,
 });
 
-export type Alpha = z.infer<typeof alphaShape>;
 export type Sample = z.infer<typeof sampleShape>;
 export type Tray = z.infer<typeof trayShape>;
 export type Cup = Tray["cups"][number];

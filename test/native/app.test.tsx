@@ -145,7 +145,6 @@ test("files go to the share sheet and the printer, and leave the cache with thei
   expect(printAsync.mock.calls[0][0].html).toContain("提示表：a/[1]");
   await press(screen.getByLabelText("用意するカップの説明"));
   await see(/提示表は印刷しておくと便利です/);
-  await press(screen.getByLabelText("閉じる"));
 
   await visit("/study/t/export");
   await tap("CSVを書き出す");
@@ -162,6 +161,23 @@ test("files go to the share sheet and the printer, and leave the cache with thei
   await press(await screen.findByLabelText("削除"));
   await tap("削除する");
   expect([...tablet.files.keys()].filter((uri) => uri.startsWith("cache"))).toEqual([]);
+});
+
+test("a study that breaks the leader's screen names nothing, and does not trap the tablet", async () => {
+  await restore([tastingRecord(readyStudy("triangle", { id: "t" }), 0)]);
+  await tablet.database.execAsync(
+    "UPDATE studies SET body = json_set(body, '$.trays[0].cups[0].sample', 9)",
+  );
+  await visit("/study/t");
+  await startSession();
+  console.error.mockImplementation(() => undefined);
+  await tap("中身を表示");
+  await see("画面を表示できませんでした");
+  console.error.mockReset();
+  expect(screen.queryByText(/しょうゆ|現行品|減塩品|Error/)).toBeNull();
+  expect(screen.queryByLabelText("戻る")).toBeNull();
+  await tap("セッションを終了");
+  expect(await see("セッションを開始")).toBeTruthy();
 });
 
 test("a lock that cannot be read is explained, never opened, and can be tried again", async () => {

@@ -84,7 +84,7 @@ export async function memoryRepositories() {
   };
 }
 
-export function memoryVault(beforeWrite = () => undefined) {
+function memoryVault(beforeWrite) {
   const vault = {
     text: null,
     read: async () => vault.text,

@@ -7,7 +7,7 @@ import { codesInOrder } from "@/lib/study/trays";
 
 export const NOW = "2027-01-06T01:00:00.000Z";
 
-export const LABELS = [
+const LABELS = [
   "現行品",
   "減塩品",
   "だし増量",

@@ -19,6 +19,7 @@ interface Props {
   icon?: IconName;
   large?: boolean;
   disabled?: boolean;
+  expanded?: boolean;
   style?: StyleProp<ViewStyle>;
   /** For a screen reader, where the label alone does not say what it acts on. */
   spokenLabel?: string;
@@ -31,6 +32,7 @@ export function Button({
   icon,
   large,
   disabled,
+  expanded,
   style,
   spokenLabel,
 }: Props) {
@@ -42,7 +44,8 @@ export function Button({
   };
   return (
     <Tappable
-      aria-label={spokenLabel}
+      aria-label={spokenLabel ?? label}
+      aria-expanded={expanded}
       disabled={disabled}
       onPress={onPress}
       style={[styles.button, large && styles.large, box, style]}

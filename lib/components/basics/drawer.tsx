@@ -1,38 +1,46 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { PropsWithChildren } from "react";
+import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
+import { createContext, useContext, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "./app-text";
 import { IconAction } from "./button";
 import { layout } from "./layout";
-import { BOTH_ORIENTATIONS } from "./prompt";
+import { Overlay } from "./overlay";
 
 const WIDEST = 720;
-const TALLEST_SHARE = 0.88;
+const TALLEST_CONTENT_SHARE = 0.75;
 
-/**
- * A bottom sheet, shown for as long as it is rendered. The Modal around it
- * keeps focus and screen readers inside, and gives it Back and Escape.
- */
-export function Drawer({
-  title,
-  onClose,
-  children,
-}: PropsWithChildren<{ title: string; onClose: () => void }>) {
+interface Props {
+  title: string;
+  onClose: () => void;
+}
+
+/** The library renders the handle itself, and passes it no props of ours. */
+const HeadingContext = createContext<Props>({ title: "", onClose: () => undefined });
+
+function Heading() {
   const { t } = useTranslation();
+  const { title, onClose } = useContext(HeadingContext);
+  return (
+    <View style={[styles.heading, { backgroundColor: usePalette().surface }]}>
+      <AppText bold size="large" level={2} numberOfLines={2} style={layout.fill}>
+        {title}
+      </AppText>
+      <IconAction icon="close" label={t("common.close")} onPress={onClose} />
+    </View>
+  );
+}
+
+/** A bottom sheet, shown for as long as it is rendered. Its heading drags it down; its content only scrolls. */
+export function Drawer({ title, onClose, children }: PropsWithChildren<Props>) {
   const palette = usePalette();
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      aria-label={title}
-      supportedOrientations={BOTH_ORIENTATIONS}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onDismiss={onClose}>
       <GestureHandlerRootView style={[layout.fill, { backgroundColor: palette.scrim }]}>
         <Pressable
           accessible={false}
@@ -40,35 +48,44 @@ export function Drawer({
           style={StyleSheet.absoluteFill}
           onPress={onClose}
         />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          onClose={onClose}
-          animationConfigs={{ duration: 180 }}
-          maxDynamicContentSize={height * TALLEST_SHARE}
-          handleComponent={null}
-          backgroundComponent={null}
-          style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
-        >
-          <BottomSheetScrollView style={[styles.sheet, { backgroundColor: palette.surface }]}>
-            <View style={styles.heading}>
-              <AppText bold size="large" level={2} style={layout.fill}>
-                {title}
-              </AppText>
-              <IconAction icon="close" label={t("common.close")} onPress={onClose} />
-            </View>
-            <View style={[styles.content, { paddingBottom: 16 + bottom }]}>{children}</View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <HeadingContext value={{ title, onClose }}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            enableOverDrag={false}
+            onClose={onClose}
+            animationConfigs={{ duration: 180 }}
+            handleComponent={Heading}
+            backgroundComponent={null}
+            style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
+          >
+            <BottomSheetView style={{ backgroundColor: palette.surface }}>
+              <ScrollView
+                tabIndex={0}
+                style={{ maxHeight: height * TALLEST_CONTENT_SHARE }}
+                contentContainerStyle={[styles.content, { paddingBottom: 16 + bottom }]}
+              >
+                {children}
+              </ScrollView>
+            </BottomSheetView>
+          </BottomSheet>
+        </HeadingContext>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: { borderTopLeftRadius: CORNER, borderTopRightRadius: CORNER },
-  heading: { flexDirection: "row", alignItems: "center", padding: 8, paddingLeft: 24 },
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: 8,
+    paddingLeft: 24,
+    borderTopLeftRadius: CORNER,
+    borderTopRightRadius: CORNER,
+  },
   content: { paddingHorizontal: 8 },
 });

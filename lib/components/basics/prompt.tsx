@@ -1,12 +1,11 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { usePalette } from "@/lib/theme";
 import { AppText } from "./app-text";
 import { Button } from "./button";
 import { layout, Surface } from "./layout";
-
-export const BOTH_ORIENTATIONS: ("portrait" | "landscape")[] = ["portrait", "landscape"];
+import { Overlay } from "./overlay";
 
 interface Props {
   title: string;
@@ -29,12 +28,7 @@ export function Prompt({
   const { t } = useTranslation();
   const palette = usePalette();
   return (
-    <Modal
-      transparent
-      aria-label={title}
-      supportedOrientations={BOTH_ORIENTATIONS}
-      onRequestClose={() => onClose?.()}
-    >
+    <Overlay title={title} onDismiss={() => onClose?.()}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[layout.fill, { backgroundColor: palette.scrim }]}
@@ -65,7 +59,7 @@ export function Prompt({
           </Surface>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path, Text } from "react-native-svg";
 import { phrase } from "@/lib/i18n";
 import { FONTS, usePalette } from "@/lib/theme";
@@ -7,7 +7,6 @@ import { along, ticksOf } from "./axis";
 import type { LinePlotProps } from "./lines";
 import { pathThrough, SeriesLine, type Point } from "./series-line";
 
-const FONT_SIZE = 14;
 const LARGEST_RADIUS = 240;
 const SMALLEST_RADIUS = 90;
 const LABEL_GAP = 14;
@@ -15,14 +14,16 @@ const LABEL_GAP = 14;
 /** The QDA radar. Where names would squeeze it, the spokes are numbered and a key follows. */
 export function Radar({ chart: { axis, scales, series }, width, focus }: LinePlotProps) {
   const palette = usePalette();
+  // SVG text does not follow the system's text size by itself.
+  const fontSize = 14 * useWindowDimensions().fontScale;
   const radiusBeside = (characters: number) =>
-    Math.min(LARGEST_RADIUS, width / 2 - LABEL_GAP - characters * FONT_SIZE);
+    Math.min(LARGEST_RADIUS, width / 2 - LABEL_GAP - characters * fontSize);
   const longestName = Math.max(...scales.map(({ name }) => name.length));
   const named =
     longestName <= 10 &&
     radiusBeside(longestName) >= SMALLEST_RADIUS * (scales.length > 12 ? 2 : 1);
   const radius = radiusBeside(named ? longestName : 2);
-  const centre: Point = [width / 2, radius + LABEL_GAP + 1.5 * FONT_SIZE];
+  const centre: Point = [width / 2, radius + LABEL_GAP + 1.5 * fontSize];
 
   const angleOf = (spoke: number) => (2 * Math.PI * spoke) / scales.length;
   const at = (spoke: number, distance: number): Point => [
@@ -44,7 +45,7 @@ export function Radar({ chart: { axis, scales, series }, width, focus }: LinePlo
 
   return (
     <>
-      <Svg width={width} height={lowest + LABEL_GAP + 1.5 * FONT_SIZE}>
+      <Svg width={width} height={lowest + LABEL_GAP + 1.5 * fontSize}>
         <Path d={grid.join("")} fill="none" stroke={palette.hairline} />
         {series.map(({ values }, index) => (
           <SeriesLine
@@ -60,7 +61,7 @@ export function Radar({ chart: { axis, scales, series }, width, focus }: LinePlo
             key={tick}
             x={centre[0] + 8}
             y={at(0, radius * along(axis, tick))[1] + 10}
-            fontSize={12}
+            fontSize={0.85 * fontSize}
             fontFamily={FONTS.regular}
             fill={palette.softInk}
           >
@@ -75,9 +76,9 @@ export function Radar({ chart: { axis, scales, series }, width, focus }: LinePlo
             <Text
               key={spoke}
               x={x}
-              y={y + FONT_SIZE * (0.35 - 0.4 * Math.cos(angleOf(spoke)))}
+              y={y + fontSize * (0.35 - 0.4 * Math.cos(angleOf(spoke)))}
               textAnchor={anchor}
-              fontSize={FONT_SIZE}
+              fontSize={fontSize}
               fontFamily={FONTS.regular}
               fill={palette.ink}
             >

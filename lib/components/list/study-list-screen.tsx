@@ -102,7 +102,7 @@ export function StudyListScreen() {
     >
       {hasStudies && <Studies studies={studies} />}
       {studies?.length === 0 && (
-        <Explanation icon="cup-outline" title={t("list.emptyTitle")} body={t("list.emptyBody")}>
+        <Explanation icon="tea-outline" title={t("list.emptyTitle")} body={t("list.emptyBody")}>
           <Button label={t("list.createFirst")} onPress={() => router.navigate("/methods")} />
           <Button
             look="plain"

@@ -23,6 +23,7 @@ import { Meter } from "../basics/meter";
 import { Page } from "../basics/page";
 import { TextField } from "../form/entry";
 import { HintButton } from "../hints/hint-button";
+import { CrashGuard } from "../shell/crash-guard";
 import { NextTray } from "./next-tray";
 
 function EndButton({ main }: { main?: boolean }) {
@@ -113,7 +114,10 @@ export function LeaderDesk({ lock }: { lock: PanelLock }) {
 
   return (
     <View style={layout.fill} onStartShouldSetResponderCapture={noteTouch}>
-      {record && <NextPanelist record={record} onActivity={noteActivity} />}
+      {/* Whatever is wrong with the study, the PIN must still lead out of panel mode. */}
+      <CrashGuard footer={<EndButton main />}>
+        {record && <NextPanelist record={record} onActivity={noteActivity} />}
+      </CrashGuard>
       {!record && fault && (
         <Page title={t("panel.leaderTitle")} onBack={null} footer={<EndButton main />}>
           <Explanation

@@ -19,8 +19,6 @@ export function BackupSection() {
     setProgress(null);
   }
 
-  // One dialog for both, since iOS cannot present a second while the first is closing.
-  const title = notice ? phrase(notice.title) : t("backup.working");
   return (
     <Section title={t("settings.backup")}>
       <Divided>
@@ -35,14 +33,17 @@ export function BackupSection() {
           onPress={() => run(restoreFromFile)}
         />
       </Divided>
-      {(notice ?? progress) && (
-        <Prompt
-          title={title}
-          body={notice ? phrase(notice.body) : undefined}
-          onClose={notice ? () => setNotice(null) : undefined}
-        >
-          {progress && !notice && <Meter label={title} {...progress} />}
+      {progress && (
+        <Prompt title={t("backup.working")}>
+          <Meter label={t("backup.working")} {...progress} />
         </Prompt>
+      )}
+      {notice && (
+        <Prompt
+          title={phrase(notice.title)}
+          body={phrase(notice.body)}
+          onClose={() => setNotice(null)}
+        />
       )}
     </Section>
   );

@@ -24,11 +24,8 @@ interface Props {
 
 export function StudyFields({ study, locked, onChange }: Props) {
   const { t } = useTranslation();
-  const [unfolded, setUnfolded] = useState(false);
-  const hidesProblem = useContext(ProblemsContext).some(({ field }) =>
-    FOLDED_FIELDS.includes(field),
-  );
-  const showsMore = unfolded || hidesProblem;
+  const mustShow = useContext(ProblemsContext).some(({ field }) => FOLDED_FIELDS.includes(field));
+  const [showsMore, setShowsMore] = useState(mustShow);
   const { Fields, MoreFields, Planner } = componentsOf(study.method);
   const change = (changes: Partial<CommonStudy>) => onChange({ ...study, ...changes });
   const methodProps = {
@@ -73,9 +70,10 @@ export function StudyFields({ study, locked, onChange }: Props) {
       </Surface>
       <Button
         look="plain"
+        expanded={showsMore}
         icon={showsMore ? "chevron-up" : "chevron-down"}
         label={t(showsMore ? "setup.fewerSettings" : "setup.moreSettings")}
-        onPress={() => setUnfolded(!showsMore)}
+        onPress={() => setShowsMore(mustShow || !showsMore)}
       />
       {showsMore && (
         <Surface>

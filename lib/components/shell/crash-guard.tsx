@@ -1,4 +1,4 @@
-import { Component, type PropsWithChildren } from "react";
+import { Component, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { logError } from "@/lib/log";
 import { Button } from "../basics/button";
@@ -8,13 +8,14 @@ import { Page } from "../basics/page";
 interface Props {
   /** Left out in panel mode, where there is no way out. */
   onBack?: () => void;
+  footer?: ReactNode;
 }
 
 /** It says nothing of the error itself, because a panelist may be the one reading. */
-function CrashPage({ onBack, onRetry }: Props & { onRetry: () => void }) {
+function CrashPage({ onBack, footer, onRetry }: Props & { onRetry: () => void }) {
   const { t } = useTranslation();
   return (
-    <Page title={t("app.name")} onBack={onBack ?? null}>
+    <Page title={t("app.name")} onBack={onBack ?? null} footer={footer}>
       <Explanation icon="alert-circle-outline" title={t("crash.title")} body={t("crash.body")}>
         <Button label={t("common.retry")} onPress={onRetry} />
       </Explanation>
@@ -35,8 +36,6 @@ export class CrashGuard extends Component<PropsWithChildren<Props>, { crashed: b
 
   override render() {
     if (!this.state.crashed) return this.props.children;
-    return (
-      <CrashPage onBack={this.props.onBack} onRetry={() => this.setState({ crashed: false })} />
-    );
+    return <CrashPage {...this.props} onRetry={() => this.setState({ crashed: false })} />;
   }
 }

@@ -1,9 +1,9 @@
+import { constantFrom, integer } from "fast-check";
 import { range } from "@/lib/stats/arrays";
+import { forAll } from "@/test/support/properties";
 import { analyseCorrect, judgeCount, panelNeeded, panelPower } from "./analysis";
 import { defaultConfig, PD_CHOICES } from "./config";
 import { MATCHING, ODD, PREFERRED } from "./tasks";
-import { constantFrom, integer } from "fast-check";
-import { forAll } from "@/test/support/properties";
 
 const anyPanel = integer({ min: 1, max: 250 });
 const anyAlpha = constantFrom(0.05, 0.01);

@@ -7,13 +7,7 @@ import { checkNames, checkOptionalText } from "@/lib/study/problems";
 import type { Report, Table } from "@/lib/study/report";
 import { sampleLetter } from "@/lib/study/samples";
 import { idShape, listShape, type StudyWith } from "@/lib/study/shapes";
-import { testCells } from "../shared/anova-report";
-import {
-  meansTable,
-  profileConclusion,
-  profileSeries,
-  verdictCell,
-} from "../shared/profile-report";
+import { profileReport } from "../shared/profile-report";
 import {
   analyseScales,
   honestDifferences,
@@ -81,47 +75,15 @@ function report(study: StudyWith<QdaConfig>, counted: Served<RatingAnswers>[]): 
     ),
     textColumns: 2,
   };
-  return {
-    ...profileConclusion(
-      study,
-      scales,
-      analyses.map(({ twoWay }) => twoWay.sample),
-    ),
-    charts: [
-      {
-        kind: "radar",
-        title: say("qda.chart"),
-        axis: { title: say("qda.axis"), ...LINE },
-        scales,
-        series: profileSeries(study, analyses),
-      },
-    ],
-    figures: [],
-    tables: [
-      meansTable(study, scales, analyses, 1),
-      {
-        title: say("qda.anova", {
-          df1: analyses[0].twoWay.sample.df,
-          df2: analyses[0].twoWay.error.df,
-        }),
-        hint: "result-anova",
-        columns: [
-          say("profile.scale"),
-          say("anova.f"),
-          say("anova.p"),
-          say("profile.verdict"),
-          say("qda.panelistP"),
-        ],
-        rows: analyses.map(({ twoWay }, index) => [
-          scales[index].name,
-          ...testCells(twoWay.sample),
-          verdictCell(twoWay.sample, alpha),
-          testCells(twoWay.panelist)[1],
-        ]),
-      },
-      ...(pairs.rows.length > 0 ? [pairs] : []),
-    ],
-  };
+  const profile = profileReport(study, scales, analyses, {
+    section: "qda",
+    kind: "radar",
+    bounds: LINE,
+    digits: 1,
+    model: "twoWay",
+    aside: { heading: say("qda.panelistP"), effect: ({ twoWay }) => twoWay.panelist },
+  });
+  return pairs.rows.length > 0 ? { ...profile, tables: [...profile.tables, pairs] } : profile;
 }
 
 export const qda: Method<QdaConfig, RatingAnswers, RatingView> = {

@@ -5,13 +5,7 @@ import type { Method, Served } from "@/lib/study/method";
 import { checkCount, checkDistinct, checkText, type Problem } from "@/lib/study/problems";
 import type { Report } from "@/lib/study/report";
 import { idShape, listShape, type StudyWith } from "@/lib/study/shapes";
-import { testCells } from "../shared/anova-report";
-import {
-  meansTable,
-  profileConclusion,
-  profileSeries,
-  verdictCell,
-} from "../shared/profile-report";
+import { profileReport } from "../shared/profile-report";
 import {
   analyseScales,
   ratingMethod,
@@ -59,47 +53,14 @@ function check(config: SdConfig): Problem[] {
 
 function report(study: StudyWith<SdConfig>, counted: Served<RatingAnswers>[]): Report {
   const scales = scalesOf(study.config);
-  const analyses = analyseScales(scales, counted);
-  return {
-    ...profileConclusion(
-      study,
-      scales,
-      analyses.map(({ oneWay }) => oneWay.sample),
-    ),
-    charts: [
-      {
-        kind: "profile",
-        title: say("sd.chart"),
-        axis: { title: say("sd.axis"), ...CATEGORIES },
-        scales,
-        series: profileSeries(study, analyses),
-      },
-    ],
-    figures: [],
-    tables: [
-      meansTable(study, scales, analyses, 2),
-      {
-        title: say("sd.anova", {
-          df1: analyses[0].oneWay.sample.df,
-          df2: analyses[0].oneWay.error.df,
-        }),
-        hint: "result-anova",
-        columns: [
-          say("profile.scale"),
-          say("anova.f"),
-          say("anova.p"),
-          say("profile.verdict"),
-          say("sd.adjustedP"),
-        ],
-        rows: analyses.map(({ oneWay, twoWay }, index) => [
-          scales[index].name,
-          ...testCells(oneWay.sample),
-          verdictCell(oneWay.sample, study.alpha),
-          testCells(twoWay.sample)[1],
-        ]),
-      },
-    ],
-  };
+  return profileReport(study, scales, analyseScales(scales, counted), {
+    section: "sd",
+    kind: "profile",
+    bounds: CATEGORIES,
+    digits: 2,
+    model: "oneWay",
+    aside: { heading: say("sd.adjustedP"), effect: ({ twoWay }) => twoWay.sample },
+  });
 }
 
 export const sd: Method<SdConfig, RatingAnswers, RatingView> = {

@@ -5,7 +5,7 @@ import type { Figure, Report, Table } from "@/lib/study/report";
 import type { CommonStudy } from "@/lib/study/shapes";
 import { fTest, gapsBeyond, samplesConclusion, zeroErrorConclusion } from "./verdicts";
 
-export const NO_FIGURE = "—";
+const NO_FIGURE = "—";
 
 /** The F and p cells of a table row, in words where the error term is zero. */
 export function testCells(effect: Effect): Wording[] {

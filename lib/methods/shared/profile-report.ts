@@ -1,9 +1,11 @@
 import type { Effect, PanelAnova } from "@/lib/stats/anova";
 import { decimal, percent } from "@/lib/study/figures";
-import { say } from "@/lib/study/message";
+import type { Bounds } from "@/lib/study/limits";
+import { say, type Message } from "@/lib/study/message";
 import type { LineChart, Report, Table } from "@/lib/study/report";
 import { sampleLetter } from "@/lib/study/samples";
 import type { CommonStudy } from "@/lib/study/shapes";
+import { testCells } from "./anova-report";
 import type { Scale } from "./ratings";
 import { fTest, isSignificant, significanceVerdict, zeroErrorConclusion } from "./verdicts";
 
@@ -12,7 +14,7 @@ import { fTest, isSignificant, significanceVerdict, zeroErrorConclusion } from "
 const MOST_SCALES_NAMED = 5;
 const LONGEST_HEADING = 6;
 
-export function profileConclusion(
+function profileConclusion(
   { alpha }: CommonStudy,
   scales: readonly Scale[],
   effects: readonly Effect[],
@@ -43,17 +45,7 @@ export function profileConclusion(
   };
 }
 
-export function profileSeries(
-  { samples }: CommonStudy,
-  analyses: readonly PanelAnova[],
-): LineChart["series"] {
-  return samples.map(({ label }, sample) => ({
-    label: `${sampleLetter(sample)} ${label}`,
-    values: analyses.map(({ means }) => means[sample]),
-  }));
-}
-
-export function meansTable(
+function meansTable(
   { samples }: CommonStudy,
   scales: readonly Scale[],
   analyses: readonly PanelAnova[],
@@ -73,7 +65,63 @@ export function meansTable(
   };
 }
 
-export function verdictCell(effect: Effect, alpha: number) {
+function verdictCell(effect: Effect, alpha: number) {
   if (fTest(effect) === null) return say("verdict.untestable");
   return significanceVerdict(isSignificant(effect, alpha)).label;
+}
+
+interface ProfileLayout {
+  /** The section of the strings that names the chart, its axis and the table. */
+  section: "sd" | "qda";
+  kind: LineChart["kind"];
+  bounds: Bounds;
+  digits: number;
+  /** The model whose sample effect gives the verdict. */
+  model: "oneWay" | "twoWay";
+  /** A second p-value, shown beside the verdict. */
+  aside: { heading: Message; effect: (analysis: PanelAnova) => Effect };
+}
+
+export function profileReport(
+  study: CommonStudy,
+  scales: Scale[],
+  analyses: PanelAnova[],
+  { section, kind, bounds, digits, model, aside }: ProfileLayout,
+): Report {
+  const effects = analyses.map((analysis) => analysis[model].sample);
+  const series = study.samples.map(({ label }, sample) => ({
+    label: `${sampleLetter(sample)} ${label}`,
+    values: analyses.map(({ means }) => means[sample]),
+  }));
+  const tests: Table = {
+    title: say(`${section}.anova`, { df1: effects[0].df, df2: analyses[0][model].error.df }),
+    hint: "result-anova",
+    columns: [
+      say("profile.scale"),
+      say("anova.f"),
+      say("anova.p"),
+      say("profile.verdict"),
+      aside.heading,
+    ],
+    rows: effects.map((effect, index) => [
+      scales[index].name,
+      ...testCells(effect),
+      verdictCell(effect, study.alpha),
+      testCells(aside.effect(analyses[index]))[1],
+    ]),
+  };
+  return {
+    ...profileConclusion(study, scales, effects),
+    charts: [
+      {
+        kind,
+        title: say(`${section}.chart`),
+        axis: { title: say(`${section}.axis`), ...bounds },
+        scales,
+        series,
+      },
+    ],
+    figures: [],
+    tables: [meansTable(study, scales, analyses, digits), tests],
+  };
 }
