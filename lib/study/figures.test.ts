@@ -1,4 +1,4 @@
-import { decimal, pStatement, signed } from "./figures";
+import { decimal, percentBeside, pStatement, signed } from "./figures";
 
 test.each([
   [0.018758, "p = 0.019"],
@@ -19,3 +19,13 @@ test("a value that rounds to zero has no sign", () => {
     "+2",
   ]);
 });
+
+test.each([
+  [0.3972, 0, "40%"],
+  [0.2996, 0.3, "29.96%"],
+  [0.304, 0.3, "30.4%"],
+  [0.003, 0, "0.3%"],
+  [0, 0, "0%"],
+])("%d beside a threshold of %d reads as %s", (share, threshold, text) =>
+  expect(percentBeside(share, threshold)).toBe(text),
+);

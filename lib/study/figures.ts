@@ -15,6 +15,14 @@ export function percent(share: number, digits = 0): string {
   return `${decimal(100 * share, digits)}%`;
 }
 
+/** A percentage with as many more decimals as it takes not to be mistaken for the threshold that it is judged by. */
+export function percentBeside(share: number, threshold: number, digits = 0): string {
+  const mistakable = share !== threshold && percent(share, digits) === percent(threshold, digits);
+  return mistakable && digits < 6
+    ? percentBeside(share, threshold, digits + 1)
+    : percent(share, digits);
+}
+
 /** Three decimals, and more where three would round a p-value down onto a significance level. */
 export function pFigure(p: number): string {
   if (p < 0.001) return "< 0.001";

@@ -1,4 +1,4 @@
-import { decimal, percent, pStatement } from "@/lib/study/figures";
+import { decimal, percent, percentBeside, pStatement } from "@/lib/study/figures";
 import { say, type Message } from "@/lib/study/message";
 import type { Report } from "@/lib/study/report";
 import { significanceVerdict } from "../shared/verdicts";
@@ -42,11 +42,11 @@ function differenceSize({ significant, pd }: Analysis): Message {
   if (significant)
     return say("discrimination.pdEstimate", {
       pd: percent(pd.value),
-      low: percent(low),
+      low: percentBeside(low, 0),
       high: percent(high),
     });
   return high > 0
-    ? say("discrimination.pdStillPossible", { high: percent(high) })
+    ? say("discrimination.pdStillPossible", { high: percentBeside(high, 0) })
     : say("discrimination.pdUnknown");
 }
 
@@ -55,7 +55,7 @@ function similarityWords({ config, samples }: DiscriminationStudy, { significant
     a: samples[0].label,
     b: samples[1].label,
     limit: config.similarityLimit,
-    high: percent(pd.interval[1]),
+    high: percentBeside(pd.interval[1], config.similarityLimit / 100),
   };
   return {
     verdict: {
@@ -89,6 +89,7 @@ export function oneSidedReport(task: Task, study: DiscriminationStudy, counted: 
           headline: differenceHeadline(task, study, significant),
           size: differenceSize(analysis),
         };
+  const nullPd = aim === "similarity" ? config.similarityLimit / 100 : 0;
   const marker = criticalMarker(analysis, alpha, `discrimination.${aim}.marker`);
   const lowCountKey =
     task.name === "stronger" ? "discrimination.checkDirection" : "discrimination.checkPouring";
@@ -129,8 +130,16 @@ export function oneSidedReport(task: Task, study: DiscriminationStudy, counted: 
         hint: "result-count",
       },
       ...testFigures(analysis, `discrimination.${aim}.p`, `discrimination.${aim}.critical`),
-      estimateFigure(say("discrimination.correctShare"), "result-interval", analysis.share, level),
-      estimateFigure(say("discrimination.pd"), "result-pd", analysis.pd, level),
+      estimateFigure(
+        say("discrimination.correctShare"),
+        "result-interval",
+        analysis.share,
+        level,
+        (share) => percent(share, 1),
+      ),
+      estimateFigure(say("discrimination.pd"), "result-pd", analysis.pd, level, (pd) =>
+        percentBeside(pd, nullPd, 1),
+      ),
       estimateFigure(
         say("discrimination.dPrime"),
         "result-d-prime",

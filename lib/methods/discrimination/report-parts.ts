@@ -16,7 +16,7 @@ export function estimateFigure(
   hint: HintId,
   { value, interval }: Estimate,
   level: number,
-  format: (value: number) => Wording = (share) => percent(share, 1),
+  format: (value: number) => Wording,
 ): Figure {
   const values = {
     value: format(value),

@@ -1,4 +1,4 @@
-import { percent, pStatement } from "@/lib/study/figures";
+import { percent, percentBeside, pStatement } from "@/lib/study/figures";
 import { say, type Message } from "@/lib/study/message";
 import type { Figure, Report } from "@/lib/study/report";
 import { significanceVerdict } from "../shared/verdicts";
@@ -52,7 +52,7 @@ export function twoSidedReport(task: Task, study: DiscriminationStudy, counted: 
     votes: votes[leader],
     p: pStatement(judged.p),
     alpha: percent(alpha),
-    low: percent(judged.share.interval[0]),
+    low: percentBeside(judged.share.interval[0], 0.5),
     high: percent(judged.share.interval[1]),
   };
 
@@ -90,6 +90,7 @@ export function twoSidedReport(task: Task, study: DiscriminationStudy, counted: 
         "result-interval",
         judged.share,
         judged.level,
+        (share) => percentBeside(share, 0.5, 1),
       ),
     ],
     tables: [

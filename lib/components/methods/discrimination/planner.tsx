@@ -3,19 +3,16 @@ import { View } from "react-native";
 import { panelNeeded, panelPower, WANTED_POWER } from "@/lib/methods/discrimination/analysis";
 import type { DiscriminationStudy } from "@/lib/methods/discrimination/config";
 import type { Task } from "@/lib/methods/discrimination/tasks";
-import { percent } from "@/lib/study/figures";
+import { percent, percentBeside } from "@/lib/study/figures";
 import { isWholeWithin, PANELISTS } from "@/lib/study/limits";
 import { Callout } from "../../basics/callout";
 
 /** pd 30% in a two-way choice is a 65:35 split. */
 export const splitOf = (pd: number) => `${50 + pd / 2}:${50 - pd / 2}`;
 
-/** Rounded as usual, except where that would claim a goal that it misses. */
-function powerText(power: number): string {
-  if (power >= 0.995) return percent(Math.min(0.999, power), 1);
-  const roundsUp = power < WANTED_POWER && percent(power) === percent(WANTED_POWER);
-  return roundsUp ? percent(Math.floor(power * 1000) / 1000, 1) : percent(power);
-}
+/** Never rounded up to the goal, or to a certainty. */
+const powerText = (power: number) =>
+  power >= 0.995 ? percent(Math.min(0.999, power), 1) : percentBeside(power, WANTED_POWER);
 
 export function Planner({
   task,
