@@ -27,7 +27,9 @@ export const studiesSlice = createSlice({
   reducers: {
     listRead(state, { payload }: PayloadAction<StudySummary[]>) {
       // Unchanged rows keep their identity, so coming back to the list redraws only what changed.
-      const known = new Map(original(state).list?.map((summary) => [summary.id, summary]));
+      const { list } = original(state);
+      if (equal(list, payload)) return;
+      const known = new Map(list?.map((summary) => [summary.id, summary]));
       state.list = payload.map((summary) => {
         const before = known.get(summary.id);
         return before && equal(before, summary) ? before : summary;
