@@ -144,7 +144,9 @@ test("files go to the share sheet and the printer, and leave the cache with thei
   await tap("印刷・PDF");
   expect(printAsync.mock.calls[0][0].html).toContain("提示表：a/[1]");
   await press(screen.getByLabelText("用意するカップの説明"));
-  await see(/提示表は印刷しておくと便利です/);
+  const hint = /提示表は印刷しておくと便利です/;
+  fireEvent(await see(hint), Platform.OS === "ios" ? "accessibilityEscape" : "requestClose");
+  expect(screen.queryByText(hint)).toBeNull();
 
   await visit("/study/t/export");
   await tap("CSVを書き出す");
