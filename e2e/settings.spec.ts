@@ -61,7 +61,7 @@ test("backup, delete all and restore bring back the same results for all eleven 
     const texts = [];
     for (const { study } of SHOWCASE) {
       await app.open(`/study/${study.id}/results`);
-      await app.sees("統計量");
+      await expect(page.getByRole("table").first()).toBeVisible();
       texts.push(
         await page.getByRole("heading", { level: 2 }).or(page.getByRole("table")).allInnerTexts(),
       );

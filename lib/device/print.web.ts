@@ -1,3 +1,5 @@
+const FRAME_ID = "printed-page";
+
 /** expo-print would print the app's own page, so the sheet gets a frame to itself. */
 export function printPage(html: string): Promise<void> {
   discardPrintedPage();
@@ -12,8 +14,6 @@ export function printPage(html: string): Promise<void> {
     document.body.append(frame);
   });
 }
-
-const FRAME_ID = "printed-page";
 
 /** The frame names the samples, and not every browser says when printing is over. */
 export function discardPrintedPage() {
