@@ -2,7 +2,7 @@ import { phrase } from "@/lib/i18n";
 import type { Study } from "@/lib/methods/table";
 import { say } from "@/lib/study/message";
 import type { Table } from "@/lib/study/report";
-import { sampleLetter } from "@/lib/study/samples";
+import { letteredLabel } from "@/lib/study/samples";
 import { pourCounts, type PourCount } from "@/lib/study/trays";
 
 /** A code that one cup alone carries needs no count beside it. */
@@ -19,7 +19,7 @@ export function pourTable(study: Study): Table {
     hint: "serving",
     columns: [say("field.samples"), say("serving.codes"), say("serving.cups")],
     rows: pourCounts(study).map((count, sample) => [
-      `${sampleLetter(sample)} ${count.label}`,
+      letteredLabel(sample, count.label),
       codeList(count),
       count.total,
     ]),

@@ -1,7 +1,7 @@
 import { phrase } from "@/lib/i18n";
 import type { Study } from "@/lib/methods/table";
 import { say, type Wording } from "@/lib/study/message";
-import { sampleLetter } from "@/lib/study/samples";
+import { letteredLabel } from "@/lib/study/samples";
 import type { Cup, Tray } from "@/lib/study/shapes";
 import { cupsInOrder } from "@/lib/study/trays";
 import { pourTable } from "./pour-table";
@@ -33,7 +33,7 @@ function trayRow({ samples }: Study, tray: Tray): string {
   const cups = cupsInOrder(tray);
   const labelled = cups.length <= MOST_LABELLED_CUPS;
   const cell = ({ code, sample }: Cup) =>
-    `<span><b>${text(code)}</b>${sampleLetter(sample)} ${labelled ? text(samples[sample].label) : ""}</span>`;
+    `<span><b>${text(code)}</b>${text(letteredLabel(sample, labelled ? samples[sample].label : ""))}</span>`;
   const columns = cups.length > CUPS_PER_LINE ? Math.ceil(cups.length / 2) : cups.length;
   return `<tr>
     <th class="narrow">${tray.number}</th>

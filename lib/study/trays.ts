@@ -1,3 +1,4 @@
+import { sum } from "@/lib/stats/arrays";
 import { MAX_TRAYS } from "./limits";
 import type { CommonResponse, CommonStudy, Cup, Tray } from "./shapes";
 
@@ -61,6 +62,6 @@ export function pourCounts({
   return samples.map(({ label }, sample) => {
     const byCode = [...tallies[sample]].map(([code, cups]) => ({ code, cups }));
     byCode.sort((a, b) => (a.code < b.code ? -1 : 1));
-    return { label, byCode, total: byCode.reduce((total, { cups }) => total + cups, 0) };
+    return { label, byCode, total: sum(byCode.map(({ cups }) => cups)) };
   });
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { sampleLetter } from "@/lib/study/samples";
+import { letteredLabel } from "@/lib/study/samples";
 import type { Sample, Tray } from "@/lib/study/shapes";
 import { cupsInOrder } from "@/lib/study/trays";
 import { CORNER, usePalette } from "@/lib/theme";
@@ -38,7 +38,7 @@ export function TrayCups({ tray, samples, large }: Props) {
           </AppText>
           {samples && (
             <AppText centred size="small">
-              {`${sampleLetter(sample)} ${samples[sample].label}`}
+              {letteredLabel(sample, samples[sample].label)}
             </AppText>
           )}
         </View>

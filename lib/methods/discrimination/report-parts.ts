@@ -64,6 +64,7 @@ export function orderTable(
   counted: Counted,
   tallies: [heading: Wording, counts: (result: ReturnType<typeof outcome>) => boolean][],
 ): Table {
+  const servedIn = counted.map(({ tray }) => trayOrderName(tray));
   return {
     title: say("discrimination.byOrder", { a: samples[0].label, b: samples[1].label }),
     hint: "result-orders",
@@ -71,7 +72,7 @@ export function orderTable(
     rows: task.orders(config).map((order) => {
       const name = orderName(order);
       const results = counted
-        .filter(({ tray }) => trayOrderName(tray) === name)
+        .filter((_, index) => servedIn[index] === name)
         .map((served) => outcome(task, config, served));
       return [name, results.length, ...tallies.map(([, counts]) => results.filter(counts).length)];
     }),

@@ -3,7 +3,7 @@ import { decimal, percent } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
 import { say, type Message } from "@/lib/study/message";
 import type { LineChart, Report, Table } from "@/lib/study/report";
-import { sampleLetter } from "@/lib/study/samples";
+import { letteredLabel, sampleLetter } from "@/lib/study/samples";
 import type { CommonStudy } from "@/lib/study/shapes";
 import { testCells } from "./anova-report";
 import type { Scale } from "./ratings";
@@ -56,7 +56,9 @@ function meansTable(
     title: say("profile.means"),
     columns: [
       say("profile.scale"),
-      ...samples.map(({ label }, sample) => sampleLetter(sample) + (labelsFit ? ` ${label}` : "")),
+      ...samples.map(({ label }, sample) =>
+        labelsFit ? letteredLabel(sample, label) : sampleLetter(sample),
+      ),
     ],
     rows: scales.map(({ name }, index) => [
       name,
@@ -90,7 +92,7 @@ export function profileReport(
 ): Report {
   const effects = analyses.map((analysis) => analysis[model].sample);
   const series = study.samples.map(({ label }, sample) => ({
-    label: `${sampleLetter(sample)} ${label}`,
+    label: letteredLabel(sample, label),
     values: analyses.map(({ means }) => means[sample]),
   }));
   const tests: Table = {
