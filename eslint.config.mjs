@@ -12,7 +12,7 @@ const LAYERS = [
   "lib/export",
   "lib/storage",
   "lib/device",
-  ["lib/theme.ts", "lib/i18n.ts", "lib/log.ts"],
+  ["lib/theme.ts", "lib/i18n.ts", "lib/error-log.ts"],
   "lib/methods",
   "lib/study",
   "lib/stats",

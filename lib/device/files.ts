@@ -3,7 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Dimensions } from "react-native";
-import type { LogKeeper } from "@/lib/log";
+import type { LogKeeper } from "@/lib/error-log";
 import { FILE_TYPES, type IncomingFile, type OutgoingFile } from "./file-types";
 
 const exportFolder = () => new Directory(Paths.cache, "exports");

@@ -1,6 +1,6 @@
 import { Asset } from "expo-asset";
 import { getDocumentAsync } from "expo-document-picker";
-import type { LogKeeper } from "@/lib/log";
+import type { LogKeeper } from "@/lib/error-log";
 import { FILE_TYPES, type IncomingFile, type OutgoingFile } from "./file-types";
 
 const LOG_KEY = "errors";

@@ -1,4 +1,4 @@
-import { logError } from "@/lib/log";
+import { noteError } from "@/lib/error-log";
 
 const LOCK = "database";
 /** After a reload the old page can hold the lock a moment longer. */
@@ -14,8 +14,8 @@ export function claimStorage(onWaiting: () => void): Promise<void> {
   if (!__DEV__)
     navigator.serviceWorker
       .register("/sw.js")
-      .catch((error: unknown) => logError("offline cache", error));
-  navigator.storage.persist().catch((error: unknown) => logError("persist", error));
+      .catch((error: unknown) => noteError("offline cache", error));
+  navigator.storage.persist().catch((error: unknown) => noteError("persist", error));
 
   const timer = setTimeout(onWaiting, PATIENCE_MS);
   return new Promise((resolve, reject) => {

@@ -1,6 +1,6 @@
 import { unparse } from "papaparse";
 import { servedOf } from "@/lib/methods/results";
-import { methodOf, type Response, type Study } from "@/lib/methods/table";
+import { methodOf, type PanelResponse, type Study } from "@/lib/methods/table";
 import type { Cell } from "@/lib/study/method";
 import { shownLabel } from "@/lib/study/panelist-labels";
 import { cupsInOrder } from "@/lib/study/trays";
@@ -14,7 +14,7 @@ function csvText(rows: Cell[][]): string {
 
 export function responsesCsv(
   study: Study,
-  responses: readonly Response[],
+  responses: readonly PanelResponse[],
   withExcluded: boolean,
 ): string {
   const method = methodOf(study.method);

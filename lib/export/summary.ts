@@ -1,6 +1,6 @@
 import { phrase } from "@/lib/i18n";
 import { designOf, reportOf } from "@/lib/methods/results";
-import type { Response, Study } from "@/lib/methods/table";
+import type { PanelResponse, Study } from "@/lib/methods/table";
 import { localTime } from "@/lib/study/figures";
 import { say, type Wording } from "@/lib/study/message";
 import { shownLabel } from "@/lib/study/panelist-labels";
@@ -33,7 +33,11 @@ function chartSection(chart: Chart): string[] {
 }
 
 /** A record fit for filing, from the same report that the results screen shows. */
-export function summaryText(study: Study, responses: readonly Response[], now: string): string {
+export function summaryText(
+  study: Study,
+  responses: readonly PanelResponse[],
+  now: string,
+): string {
   const report = reportOf(study, responses);
   const times = responses.map((response) => response.submittedAt).sort();
   const period = { min: localTime(times.at(0) ?? now), max: localTime(times.at(-1) ?? now) };

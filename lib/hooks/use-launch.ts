@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { loadFonts } from "@/lib/device/fonts";
 import { restartHost } from "@/lib/device/host";
-import { logError } from "@/lib/log";
+import { noteError } from "@/lib/error-log";
 import { launch, type Obstacle } from "@/lib/state/launch";
 import type { Store } from "@/lib/state/store";
 
@@ -11,7 +11,7 @@ export function useLaunch() {
   const [tries, setTries] = useState(0);
 
   useEffect(() => {
-    const fonts = loadFonts().catch((error: unknown) => logError("fonts", error));
+    const fonts = loadFonts().catch((error: unknown) => noteError("fonts", error));
     const show = (next: Store | Obstacle) => void fonts.then(() => setOutcome(next));
     void launch(() => show("otherTab")).then(show);
   }, [tries]);

@@ -2,7 +2,7 @@ import equal from "fast-deep-equal";
 import { isWholeWithin } from "@/lib/study/limits";
 import type { Cup, Tray } from "@/lib/study/shapes";
 import { codesInOrder } from "@/lib/study/trays";
-import { methodOf, type Response, type Study, type StudyRecord } from "./table";
+import { methodOf, type PanelResponse, type Study, type StudyRecord } from "./table";
 
 const allDistinct = (values: readonly string[]) => new Set(values).size === values.length;
 const samplesIn = (cups: readonly Cup[]) =>
@@ -40,7 +40,7 @@ function traysAreSound(study: Study): boolean {
   );
 }
 
-function responseFits({ study, sessions }: StudyRecord, response: Response): boolean {
+function responseFits({ study, sessions }: StudyRecord, response: PanelResponse): boolean {
   const tray = study.trays.find(({ number }) => number === response.tray);
   return (
     tray !== undefined &&

@@ -1,14 +1,14 @@
 import { percent } from "@/lib/study/figures";
 import { say } from "@/lib/study/message";
-import type { Served, Setting } from "@/lib/study/method";
+import type { Served, DesignFact } from "@/lib/study/method";
 import type { Report } from "@/lib/study/report";
-import { methodOf, type Answers, type Response, type Study } from "./table";
+import { methodOf, type Answers, type PanelResponse, type Study } from "./table";
 
-export function servedOf(study: Study, response: Response): Served<Answers> {
+export function servedOf(study: Study, response: PanelResponse): Served<Answers> {
   return { response, tray: study.trays[response.tray - 1] };
 }
 
-export function designOf(study: Study): Setting[] {
+export function designOf(study: Study): DesignFact[] {
   return [
     { label: say("field.method"), value: say(`method.${study.method}.name`) },
     ...methodOf(study.method).describe(study),
@@ -23,7 +23,7 @@ export function designOf(study: Study): Setting[] {
 /** The report on a study's counted responses, or on why there is none yet. */
 export function reportOf(
   study: Study,
-  responses: readonly Response[],
+  responses: readonly PanelResponse[],
 ): Report & { interim: boolean } {
   const method = methodOf(study.method);
   const counted = responses

@@ -13,7 +13,7 @@ import {
 } from "@/lib/study/problems";
 import type { CommonStudy, Sample } from "@/lib/study/shapes";
 import { cupsInOrder } from "@/lib/study/trays";
-import { asStudy, methodOf, type MethodId, type Response, type Study } from "./table";
+import { asStudy, methodOf, type MethodId, type PanelResponse, type Study } from "./table";
 
 /** What makes a study new. */
 export interface Origin {
@@ -137,7 +137,7 @@ function trimmed(study: Study): Study {
 /** An edited study as it will be stored, with its state and trays brought up to date. */
 export function settle(
   edited: Study,
-  responses: readonly Pick<Response, "tray">[],
+  responses: readonly Pick<PanelResponse, "tray">[],
   now: string,
 ): Study {
   const study = { ...trimmed(edited), updatedAt: now };

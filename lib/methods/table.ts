@@ -9,7 +9,7 @@ import {
 } from "@/lib/study/shapes";
 import { conjoint } from "./conjoint";
 import { discrimination } from "./discrimination";
-import { MATCHING, ODD, PREFERRED, STRONGER } from "./discrimination/tasks";
+import { LIKE_REFERENCE, ODD, PREFERRED, STRONGER } from "./discrimination/tasks";
 import { matching } from "./matching";
 import { pairedComparison } from "./paired-comparison";
 import { qda } from "./qda";
@@ -19,7 +19,7 @@ import { sd } from "./sd";
 
 const METHODS = {
   triangle: discrimination(ODD),
-  duo_trio: discrimination(MATCHING),
+  duo_trio: discrimination(LIKE_REFERENCE),
   paired_difference: discrimination(STRONGER),
   paired_preference: discrimination(PREFERRED),
   ranking,
@@ -38,13 +38,13 @@ export type ConfigOf<Id extends MethodId = MethodId> = Methods[Id]["defaultConfi
 export type ViewOf<Id extends MethodId = MethodId> = ReturnType<Methods[Id]["sheet"]>["view"];
 export type Answers = ReturnType<Methods[MethodId]["collect"]>;
 export type Study = { [Id in MethodId]: StudyWith<ConfigOf<Id>> & { method: Id } }[MethodId];
-export type Response = ResponseWith<Answers>;
+export type PanelResponse = ResponseWith<Answers>;
 
 /** A study with everything that belongs to it. */
 export interface StudyRecord {
   study: Study;
   sessions: Session[];
-  responses: Response[];
+  responses: PanelResponse[];
 }
 
 export const METHOD_IDS = Object.keys(METHODS) as MethodId[];

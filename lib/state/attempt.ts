@@ -1,5 +1,5 @@
 import { phrase } from "@/lib/i18n";
-import { logError } from "@/lib/log";
+import { noteError } from "@/lib/error-log";
 import { say } from "@/lib/study/message";
 import type { Services } from "./services";
 import type { Thunk } from "./store";
@@ -7,7 +7,7 @@ import type { Thunk } from "./store";
 type Failure = "read" | "save" | "delete" | "export" | "print" | "restore";
 
 export function reportFailure({ device }: Services, failure: Failure, error: unknown) {
-  logError(failure, error);
+  noteError(failure, error);
   device.toast(phrase(say(`failure.${failure}`)));
 }
 
@@ -32,6 +32,6 @@ export function eraseExports({ device }: Services) {
   try {
     device.eraseCachedFiles();
   } catch (error) {
-    logError("erase exports", error);
+    noteError("erase exports", error);
   }
 }

@@ -4,7 +4,7 @@ import { fileName } from "@/lib/export/file-name";
 import { servingPage } from "@/lib/export/serving-page";
 import { summaryText } from "@/lib/export/summary";
 import { phrase } from "@/lib/i18n";
-import { readLog } from "@/lib/log";
+import { readLog } from "@/lib/error-log";
 import type { Study, StudyRecord } from "@/lib/methods/table";
 import { say } from "@/lib/study/message";
 import { attempt } from "./attempt";

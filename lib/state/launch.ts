@@ -5,7 +5,7 @@ import { claimStorage, isSupportedHost } from "@/lib/device/host";
 import { discardPrintedPage, printPage } from "@/lib/device/print";
 import { showToast } from "@/lib/device/toast";
 import { vault } from "@/lib/device/vault";
-import { keepLogWith, logError } from "@/lib/log";
+import { keepLogWith, noteError } from "@/lib/error-log";
 import { NewerDatabase } from "@/lib/storage/database";
 import { openRepositories } from "@/lib/storage/sql-repositories";
 import type { Services } from "./services";
@@ -42,7 +42,7 @@ export async function launch(onWaiting: () => void): Promise<Store | Obstacle> {
     stage = "lock";
     return await openStore({ ...repositories, device });
   } catch (error) {
-    logError("launch", error);
+    noteError("launch", error);
     return error instanceof NewerDatabase ? "newerDatabase" : stage;
   }
 }

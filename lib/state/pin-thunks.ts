@@ -1,4 +1,4 @@
-import { logError } from "@/lib/log";
+import { noteError } from "@/lib/error-log";
 import type { PinRecord } from "@/lib/storage/repositories";
 import { serialQueue } from "@/lib/storage/serial-queue";
 import { attempt, reportFailure } from "./attempt";
@@ -63,7 +63,7 @@ export const endLockout = (): Thunk<void> => (dispatch, getState, services) =>
   inTurn(async () => {
     if (getState().pin.blockedUntil === null || isBlocked(getState(), services)) return;
     await amendPin(services, () => ({ failures: 0 })).catch((error: unknown) =>
-      logError("end lockout", error),
+      noteError("end lockout", error),
     );
     dispatch(pinStatusChanged({ exists: true, failures: 0, blockedUntil: null }));
   });

@@ -1,4 +1,4 @@
-import { eraseLog } from "@/lib/log";
+import { eraseLog } from "@/lib/error-log";
 import type { Settings } from "@/lib/storage/repositories";
 import { serialQueue } from "@/lib/storage/serial-queue";
 import { attempt, eraseExports } from "./attempt";

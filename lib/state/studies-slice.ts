@@ -1,6 +1,6 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import equal from "fast-deep-equal";
-import type { Response, Study, StudyRecord } from "@/lib/methods/table";
+import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
 import type { StudySummary } from "@/lib/storage/repositories";
 import type { Session } from "@/lib/study/shapes";
 import { allErased } from "./settings-slice";
@@ -52,10 +52,10 @@ export const studiesSlice = createSlice({
       state.list = state.list?.filter((summary) => summary.id !== id) ?? null;
       if (state.current?.study.id === id) state.current = null;
     },
-    responseSaved({ current }, { payload }: PayloadAction<Response>) {
+    responseSaved({ current }, { payload }: PayloadAction<PanelResponse>) {
       if (current?.study.id === payload.studyId) upsert(current.responses, payload);
     },
-    responseRemoved({ current }, { payload }: PayloadAction<Response>) {
+    responseRemoved({ current }, { payload }: PayloadAction<PanelResponse>) {
       if (current?.study.id === payload.studyId)
         current.responses = current.responses.filter(({ id }) => id !== payload.id);
     },

@@ -1,7 +1,7 @@
 import { phrase } from "@/lib/i18n";
-import { logError } from "@/lib/log";
+import { noteError } from "@/lib/error-log";
 import { duplicateOf, type Origin } from "@/lib/methods/setup";
-import type { Response, Study } from "@/lib/methods/table";
+import type { PanelResponse, Study } from "@/lib/methods/table";
 import { UnreadableData } from "@/lib/storage/stored-json";
 import { NAME_LENGTH } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
@@ -35,7 +35,7 @@ export const openStudy =
       return record ? null : "missing";
     } catch (error) {
       if (error instanceof UnreadableData) {
-        logError("read", error);
+        noteError("read", error);
         return "unreadable";
       }
       reportFailure(services, "read", error);
@@ -91,19 +91,19 @@ export const deleteStudy = (id: string) =>
     dispatch(studyRemoved(id));
   });
 
-export const saveResponse = (response: Response) =>
+export const saveResponse = (response: PanelResponse) =>
   attempt("save", async (dispatch, _, { responses }) => {
     await responses.save(response);
     dispatch(responseSaved(response));
   });
 
-export const excludeResponse = (response: Response, reason: string) =>
+export const excludeResponse = (response: PanelResponse, reason: string) =>
   saveResponse({ ...response, excluded: true, excludeReason: reason.trim() });
 
-export const includeResponse = (response: Response) =>
+export const includeResponse = (response: PanelResponse) =>
   saveResponse({ ...response, excluded: false, excludeReason: "" });
 
-export const deleteResponse = (response: Response) =>
+export const deleteResponse = (response: PanelResponse) =>
   attempt("delete", async (dispatch, _, services) => {
     await services.responses.remove(response.studyId, response.id);
     eraseExports(services);

@@ -1,6 +1,6 @@
 import equal from "fast-deep-equal";
 import { phrase } from "@/lib/i18n";
-import { logError } from "@/lib/log";
+import { noteError } from "@/lib/error-log";
 import { recordFault } from "@/lib/methods/integrity";
 import type { StudyRecord } from "@/lib/methods/table";
 import { NAME_LENGTH } from "@/lib/study/limits";
@@ -17,7 +17,7 @@ async function loadIfReadable(studies: Studies, id: string) {
     return await studies.load(id);
   } catch (error) {
     if (!(error instanceof UnreadableData)) throw error;
-    logError("backup", error);
+    noteError("backup", error);
     return "unreadable";
   }
 }

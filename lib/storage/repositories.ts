@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import type { MethodId, Response, Study, StudyRecord } from "@/lib/methods/table";
+import type { MethodId, PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
 import { PANELISTS } from "@/lib/study/limits";
 import {
   alphaShape,
@@ -62,7 +62,7 @@ export interface Repositories {
   };
   responses: {
     /** Saving the same id again replaces it, so a retry never counts twice. */
-    save(response: Response): Promise<void>;
+    save(response: PanelResponse): Promise<void>;
     remove(studyId: string, id: string): Promise<void>;
   };
   settings: {

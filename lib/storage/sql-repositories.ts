@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { logError } from "@/lib/log";
+import { noteError } from "@/lib/error-log";
 import { prepareDatabase, type SqlConnection } from "./database";
 import { DEFAULT_SETTINGS, pinRecordShape, settingsShape, type Repositories } from "./repositories";
 import { serialQueue } from "./serial-queue";
@@ -59,7 +59,7 @@ export async function openRepositories(
             : parseStored(settingsShape, text, "set of settings");
         } catch (error) {
           // Three preferences are no reason to keep anyone from their studies.
-          logError("settings", error);
+          noteError("settings", error);
           return DEFAULT_SETTINGS;
         }
       },
@@ -82,7 +82,7 @@ export async function openRepositories(
         return renewId(sql);
       });
       // The new id has disowned the PIN already, so a failure here leaves nothing half done.
-      await inVault(() => vault.erase()).catch((error: unknown) => logError("erase PIN", error));
+      await inVault(() => vault.erase()).catch((error: unknown) => noteError("erase PIN", error));
     },
   };
 }

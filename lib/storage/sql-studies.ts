@@ -3,7 +3,7 @@ import {
   responseShapeOf,
   studyShapeOf,
   type MethodId,
-  type Response,
+  type PanelResponse,
   type Study,
 } from "@/lib/methods/table";
 import { sessionShape, type Session } from "@/lib/study/shapes";
@@ -41,7 +41,7 @@ function putSession(sql: SqlConnection, session: Session) {
 
 const ROWS_PER_INSERT = 100;
 
-async function putResponses(sql: SqlConnection, responses: readonly Response[]) {
+async function putResponses(sql: SqlConnection, responses: readonly PanelResponse[]) {
   for (let start = 0; start < responses.length; start += ROWS_PER_INSERT) {
     const rows = responses.slice(start, start + ROWS_PER_INSERT);
     await sql.runAsync(
@@ -63,7 +63,7 @@ async function bodiesOf(sql: SqlConnection, table: "sessions" | "responses", stu
   return (await sql.getAllAsync<{ body: string }>(query, [studyId])).map(({ body }) => body);
 }
 
-export function parseResponses(method: MethodId, bodies: readonly string[]): Response[] {
+export function parseResponses(method: MethodId, bodies: readonly string[]): PanelResponse[] {
   const shape = responseShapeOf(method);
   return bodies.map((body) => parseStored(shape, body, "response"));
 }

@@ -15,7 +15,7 @@ export interface Served<Answers> {
   tray: Tray;
 }
 
-export interface Setting {
+export interface DesignFact {
   label: Message;
   value: Wording;
 }
@@ -36,7 +36,7 @@ export interface Method<Config, Answers, View> {
   deriveSamples?(study: StudyWith<Config>): Pick<CommonStudy, "samples"> & { config: Config };
   /** Whether settings that arrived in a backup can be analysed. */
   isAnalysable?(study: StudyWith<Config>): boolean;
-  describe(study: StudyWith<Config>): Setting[];
+  describe(study: StudyWith<Config>): DesignFact[];
   deal(study: StudyWith<Config>, count: number): Tray[];
 
   sheet(config: Config, tray: Tray): BlindSheet<View>;

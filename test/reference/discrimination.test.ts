@@ -1,9 +1,9 @@
 import { analyseCorrect } from "@/lib/methods/discrimination/analysis";
 import { defaultConfig } from "@/lib/methods/discrimination/config";
-import { MATCHING, ODD, STRONGER } from "@/lib/methods/discrimination/tasks";
+import { LIKE_REFERENCE, ODD, STRONGER } from "@/lib/methods/discrimination/tasks";
 import { eachCase, expectClose, LOOSE } from "./cases";
 
-const TASKS = { triangle: ODD, duotrio: MATCHING, twoAFC: STRONGER };
+const TASKS = { triangle: ODD, duotrio: LIKE_REFERENCE, twoAFC: STRONGER };
 const config = { ...defaultConfig, sidedness: "one", expectedSample: 0 };
 
 eachCase("discrimination", ({ method, n, correct, p, pc, pd, dPrime, intervals, similarity }) => {

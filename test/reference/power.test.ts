@@ -1,11 +1,11 @@
 import { defaultConfig } from "@/lib/methods/discrimination/config";
-import { binomialTestOf, MATCHING, ODD, PREFERRED } from "@/lib/methods/discrimination/tasks";
+import { binomialTestOf, LIKE_REFERENCE, ODD, PREFERRED } from "@/lib/methods/discrimination/tasks";
 import { criticalCount, power, smallestPanel } from "@/lib/stats/binomial-test";
 import { expectedCorrectShare } from "@/lib/stats/thurstone";
 import { eachCase, expectClose } from "./cases";
 
 eachCase("power", (entry) => {
-  const task = { triangle: ODD, duotrio: MATCHING }[entry.method] ?? PREFERRED;
+  const task = { triangle: ODD, duotrio: LIKE_REFERENCE }[entry.method] ?? PREFERRED;
   const design = binomialTestOf(
     task,
     { ...defaultConfig, purpose: entry.test, similarityLimit: 100 * entry.pd0 },

@@ -187,7 +187,7 @@ export function tastingRecord(
       : values.reduce((a, b) => a + b) / values.length;
     const appeal = values.map(
       (value) =>
-        ({ odd: Math.abs(value - anchor), matching: -Math.abs(value - anchor) })[view.task] ??
+        ({ odd: Math.abs(value - anchor), likeReference: -Math.abs(value - anchor) })[view.task] ??
         value,
     );
     return [[appeal.indexOf(Math.max(...appeal))]];

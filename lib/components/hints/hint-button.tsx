@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { readTextAsset } from "@/lib/device/files";
 import { showToast } from "@/lib/device/toast";
-import { logError } from "@/lib/log";
+import { noteError } from "@/lib/error-log";
 import type { HintId } from "@/lib/study/hint-ids";
 import { Button, IconAction } from "../basics/button";
 import { Drawer } from "../basics/drawer";
@@ -24,7 +24,7 @@ export function HintButton({ id, topic, spelledOut }: Props) {
     try {
       setMarkdown(await readTextAsset(HINT_ASSETS[id]));
     } catch (error) {
-      logError("hint", error);
+      noteError("hint", error);
       showToast(t("failure.read"));
     }
   }

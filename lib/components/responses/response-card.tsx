@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { phrase } from "@/lib/i18n";
 import { servedOf } from "@/lib/methods/results";
-import { methodOf, type Response, type Study } from "@/lib/methods/table";
+import { methodOf, type PanelResponse, type Study } from "@/lib/methods/table";
 import { localTime } from "@/lib/study/figures";
 import { shownLabel } from "@/lib/study/panelist-labels";
 import { AppText } from "../basics/app-text";
@@ -17,8 +17,8 @@ export type ResponseAction = "exclude" | "include" | "delete";
 
 interface Props {
   study: Study;
-  response: Response;
-  onAction: (action: ResponseAction, response: Response) => unknown;
+  response: PanelResponse;
+  onAction: (action: ResponseAction, response: PanelResponse) => unknown;
 }
 
 export const ResponseCard = memo(function ResponseCard({ study, response, onAction }: Props) {

@@ -2,7 +2,7 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
-import type { Response } from "@/lib/methods/table";
+import type { PanelResponse } from "@/lib/methods/table";
 import { countedIn } from "@/lib/state/selectors";
 import { deleteResponse, excludeResponse, includeResponse } from "@/lib/state/study-thunks";
 import { REMARK_LENGTH } from "@/lib/study/limits";
@@ -19,13 +19,15 @@ import { ResponseCard, type ResponseAction } from "./response-card";
 export function ResponsesScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [asking, setAsking] = useState<{ action: ResponseAction; response: Response } | null>(null);
+  const [asking, setAsking] = useState<{ action: ResponseAction; response: PanelResponse } | null>(
+    null,
+  );
   const { study, responses } = record;
   const n = countedIn(record);
   const close = () => setAsking(null);
 
   const act = useCallback(
-    (action: ResponseAction, response: Response) =>
+    (action: ResponseAction, response: PanelResponse) =>
       action === "include" ? dispatch(includeResponse(response)) : setAsking({ action, response }),
     [dispatch],
   );

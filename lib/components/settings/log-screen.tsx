@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
-import { readLog } from "@/lib/log";
+import { readLog } from "@/lib/error-log";
 import { shareLog } from "@/lib/state/export-thunks";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useLeaveGuard } from "@/lib/hooks/use-leave-guard";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { changesTrays, settle, studyProblems } from "@/lib/methods/setup";
-import type { Response, Study } from "@/lib/methods/table";
+import type { PanelResponse, Study } from "@/lib/methods/table";
 import { saveStudy } from "@/lib/state/study-thunks";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
@@ -16,7 +16,7 @@ import { StudyFields } from "./study-fields";
 
 interface Props {
   original: Study;
-  responses: readonly Response[];
+  responses: readonly PanelResponse[];
   isNew?: boolean;
   onSaved: () => void;
   /** Offered where responses have locked the study. */

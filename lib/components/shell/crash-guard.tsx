@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { logError } from "@/lib/log";
+import { noteError } from "@/lib/error-log";
 import { Button } from "../basics/button";
 import { Explanation } from "../basics/explanation";
 import { Page } from "../basics/page";
@@ -31,7 +31,7 @@ export class CrashGuard extends Component<PropsWithChildren<Props>, { crashed: b
   }
 
   override componentDidCatch(error: unknown) {
-    logError("screen", error);
+    noteError("screen", error);
   }
 
   override render() {

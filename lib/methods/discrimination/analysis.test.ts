@@ -3,7 +3,7 @@ import { range } from "@/lib/stats/arrays";
 import { forAll } from "@/test/support/properties";
 import { analyseCorrect, judgeCount, panelNeeded, panelPower } from "./analysis";
 import { defaultConfig, PD_CHOICES } from "./config";
-import { MATCHING, ODD, PREFERRED } from "./tasks";
+import { LIKE_REFERENCE, ODD, PREFERRED } from "./tasks";
 
 const anyPanel = integer({ min: 1, max: 250 });
 const anyAlpha = constantFrom(0.05, 0.01);
@@ -14,7 +14,7 @@ test("neither the interval nor the critical count ever contradicts the verdict",
   forAll(
     anyPanel,
     anyAlpha,
-    constantFrom(ODD, MATCHING),
+    constantFrom(ODD, LIKE_REFERENCE),
     constantFrom(...PD_CHOICES),
     (n, alpha, task, similarityLimit) => {
       for (const count of range(n + 1)) {
@@ -55,7 +55,7 @@ test("neither the interval nor the critical count ever contradicts the verdict",
 test("the panel needed is the first whose power reaches 80%", () => {
   forAll(
     anyAlpha,
-    constantFrom(ODD, MATCHING, PREFERRED),
+    constantFrom(ODD, LIKE_REFERENCE, PREFERRED),
     constantFrom(...PD_CHOICES),
     constantFrom("difference", "similarity"),
     (alpha, task, pd, purpose) => {

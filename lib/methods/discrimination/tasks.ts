@@ -8,7 +8,7 @@ import {
 } from "@/lib/stats/thurstone";
 import type { HintId } from "@/lib/study/hint-ids";
 import { say } from "@/lib/study/message";
-import type { Setting } from "@/lib/study/method";
+import type { DesignFact } from "@/lib/study/method";
 import { checkText, incomplete, type Problem } from "@/lib/study/problems";
 import type { Tray } from "@/lib/study/shapes";
 import type { DiscriminationConfig, DiscriminationStudy } from "./config";
@@ -20,7 +20,7 @@ export interface Order {
 
 /** What sets one of the four discrimination tests apart from the others. */
 export interface Task {
-  name: "stronger" | "preferred" | "odd" | "matching";
+  name: "stronger" | "preferred" | "odd" | "likeReference";
   hint: HintId;
   protocol: Protocol;
   codesPerSample: number;
@@ -29,7 +29,7 @@ export interface Task {
   /** The sample that a right answer picks; null where no answer is right or wrong. */
   rightSample(config: DiscriminationConfig, tray: Tray): number | null;
   check?(config: DiscriminationConfig): Problem[];
-  describe(study: DiscriminationStudy): Setting[];
+  describe(study: DiscriminationStudy): DesignFact[];
 }
 
 const BOTH_WAYS: Order[] = [{ cups: [0, 1] }, { cups: [1, 0] }];
@@ -37,7 +37,7 @@ const BOTH_WAYS: Order[] = [{ cups: [0, 1] }, { cups: [1, 0] }];
 const tailForPurpose = ({ purpose }: DiscriminationConfig) =>
   purpose === "similarity" ? "lower" : "upper";
 
-function describePurpose({ purpose, similarityLimit }: DiscriminationConfig): Setting {
+function describePurpose({ purpose, similarityLimit }: DiscriminationConfig): DesignFact {
   const value =
     purpose === "similarity"
       ? say("design.similarity", { limit: similarityLimit })
@@ -105,8 +105,8 @@ export const ODD: Task = {
   describe: ({ config }) => [describePurpose(config)],
 };
 
-export const MATCHING: Task = {
-  name: "matching",
+export const LIKE_REFERENCE: Task = {
+  name: "likeReference",
   hint: "method-duo-trio",
   protocol: DUO_TRIO,
   codesPerSample: 1,

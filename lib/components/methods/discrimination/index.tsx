@@ -1,7 +1,13 @@
 import type { ComponentType } from "react";
 import type { DiscriminationView } from "@/lib/methods/discrimination";
 import type { DiscriminationConfig } from "@/lib/methods/discrimination/config";
-import { MATCHING, ODD, PREFERRED, STRONGER, type Task } from "@/lib/methods/discrimination/tasks";
+import {
+  LIKE_REFERENCE,
+  ODD,
+  PREFERRED,
+  STRONGER,
+  type Task,
+} from "@/lib/methods/discrimination/tasks";
 import type { IconName } from "../../basics/icon";
 import type { FormProps, MethodComponents } from "../parts";
 import {
@@ -37,7 +43,7 @@ function components(
 }
 
 export const triangle = components(ODD, "triangle-outline", [PurposeField]);
-export const duoTrio = components(MATCHING, "source-fork", [ReferenceField, PurposeField]);
+export const duoTrio = components(LIKE_REFERENCE, "source-fork", [ReferenceField, PurposeField]);
 export const pairedDifference = {
   ...components(STRONGER, "scale-unbalanced", []),
   Fields: DirectionFields,

@@ -12,9 +12,9 @@ function MatchingSheet({ view: { references, codes }, marks, onMark }: SheetProp
   const clashes = repeatedItems(marks);
   return (
     <>
-      <Instruction text={t("sheet.pairing.instruction")} help={t("sheet.pairing.help")} />
+      <Instruction text={t("sheet.matching.instruction")} help={t("sheet.matching.help")} />
       {references.map((letter, item) => {
-        const title = t("sheet.pairing.reference", { letter });
+        const title = t("sheet.matching.reference", { letter });
         return (
           <ChoiceItem
             key={letter}

@@ -23,12 +23,12 @@ export function keepLogWith(next: LogKeeper) {
     lines = next.read().split("\n").filter(Boolean);
     keeper = next;
   } catch (error) {
-    logError("log", error);
+    noteError("log", error);
   }
 }
 
 /** Records what failed, and never with what data. Parse errors quote their input, so only their name is kept. */
-export function logError(activity: string, error: unknown) {
+export function noteError(activity: string, error: unknown) {
   const isSafe = error instanceof Error && !(error instanceof SyntaxError);
   const detail = isSafe
     ? `${error.name}: ${error.message}`
