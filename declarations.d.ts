@@ -1,9 +1,4 @@
-// Metro turns an imported asset into a module id for expo-asset and expo-font.
-declare module "*.md" {
-  const asset: number;
-  export default asset;
-}
-
+// Metro turns an imported font into a module id for expo-asset and expo-font.
 declare module "*.ttf" {
   const asset: number;
   export default asset;

@@ -68,7 +68,7 @@ export default defineConfig(
     files: ["lib/{methods,study}/**"],
     ignores: [...TESTS, "lib/study/message.ts"],
     rules: onlyImports(
-      "^(?!\\.|@/lib/|zod/mini$|fast-deep-equal$)",
+      "^(?!\\.|@/lib/|@/assets/hints$|zod/mini$|fast-deep-equal$)",
       "Methods and studies know nothing of React, Expo or Japanese.",
     ),
   },

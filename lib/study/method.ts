@@ -1,5 +1,5 @@
 import type { ZodMiniType } from "zod/mini";
-import type { HintId } from "./hint-ids";
+import type { HintId } from "@/assets/hints";
 import type { Bounds } from "./limits";
 import type { Message, Wording } from "./message";
 import type { Problem } from "./problems";

@@ -1,4 +1,4 @@
-import type { HintId } from "./hint-ids";
+import type { HintId } from "@/assets/hints";
 import type { Message, Wording } from "./message";
 
 /** An analysis put into words. The results screen and the text summary both render it. */

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
-import type { HintId } from "@/lib/study/hint-ids";
+import type { HintId } from "@/assets/hints";
 import { TOUCH_SIZE } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { layout } from "../basics/layout";

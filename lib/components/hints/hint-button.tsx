@@ -1,12 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { HINT_ASSETS, type HintId } from "@/assets/hints";
 import { readTextAsset } from "@/lib/device/files";
 import { showToast } from "@/lib/device/toast";
 import { noteError } from "@/lib/error-log";
-import type { HintId } from "@/lib/study/hint-ids";
 import { Button, IconAction } from "../basics/button";
 import { Drawer } from "../basics/drawer";
-import { HINT_ASSETS } from "./hint-assets";
 import { HintText } from "./hint-text";
 
 interface Props {

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { basename, dirname } from "node:path";
 import { render } from "@testing-library/react-native";
-import { HINT_ASSETS } from "./hint-assets";
+import { HINT_ASSETS } from "@/assets/hints";
 import { HintText } from "./hint-text";
 
 const textOf = (node) =>
@@ -12,7 +12,8 @@ const STRAY_MARKUP = /[*#_`[\]]|- /;
 test("every hint file is bundled under its own name", () => {
   const paths = Object.values(HINT_ASSETS);
   expect(paths.map((path) => basename(path, ".md"))).toEqual(Object.keys(HINT_ASSETS));
-  expect(readdirSync(dirname(paths[0])).sort()).toEqual(paths.map((path) => basename(path)).sort());
+  const files = readdirSync(dirname(paths[0])).filter((file) => file.endsWith(".md"));
+  expect(files.sort()).toEqual(paths.map((path) => basename(path)).sort());
 });
 
 test.each(Object.entries(HINT_ASSETS))("%s renders with no stray markup", (id, path) => {

@@ -1,5 +1,5 @@
 import { percent, pStatement } from "@/lib/study/figures";
-import type { HintId } from "@/lib/study/hint-ids";
+import type { HintId } from "@/assets/hints";
 import { say, type Message, type MessageKey, type Wording } from "@/lib/study/message";
 import type { Served } from "@/lib/study/method";
 import { shownLabel } from "@/lib/study/panelist-labels";

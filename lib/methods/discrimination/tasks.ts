@@ -6,7 +6,7 @@ import {
   TWO_ALTERNATIVE,
   type Protocol,
 } from "@/lib/stats/thurstone";
-import type { HintId } from "@/lib/study/hint-ids";
+import type { HintId } from "@/assets/hints";
 import { say } from "@/lib/study/message";
 import type { DesignFact } from "@/lib/study/method";
 import { checkText, incomplete, type Problem } from "@/lib/study/problems";
