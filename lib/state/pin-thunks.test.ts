@@ -1,4 +1,5 @@
-import { memoryRepositories } from "@/test/support/repositories";
+import { createHash } from "node:crypto";
+import { memoryRepositories, sqlRepositories } from "@/test/support/repositories";
 import { testStore } from "@/test/support/store";
 import { endLockout, setPin, tryPin } from "./pin-thunks";
 
@@ -15,10 +16,21 @@ beforeEach(async () => {
 });
 
 test("the PIN is stored only as a salted hash", async () => {
-  const first = await stored.pin.load();
-  await app.dispatch(setPin("2580"));
-  expect(first.hash).toMatch(/^[0-9a-f]{64}$/);
-  expect((await stored.pin.load()).hash).not.toBe(first.hash);
+  const sql = await sqlRepositories();
+  const { dispatch } = await testStore(sql);
+  const salts = [];
+  for (const _ of [1, 2]) {
+    await dispatch(setPin("2580"));
+    const { salt } = await sql.pin.load();
+    const hash = createHash("sha256").update(`${salt}2580`).digest("hex");
+    const uuid = expect.stringMatching(/^[0-9a-f-]{36}$/);
+    expect(JSON.parse(sql.vault.text)).toEqual({
+      databaseId: uuid,
+      record: { salt: uuid, hash, failures: 0, lock: null },
+    });
+    salts.push(salt);
+  }
+  expect(salts[0]).not.toBe(salts[1]);
 });
 
 test("the fifth wrong try shuts input for 30 seconds, even to the right PIN and to tries made at once", async () => {
