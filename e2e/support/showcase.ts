@@ -1,6 +1,7 @@
 import { range } from "@/lib/stats/arrays";
 import {
   adjectivePairs,
+  closedRecord,
   correctRecord,
   factors,
   qdaAttributes,
@@ -9,7 +10,6 @@ import {
   votedRecord,
 } from "@/test/support/studies";
 
-const closed = (record) => ({ ...record, study: { ...record.study, state: "closed" } });
 const tasted = (method, n, options, noise = 0.25) =>
   tastingRecord(readyStudy(method, { id: method, targetPanelists: n, ...options }), n, { noise });
 
@@ -27,7 +27,7 @@ function triangle() {
   );
   record.responses[0].comment = "後味が少し軽く感じました。";
   record.responses[2].comment = "香りが弱い気がします。";
-  return closed(record);
+  return closedRecord(record);
 }
 
 /** A simulated study of each method, as a lab might have them. */

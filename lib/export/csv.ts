@@ -29,7 +29,9 @@ export function responsesCsv(
   for (const response of responses) {
     if (response.excluded && !withExcluded) continue;
     const before: Cell[] = [study.name, shownLabel(response)];
-    const after = withExcluded ? [Number(response.excluded), response.excludeReason] : [];
+    const after = withExcluded
+      ? [Number(response.excluded), response.excluded ? response.excludeReason : ""]
+      : [];
     for (const row of method.rows(study, servedOf(study, response)))
       rows.push(before.concat(row, after));
   }

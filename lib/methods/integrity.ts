@@ -1,8 +1,9 @@
 import equal from "fast-deep-equal";
 import { isWholeWithin } from "@/lib/study/limits";
 import type { Cup, Tray } from "@/lib/study/shapes";
-import { codesInOrder } from "@/lib/study/trays";
-import { methodOf, type PanelResponse, type Study, type StudyRecord } from "./table";
+import { codesInOrder, plannedTrays } from "@/lib/study/trays";
+import { responseFits } from "./responses";
+import { methodOf, type Study, type StudyRecord } from "./table";
 
 const allDistinct = (values: readonly string[]) => new Set(values).size === values.length;
 const samplesIn = (cups: readonly Cup[]) =>
@@ -34,20 +35,10 @@ function traysAreSound(study: Study): boolean {
     tray.references.every(({ sample }) => sample < samples.length) &&
     equal(makeUp(tray), expected);
   return (
-    trays.length >= study.targetPanelists &&
+    (study.state === "closed") === (study.closedAt !== null) &&
+    trays.length >= plannedTrays(study) &&
     trays.every(isSound) &&
     (method.isAnalysable?.(study) ?? true)
-  );
-}
-
-function responseFits({ study, sessions }: StudyRecord, response: PanelResponse): boolean {
-  const tray = study.trays.find(({ number }) => number === response.tray);
-  return (
-    tray !== undefined &&
-    response.studyId === study.id &&
-    sessions.some(({ id }) => id === response.sessionId) &&
-    equal(response.presentation, codesInOrder(tray)) &&
-    methodOf(study.method).fits(study.config, tray, response.answers)
   );
 }
 
@@ -55,10 +46,13 @@ function responseFits({ study, sessions }: StudyRecord, response: PanelResponse)
 export function recordFault(record: StudyRecord): "design" | "answers" | null {
   const { study, sessions, responses } = record;
   if (!traysAreSound(study)) return "design";
+  const sessionIds = new Set(sessions.map(({ id }) => id));
   const fits =
-    allDistinct(sessions.map(({ id }) => id)) &&
+    sessionIds.size === sessions.length &&
     allDistinct(responses.map(({ id }) => id)) &&
     sessions.every(({ studyId }) => studyId === study.id) &&
-    responses.every((response) => responseFits(record, response));
+    responses.every(
+      (response) => sessionIds.has(response.sessionId) && responseFits(study, response),
+    );
   return fits ? null : "answers";
 }

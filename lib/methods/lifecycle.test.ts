@@ -1,20 +1,27 @@
 import { constantFrom, integer } from "fast-check";
 import { codesInOrder } from "@/lib/study/trays";
 import { anySeed, forAll } from "@/test/support/properties";
-import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";
+import { closedRecord, NOW, readyStudy, tastingRecord } from "@/test/support/studies";
+import { blankStudy, duplicateOf, withMethod, withSeed } from "./drafts";
 import { recordFault } from "./integrity";
 import {
-  blankStudy,
-  changesTrays,
-  duplicateOf,
-  settle,
-  studyProblems,
-  withMethod,
-  withSeed,
-} from "./setup";
+  deskOf,
+  newRecord,
+  withAnswer,
+  withClosed,
+  withDesk,
+  withoutResponse,
+  withSessionEnded,
+  withSetup,
+  withSheetOpened,
+} from "./lifecycle";
+import { studyProblems } from "./readiness";
 import { METHOD_IDS } from "./table";
+import { changesTrays } from "./tray-plan";
 
 const ORIGIN = { id: "new", seed: 99, now: NOW };
+const SESSION = { id: "today", startedAt: NOW };
+const settled = (form) => newRecord(form, NOW).study;
 const fieldsOf = (study, locked = false) =>
   studyProblems(study, locked).map(({ field, refused }) => field + (refused ? "!" : ""));
 const relabelled = (study, ...labels) => ({
@@ -31,7 +38,7 @@ describe.each(METHOD_IDS)("%s", (method) => {
       constantFrom("shared", "perCup"),
       (seed, targetPanelists, orderMode, codes) => {
         const study = readyStudy(method, { seed, targetPanelists, orderMode, config: { codes } });
-        const raised = settle({ ...study, targetPanelists: targetPanelists + 7 }, [], NOW);
+        const raised = settled({ ...study, targetPanelists: targetPanelists + 7 });
         expect(raised.trays.slice(0, targetPanelists)).toEqual(study.trays);
         expect(
           raised.trays.map(codesInOrder).filter((tray) => new Set(tray).size < tray.length),
@@ -42,7 +49,7 @@ describe.each(METHOD_IDS)("%s", (method) => {
   });
 
   test("a blank study saves as a sound draft", () => {
-    const study = settle(blankStudy(method, ORIGIN, { alpha: 0.05, targetPanelists: 36 }), [], NOW);
+    const study = settled(blankStudy(method, ORIGIN, { alpha: 0.05, targetPanelists: 36 }));
     expect([study.state, study.trays, recordFault({ study, sessions: [], responses: [] })]).toEqual(
       ["draft", [], null],
     );
@@ -50,7 +57,7 @@ describe.each(METHOD_IDS)("%s", (method) => {
 
   test("a duplicate is ready, with a new seed and new codes", () => {
     const { study } = tastingRecord(readyStudy(method), 3);
-    const copy = duplicateOf(study, "写し", ORIGIN);
+    const copy = settled(duplicateOf(study, "写し", ORIGIN));
     expect(copy).toMatchObject({ id: "new", seed: 99, state: "ready", config: study.config });
     expect(copy.samples.map(({ label }) => label)).toEqual(study.samples.map(({ label }) => label));
     expect(copy.samples.map(({ codes }) => codes)).not.toEqual(
@@ -60,36 +67,39 @@ describe.each(METHOD_IDS)("%s", (method) => {
 });
 
 test("lowering the target keeps every tray that was served", () => {
-  const { study, responses } = tastingRecord(readyStudy("triangle", { targetPanelists: 30 }), 8);
-  expect(settle({ ...study, targetPanelists: 3 }, responses, NOW).trays).toEqual(
+  const record = tastingRecord(readyStudy("triangle", { targetPanelists: 30 }), 8);
+  const { study } = record;
+  expect(withSetup(record, { ...study, targetPanelists: 3 }, NOW).study.trays).toEqual(
     study.trays.slice(0, 8),
   );
 });
 
 test("a new code keeps the orders, and counts as a change to poured trays", () => {
   const study = readyStudy("triangle");
-  const recoded = settle(
-    { ...study, samples: [{ ...study.samples[0], codes: ["100", "101"] }, study.samples[1]] },
-    [],
-    NOW,
-  );
+  const recoded = settled({
+    ...study,
+    samples: [{ ...study.samples[0], codes: ["100", "101"] }, study.samples[1]],
+  });
   const orders = ({ trays }) => trays.map(({ cups }) => cups.map(({ sample }) => sample));
   expect(orders(recoded)).toEqual(orders(study));
   expect(changesTrays(study, recoded)).toBe(true);
 });
 
-test("swapping the labels or going back to a draft changes poured trays; renaming the study does not", () => {
+test("swapping the labels or going back to a draft changes poured trays; renaming the study or mending a typo does not", () => {
   const study = readyStudy("triangle");
-  const changes = (edited) => changesTrays(study, settle(edited, [], NOW));
+  const changes = (edited) => changesTrays(study, settled(edited));
   expect(
-    [relabelled(study, "減塩品", "現行品"), { ...study, name: "" }, { ...study, name: "別名" }].map(
-      changes,
-    ),
-  ).toEqual([true, true, false]);
+    [
+      relabelled(study, "減塩品", "現行品"),
+      { ...study, name: "" },
+      { ...study, name: "別名" },
+      relabelled(study, "現行の品", "減塩品"),
+    ].map(changes),
+  ).toEqual([true, true, false, false]);
 });
 
 test("the same seed gives the same trays", () => {
-  expect(settle(withSeed(readyStudy("triangle", { seed: 1 }), 2), [], NOW).trays).toEqual(
+  expect(settled(withSeed(readyStudy("triangle", { seed: 1 }), 2)).trays).toEqual(
     readyStudy("triangle", { seed: 2 }).trays,
   );
 });
@@ -125,4 +135,102 @@ test("what is missing makes a draft, and what is past a limit is refused", () =>
   ]);
   expect(fieldsOf(readyStudy("paired_comparison", { samples: 2 }))).toEqual(["samples"]);
   expect(fieldsOf(readyStudy("scoring", { config: { min: 5, max: 5 } }))).toEqual(["max"]);
+});
+
+test("a change among the discrimination tests keeps the purpose and the rounds; any other starts afresh", () => {
+  const study = readyStudy("triangle", { rounds: 4, config: { purpose: "similarity" } });
+  expect(withMethod(study, "duo_trio")).toMatchObject({
+    rounds: 4,
+    config: { purpose: "similarity" },
+  });
+  expect(withMethod(withMethod(study, "sd"), "triangle")).toMatchObject({
+    rounds: 1,
+    config: { purpose: "difference" },
+  });
+});
+
+test("rounds multiply the trays, up to 250, and only in the tests that take them", () => {
+  const study = readyStudy("triangle", { targetPanelists: 25, rounds: 10 });
+  expect(study.trays).toHaveLength(250);
+  expect(fieldsOf({ ...study, targetPanelists: 26 })).toEqual(["targetPanelists!"]);
+  expect(fieldsOf({ ...study, rounds: 11 })).toEqual(["rounds!"]);
+  expect(fieldsOf({ ...readyStudy("sd"), rounds: 2 })).toEqual(["rounds!"]);
+});
+
+test("a closed study that is saved as a draft and then completed is still closed", () => {
+  const record = closedRecord(tastingRecord(readyStudy("triangle"), 0));
+  const draft = withSetup(record, { ...record.study, name: "" }, NOW);
+  const whole = withSetup(draft, { ...draft.study, name: "別名" }, NOW);
+  expect([draft, whole, withClosed(whole, false, NOW)].map(({ study }) => study.state)).toEqual([
+    "draft",
+    "closed",
+    "running",
+  ]);
+});
+
+test("with a response, a setup changes only the name, target, note and remarks", () => {
+  const record = tastingRecord(readyStudy("triangle"), 1);
+  const open = { name: "別名", targetPanelists: 6, note: "注意", remarks: "ロット3" };
+  const form = readyStudy("duo_trio", { ...open, seed: 2, alpha: 0.01, rounds: 2 });
+  expect(withSetup(record, form, NOW).study).toEqual({
+    ...record.study,
+    ...open,
+    trays: record.study.trays.slice(0, 6),
+  });
+  expect(() => withSetup(record, { ...form, name: "" }, NOW)).toThrow("Refused");
+});
+
+const entry = (tray, marks = [[0]]) => ({
+  id: `answer-${tray}`,
+  source: "tablet",
+  tray,
+  panelistLabel: "佐藤",
+  marks,
+  comment: "",
+  submittedAt: NOW,
+});
+
+test("a draft or closed study takes no sheet and no answer, and only a running one closes", () => {
+  const ready = newRecord(readyStudy("triangle"), NOW);
+  const closed = closedRecord(withSheetOpened(ready, SESSION, 1));
+  for (const record of [closed, withSetup(ready, { ...ready.study, name: "" }, NOW)]) {
+    expect(() => withSheetOpened(record, SESSION, 1)).toThrow();
+    expect(() => withAnswer(record, SESSION, entry(1))).toThrow();
+  }
+  expect(() => withClosed(ready, true, NOW)).toThrow("Refused");
+  expect(() => withSheetOpened(ready, SESSION, 14)).toThrow("Refused");
+});
+
+test("the first target is the one at the first response that is still there", () => {
+  const retarget = (record, targetPanelists) =>
+    withSetup(record, { ...record.study, targetPanelists }, NOW);
+  const begun = withAnswer(retarget(newRecord(readyStudy("triangle"), NOW), 36), SESSION, entry(1));
+  const lowered = withAnswer(retarget(begun, 5), SESSION, entry(2));
+  const afresh = withAnswer(withoutResponse(retarget(begun, 5), "answer-1"), SESSION, entry(2));
+  expect([lowered.study.firstTarget, afresh.study.firstTarget]).toEqual([36, 5]);
+});
+
+test("the desk keeps its tray and label through an opened sheet, until the answer or the session's end", () => {
+  const desk = { tray: 3, label: "佐藤" };
+  const opened = withSheetOpened(
+    withDesk(newRecord(readyStudy("triangle"), NOW), SESSION, desk),
+    SESSION,
+    3,
+  );
+  const records = [
+    opened,
+    withAnswer(opened, SESSION, entry(3)),
+    withSessionEnded(opened, SESSION.id, NOW),
+  ];
+  const empty = { tray: null, label: null };
+  expect(records.map((record) => deskOf(record, SESSION.id))).toEqual([desk, empty, empty]);
+});
+
+test("an opened tray is no longer marked once it has been dealt anew", () => {
+  const opened = withSheetOpened(newRecord(readyStudy("triangle"), NOW), SESSION, 2);
+  const marksAfter = (form) => withSetup(opened, form, NOW).sessions[0].openedTrays;
+  expect([{ ...opened.study, name: "別名" }, withSeed(opened.study, 7)].map(marksAfter)).toEqual([
+    [2],
+    [],
+  ]);
 });

@@ -2,10 +2,11 @@ import { percent } from "@/lib/study/figures";
 import { say } from "@/lib/study/message";
 import type { Served, DesignFact } from "@/lib/study/method";
 import type { Report } from "@/lib/study/report";
+import { trayOf } from "@/lib/study/trays";
 import { methodOf, type Answers, type PanelResponse, type Study } from "./table";
 
 export function servedOf(study: Study, response: PanelResponse): Served<Answers> {
-  return { response, tray: study.trays[response.tray - 1] };
+  return { response, tray: trayOf(study, response.tray) };
 }
 
 export function designOf(study: Study): DesignFact[] {

@@ -4,7 +4,7 @@ import { say } from "@/lib/study/message";
 import type { Services } from "./services";
 import type { Thunk } from "./store";
 
-type Failure = "read" | "save" | "delete" | "export" | "print" | "restore";
+export type Failure = "read" | "save" | "delete" | "export" | "print" | "restore";
 
 export function reportFailure({ device }: Services, failure: Failure, error: unknown) {
   noteError(failure, error);

@@ -1,15 +1,22 @@
 import { memoryRepositories, sqlRepositories } from "@/test/support/repositories";
 import { testStore } from "@/test/support/store";
 import { readyStudy } from "@/test/support/studies";
-import { commentTyped, itemMarked, leaderAdmitted, pageTurned } from "./panel-slice";
-import { endSession, openSheet, startSession, submitSheet } from "./panel-thunks";
-import { setPin, tryPin } from "./pin-thunks";
+import { commentTyped, itemMarked, pageTurned } from "./panel-slice";
+import {
+  admitLeader,
+  changeDesk,
+  endSession,
+  openSheet,
+  startSession,
+  submitSheet,
+} from "./panel-thunks";
+import { setPin } from "./pin-thunks";
 import { changeSettings } from "./settings-thunks";
 import {
   deleteResponse,
   excludeResponse,
   openStudy,
-  saveStudy,
+  createStudy,
   setStudyClosed,
 } from "./study-thunks";
 
@@ -18,7 +25,7 @@ async function atSheet(method) {
   const app = await testStore(stored);
   const study = readyStudy(method);
   for (const step of [
-    saveStudy(study),
+    createStudy(study),
     openStudy(study.id),
     setPin("2580"),
     startSession(study.id),
@@ -105,24 +112,24 @@ async function runWithFailure(nth) {
 
   for (const thunk of [
     changeSettings({ theme: "dark" }),
-    saveStudy(study),
+    createStudy(study),
     openStudy(study.id),
     setPin("2580"),
     startSession(study.id),
   ])
     await step(thunk);
   for (const tray of [1, 2, 3]) {
+    await step(changeDesk({ tray, label: `P${tray}` }));
     await step(openSheet(tray, `P${tray}`));
     dispatch(itemMarked({ item: 0, mark: 0 }));
     await step(submitSheet());
     expect(current().responses).toHaveLength(tray);
-    await step(tryPin("2580"));
-    dispatch(leaderAdmitted());
+    await step(admitLeader("2580"));
   }
   await step(endSession());
   await step(excludeResponse(current().responses[0], "取り違え"));
   await step(deleteResponse(current().responses[1]));
-  await step(setStudyClosed(current().study, true));
+  await step(setStudyClosed(study.id, true));
 
   expect(await stored.studies.load(study.id)).toMatchObject({
     study: { state: "closed" },
@@ -139,4 +146,22 @@ test("failing each write of a full run in turn leaves the state and the database
   const writes = await runWithFailure(0);
   expect(writes).toBeGreaterThan(30);
   for (let nth = 1; nth <= writes; nth++) await runWithFailure(nth);
+});
+
+test("a rank that no sheet offers is not stored", async () => {
+  const { dispatch, responses, phase } = await atSheet("ranking");
+  [1, 2, 3, 44].forEach((mark, item) => dispatch(itemMarked({ item, mark })));
+  expect([await dispatch(submitSheet()), await responses(), phase().name]).toEqual([
+    false,
+    [],
+    "sheet",
+  ]);
+});
+
+test("only the right PIN leads from a sheet to the desk", async () => {
+  const { dispatch, phase } = await atSheet("triangle");
+  await dispatch(admitLeader("0000"));
+  expect([phase().name, await dispatch(changeDesk({ tray: 2 }))]).toEqual(["sheet", false]);
+  await dispatch(admitLeader("2580"));
+  expect(phase().name).toBe("leader");
 });

@@ -1,11 +1,20 @@
-import { withTrays } from "@/lib/methods/setup";
+import {
+  takesAnswers,
+  withAnswer,
+  withDesk,
+  withSessionEnded,
+  withSheetOpened,
+} from "@/lib/methods/lifecycle";
 import { methodOf } from "@/lib/methods/table";
-import { REMARK_LENGTH } from "@/lib/study/limits";
+import type { PanelLock } from "@/lib/storage/repositories";
+import { LABEL_LENGTH, REMARK_LENGTH } from "@/lib/study/limits";
 import { lengthFault } from "@/lib/study/problems";
+import type { Desk } from "@/lib/study/shapes";
 import { pageGaps } from "@/lib/study/sheet";
-import { codesInOrder } from "@/lib/study/trays";
+import { trayOf } from "@/lib/study/trays";
 import { attempt } from "./attempt";
 import {
+  leaderAdmitted,
   sendingChanged,
   sessionEnded,
   sessionStarted,
@@ -13,40 +22,64 @@ import {
   sheetStored,
   type OpenSheet,
 } from "./panel-slice";
-import { amendPin } from "./pin-thunks";
+import { amendPin, tryPin, type PinOutcome } from "./pin-thunks";
 import type { State, Thunk } from "./store";
-import { saveResponse, saveStudy } from "./study-thunks";
+import { changeStudy } from "./study-thunks";
 
-function lockedRecord({ panel: { lock }, studies: { current } }: State) {
-  return lock && current?.study.id === lock.studyId ? { lock, ...current } : null;
-}
+const sessionOf = ({ sessionId, startedAt }: PanelLock) => ({ id: sessionId, startedAt });
+
+/** The lock, while the leader is at the desk. */
+const leadersLock = ({ panel }: State) => (panel.phase.name === "leader" ? panel.lock : null);
 
 export const startSession = (studyId: string) =>
-  attempt("save", async (dispatch, _, services) => {
+  attempt("save", async (dispatch, getState, services) => {
     const { device } = services;
+    const study = getState().studies.current?.study;
+    if (study?.id !== studyId || !takesAnswers(study))
+      throw new Error("The study takes no answers");
     const lock = { studyId, sessionId: device.newId(), startedAt: device.now() };
     await amendPin(services, () => ({ lock }));
     device.discardPrintedPage();
     dispatch(sessionStarted(lock));
   });
 
+/** The only way from a locked screen to the desk. */
+export const admitLeader =
+  (digits: string): Thunk<PinOutcome> =>
+  async (dispatch) => {
+    const outcome = await dispatch(tryPin(digits));
+    if (outcome === "right") dispatch(leaderAdmitted());
+    return outcome;
+  };
+
+export const changeDesk =
+  (changes: Partial<Desk>): Thunk =>
+  async (dispatch, getState) => {
+    const lock = leadersLock(getState());
+    if (!lock) return false;
+    return dispatch(
+      changeStudy(lock.studyId, (record) => withDesk(record, sessionOf(lock), changes)),
+    );
+  };
+
 export const openSheet =
-  (trayNumber: number, panelistLabel: string): Thunk =>
+  (tray: number, panelistLabel: string): Thunk =>
   async (dispatch, getState, { device }) => {
-    const record = lockedRecord(getState());
-    if (!record || getState().panel.phase.name !== "leader") return false;
-    const { studyId, sessionId, startedAt } = record.lock;
-    const study = withTrays({ ...record.study, state: "running" }, trayNumber);
-    const session = { id: sessionId, studyId, startedAt, endedAt: null, lastTray: trayNumber };
-    if (!(await dispatch(saveStudy(study, session)))) return false;
+    const lock = leadersLock(getState());
+    if (!lock || lengthFault(panelistLabel, LABEL_LENGTH)) return false;
+    const stored = await dispatch(
+      changeStudy(lock.studyId, (record) => withSheetOpened(record, sessionOf(lock), tray)),
+    );
+    const study = getState().studies.current?.study;
+    if (!stored || study?.id !== lock.studyId) return false;
     dispatch(
       sheetOpened({
         responseId: device.newId(),
         method: study.method,
-        tray: trayNumber,
-        panelistLabel: panelistLabel.trim(),
+        tray,
+        panelistLabel,
         note: study.note,
-        blind: methodOf(study.method).sheet(study.config, study.trays[trayNumber - 1]),
+        blind: methodOf(study.method).sheet(study.config, trayOf(study, tray)),
       }),
     );
     return true;
@@ -58,45 +91,39 @@ export function isSendable({ blind, marks, comment }: OpenSheet): boolean {
   );
 }
 
-export const submitSheet =
-  (): Thunk =>
-  async (dispatch, getState, { device }) => {
-    const record = lockedRecord(getState());
-    const { phase } = getState().panel;
-    if (!record || phase.name !== "sheet" || phase.sheet.sending || !isSendable(phase.sheet))
-      return false;
-    const { sheet } = phase;
-    const { study, lock } = record;
-    const tray = study.trays[sheet.tray - 1];
-    const marks = sheet.marks.map((page) => page.filter((mark) => mark !== null));
+export const submitSheet = (): Thunk => async (dispatch, getState) => {
+  const { lock, phase } = getState().panel;
+  if (!lock || phase.name !== "sheet" || phase.sheet.sending || !isSendable(phase.sheet))
+    return false;
+  const { responseId: id, tray, panelistLabel, comment, marks } = phase.sheet;
 
-    dispatch(sendingChanged(true));
-    const stored = await dispatch(
-      saveResponse({
-        id: sheet.responseId,
-        studyId: study.id,
-        sessionId: lock.sessionId,
-        tray: tray.number,
-        panelistLabel: sheet.panelistLabel,
-        presentation: codesInOrder(tray),
-        answers: methodOf(study.method).collect(study.config, tray, marks),
-        comment: sheet.comment.trim(),
-        excluded: false,
-        excludeReason: "",
-        submittedAt: device.now(),
+  dispatch(sendingChanged(true));
+  const stored = await dispatch(
+    changeStudy(lock.studyId, (record, submittedAt) =>
+      withAnswer(record, sessionOf(lock), {
+        id,
+        source: "tablet",
+        tray,
+        panelistLabel,
+        marks: marks.map((page) => page.filter((mark) => mark !== null)),
+        comment,
+        submittedAt,
       }),
-    );
-    dispatch(stored ? sheetStored() : sendingChanged(false));
-    return stored;
-  };
+    ),
+  );
+  dispatch(stored ? sheetStored() : sendingChanged(false));
+  return stored;
+};
 
 export const endSession = (): Thunk => async (dispatch, getState, services) => {
-  if (getState().panel.phase.name !== "leader") return false;
-  const record = lockedRecord(getState());
-  const session = record?.sessions.find(({ id }) => id === record.lock.sessionId);
+  const lock = leadersLock(getState());
+  if (!lock) return false;
   // A failing database must not trap the leader in panel mode, so the lock opens even if the end time is lost.
-  if (record && session)
-    await dispatch(saveStudy(record.study, { ...session, endedAt: services.device.now() }));
+  if (getState().studies.current?.study.id === lock.studyId) {
+    await dispatch(
+      changeStudy(lock.studyId, (record, now) => withSessionEnded(record, lock.sessionId, now)),
+    );
+  }
   return dispatch(
     attempt("save", async () => {
       await amendPin(services, () => ({ lock: null }));

@@ -9,11 +9,7 @@ const latestOnly = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
 export const selectReport = createSelector([studyOf, responsesOf], reportOf, latestOnly);
 
-export const selectTrayStatuses = createSelector(
-  [studyOf, responsesOf],
-  (study, responses) => trayStatuses(study.trays.length, responses),
-  latestOnly,
-);
+export const selectTrayStatuses = lruMemoize((record: StudyRecord) => trayStatuses(record));
 
 export function countedIn({ responses }: StudyRecord): number {
   return responses.filter((response) => !response.excluded).length;

@@ -1,8 +1,7 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import equal from "fast-deep-equal";
-import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
+import type { StudyRecord } from "@/lib/methods/table";
 import type { StudySummary } from "@/lib/storage/repositories";
-import type { Session } from "@/lib/study/shapes";
 import { allErased } from "./settings-slice";
 
 export type OpenFault = "missing" | "unreadable" | "failed";
@@ -16,9 +15,10 @@ interface StudiesState {
 
 const initialState: StudiesState = { list: null, current: null };
 
-function upsert<Item extends { id: string }>(items: Item[], item: Item) {
-  const index = items.findIndex(({ id }) => id === item.id);
-  items[index < 0 ? items.length : index] = item;
+function hold(state: StudiesState, record: StudyRecord) {
+  // Freezing each response here spares Immer a walk through up to 40,000 answers.
+  record.responses.forEach(Object.freeze);
+  state.current = record;
 }
 
 export const studiesSlice = createSlice({
@@ -35,33 +35,16 @@ export const studiesSlice = createSlice({
         return before && equal(before, summary) ? before : summary;
       });
     },
-    studyOpened(state, { payload }: PayloadAction<StudyRecord>) {
-      // Freezing each response here spares Immer a walk through up to 40,000 answers.
-      payload.responses.forEach(Object.freeze);
-      state.current = payload;
-    },
-    studySaved(
-      { current },
-      { payload: { study, session } }: PayloadAction<{ study: Study; session?: Session }>,
-    ) {
-      if (current?.study.id !== study.id) return;
-      current.study = study;
-      if (session) upsert(current.sessions, session);
+    studyOpened: (state, { payload }: PayloadAction<StudyRecord>) => hold(state, payload),
+    studyChanged(state, { payload }: PayloadAction<StudyRecord>) {
+      if (state.current?.study.id === payload.study.id) hold(state, payload);
     },
     studyRemoved(state, { payload: id }: PayloadAction<string>) {
       state.list = state.list?.filter((summary) => summary.id !== id) ?? null;
       if (state.current?.study.id === id) state.current = null;
     },
-    responseSaved({ current }, { payload }: PayloadAction<PanelResponse>) {
-      if (current?.study.id === payload.studyId) upsert(current.responses, payload);
-    },
-    responseRemoved({ current }, { payload }: PayloadAction<PanelResponse>) {
-      if (current?.study.id === payload.studyId)
-        current.responses = current.responses.filter(({ id }) => id !== payload.id);
-    },
   },
   extraReducers: (builder) => builder.addCase(allErased, () => ({ list: [], current: null })),
 });
 
-export const { listRead, studyOpened, studySaved, studyRemoved, responseSaved, responseRemoved } =
-  studiesSlice.actions;
+export const { listRead, studyOpened, studyChanged, studyRemoved } = studiesSlice.actions;

@@ -1,23 +1,25 @@
-import { phrase } from "@/lib/i18n";
 import { noteError } from "@/lib/error-log";
-import { duplicateOf, type Origin } from "@/lib/methods/setup";
-import type { PanelResponse, Study } from "@/lib/methods/table";
+import { phrase } from "@/lib/i18n";
+import { duplicateOf, type Origin } from "@/lib/methods/drafts";
+import {
+  newRecord,
+  withClosed,
+  withoutResponse,
+  withResponseChanged,
+  withSetup,
+} from "@/lib/methods/lifecycle";
+import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
+import { serialQueue } from "@/lib/storage/serial-queue";
 import { UnreadableData } from "@/lib/storage/stored-json";
 import { NAME_LENGTH } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
-import type { Session } from "@/lib/study/shapes";
 import { withSuffix } from "@/lib/study/typed-text";
-import { attempt, eraseExports, reportFailure } from "./attempt";
+import { attempt, eraseExports, reportFailure, type Failure } from "./attempt";
 import type { Thunk } from "./store";
-import {
-  listRead,
-  responseRemoved,
-  responseSaved,
-  studyOpened,
-  studyRemoved,
-  studySaved,
-  type OpenFault,
-} from "./studies-slice";
+import { listRead, studyChanged, studyOpened, studyRemoved, type OpenFault } from "./studies-slice";
+
+/** Each change must build on the one before it, however quickly it follows. */
+const inTurn = serialQueue();
 
 export const readList = () =>
   attempt("read", async (dispatch, _, { studies }) => {
@@ -27,34 +29,49 @@ export const readList = () =>
 /** Makes a study the current one, and gives the reason where it cannot. */
 export const openStudy =
   (id: string): Thunk<OpenFault | null> =>
-  async (dispatch, getState, services) => {
-    if (getState().studies.current?.study.id === id) return null;
-    try {
-      const record = await services.studies.load(id);
-      if (record) dispatch(studyOpened(record));
-      return record ? null : "missing";
-    } catch (error) {
-      if (error instanceof UnreadableData) {
-        noteError("read", error);
-        return "unreadable";
+  (dispatch, getState, services) =>
+    inTurn(async () => {
+      if (getState().studies.current?.study.id === id) return null;
+      try {
+        const record = await services.studies.load(id);
+        if (record) dispatch(studyOpened(record));
+        return record ? null : "missing";
+      } catch (error) {
+        if (error instanceof UnreadableData) {
+          noteError("read", error);
+          return "unreadable";
+        }
+        reportFailure(services, "read", error);
+        return "failed";
       }
-      reportFailure(services, "read", error);
-      return "failed";
-    }
-  };
+    });
 
-export const saveStudy = (study: Study, session?: Session) =>
-  attempt("save", async (dispatch, _, { studies }) => {
-    await studies.save(study, session);
-    dispatch(studySaved({ study, session }));
-  });
+/** The one way in which a stored study changes. `change` is made of the steps in lifecycle.ts. */
+export const changeStudy = (
+  id: string,
+  change: (record: StudyRecord, now: string) => StudyRecord,
+  failure: Failure = "save",
+) =>
+  attempt(failure, (dispatch, getState, services) =>
+    inTurn(async () => {
+      const { current } = getState().studies;
+      const before = current?.study.id === id ? current : await services.studies.load(id);
+      if (!before) throw new Error("The study is gone");
+      const after = change(before, services.device.now());
+      await services.studies.save(after, before);
+      if (after.responses.length < before.responses.length) eraseExports(services);
+      dispatch(studyChanged(after));
+    }),
+  );
 
-export const setStudyClosed =
-  (study: Study, closed: boolean): Thunk =>
-  (dispatch, _, { device }) =>
-    dispatch(
-      saveStudy({ ...study, state: closed ? "closed" : "running", updatedAt: device.now() }),
-    );
+export const createStudy = (form: Study) =>
+  attempt("save", (_, __, { studies, device }) => studies.save(newRecord(form, device.now())));
+
+export const saveSetup = (form: Study) =>
+  changeStudy(form.id, (record, now) => withSetup(record, form, now));
+
+export const setStudyClosed = (id: string, closed: boolean) =>
+  changeStudy(id, (record, now) => withClosed(record, closed, now));
 
 export function namedCopy(study: Study, origin: Origin): Study {
   return duplicateOf(
@@ -77,7 +94,7 @@ export const duplicateStudy =
         seed: device.newSeed(),
         now: device.now(),
       });
-      return (await dispatch(saveStudy(copy))) ? copy.id : null;
+      return (await dispatch(createStudy(copy))) ? copy.id : null;
     } catch (error) {
       reportFailure(services, "read", error);
       return null;
@@ -85,27 +102,22 @@ export const duplicateStudy =
   };
 
 export const deleteStudy = (id: string) =>
-  attempt("delete", async (dispatch, _, services) => {
-    await services.studies.remove(id);
-    eraseExports(services);
-    dispatch(studyRemoved(id));
-  });
+  attempt("delete", (dispatch, _, services) =>
+    inTurn(async () => {
+      await services.studies.remove(id);
+      eraseExports(services);
+      dispatch(studyRemoved(id));
+    }),
+  );
 
-export const saveResponse = (response: PanelResponse) =>
-  attempt("save", async (dispatch, _, { responses }) => {
-    await responses.save(response);
-    dispatch(responseSaved(response));
-  });
+export const excludeResponse = ({ studyId, id }: PanelResponse, reason: string) =>
+  changeStudy(studyId, (record) =>
+    withResponseChanged(record, id, { excluded: true, excludeReason: reason.trim() }),
+  );
 
-export const excludeResponse = (response: PanelResponse, reason: string) =>
-  saveResponse({ ...response, excluded: true, excludeReason: reason.trim() });
+/** The reason is kept, so that excluding it again takes no retyping. */
+export const includeResponse = ({ studyId, id }: PanelResponse) =>
+  changeStudy(studyId, (record) => withResponseChanged(record, id, { excluded: false }));
 
-export const includeResponse = (response: PanelResponse) =>
-  saveResponse({ ...response, excluded: false, excludeReason: "" });
-
-export const deleteResponse = (response: PanelResponse) =>
-  attempt("delete", async (dispatch, _, services) => {
-    await services.responses.remove(response.studyId, response.id);
-    eraseExports(services);
-    dispatch(responseRemoved(response));
-  });
+export const deleteResponse = ({ studyId, id }: PanelResponse) =>
+  changeStudy(studyId, (record) => withoutResponse(record, id), "delete");

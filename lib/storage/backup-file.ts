@@ -8,9 +8,9 @@ import {
 } from "@/lib/methods/table";
 import { say, type Message } from "@/lib/study/message";
 import { sessionShape } from "@/lib/study/shapes";
+import { DATA_VERSION, upgraded, type RawRecord } from "./upgrades";
 
 const FORMAT = "sensory-evaluation-backup";
-const VERSION = 1;
 const MAX_MEGABYTES = 50;
 
 /** A file that is turned down, with the reason for the user. */
@@ -25,7 +25,7 @@ export class BackupRefused extends Error {
 }
 
 const headShape = z.object({ format: z.literal(FORMAT), version: z.unknown() });
-const bodyShape = z.object({ version: z.literal(VERSION), studies: z.array(z.unknown()) });
+const bodyShape = z.object({ version: z.int().check(z.gte(1)), studies: z.array(z.unknown()) });
 const entryHeadShape = z.object({ study: z.object({ method: methodIdShape, name: z.string() }) });
 
 export function checkBackupSize(bytes: number) {
@@ -35,7 +35,12 @@ export function checkBackupSize(bytes: number) {
 
 /** Refuses to write a file that could not be restored. */
 export function backupText(records: readonly StudyRecord[], exportedAt: string): string {
-  const text = JSON.stringify({ format: FORMAT, version: VERSION, exportedAt, studies: records });
+  const text = JSON.stringify({
+    format: FORMAT,
+    version: DATA_VERSION,
+    exportedAt,
+    studies: records,
+  });
   checkBackupSize(new TextEncoder().encode(text).length);
   return text;
 }
@@ -58,34 +63,43 @@ function parseJson(text: string): unknown {
 }
 
 /** The file's studies, each still to go through `checkedRecord`. */
-export function backupEntries(bytes: Uint8Array): unknown[] {
+export function backupEntries(bytes: Uint8Array): z.infer<typeof bodyShape> {
   const file = parseJson(decode(bytes));
   const head = headShape.safeParse(file).data;
   if (!head) throw new BackupRefused(say("backup.notBackup"));
-  if (typeof head.version === "number" && head.version > VERSION)
+  if (typeof head.version === "number" && head.version > DATA_VERSION)
     throw new BackupRefused(say("backup.newer"));
   const body = bodyShape.safeParse(file).data;
   if (!body) throw new BackupRefused(say("backup.cutOff"));
-  return body.studies;
+  return body;
 }
 
-export function checkedRecord(entry: unknown, position: number): StudyRecord {
+export function checkedRecord(entry: unknown, version: number, position: number): StudyRecord {
   const head = entryHeadShape.safeParse(entry).data;
   if (!head) throw new BackupRefused(say("backup.unknownStudy", { position }));
   const { method, name } = head.study;
   const refusal = (fault: "design" | "answers") =>
     new BackupRefused(say(`backup.${fault}Fault`, { position, name }));
 
-  const parsed = z
-    .object({
-      study: studyShapeOf(method),
-      sessions: z.array(sessionShape),
-      responses: z.array(responseShapeOf(method)),
-    })
-    .safeParse(entry);
-  if (!parsed.success)
-    throw refusal(parsed.error.issues[0].path[0] === "study" ? "design" : "answers");
-  const fault = recordFault(parsed.data);
+  function refusing<Value>(fault: "design" | "answers", read: () => Value): Value {
+    try {
+      return read();
+    } catch {
+      throw refusal(fault);
+    }
+  }
+
+  const raw = refusing("answers", () => upgraded(entry as RawRecord, version));
+  const responseShape = responseShapeOf(method);
+  const record = {
+    study: refusing("design", () => studyShapeOf(method).parse(raw.study)),
+    // One at a time, to stop at the first that is wrong: a shape for the list would go through all.
+    ...refusing("answers", () => ({
+      sessions: raw.sessions.map((session) => sessionShape.parse(session)),
+      responses: raw.responses.map((response) => responseShape.parse(response)),
+    })),
+  };
+  const fault = recordFault(record);
   if (fault) throw refusal(fault);
-  return parsed.data;
+  return record;
 }

@@ -89,7 +89,7 @@ test.each([
     "cutOff",
   ],
   ["UTF-16", Buffer.from(`\uFEFF${TEXT}`, "utf16le"), "notUtf8"],
-  ["a newer version", edited((file) => (file.version = 2)), "newer"],
+  ["a newer version", edited((file) => file.version++), "newer"],
   ["an unknown method", edited((_, of) => (of("qda").study.method = "tetrad")), "unknownStudy"],
   [
     "a cup of no sample",
@@ -134,7 +134,7 @@ test.each([
 
 test("a restore whose write fails at any statement adds nothing", async () => {
   const stored = await sqlRepositories();
-  for (let nth = 1; nth <= 3 * RECORDS.length + 1; nth++) {
+  for (let nth = 1; nth <= 4 * RECORDS.length + 1; nth++) {
     stored.failWrite(nth);
     await expect(restore(stored, TEXT)).rejects.toThrow("Disk full");
     expect(await stored.studies.list()).toEqual([]);

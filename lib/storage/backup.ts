@@ -50,12 +50,12 @@ function numberedCopy({ study, sessions, responses }: StudyRecord, number: numbe
 
 /** Checks the whole file, then adds its studies in one transaction. Nothing is ever overwritten. */
 export async function restoreBackup(studies: Studies, bytes: Uint8Array, onProgress: Progress) {
-  const entries = backupEntries(bytes);
+  const { version, studies: entries } = backupEntries(bytes);
   const arriving = new Map<string, StudyRecord>();
   const tally = { added: 0, copied: 0, skipped: 0 };
 
   for (const [index, entry] of entries.entries()) {
-    const original = checkedRecord(entry, index + 1);
+    const original = checkedRecord(entry, version, index + 1);
     for (let copies = 0; ; copies++) {
       const candidate = copies === 0 ? original : numberedCopy(original, copies);
       const { id } = candidate.study;

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { withoutResponse, withSheetOpened } from "@/lib/methods/lifecycle";
 import { sqlRepositories } from "@/test/support/repositories";
 import { openSqlJs } from "@/test/support/sql-js";
 import { readyStudy, tastingRecord } from "@/test/support/studies";
@@ -18,9 +19,11 @@ async function holding(...records) {
 
 test("a later migration runs once, and a failed one leaves the version before it", async () => {
   const connection = await openSqlJs();
-  const next = [...MIGRATIONS, "CREATE TABLE later (id)"];
+  const thenRunning = (text) => [...MIGRATIONS, (sql) => sql.execAsync(text)];
+  const next = thenRunning("CREATE TABLE later (id)");
+  await prepareDatabase(connection);
   await expect(
-    prepareDatabase(connection, [...MIGRATIONS, "CREATE TABLE later (id); NOT SQL"]),
+    prepareDatabase(connection, thenRunning("CREATE TABLE later (id); NOT SQL")),
   ).rejects.toThrow();
   expect(await versionOf(connection)).toBe(MIGRATIONS.length);
   await prepareDatabase(connection, next);
@@ -60,7 +63,7 @@ test.each(["studies SET body = '{'", "studies SET method = 'later'", "responses 
 
 test.each([
   ["a study", (stored, { study }) => stored.studies.remove(study.id)],
-  ["a response", (stored, { study }) => stored.responses.remove(study.id, "r1")],
+  ["a response", (stored, record) => stored.studies.save(withoutResponse(record, "r1"), record)],
   ["everything", (stored) => stored.eraseAll()],
 ])("deleting %s takes its text out of the file", async (_, remove) => {
   const record = tastingRecord(readyStudy("triangle"), 30);
@@ -91,4 +94,13 @@ test("a PIN left behind by an earlier install is ignored, and a damaged one is a
   expect(await pinOn(await openSqlJs())).toBeNull();
   vault.text = "{";
   await expect(pinOn(connection)).rejects.toThrow(UnreadableData);
+});
+
+test("opening a sheet writes its session and nothing else", async () => {
+  const record = tastingRecord(readyStudy("paired_comparison"), 3);
+  const { studies, connection } = await holding(record);
+  const tables = [];
+  connection.beforeStatement = (sql) => tables.push(...(/INTO (\w+)/.exec(sql)?.slice(1) ?? []));
+  await studies.save(withSheetOpened(record, record.sessions[0], 4), record);
+  expect(tables).toEqual(["sessions"]);
 });

@@ -1,14 +1,6 @@
 import { MIGRATIONS } from "./migrations";
 import { serialQueue } from "./serial-queue";
-
-type Parameter = string | number;
-
-/** The part of expo-sqlite's async API that the app uses. */
-export interface SqlConnection {
-  execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, parameters: Parameter[]): Promise<unknown>;
-  getAllAsync<Row>(sql: string, parameters: Parameter[]): Promise<Row[]>;
-}
+import type { SqlConnection } from "./sql-connection";
 
 type Work = <Result>(job: (sql: SqlConnection) => Promise<Result>) => Promise<Result>;
 
@@ -58,8 +50,12 @@ export async function prepareDatabase(
     PRAGMA synchronous = FULL;
     PRAGMA secure_delete = ON;
     PRAGMA foreign_keys = ON;`);
-  for (let done = version; done < migrations.length; done++) {
-    await write(() => sql.execAsync(`${migrations[done]}; PRAGMA user_version = ${done + 1}`));
+  if (version < migrations.length) {
+    // One transaction for all steps, so that a kill or a full disk leaves the old version whole.
+    await write(async () => {
+      for (const migrate of migrations.slice(version)) await migrate(sql);
+      await sql.execAsync(`PRAGMA user_version = ${migrations.length}`);
+    });
   }
   return { read, write };
 }

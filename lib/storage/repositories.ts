@@ -1,12 +1,11 @@
 import * as z from "zod/mini";
-import type { MethodId, PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
+import type { MethodId, StudyRecord } from "@/lib/methods/table";
 import { PANELISTS } from "@/lib/study/limits";
 import {
   alphaShape,
   idShape,
   timeShape,
   wholeNumberShape,
-  type Session,
   type StudyState,
 } from "@/lib/study/shapes";
 
@@ -43,7 +42,10 @@ export interface StudySummary {
   name: string;
   method: MethodId;
   state: StudyState;
-  targetPanelists: number;
+  createdAt: string;
+  /** One to a line. */
+  sampleLabels: string;
+  planned: number;
   counted: number;
 }
 
@@ -56,14 +58,10 @@ export interface Repositories {
     list(): Promise<StudySummary[]>;
     /** Null where there is no such study; throws UnreadableData where it is damaged. */
     load(id: string): Promise<StudyRecord | null>;
-    save(study: Study, session?: Session): Promise<void>;
+    /** `before` is what is stored now, and is left out for a new study. */
+    save(record: StudyRecord, before?: StudyRecord): Promise<void>;
     addAll(records: readonly StudyRecord[], onProgress: Progress): Promise<void>;
     remove(id: string): Promise<void>;
-  };
-  responses: {
-    /** Saving the same id again replaces it, so a retry never counts twice. */
-    save(response: PanelResponse): Promise<void>;
-    remove(studyId: string, id: string): Promise<void>;
   };
   settings: {
     load(): Promise<Settings>;

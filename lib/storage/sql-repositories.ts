@@ -1,8 +1,9 @@
 import * as z from "zod/mini";
 import { noteError } from "@/lib/error-log";
-import { prepareDatabase, type SqlConnection } from "./database";
+import { prepareDatabase } from "./database";
 import { DEFAULT_SETTINGS, pinRecordShape, settingsShape, type Repositories } from "./repositories";
 import { serialQueue } from "./serial-queue";
+import type { SqlConnection } from "./sql-connection";
 import { sqlStudies } from "./sql-studies";
 import { parseStored } from "./stored-json";
 
@@ -49,7 +50,7 @@ export async function openRepositories(
   }
 
   return {
-    ...sqlStudies(database),
+    studies: sqlStudies(database),
     settings: {
       async load() {
         const text = await read((sql) => getPreference(sql, "settings"));

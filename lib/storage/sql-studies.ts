@@ -1,3 +1,4 @@
+import equal from "fast-deep-equal";
 import {
   methodIdShape,
   responseShapeOf,
@@ -5,62 +6,84 @@ import {
   type MethodId,
   type PanelResponse,
   type Study,
+  type StudyRecord,
 } from "@/lib/methods/table";
-import { sessionShape, type Session } from "@/lib/study/shapes";
-import type { Database, SqlConnection } from "./database";
+import { sessionShape } from "@/lib/study/shapes";
+import { plannedTrays } from "@/lib/study/trays";
+import type { Database } from "./database";
 import type { Repositories, StudySummary } from "./repositories";
-import { parseStored, UnreadableData } from "./stored-json";
+import { bodiesOf, insertRows, type SqlConnection } from "./sql-connection";
+import { parseStored, readStored, UnreadableData } from "./stored-json";
 
 // A row's JSON body is the truth. The other columns repeat what the list and the keys need.
 
+const withoutTrays = ({ trays: _, ...rest }: Study) => rest;
+
 function putStudy(sql: SqlConnection, study: Study) {
   return sql.runAsync(
-    `INSERT INTO studies (id, name, method, state, target_panelists, created_at, body) VALUES (?, ?, ?, ?, ?, ?, ?)
+    `INSERT INTO studies (id, name, method, state, planned_trays, sample_labels, created_at, body)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET
        name = excluded.name, method = excluded.method, state = excluded.state,
-       target_panelists = excluded.target_panelists, body = excluded.body`,
+       planned_trays = excluded.planned_trays, sample_labels = excluded.sample_labels, body = excluded.body`,
     [
       study.id,
       study.name,
       study.method,
       study.state,
-      study.targetPanelists,
+      plannedTrays(study),
+      study.samples.map(({ label }) => label).join("\n"),
       study.createdAt,
-      JSON.stringify(study),
+      JSON.stringify(withoutTrays(study)),
     ],
   );
 }
 
-function putSession(sql: SqlConnection, session: Session) {
-  return sql.runAsync(
-    `INSERT INTO sessions (study_id, id, body) VALUES (?, ?, ?)
-     ON CONFLICT (study_id, id) DO UPDATE SET body = excluded.body`,
-    [session.studyId, session.id, JSON.stringify(session)],
-  );
+function differences<Row extends { id: string }>(rows: Row[], earlier: Row[] = []) {
+  const unmatched = new Map(earlier.map((row) => [row.id, row]));
+  const changed = rows.filter((row) => !equal(row, unmatched.get(row.id)));
+  for (const { id } of rows) unmatched.delete(id);
+  return { changed, removed: [...unmatched.keys()] };
 }
 
-const ROWS_PER_INSERT = 100;
-
-async function putResponses(sql: SqlConnection, responses: readonly PanelResponse[]) {
-  for (let start = 0; start < responses.length; start += ROWS_PER_INSERT) {
-    const rows = responses.slice(start, start + ROWS_PER_INSERT);
-    await sql.runAsync(
-      `INSERT INTO responses (study_id, id, session_id, excluded, body) VALUES ${rows.map(() => "(?, ?, ?, ?, ?)").join()}
-       ON CONFLICT (study_id, id) DO UPDATE SET excluded = excluded.excluded, body = excluded.body`,
-      rows.flatMap((row) => [
-        row.studyId,
-        row.id,
-        row.sessionId,
-        Number(row.excluded),
-        JSON.stringify(row),
-      ]),
-    );
+/** Writes only the rows that differ from `before`. Sessions are never removed. */
+async function putRecord(sql: SqlConnection, record: StudyRecord, before?: StudyRecord) {
+  const { study } = record;
+  if (!before || !equal(withoutTrays(study), withoutTrays(before.study)))
+    await putStudy(sql, study);
+  if (!equal(study.trays, before?.study.trays)) {
+    await sql.runAsync("INSERT OR REPLACE INTO trays (study_id, body) VALUES (?, ?)", [
+      study.id,
+      JSON.stringify(study.trays),
+    ]);
   }
-}
-
-async function bodiesOf(sql: SqlConnection, table: "sessions" | "responses", studyId: string) {
-  const query = `SELECT body FROM ${table} WHERE study_id = ? ORDER BY rowid`;
-  return (await sql.getAllAsync<{ body: string }>(query, [studyId])).map(({ body }) => body);
+  await insertRows(
+    sql,
+    differences(record.sessions, before?.sessions).changed.map((session) => [
+      study.id,
+      session.id,
+      JSON.stringify(session),
+    ]),
+    (values) =>
+      `INSERT INTO sessions (study_id, id, body) VALUES ${values}
+       ON CONFLICT (study_id, id) DO UPDATE SET body = excluded.body`,
+  );
+  const { changed, removed } = differences(record.responses, before?.responses);
+  await insertRows(
+    sql,
+    changed.map((row) => [
+      study.id,
+      row.id,
+      row.sessionId,
+      Number(row.excluded),
+      JSON.stringify(row),
+    ]),
+    (values) =>
+      `INSERT INTO responses (study_id, id, session_id, excluded, body) VALUES ${values}
+       ON CONFLICT (study_id, id) DO UPDATE SET excluded = excluded.excluded, body = excluded.body`,
+  );
+  for (const id of removed)
+    await sql.runAsync("DELETE FROM responses WHERE study_id = ? AND id = ?", [study.id, id]);
 }
 
 export function parseResponses(method: MethodId, bodies: readonly string[]): PanelResponse[] {
@@ -68,60 +91,53 @@ export function parseResponses(method: MethodId, bodies: readonly string[]): Pan
   return bodies.map((body) => parseStored(shape, body, "response"));
 }
 
-export function sqlStudies({ read, write }: Database): Pick<Repositories, "studies" | "responses"> {
+async function getRecord(sql: SqlConnection, id: string): Promise<StudyRecord | null> {
+  const rows = await sql.getAllAsync<{ method: string; body: string; trays: string | null }>(
+    `SELECT method, studies.body, trays.body AS trays
+     FROM studies LEFT JOIN trays ON study_id = id WHERE id = ?`,
+    [id],
+  );
+  if (rows.length === 0) return null;
+  const { body, trays } = rows[0];
+  const method = methodIdShape.safeParse(rows[0].method).data;
+  if (!method) throw new UnreadableData("A stored study has an unknown method");
   return {
-    studies: {
-      list: () =>
-        read((sql) =>
-          sql.getAllAsync<StudySummary>(
-            `SELECT id, name, method, state, target_panelists AS targetPanelists,
-               (SELECT count(*) FROM responses WHERE study_id = studies.id AND excluded = 0) AS counted
-             FROM studies ORDER BY created_at DESC, rowid DESC`,
-            [],
-          ),
+    study: readStored("study", () =>
+      studyShapeOf(method).parse({
+        ...JSON.parse(body),
+        trays: JSON.parse(trays ?? "") as unknown,
+      }),
+    ),
+    sessions: (await bodiesOf(sql, "sessions", id)).map((text) =>
+      parseStored(sessionShape, text, "session"),
+    ),
+    responses: parseResponses(method, await bodiesOf(sql, "responses", id)),
+  };
+}
+
+export function sqlStudies({ read, write }: Database): Repositories["studies"] {
+  return {
+    list: () =>
+      read((sql) =>
+        sql.getAllAsync<StudySummary>(
+          `SELECT id, name, method, state, planned_trays AS planned, sample_labels AS sampleLabels,
+             created_at AS createdAt,
+             (SELECT count(*) FROM responses WHERE study_id = studies.id AND excluded = 0) AS counted
+           FROM studies ORDER BY created_at DESC, rowid DESC`,
+          [],
         ),
-      load: (id) =>
-        read(async (sql) => {
-          const rows = await sql.getAllAsync<{ method: string; body: string }>(
-            "SELECT method, body FROM studies WHERE id = ?",
-            [id],
-          );
-          if (rows.length === 0) return null;
-          const method = methodIdShape.safeParse(rows[0].method).data;
-          if (!method) throw new UnreadableData("A stored study has an unknown method");
-          return {
-            study: parseStored(studyShapeOf(method), rows[0].body, "study"),
-            sessions: (await bodiesOf(sql, "sessions", id)).map((body) =>
-              parseStored(sessionShape, body, "session"),
-            ),
-            responses: parseResponses(method, await bodiesOf(sql, "responses", id)),
-          };
-        }),
-      save: (study, session) =>
-        write(async (sql) => {
-          await putStudy(sql, study);
-          if (session) await putSession(sql, session);
-        }),
-      addAll: (records, onProgress) =>
-        write(async (sql) => {
-          for (const [index, { study, sessions, responses }] of records.entries()) {
-            await putStudy(sql, study);
-            for (const session of sessions) await putSession(sql, session);
-            await putResponses(sql, responses);
-            onProgress(index + 1, records.length);
-          }
-        }),
-      async remove(id) {
-        await write((sql) => sql.runAsync("DELETE FROM studies WHERE id = ?", [id]));
-      },
-    },
-    responses: {
-      save: (response) => write((sql) => putResponses(sql, [response])),
-      async remove(studyId, id) {
-        await write((sql) =>
-          sql.runAsync("DELETE FROM responses WHERE study_id = ? AND id = ?", [studyId, id]),
-        );
-      },
+      ),
+    load: (id) => read((sql) => getRecord(sql, id)),
+    save: (record, before) => write((sql) => putRecord(sql, record, before)),
+    addAll: (records, onProgress) =>
+      write(async (sql) => {
+        for (const [index, record] of records.entries()) {
+          await putRecord(sql, record);
+          onProgress(index + 1, records.length);
+        }
+      }),
+    async remove(id) {
+      await write((sql) => sql.runAsync("DELETE FROM studies WHERE id = ?", [id]));
     },
   };
 }

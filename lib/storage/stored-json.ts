@@ -5,10 +5,14 @@ export class UnreadableData extends Error {
   override name = "UnreadableData";
 }
 
-export function parseStored<Value>(shape: ZodMiniType<Value>, text: string, kind: string): Value {
+export function readStored<Value>(kind: string, parse: () => Value): Value {
   try {
-    return shape.parse(JSON.parse(text));
+    return parse();
   } catch {
     throw new UnreadableData(`A stored ${kind} is damaged`);
   }
+}
+
+export function parseStored<Value>(shape: ZodMiniType<Value>, text: string, kind: string): Value {
+  return readStored(kind, () => shape.parse(JSON.parse(text)));
 }

@@ -29,6 +29,8 @@ export interface Method<Config, Answers, View> {
   sampleCount: Bounds;
   codesPerSample: number;
   minimumResponses: number;
+  /** Whether a person can be planned to taste more than one tray. */
+  takesRounds?: boolean;
 
   /** What keeps the method's own settings from being ready to run. */
   check(config: Config): Problem[];

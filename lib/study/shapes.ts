@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { ALPHAS, MAX_TRAYS, PANELISTS, SEEDS, type Bounds } from "./limits";
+import { ALPHAS, MAX_TRAYS, PANELISTS, ROUNDS, SEEDS, type Bounds } from "./limits";
 
 // These shapes are structural. Whether a study is ready to run is a separate
 // check, so that drafts can be stored and a tighter rule never hides old data.
@@ -40,11 +40,20 @@ export const commonStudyShape = z.object({
   id: idShape,
   name: z.string(),
   state: z.enum(["draft", "ready", "running", "closed"]),
+  /** Kept apart from the state, so that a closed study stays closed through a spell as a draft. */
+  closedAt: z.nullable(timeShape),
   alpha: alphaShape,
   targetPanelists: wholeNumberShape(PANELISTS),
+  /** The target as it stood at the first response. */
+  firstTarget: wholeNumberShape(PANELISTS),
+  /** Trays for each person. */
+  rounds: wholeNumberShape(ROUNDS),
   orderMode: z.enum(["balanced", "random"]),
   seed: wholeNumberShape(SEEDS),
+  /** For panelists. */
   note: z.string(),
+  /** For the record, and never shown to a panelist. */
+  remarks: z.string(),
   samples: z.array(sampleShape),
   trays: z.array(trayShape),
   createdAt: timeShape,
@@ -56,13 +65,17 @@ export const sessionShape = z.object({
   studyId: idShape,
   startedAt: timeShape,
   endedAt: z.nullable(timeShape),
-  lastTray: indexShape,
+  /** The trays whose sheets were opened, each once, the latest last. */
+  openedTrays: z.array(indexShape),
+  /** What the leader has picked and typed for the next sheet; null leaves it to the app. */
+  desk: z.object({ tray: z.nullable(indexShape), label: z.nullable(z.string()) }),
 });
 
 export const commonResponseShape = z.object({
   id: idShape,
   studyId: idShape,
   sessionId: idShape,
+  source: z.enum(["tablet", "paper"]),
   tray: indexShape,
   panelistLabel: z.string(),
   presentation: z.array(z.string()),
@@ -76,6 +89,7 @@ export type Sample = z.infer<typeof sampleShape>;
 export type Tray = z.infer<typeof trayShape>;
 export type Cup = Tray["cups"][number];
 export type Session = z.infer<typeof sessionShape>;
+export type Desk = Session["desk"];
 export type CommonStudy = z.infer<typeof commonStudyShape>;
 export type CommonResponse = z.infer<typeof commonResponseShape>;
 export type StudyState = CommonStudy["state"];

@@ -1,11 +1,29 @@
 import { sum } from "@/lib/stats/arrays";
 import { MAX_TRAYS } from "./limits";
-import type { CommonResponse, CommonStudy, Cup, Tray } from "./shapes";
+import type { CommonResponse, CommonStudy, Cup, Session, Tray } from "./shapes";
 
-/** `repour`: served, but every response to it was excluded. */
-export type TrayStatus = "free" | "repour" | "served";
+/** `opened`: its sheet was shown, but it has no response. `excluded`: it has only excluded ones. */
+export type TrayStatus = "free" | "opened" | "excluded" | "served";
 
-type TrayUse = Pick<CommonResponse, "tray" | "excluded">;
+interface TrayHistory {
+  study: Pick<CommonStudy, "trays">;
+  sessions: readonly Pick<Session, "openedTrays">[];
+  responses: readonly Pick<CommonResponse, "tray" | "excluded">[];
+}
+
+export function plannedTrays(study: Pick<CommonStudy, "targetPanelists" | "rounds">): number {
+  return study.targetPanelists * study.rounds;
+}
+
+export function findTray({ trays }: Pick<CommonStudy, "trays">, number: number): Tray | undefined {
+  return number >= 1 ? trays.at(number - 1) : undefined;
+}
+
+export function trayOf(study: Pick<CommonStudy, "trays">, number: number): Tray {
+  const tray = findTray(study, number);
+  if (!tray) throw new RangeError("The study has no such tray");
+  return tray;
+}
 
 export function cupsInOrder(tray: Tray): Cup[] {
   return [...tray.references, ...tray.cups];
@@ -15,33 +33,44 @@ export function codesInOrder(tray: Tray): string[] {
   return cupsInOrder(tray).map((cup) => cup.code);
 }
 
-export function trayStatuses(trayCount: number, responses: readonly TrayUse[]): TrayStatus[] {
-  const statuses = new Array<TrayStatus>(trayCount).fill("free");
-  for (const { tray, excluded } of responses) {
-    if (!excluded) statuses[tray - 1] = "served";
-    else if (statuses[tray - 1] === "free") statuses[tray - 1] = "repour";
-  }
-  return statuses;
+/** The status of each tray, in the order of the study's trays. */
+export function trayStatuses({ study, sessions, responses }: TrayHistory): TrayStatus[] {
+  const opened = new Set(sessions.flatMap(({ openedTrays }) => openedTrays));
+  const answered = new Set(responses.map(({ tray }) => tray));
+  const counted = new Set(responses.flatMap(({ tray, excluded }) => (excluded ? [] : [tray])));
+  return study.trays.map(({ number }) => {
+    if (answered.has(number)) return counted.has(number) ? "served" : "excluded";
+    return opened.has(number) ? "opened" : "free";
+  });
+}
+
+/** Somebody may have tasted from its cups, and it still needs an answer. */
+export function needsPouringAgain(status: TrayStatus | undefined): boolean {
+  return status === "opened" || status === "excluded";
+}
+
+/** The tray whose sheet was opened last, or 0. */
+export function lastOpenedTray(sessions: TrayHistory["sessions"]): number {
+  return sessions.flatMap(({ openedTrays }) => openedTrays).at(-1) ?? 0;
 }
 
 /**
- * The number of the tray to offer next, or null at the limit. Gaps within the target are
+ * The number of the tray to offer next, or null at the limit. Gaps within the plan are
  * filled before any tray is added, so that the orders stay balanced despite drop-outs.
  */
 export function offeredTray(
   statuses: readonly TrayStatus[],
-  target: number,
-  lastShown: number,
+  planned: number,
+  lastOpened: number,
 ): number | null {
-  const planned = statuses.slice(0, target);
-  for (const wanted of ["free", "repour"] as const) {
-    const later = planned.indexOf(wanted, lastShown);
-    const found = later >= 0 ? later : planned.indexOf(wanted);
-    if (found >= 0) return found + 1;
+  const numbersOf = (...wanted: TrayStatus[]) =>
+    statuses.flatMap((status, index) => (wanted.includes(status) ? [index + 1] : []));
+  for (const numbers of [numbersOf("free", "opened"), numbersOf("excluded")]) {
+    const gaps = numbers.filter((number) => number <= planned);
+    if (gaps.length > 0) return gaps.find((number) => number > lastOpened) ?? gaps[0];
   }
-  const spare = statuses.findIndex((status) => status !== "served");
-  if (spare >= 0) return spare + 1;
-  return statuses.length < MAX_TRAYS ? statuses.length + 1 : null;
+  const added = statuses.length < MAX_TRAYS ? statuses.length + 1 : null;
+  return numbersOf("free", "opened", "excluded").at(0) ?? added;
 }
 
 export interface PourCount {

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DEFAULT_SETTINGS } from "@/lib/storage/repositories";
 import { openRepositories } from "@/lib/storage/sql-repositories";
+import { plannedTrays } from "@/lib/study/trays";
 import { openSqlJs } from "./sql-js";
 
 const copy = (value) => JSON.parse(JSON.stringify(value));
@@ -19,11 +20,6 @@ function writeFaults() {
       writeCount: () => writes,
     },
   };
-}
-
-function upsert(items, item) {
-  const index = items.findIndex(({ id }) => id === item.id);
-  items[index < 0 ? items.length : index] = copy(item);
 }
 
 export async function memoryRepositories() {
@@ -45,20 +41,18 @@ export async function memoryRepositories() {
         [...records.values()]
           .reverse()
           .sort((a, b) => b.study.createdAt.localeCompare(a.study.createdAt))
-          .map(({ study: { id, name, method, state, targetPanelists }, responses }) => {
-            const counted = responses.filter(({ excluded }) => !excluded).length;
-            return { id, name, method, state, targetPanelists, counted };
-          }),
+          .map(({ study, responses }) => ({
+            id: study.id,
+            name: study.name,
+            method: study.method,
+            state: study.state,
+            createdAt: study.createdAt,
+            sampleLabels: study.samples.map(({ label }) => label).join("\n"),
+            planned: plannedTrays(study),
+            counted: responses.filter(({ excluded }) => !excluded).length,
+          })),
       load: async (id) => copy(records.get(id) ?? null),
-      save: writing((study, session) => {
-        records.set(study.id, {
-          sessions: [],
-          responses: [],
-          ...records.get(study.id),
-          study: copy(study),
-        });
-        if (session) upsert(records.get(study.id).sessions, session);
-      }),
+      save: writing((record) => void records.set(record.study.id, copy(record))),
       addAll: writing((added, onProgress) =>
         added.forEach((record, index) => {
           records.set(record.study.id, copy(record));
@@ -66,13 +60,6 @@ export async function memoryRepositories() {
         }),
       ),
       remove: writing((id) => void records.delete(id)),
-    },
-    responses: {
-      save: writing((response) => upsert(records.get(response.studyId).responses, response)),
-      remove: writing((studyId, id) => {
-        const record = records.get(studyId);
-        record.responses = record.responses.filter((response) => response.id !== id);
-      }),
     },
     settings: { load: async () => settings, save: writing((next) => void (settings = copy(next))) },
     pin: { load: async () => copy(pin), update: writing((change) => (pin = change(pin))) },

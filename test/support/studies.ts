@@ -1,9 +1,11 @@
-import { blankStudy, settle, withTrays } from "@/lib/methods/setup";
+import { blankStudy } from "@/lib/methods/drafts";
+import { newRecord, withClosed } from "@/lib/methods/lifecycle";
+import { buildResponse } from "@/lib/methods/responses";
 import { methodOf } from "@/lib/methods/table";
+import { withTrays } from "@/lib/methods/tray-plan";
 import { range } from "@/lib/stats/arrays";
 import { withDealtCodes } from "@/lib/study/codes";
 import { seededDraw } from "@/lib/study/random";
-import { codesInOrder } from "@/lib/study/trays";
 
 export const NOW = "2027-01-06T01:00:00.000Z";
 
@@ -72,7 +74,7 @@ export function readyStudy(
     ? samples
     : LABELS.slice(0, samples ?? Math.min(4, sampleCount.max));
   const named = labels.map((label, index) => ({ id: `s${index + 1}`, label, codes: [] }));
-  return settle(
+  return newRecord(
     {
       ...blank,
       name: "しょうゆの比較",
@@ -80,9 +82,8 @@ export function readyStudy(
       samples: withDealtCodes(named, codesPerSample, seed),
       config: { ...blank.config, ...CONFIGS[method], ...config },
     },
-    [],
     NOW,
-  );
+  ).study;
 }
 
 /** The study after `count` panelists, each of whom marks the sheet as `mark(tray, sheet, panelist)` says. */
@@ -94,27 +95,34 @@ export function answeredRecord(ready, count, mark) {
     studyId: study.id,
     startedAt: NOW,
     endedAt: NOW,
-    lastTray: count,
+    openedTrays: range(count).map((index) => index + 1),
+    desk: { tray: null, label: null },
   };
-  const responses = study.trays.slice(0, count).map((tray, panelist) => ({
-    id: `r${panelist + 1}`,
-    studyId: study.id,
-    sessionId: session.id,
-    tray: tray.number,
-    panelistLabel: `P${String(panelist + 1).padStart(2, "0")}`,
-    presentation: codesInOrder(tray),
-    answers: method.collect(
-      study.config,
-      tray,
-      mark(tray, method.sheet(study.config, tray), panelist),
-    ),
-    comment: "",
-    excluded: false,
-    excludeReason: "",
-    submittedAt: new Date(Date.parse(NOW) + panelist * 90_000).toISOString(),
-  }));
+  const responses = study.trays.slice(0, count).map((tray, panelist) =>
+    buildResponse(study, {
+      id: `r${panelist + 1}`,
+      sessionId: session.id,
+      source: "tablet",
+      tray: tray.number,
+      panelistLabel: `P${String(panelist + 1).padStart(2, "0")}`,
+      marks: mark(tray, method.sheet(study.config, tray), panelist),
+      comment: "",
+      submittedAt: new Date(Date.parse(NOW) + panelist * 90_000).toISOString(),
+    }),
+  );
   return { study, sessions: [session], responses };
 }
+
+export const closedRecord = (record) => withClosed(record, true, NOW);
+
+/** The same record, with response i given by `labelOf(i)`. */
+export const labelledRecord = (record, labelOf) => ({
+  ...record,
+  responses: record.responses.map((response, index) => ({
+    ...response,
+    panelistLabel: labelOf(index),
+  })),
+});
 
 /** The cup that a panelist who can tell the samples apart would pick in a triangle or duo-trio test. */
 function tellingPlace({ references, cups }) {
@@ -124,11 +132,18 @@ function tellingPlace({ references, cups }) {
   );
 }
 
+/** Answer i picks the right cup where `isRight[i]`. */
+export const markedRecord = (ready, isRight) =>
+  answeredRecord(ready, isRight.length, (tray, _, index) => [
+    [(tellingPlace(tray) + (isRight[index] ? 0 : 1)) % tray.cups.length],
+  ]);
+
 /** The first `correct` of `n` panelists pick the right cup. */
 export const correctRecord = (ready, correct, n) =>
-  answeredRecord(ready, n, (tray, _, panelist) => [
-    [(tellingPlace(tray) + (panelist < correct ? 0 : 1)) % tray.cups.length],
-  ]);
+  markedRecord(
+    ready,
+    range(n).map((panelist) => panelist < correct),
+  );
 
 /** So many choose the first sample, the second, and neither. */
 export const votedRecord = (ready, first, second, neither = 0) =>

@@ -4,10 +4,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
+import { takesAnswers } from "@/lib/methods/lifecycle";
 import { designOf } from "@/lib/methods/results";
 import { countedIn } from "@/lib/state/selectors";
 import { duplicateStudy, setStudyClosed } from "@/lib/state/study-thunks";
 import { sampleLetter } from "@/lib/study/samples";
+import { plannedTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button, IconAction } from "../basics/button";
 import { Callout } from "../basics/callout";
@@ -31,7 +33,8 @@ export function DetailScreen({ record }: StudyScreenProps) {
   const dispatch = useAppDispatch();
   const [deleting, setDeleting] = useState(false);
   const { study } = record;
-  const { state, targetPanelists: target } = study;
+  const { state } = study;
+  const target = plannedTrays(study);
   const counted = countedIn(record);
   const visit = (path: string) => router.navigate(`/study/${study.id}/${path}`);
 
@@ -80,14 +83,14 @@ export function DetailScreen({ record }: StudyScreenProps) {
         <Button
           icon="play"
           label={t("detail.start")}
-          disabled={state === "draft" || state === "closed"}
+          disabled={!takesAnswers(study)}
           onPress={() => visit("start")}
         />
         {(state === "running" || state === "closed") && (
           <Button
             look="outlined"
             label={t(state === "closed" ? "detail.reopen" : "detail.close")}
-            onPress={() => dispatch(setStudyClosed(study, state !== "closed"))}
+            onPress={() => dispatch(setStudyClosed(study.id, state !== "closed"))}
           />
         )}
       </Surface>

@@ -78,7 +78,7 @@ export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
               {t(`method.${study.method}.name`)}
             </AppText>
             <AppText colour="softInk" style={styles.count}>
-              {t("list.progress", { n: study.counted, target: study.targetPanelists })}
+              {t("list.progress", { n: study.counted, target: study.planned })}
             </AppText>
           </View>
         </Tappable>

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useAppDispatch } from "@/lib/hooks/use-store";
-import { leaderAdmitted } from "@/lib/state/panel-slice";
+import { admitLeader } from "@/lib/state/panel-thunks";
 import { AppText } from "../basics/app-text";
 import { Icon } from "../basics/icon";
 import { Page } from "../basics/page";
@@ -11,7 +10,6 @@ import { PinLayout } from "../pin/pin-layout";
 
 export function HandBack({ thanks }: { thanks: boolean }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   return (
     <Page
       title={t("app.name")}
@@ -32,7 +30,7 @@ export function HandBack({ thanks }: { thanks: boolean }) {
             {t("panel.handBack")}
           </AppText>
         </View>
-        <PinCheck title={t("pin.leaderEnter")} onPassed={() => dispatch(leaderAdmitted())} />
+        <PinCheck title={t("pin.leaderEnter")} judge={admitLeader} />
       </PinLayout>
     </Page>
   );

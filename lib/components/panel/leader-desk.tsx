@@ -13,7 +13,7 @@ import type { PanelLock } from "@/lib/storage/repositories";
 import { LABEL_LENGTH, MAX_TRAYS } from "@/lib/study/limits";
 import { isLabelUsed, unusedLabel } from "@/lib/study/panelist-labels";
 import { lengthFault } from "@/lib/study/problems";
-import { offeredTray } from "@/lib/study/trays";
+import { lastOpenedTray, offeredTray, plannedTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
@@ -43,9 +43,9 @@ function NextPanelist({ record, onActivity }: { record: StudyRecord; onActivity:
   const dispatch = useAppDispatch();
   const { study, sessions, responses } = record;
   // Fixed on arrival: opening a sheet moves the last tray on, and the offer must not move with it.
-  const [lastShown] = useState(sessions.at(-1)?.lastTray ?? 0);
+  const [lastShown] = useState(lastOpenedTray(sessions));
   const [tray, setTray] = useState(() =>
-    offeredTray(selectTrayStatuses(record), study.targetPanelists, lastShown),
+    offeredTray(selectTrayStatuses(record), plannedTrays(study), lastShown),
   );
   const [label, setLabel] = useState(() => unusedLabel(responses));
   const tooLong = lengthFault(label, LABEL_LENGTH);

@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { withTrays } from "@/lib/methods/setup";
+import { withTrays } from "@/lib/methods/tray-plan";
 import type { StudyRecord } from "@/lib/methods/table";
 import { selectTrayStatuses } from "@/lib/state/selectors";
+import { plannedTrays, trayOf } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
@@ -23,17 +24,17 @@ export function NextTray({ record, number, lastShown, onPick }: Props) {
   const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
   const [picking, setPicking] = useState(false);
-  const { trays, samples, targetPanelists } = withTrays(record.study, number);
+  const study = withTrays(record.study, number);
   const statuses = selectTrayStatuses(record);
-  const lastWasLeft = statuses[lastShown - 1] === "free";
+  const lastWasLeft = statuses[lastShown - 1] === "opened";
 
   return (
     <Surface>
       <AppText bold size="display" level={2}>
         {t("panel.tray", { n: number })}
       </AppText>
-      {statuses[number - 1] === "repour" && <Callout text={t("panel.repour")} />}
-      {number > targetPanelists && <Callout tone="accent" text={t("panel.pastTarget")} />}
+      {statuses[number - 1] === "excluded" && <Callout text={t("panel.repour")} />}
+      {number > plannedTrays(study) && <Callout tone="accent" text={t("panel.pastTarget")} />}
       {lastWasLeft && lastShown === number && <Callout text={t("panel.sameTrayAgain")} />}
       {lastWasLeft && lastShown !== number && (
         <Callout text={t("panel.leftUnanswered", { n: lastShown })}>
@@ -44,7 +45,7 @@ export function NextTray({ record, number, lastShown, onPick }: Props) {
           />
         </Callout>
       )}
-      <TrayCups large tray={trays[number - 1]} samples={revealed ? samples : undefined} />
+      <TrayCups large tray={trayOf(study, number)} samples={revealed ? study.samples : undefined} />
       <View style={layout.wrap}>
         <Button
           look="outlined"

@@ -3,14 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
-import {
-  commentTyped,
-  itemMarked,
-  leaderAdmitted,
-  pageTurned,
-  type OpenSheet,
-} from "@/lib/state/panel-slice";
-import { isSendable, submitSheet } from "@/lib/state/panel-thunks";
+import { commentTyped, itemMarked, pageTurned, type OpenSheet } from "@/lib/state/panel-slice";
+import { admitLeader, isSendable, submitSheet } from "@/lib/state/panel-thunks";
 import { REMARK_LENGTH } from "@/lib/study/limits";
 import { lengthFault } from "@/lib/study/problems";
 import { pageGaps } from "@/lib/study/sheet";
@@ -72,7 +66,6 @@ function SheetFooter({ sheet }: { sheet: OpenSheet }) {
 
 function AbandonPage({ onResume }: { onResume: () => void }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   return (
     <Page
       title={t("sheet.abandonTitle")}
@@ -83,7 +76,7 @@ function AbandonPage({ onResume }: { onResume: () => void }) {
         <AppText centred colour="softInk">
           {t("sheet.abandonBody")}
         </AppText>
-        <PinCheck title={t("pin.leaderEnter")} onPassed={() => dispatch(leaderAdmitted())} />
+        <PinCheck title={t("pin.leaderEnter")} judge={admitLeader} />
       </PinLayout>
     </Page>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { TrayStatus } from "@/lib/study/trays";
+import { needsPouringAgain, type TrayStatus } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Drawer } from "../basics/drawer";
 import { layout } from "../basics/layout";
@@ -18,7 +18,7 @@ export function TrayPicker({ statuses, current, onPick, onClose }: Props) {
   const open = statuses.flatMap((status, index) => (status === "served" ? [] : [index + 1]));
   const options = [...new Set([...open, current])].map((n) => ({
     value: n,
-    label: t(statuses[n - 1] === "repour" ? "panel.trayToRepour" : "panel.tray", { n }),
+    label: t(needsPouringAgain(statuses[n - 1]) ? "panel.trayToRepour" : "panel.tray", { n }),
   }));
   return (
     <Drawer title={t("panel.pickTray")} onClose={onClose}>

@@ -6,16 +6,23 @@ import { MAX_FAILURES } from "@/lib/state/pin-slice";
 import { tryPin } from "@/lib/state/pin-thunks";
 import { Keypad } from "./keypad";
 
+interface Props {
+  title: string;
+  /** The thunk that is given the digits. */
+  judge?: typeof tryPin;
+  onPassed?: () => unknown;
+}
+
 /** Asks for the PIN that is set. */
-export function PinCheck({ title, onPassed }: { title: string; onPassed: () => unknown }) {
+export function PinCheck({ title, judge = tryPin, onPassed }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const failures = useAppSelector((state) => state.pin.failures);
   const seconds = useLockout();
 
   async function check(digits: string) {
-    const outcome = await dispatch(tryPin(digits));
-    if (outcome === "right") await onPassed();
+    const outcome = await dispatch(judge(digits));
+    if (outcome === "right") await onPassed?.();
     else buzzRefusal();
   }
 

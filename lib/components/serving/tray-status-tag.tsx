@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import type { TrayStatus } from "@/lib/study/trays";
+import { needsPouringAgain, type TrayStatus } from "@/lib/study/trays";
 import { Tag } from "../basics/callout";
 
 export function TrayStatusTag({ status }: { status: TrayStatus | undefined }) {
   const { t } = useTranslation();
-  if (status !== "served" && status !== "repour") return null;
-  return <Tag tone={status === "served" ? "quiet" : "caution"} text={t(`serving.${status}`)} />;
+  if (status === "served") return <Tag tone="quiet" text={t("serving.served")} />;
+  return needsPouringAgain(status) && <Tag tone="caution" text={t("serving.repour")} />;
 }

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useCallback, useState } from "react";
 import { newId, newSeed } from "@/lib/device/crypto";
 import { useAppSelector } from "@/lib/hooks/use-store";
-import { blankStudy } from "@/lib/methods/setup";
+import { blankStudy } from "@/lib/methods/drafts";
 import type { MethodId, Study } from "@/lib/methods/table";
 import { namedCopy } from "@/lib/state/study-thunks";
 import type { StudyScreenProps } from "../shell/study-route";
@@ -23,20 +23,20 @@ export function NewStudyScreen({ method }: { method: MethodId }) {
   const [study] = useState(() =>
     blankStudy(method, newOrigin(), { alpha: defaultAlpha, targetPanelists: defaultPanelists }),
   );
-  return <StudyForm isNew original={study} responses={[]} onSaved={useShowStudy(study.id)} />;
+  return <StudyForm original={study} onSaved={useShowStudy(study.id)} />;
 }
 
-export function EditStudyScreen({ record: { study, responses } }: StudyScreenProps) {
+export function EditStudyScreen({ record }: StudyScreenProps) {
+  const { study } = record;
   // The copy is stored only when it is saved, so backing out leaves nothing behind.
   const [copy, setCopy] = useState<Study | null>(null);
   const showStudy = useShowStudy((copy ?? study).id);
-  if (copy)
-    return <StudyForm key={copy.id} isNew original={copy} responses={[]} onSaved={showStudy} />;
+  if (copy) return <StudyForm key={copy.id} original={copy} onSaved={showStudy} />;
   return (
     <StudyForm
       key={study.id}
       original={study}
-      responses={responses}
+      stored={record}
       onSaved={showStudy}
       onDuplicate={() => setCopy(namedCopy(study, newOrigin()))}
     />

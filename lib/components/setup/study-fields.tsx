@@ -1,6 +1,6 @@
 import { Fragment, useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { withMethod, withSeed } from "@/lib/methods/setup";
+import { withMethod, withSeed } from "@/lib/methods/drafts";
 import { asStudy, methodOf, type ConfigOf, type Study } from "@/lib/methods/table";
 import { percent } from "@/lib/study/figures";
 import { ALPHAS } from "@/lib/study/limits";

@@ -3,9 +3,11 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLeaveGuard } from "@/lib/hooks/use-leave-guard";
 import { useAppDispatch } from "@/lib/hooks/use-store";
-import { changesTrays, settle, studyProblems } from "@/lib/methods/setup";
-import type { PanelResponse, Study } from "@/lib/methods/table";
-import { saveStudy } from "@/lib/state/study-thunks";
+import { isDesignLocked, withSetup } from "@/lib/methods/lifecycle";
+import { studyProblems } from "@/lib/methods/readiness";
+import type { Study, StudyRecord } from "@/lib/methods/table";
+import { changesTrays } from "@/lib/methods/tray-plan";
+import { createStudy, saveSetup } from "@/lib/state/study-thunks";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
 import { Page } from "../basics/page";
@@ -16,18 +18,18 @@ import { StudyFields } from "./study-fields";
 
 interface Props {
   original: Study;
-  responses: readonly PanelResponse[];
-  isNew?: boolean;
+  /** Left out for a study that is not stored yet. */
+  stored?: StudyRecord;
   onSaved: () => void;
   /** Offered where responses have locked the study. */
   onDuplicate?: () => void;
 }
 
-export function StudyForm({ original, responses, isNew, onSaved, onDuplicate }: Props) {
+export function StudyForm({ original, stored, onSaved, onDuplicate }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [study, setStudy] = useState(original);
-  const [checked, setChecked] = useState(!isNew);
+  const [checked, setChecked] = useState(stored !== undefined);
   const [question, setQuestion] = useState<"draft" | "trays" | null>(null);
   const [saved, setSaved] = useState(false);
   const guard = useLeaveGuard(!saved && !equal(study, original));
@@ -37,27 +39,27 @@ export function StudyForm({ original, responses, isNew, onSaved, onDuplicate }: 
     if (saved) onSaved();
   }, [saved, onSaved]);
 
-  const locked = responses.length > 0;
+  const locked = stored !== undefined && isDesignLocked(stored);
   const problems = studyProblems(study, locked);
   const shown = checked ? problems : problems.filter(({ refused }) => refused);
-  const settled = () => settle(study, responses, new Date().toISOString());
 
   async function store() {
     setQuestion(null);
-    setSaved(await dispatch(saveStudy(settled())));
+    setSaved(await dispatch(stored ? saveSetup(study) : createStudy(study)));
   }
 
   async function save() {
     setChecked(true);
     if (problems.some(({ refused }) => refused)) return;
-    if (!isNew && changesTrays(original, settled())) setQuestion("trays");
+    if (stored && changesTrays(stored.study, withSetup(stored, study, study.updatedAt).study))
+      setQuestion("trays");
     else if (problems.length > 0) setQuestion("draft");
     else await store();
   }
 
   return (
     <Page
-      title={t(isNew ? "setup.newTitle" : "setup.editTitle")}
+      title={t(stored ? "setup.editTitle" : "setup.newTitle")}
       footer={
         <>
           <FieldError

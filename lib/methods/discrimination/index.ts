@@ -36,6 +36,7 @@ export function discrimination(
     sampleCount: { min: 2, max: 2 },
     codesPerSample: task.codesPerSample,
     minimumResponses: 2,
+    takesRounds: true,
 
     check: (config) => task.check?.(config) ?? [],
     isAnalysable: ({ config, trays }) =>
@@ -58,7 +59,9 @@ export function discrimination(
       pageSizes: [1],
       takesComment: true,
     }),
-    collect: (_, tray, [[mark]]) => ({ chosenCode: tray.cups.at(mark)?.code ?? null }),
+    collect: (_, tray, [[mark]]) => ({
+      chosenCode: mark === tray.cups.length ? null : tray.cups[mark].code,
+    }),
     fits: (config, tray, { chosenCode }) =>
       chosenCode === null
         ? takesNoPreference(task, config)

@@ -1,0 +1,84 @@
+import { range } from "@/lib/stats/arrays";
+import { withDealtCodes } from "@/lib/study/codes";
+import type { CommonStudy, Sample } from "@/lib/study/shapes";
+import { asStudy, methodOf, type MethodId, type Study } from "./table";
+
+// What a setup form starts from and works on. None of it is stored until lifecycle.ts takes it.
+
+/** What makes a study new. */
+export interface Origin {
+  id: string;
+  seed: number;
+  now: string;
+}
+
+function numberedSamples(labels: readonly string[], atLeast: number): Sample[] {
+  return range(Math.max(atLeast, labels.length)).map((index) => ({
+    id: `s${index + 1}`,
+    label: labels[index] ?? "",
+    codes: [],
+  }));
+}
+
+function fresh({ id, seed, now }: Origin, method: MethodId, samples: readonly Sample[]) {
+  return {
+    id,
+    seed,
+    state: "draft" as const,
+    closedAt: null,
+    samples: withDealtCodes(samples, methodOf(method).codesPerSample, seed),
+    trays: [],
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+export function blankStudy(
+  method: MethodId,
+  origin: Origin,
+  defaults: Pick<CommonStudy, "alpha" | "targetPanelists">,
+): Study {
+  const { sampleCount, defaultConfig } = methodOf(method);
+  return asStudy({
+    ...fresh(origin, method, numberedSamples([], sampleCount.min)),
+    ...defaults,
+    firstTarget: defaults.targetPanelists,
+    rounds: 1,
+    method,
+    name: "",
+    note: "",
+    remarks: "",
+    orderMode: "balanced",
+    config: defaultConfig,
+  });
+}
+
+export function duplicateOf(study: Study, name: string, origin: Origin): Study {
+  return { ...study, ...fresh(origin, study.method, study.samples), name };
+}
+
+/** The same study under another method, keeping the sample labels and settings that it has room for. */
+export function withMethod(study: Study, method: MethodId): Study {
+  const [from, to] = [methodOf(study.method), methodOf(method)];
+  const typed = "deriveSamples" in from ? [] : study.samples.filter(({ label }) => label !== "");
+  const samples = numberedSamples(
+    typed.slice(0, to.sampleCount.max).map(({ label }) => label),
+    to.sampleCount.min,
+  );
+  return asStudy({
+    ...study,
+    method,
+    config: from.configShape === to.configShape ? study.config : to.defaultConfig,
+    rounds: to.takesRounds ? study.rounds : 1,
+    samples: withDealtCodes(samples, to.codesPerSample, study.seed),
+  });
+}
+
+/** Codes follow the seed too, so that the same seed gives the same trays. */
+export function withSeed(study: Study, seed: number): Study {
+  return {
+    ...study,
+    seed,
+    samples: withDealtCodes(study.samples, methodOf(study.method).codesPerSample, seed),
+  };
+}
