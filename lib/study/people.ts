@@ -1,0 +1,21 @@
+import { searchKey } from "./typed-text";
+
+/** Labels with the same key are one person. An empty key is nobody in particular. */
+export function personKey(label: string): string {
+  return searchKey(label).replace(/\s+/g, "");
+}
+
+/** Each person's items, in order of first appearance. Every blank label is a person of its own. */
+export function groupByPerson<Item>(
+  items: readonly Item[],
+  labelOf: (item: Item) => string,
+): Item[][] {
+  const people = new Map<string | number, Item[]>();
+  items.forEach((item, index) => {
+    const key = personKey(labelOf(item)) || index;
+    const own = people.get(key);
+    if (own) own.push(item);
+    else people.set(key, [item]);
+  });
+  return [...people.values()];
+}
