@@ -134,7 +134,7 @@ test("acceptance 7: a study with a response is read-only, and offers a duplicate
   await expect(app.field("試験名")).toHaveValue("しょうゆの比較（コピー）");
   await app.fill({ 試料A: "新しい試料" });
   await app.saveStudy();
-  await app.sees("0/12人");
+  await app.sees("0/12件");
   await app.sees("新しい試料");
 });
 

@@ -59,7 +59,7 @@ test("a whole turn works by keyboard alone", async ({ app, page }) => {
   await press(app.button("回答を送信"));
   await typePin("ご協力ありがとうございました");
   await press(app.button("セッションを終了"));
-  await app.sees("1/36人");
+  await app.sees("1/36件");
 });
 
 test("the first sheet takes 8 taps with the three fields, a panelist 2, and the next sheet the PIN and 1", async ({

@@ -169,7 +169,7 @@ test("an excluded tray comes back before a new one, a used label warns, and the 
     await app.runPanelist((cups) => app.pickOdd(cups));
   }
   await app.endSession();
-  await app.sees("6/5人");
+  await app.sees("6/5件");
 });
 
 test("a mistyped new PIN starts again, and a later session asks for the one that was set", async ({

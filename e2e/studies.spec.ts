@@ -13,7 +13,7 @@ test("the list shows method, state and count, and search ignores width and kana"
 }) => {
   await app.restore(TWO_STUDIES);
   await app.open();
-  await expect(app.row("プリンA")).toHaveText(/実施中.*3点試験法.*3\/12人/);
+  await expect(app.row("プリンA")).toHaveText(/実施中.*3点試験法.*3\/12件/);
   await page.getByRole("searchbox").fill("ぷりんａ");
   await expect(app.row("緑茶")).toBeHidden();
   await expect(app.row("プリンA")).toBeVisible();
@@ -33,7 +33,7 @@ test("a swipe offers duplicate and delete, without opening the study", async ({ 
   await app.restore(TWO_STUDIES);
   await app.open();
   await swipeAndTap("緑茶", "複製");
-  await expect(app.row("緑茶（コピー）")).toHaveText(/準備完了.*0\/12人/);
+  await expect(app.row("緑茶（コピー）")).toHaveText(/準備完了.*0\/12件/);
   await swipeAndTap("緑茶（コピー）", "削除");
   await app.tap("削除する");
   await expect(app.row("緑茶（コピー）")).toBeHidden();
@@ -60,7 +60,7 @@ test("errors stand beside their fields; what is missing saves as a draft, and wh
   await app.fill({ 試料B: "減塩品" });
   await app.saveStudy();
   await app.tap("戻る");
-  await expect(app.row("途中の試験")).toHaveText(/準備完了.*0\/30人/);
+  await expect(app.row("途中の試験")).toHaveText(/準備完了.*0\/30件/);
 });
 
 test("leaving with unsaved changes asks first, by the arrow or the browser's Back", async ({

@@ -103,7 +103,7 @@ test("a triangle test runs from an empty app to p = 0.019, and survives restarts
     await typePin();
   }
   await tap("セッションを終了");
-  await see("12/12人");
+  await see("12/12件");
   expect(deactivateKeepAwake).toHaveBeenCalled();
   expect(orders.sort().join(" ")).toBe("AAB AAB ABA ABA ABB ABB BAA BAA BAB BAB BBA BBA");
 
