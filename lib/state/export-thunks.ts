@@ -1,7 +1,6 @@
 import type { OutgoingFile } from "@/lib/device/file-types";
 import { responsesCsv, servingCsv } from "@/lib/export/csv";
 import { fileName } from "@/lib/export/file-name";
-import { servingPage } from "@/lib/export/serving-page";
 import { summaryText } from "@/lib/export/summary";
 import { phrase } from "@/lib/i18n";
 import { readLog } from "@/lib/error-log";
@@ -33,6 +32,3 @@ export const shareServingSheet = (study: Study) =>
   share(study.name, "serving", "csv", () => servingCsv(study));
 
 export const shareLog = () => share("", "log", "txt", readLog);
-
-export const printServingSheet = (study: Study) =>
-  attempt("print", (_, __, { device }) => device.printPage(servingPage(study)));

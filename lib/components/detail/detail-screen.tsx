@@ -16,17 +16,11 @@ import { Callout } from "../basics/callout";
 import { Divided, layout, Section, Surface } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { goBack, Page } from "../basics/page";
-import { ActionRow, FactRow } from "../basics/rows";
+import { FactRow } from "../basics/rows";
 import { DeleteStudyPrompt } from "../list/delete-study-prompt";
 import { StateTag } from "../list/state-tag";
 import type { StudyScreenProps } from "../shell/study-route";
-
-const LINKS = [
-  { path: "serving", icon: "tray-full" },
-  { path: "results", icon: "chart-bar" },
-  { path: "responses", icon: "format-list-checks" },
-  { path: "export", icon: "export-variant" },
-] as const;
+import { StudyLinks } from "./study-links";
 
 export function DetailScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
@@ -36,7 +30,6 @@ export function DetailScreen({ record }: StudyScreenProps) {
   const { state } = study;
   const target = plannedTrays(study);
   const counted = countedIn(record);
-  const visit = (path: string) => router.navigate(`/study/${study.id}/${path}`);
 
   async function duplicate() {
     const id = await dispatch(duplicateStudy(study.id));
@@ -84,7 +77,7 @@ export function DetailScreen({ record }: StudyScreenProps) {
           icon="play"
           label={t("detail.start")}
           disabled={!takesAnswers(study)}
-          onPress={() => visit("start")}
+          onPress={() => router.navigate(`/study/${study.id}/start`)}
         />
         {(state === "running" || state === "closed") && (
           <Button
@@ -94,23 +87,7 @@ export function DetailScreen({ record }: StudyScreenProps) {
           />
         )}
       </Surface>
-      <Divided>
-        {LINKS.map(({ path, icon }) => (
-          <ActionRow
-            key={path}
-            icon={icon}
-            label={t(`${path}.title`)}
-            detail={t(`${path}.summary`)}
-            disabled={state === "draft"}
-            onPress={() => visit(path)}
-          />
-        ))}
-        <ActionRow
-          icon="pencil-outline"
-          label={t("setup.editTitle")}
-          onPress={() => visit("edit")}
-        />
-      </Divided>
+      <StudyLinks study={study} />
       {state !== "draft" && (
         <Section title={t("detail.design")}>
           <Divided>
