@@ -10,6 +10,12 @@ export interface FormProps<Config> {
   onChange(this: void, changes: Partial<Config>): void;
 }
 
+export interface PlannerProps<Config> {
+  study: StudyWith<Config>;
+  /** Puts a number of people into the form. */
+  onTarget(this: void, people: number): void;
+}
+
 /** A sheet gets the blind view alone, so it has no sample to leak. */
 export interface SheetProps<View> {
   view: View;
@@ -24,9 +30,9 @@ export interface MethodComponents<Config, View> {
   /** Below the samples. */
   Fields?(this: void, props: FormProps<Config>): ReactNode;
   /** Below the panel size. */
-  Planner?(this: void, props: FormProps<Config>): ReactNode;
+  Planner?(this: void, props: PlannerProps<Config>): ReactNode;
   /** Under "more settings". */
   MoreFields?(this: void, props: FormProps<Config>): ReactNode;
-  usesSampleCodes?(config: Config): boolean;
+  usesSampleCodes?(study: StudyWith<Config>): boolean;
   Sheet(this: void, props: SheetProps<View>): ReactNode;
 }

@@ -25,7 +25,7 @@ export function SamplesField({
   const { t } = useTranslation();
   const readOnly = useContext(ReadOnlyContext);
   const { sampleCount, codesPerSample } = methodOf(study.method);
-  const showsCodes = componentsOf(study.method).usesSampleCodes?.(study.config) ?? true;
+  const showsCodes = componentsOf(study.method).usesSampleCodes?.(study) ?? true;
   const nameOf = (index: number) => t("setup.sample", { letter: sampleLetter(index) });
 
   return (

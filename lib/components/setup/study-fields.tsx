@@ -1,12 +1,13 @@
 import { Fragment, useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { withMethod, withSeed } from "@/lib/methods/drafts";
 import { asStudy, methodOf, type ConfigOf, type Study } from "@/lib/methods/table";
 import { percent } from "@/lib/study/figures";
 import { ALPHAS } from "@/lib/study/limits";
 import type { CommonStudy } from "@/lib/study/shapes";
 import { Button } from "../basics/button";
-import { Surface } from "../basics/layout";
+import { layout, Surface } from "../basics/layout";
 import { NumberField, TextField } from "../form/entry";
 import { ProblemsContext, ReadOnlyContext } from "../form/form-context";
 import { OptionField } from "../form/option-field";
@@ -14,7 +15,7 @@ import { componentsOf } from "../methods/table";
 import { MethodCard } from "./method-card";
 import { SamplesField } from "./samples-field";
 
-const FOLDED_FIELDS = ["seed", "note"];
+const FOLDED_FIELDS = ["seed", "note", "remarks"];
 
 interface Props {
   study: Study;
@@ -28,6 +29,12 @@ export function StudyFields({ study, locked, onChange }: Props) {
   const [showsMore, setShowsMore] = useState(mustShow);
   const { Fields, MoreFields, Planner } = componentsOf(study.method);
   const change = (changes: Partial<CommonStudy>) => onChange({ ...study, ...changes });
+  // The field reads its text once, so a size taken from the planner has to start it afresh.
+  const [timesPlanned, setTimesPlanned] = useState(0);
+  const takeTarget = (targetPanelists: number) => {
+    change({ targetPanelists });
+    setTimesPlanned(timesPlanned + 1);
+  };
   const methodProps = {
     study,
     onChange: (changes: Partial<ConfigOf>) =>
@@ -59,14 +66,32 @@ export function StudyFields({ study, locked, onChange }: Props) {
             {Fields && <Fields {...methodProps} />}
           </Fragment>
         </ReadOnlyContext>
-        <NumberField
-          field="targetPanelists"
-          label={t("field.target")}
-          hint="setup-target"
-          initial={study.targetPanelists}
-          onChange={(targetPanelists) => change({ targetPanelists })}
-        />
-        {Planner && <Planner {...methodProps} />}
+        <View style={[layout.wrap, styles.plan]}>
+          <View style={layout.column}>
+            <NumberField
+              key={timesPlanned}
+              field="targetPanelists"
+              label={t("field.target")}
+              hint="setup-target"
+              initial={study.targetPanelists}
+              onChange={(targetPanelists) => change({ targetPanelists })}
+            />
+          </View>
+          {methodOf(study.method).takesRounds && (
+            <View style={layout.column}>
+              <ReadOnlyContext value={locked}>
+                <NumberField
+                  field="rounds"
+                  label={t("field.rounds")}
+                  hint="setup-rounds"
+                  initial={study.rounds}
+                  onChange={(rounds) => change({ rounds })}
+                />
+              </ReadOnlyContext>
+            </View>
+          )}
+        </View>
+        {Planner && <Planner study={study} onTarget={takeTarget} />}
       </Surface>
       <Button
         look="plain"
@@ -114,8 +139,22 @@ export function StudyFields({ study, locked, onChange }: Props) {
             initial={study.note}
             onChange={(note) => change({ note })}
           />
+          <TextField
+            multiline
+            field="remarks"
+            label={t("field.remarks")}
+            hint="setup-remarks"
+            help={t("setup.remarksHelp")}
+            placeholder={t("setup.remarksPlaceholder")}
+            initial={study.remarks}
+            onChange={(remarks) => change({ remarks })}
+          />
         </Surface>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  plan: { alignItems: "flex-start", columnGap: 16 },
+});

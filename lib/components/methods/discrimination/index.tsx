@@ -37,7 +37,7 @@ function components(
         <CommonFields task={task} {...props} />
       </>
     ),
-    usesSampleCodes: ({ codes }) => codes === "shared",
+    usesSampleCodes: ({ config }) => config.codes === "shared",
     Sheet: DiscriminationSheet,
   };
 }
