@@ -1,6 +1,6 @@
 import { phrase } from "@/lib/i18n";
 import { decimal } from "@/lib/study/figures";
-import type { BarChart } from "@/lib/study/report";
+import type { BarChart, NumberLineChart } from "@/lib/study/report";
 
 /** One row of a bar chart in figures, as both the screen and the summary print it. */
 export function barFigures(
@@ -13,4 +13,9 @@ export function barFigures(
         `${series ? `${phrase(series[index])} ` : ""}${decimal(value, digits[index])}${unit}`,
     )
     .join(" / ");
+}
+
+export function asBars({ points, digits, title, axis }: NumberLineChart): BarChart {
+  const rows = points.map(({ label, value }) => ({ label, values: [value] }));
+  return { kind: "bars", title, axis, rows, digits: [digits] };
 }

@@ -5,7 +5,7 @@ import { localTime } from "@/lib/study/figures";
 import { say, type Wording } from "@/lib/study/message";
 import { shownLabel } from "@/lib/study/panelist-labels";
 import type { Chart, Table } from "@/lib/study/report";
-import { barFigures } from "./bar-figures";
+import { asBars, barFigures } from "./bar-figures";
 import { pourTable } from "./pour-table";
 
 /** A line break in a comment must not pass for a new line of the record. */
@@ -25,6 +25,7 @@ function tableSection({ title, columns, rows }: Table): string[] {
 
 /** A line chart's figures are in the report's table of means already. */
 function chartSection(chart: Chart): string[] {
+  if (chart.kind === "numberLine") return chartSection(asBars(chart));
   if (chart.kind !== "bars") return [];
   return section(
     chart.title,

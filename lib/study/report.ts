@@ -1,15 +1,24 @@
 import type { HintId } from "@/assets/hints";
 import type { Message, Wording } from "./message";
 
-/** An analysis put into words. The results screen and the text summary both render it. */
+/** An analysis put into words. The results screen, the text summary and the printed report render it. */
 export interface Report {
   verdict: { label: Message; found: boolean };
+  lead?: Lead;
   /** The first sentence is the headline. */
   conclusion: Message[];
   cautions: Message[];
   charts: Chart[];
   figures: Figure[];
   tables: Table[];
+}
+
+/** The count that the verdict rests on, set large beside it. */
+export interface Lead {
+  label: Wording;
+  count: number;
+  /** What follows the count: the total that it is out of, with its unit. */
+  outOf: Message;
 }
 
 export interface Figure {
@@ -25,6 +34,11 @@ export interface Table {
   rows: Wording[][];
   /** How many leading columns hold words rather than figures; 1 unless given. */
   textColumns?: number;
+  /**
+   * Keeps the table off the page that is signed, and says why: it is a finer breakdown, has a row
+   * for each person, or quotes comments. In the last two, the first column alone names people.
+   */
+  detail?: "breakdown" | "people" | "comments";
 }
 
 export interface Axis {
@@ -40,7 +54,8 @@ export interface BarChart {
   axis: Axis;
   /** Names the values of a row, where it has more than one. */
   series?: Message[];
-  rows: { label: Wording; values: number[] }[];
+  /** A hollow bar is the foil of the solid ones, as wrong answers are of right ones. */
+  rows: { label: Wording; values: number[]; hollow?: boolean }[];
   /** The decimals of each series. */
   digits: number[];
   unit?: string;
@@ -57,4 +72,16 @@ export interface LineChart {
   series: { label: string; values: number[] }[];
 }
 
-export type Chart = BarChart | LineChart;
+/** The samples as points on one scale. */
+export interface NumberLineChart {
+  kind: "numberLine";
+  hint?: HintId;
+  title: Wording;
+  axis: Axis;
+  points: { label: string; value: number }[];
+  digits: number;
+  /** The distance that two points must exceed to differ, drawn to the same scale. */
+  yardstick?: { length: number; label: Message };
+}
+
+export type Chart = BarChart | NumberLineChart | LineChart;

@@ -40,7 +40,7 @@ export function Bars({ chart }: { chart: BarChart }) {
         aria-label={`${phrase(chart.title)}: ${description}`}
         style={styles.plot}
       >
-        {rows.map(({ label, values }, row) => (
+        {rows.map(({ label, values, hollow }, row) => (
           <View key={row}>
             <View style={styles.caption}>
               <AppText style={layout.shrink}>{phrase(label)}</AppText>
@@ -64,7 +64,7 @@ export function Bars({ chart }: { chart: BarChart }) {
                   y={GAP + index * (BAR + GAP)}
                   width={`${100 * Math.abs(along(axis, value) - along(axis, 0))}%`}
                   height={BAR}
-                  {...paint(index)}
+                  {...paint(hollow ? 1 : index)}
                 />
               ))}
               {marker && (row === 0 || !marker.firstRowOnly) && (

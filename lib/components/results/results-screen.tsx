@@ -23,7 +23,8 @@ export function ResultsScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const { study } = record;
-  const { verdict, interim, conclusion, cautions, charts, figures, tables } = selectReport(record);
+  const { verdict, lead, interim, conclusion, cautions, charts, figures, tables } =
+    selectReport(record);
   // The details are below the fold, so they are drawn after the conclusion has appeared.
   const laterTables = useDeferredValue(tables, NO_TABLES);
   const [headline, ...explanation] = conclusion.map(phrase);
@@ -57,6 +58,12 @@ export function ResultsScreen({ record }: StudyScreenProps) {
           <Tag large tone={verdict.found ? "accent" : "quiet"} text={phrase(verdict.label)} />
           {interim && <Tag large tone="caution" text={t("results.interim")} />}
         </View>
+        {lead && (
+          <AppText
+            bold
+            size="title"
+          >{`${phrase(lead.label)} ${lead.count}${phrase(lead.outOf)}`}</AppText>
+        )}
         <AppText bold size="title" level={2}>
           {headline}
         </AppText>
