@@ -1,6 +1,6 @@
-import { servingPage } from "@/lib/export/serving-page";
-import type { Study } from "@/lib/methods/table";
+import type { Printout } from "@/lib/device/printout";
 import { attempt } from "./attempt";
 
-export const printServingSheet = (study: Study) =>
-  attempt("print", (_, __, { device }) => device.printPage(servingPage(study)));
+/** The printout is composed inside the attempt, so that a fault in it is reported like any other. */
+export const print = (compose: () => Printout) =>
+  attempt("print", (_, __, { device }) => device.printPage(compose()));

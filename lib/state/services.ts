@@ -1,4 +1,5 @@
 import type { IncomingFile, OutgoingFile } from "@/lib/device/file-types";
+import type { Printout } from "@/lib/device/printout";
 import type { Repositories } from "@/lib/storage/repositories";
 
 /** Everything outside the store that thunks touch. */
@@ -8,7 +9,7 @@ export interface Services extends Repositories {
     shareFile(file: OutgoingFile): Promise<void>;
     pickFile(): Promise<IncomingFile | null>;
     eraseCachedFiles(): void;
-    printPage(html: string): Promise<void>;
+    printPage(printout: Printout): Promise<void>;
     discardPrintedPage(): void;
     newId(): string;
     newSeed(): number;

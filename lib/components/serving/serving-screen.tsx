@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { pourTable } from "@/lib/export/pour-table";
+import { servingPage } from "@/lib/export/print/serving-page";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { shareServingSheet } from "@/lib/state/export-thunks";
-import { printServingSheet } from "@/lib/state/print-thunks";
+import { print } from "@/lib/state/print-thunks";
 import { selectTrayStatuses } from "@/lib/state/selectors";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
@@ -30,7 +31,7 @@ export function ServingScreen({ record }: StudyScreenProps) {
           <Button
             icon="printer-outline"
             label={t("serving.print")}
-            onPress={() => dispatch(printServingSheet(study))}
+            onPress={() => dispatch(print(() => servingPage(record)))}
             style={layout.fill}
           />
           <Button
