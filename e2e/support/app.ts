@@ -6,10 +6,21 @@ import { NOW } from "@/test/support/studies";
 
 export const PIN = "2580";
 
+function spaceClicksApart() {
+  let clicks = 0;
+  addEventListener(
+    "click",
+    (event) => Object.defineProperty(event, "timeStamp", { value: 1000 * ++clicks }),
+    true,
+  );
+}
+
 /** Drives the app by what a user sees. Screens further down the stack stay in the page, hidden. */
 export class App {
-  constructor(page) {
+  /** Tests click faster than any hand, so the app is told that each click came a second later, unless `hurried`. */
+  constructor(page, { hurried = false } = {}) {
     this.page = page;
+    this.paced = hurried || page.addInitScript(spaceClicksApart);
   }
 
   button = (name) => this.page.getByRole("button", { name, exact: typeof name === "string" });
@@ -31,6 +42,7 @@ export class App {
   sees = (text) => expect(this.text(text)).toBeVisible();
 
   async open(path = "/") {
+    await this.paced;
     await this.page.goto(path);
     await expect(this.page.getByRole("heading", { level: 1 })).toBeVisible();
   }

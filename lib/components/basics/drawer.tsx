@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "./app-text";
 import { IconAction } from "./button";
+import { acceptsPress } from "./double-taps";
 import { layout } from "./layout";
 import { Overlay } from "./overlay";
 
@@ -46,7 +47,7 @@ export function Drawer({ title, onClose, children }: PropsWithChildren<Props>) {
           accessible={false}
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={onClose}
+          onPress={(event) => acceptsPress(event) && onClose()}
         />
         <HeadingContext value={{ title, onClose }}>
           <BottomSheet

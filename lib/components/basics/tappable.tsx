@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from "react-native";
 import { usePalette } from "@/lib/theme";
+import { acceptsPress, type PressEvent } from "./double-taps";
 
 interface Props extends Omit<PressableProps, "onPress" | "style"> {
   /** While a promise that it returns is pending, further taps are ignored. */
@@ -19,8 +20,8 @@ export function Tappable({ onPress, style, role = "button", ...rest }: Props) {
   const palette = usePalette();
   const busy = useRef(false);
 
-  function press() {
-    if (busy.current) return;
+  function press(event?: PressEvent) {
+    if (!acceptsPress(event) || busy.current) return;
     const result = onPress();
     if (!(result instanceof Promise)) return;
     busy.current = true;

@@ -6,6 +6,7 @@ import { PIN_LENGTH } from "@/lib/state/pin-slice";
 import { range } from "@/lib/stats/arrays";
 import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
+import { welcomeRepeat } from "../basics/double-taps";
 import { Icon } from "../basics/icon";
 import { Tappable } from "../basics/tappable";
 
@@ -35,8 +36,8 @@ export function Keypad({ title, error, disabled, onEntered }: Props) {
   function press(key: string) {
     if (disabled || digits.current.length === PIN_LENGTH || !KEYS.includes(key)) return;
     show(key === ERASE ? digits.current.slice(0, -1) : digits.current + key);
-    if (digits.current.length === PIN_LENGTH)
-      void onEntered(digits.current).finally(() => show(""));
+    if (digits.current.length < PIN_LENGTH) welcomeRepeat();
+    else void onEntered(digits.current).finally(() => show(""));
   }
 
   const pressHardwareKey = useEffectEvent((key: string) => press(key.normalize("NFKC")));
