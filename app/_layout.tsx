@@ -1,3 +1,4 @@
+import "@/lib/device/browser-history";
 import "@/lib/i18n";
 import { PortalHost } from "@rn-primitives/portal";
 import { Stack } from "expo-router";

@@ -10,7 +10,3 @@ export function claimStorage(_onWaiting: () => void): Promise<void> {
 }
 
 export function restartHost() {}
-
-export function holdPage(_onBack: () => void): () => void {
-  return () => undefined;
-}

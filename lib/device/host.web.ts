@@ -33,25 +33,3 @@ export function claimStorage(onWaiting: () => void): Promise<void> {
 export function restartHost() {
   location.reload();
 }
-
-let interceptBack: ((event: Event) => void) | null = null;
-
-// Listeners on the window run in the order that they were added, and this must precede the router's.
-window.addEventListener("popstate", (event) => interceptBack?.(event));
-
-/** Until the result is called, closing the tab warns, and the browser's Back calls `onBack` in place of leaving. */
-export function holdPage(onBack: () => void): () => void {
-  const here = { state: history.state as unknown, address: location.href };
-  const warn = (event: Event) => event.preventDefault();
-  window.addEventListener("beforeunload", warn);
-  interceptBack = (event) => {
-    // The router would reset its nested stack, which asks no screen before removing it.
-    event.stopImmediatePropagation();
-    history.pushState(here.state, "", here.address);
-    onBack();
-  };
-  return () => {
-    window.removeEventListener("beforeunload", warn);
-    interceptBack = null;
-  };
-}

@@ -1,26 +1,9 @@
-import { useEffect, useState } from "react";
-import { loadFonts } from "@/lib/device/fonts";
-import { restartHost } from "@/lib/device/host";
-import { noteError } from "@/lib/error-log";
-import { launch, type Obstacle } from "@/lib/state/launch";
-import type { Store } from "@/lib/state/store";
+import { useSyncExternalStore } from "react";
+import { createLauncher } from "@/lib/state/launch";
 
-/** `outcome` is null until the fonts are in and the storage has either opened or refused. */
+const launcher = createLauncher();
+
 export function useLaunch() {
-  const [outcome, setOutcome] = useState<Store | Obstacle | null>(null);
-  const [tries, setTries] = useState(0);
-
-  useEffect(() => {
-    const fonts = loadFonts().catch((error: unknown) => noteError("fonts", error));
-    const show = (next: Store | Obstacle) => void fonts.then(() => setOutcome(next));
-    void launch(() => show("otherTab")).then(show);
-  }, [tries]);
-
-  return {
-    outcome,
-    retry: () => {
-      restartHost();
-      setTries(tries + 1);
-    },
-  };
+  const outcome = useSyncExternalStore(launcher.subscribe, launcher.outcome);
+  return { outcome, retry: launcher.retry };
 }

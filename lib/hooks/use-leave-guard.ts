@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
-import { holdPage } from "@/lib/device/host";
+import { holdPage } from "@/lib/device/browser-history";
 
 /** Holds up any way of leaving the screen while `unsaved`, until the user has chosen. */
 export function useLeaveGuard(unsaved: boolean) {

@@ -1,12 +1,14 @@
 import { openDatabaseAsync } from "expo-sqlite";
 import { newId, newSeed, sha256 } from "@/lib/device/crypto";
 import { eraseCachedFiles, logKeeper, pickFile, shareFile } from "@/lib/device/files";
-import { claimStorage, isSupportedHost } from "@/lib/device/host";
+import { loadFonts } from "@/lib/device/fonts";
+import { claimStorage, isSupportedHost, restartHost } from "@/lib/device/host";
 import { discardPrintedPage, printPage } from "@/lib/device/print";
 import { showToast } from "@/lib/device/toast";
 import { vault } from "@/lib/device/vault";
 import { keepLogWith, noteError } from "@/lib/error-log";
 import { NewerDatabase } from "@/lib/storage/database";
+import type { SqlConnection } from "@/lib/storage/sql-connection";
 import { openRepositories } from "@/lib/storage/sql-repositories";
 import type { Services } from "./services";
 import { openStore, type Store } from "./store";
@@ -27,22 +29,56 @@ const device: Services["device"] = {
   uptime: () => performance.now(),
 };
 
-/** Opens the real storage. Whatever goes wrong, nothing is wiped and nothing is unlocked. */
-export async function launch(onWaiting: () => void): Promise<Store | Obstacle> {
-  if (!isSupportedHost()) return "insecureHost";
-  let stage: Obstacle = "database";
-  try {
-    await claimStorage(onWaiting);
-    keepLogWith(logKeeper);
-    const repositories = await openRepositories(
-      await openDatabaseAsync("sensory.db"),
-      vault,
-      newId,
-    );
-    stage = "lock";
-    return await openStore({ ...repositories, device });
-  } catch (error) {
-    noteError("launch", error);
-    return error instanceof NewerDatabase ? "newerDatabase" : stage;
+/**
+ * Opens the real storage and holds the outcome. The root layout can mount many times in one process,
+ * and a second opening would wait on the browser's own lock, or share Android's handle and then close it.
+ */
+export function createLauncher() {
+  let outcome: Store | Obstacle | null = null;
+  let started = false;
+  let connection: SqlConnection | undefined;
+  const listeners = new Set<() => void>();
+
+  /** Whatever goes wrong, nothing is wiped and nothing is unlocked. */
+  async function open(onWaiting: () => void): Promise<Store | Obstacle> {
+    if (!isSupportedHost()) return "insecureHost";
+    let stage: Obstacle = "database";
+    try {
+      await claimStorage(onWaiting);
+      keepLogWith(logKeeper);
+      connection ??= await openDatabaseAsync("sensory.db");
+      const repositories = await openRepositories(connection, vault, newId);
+      stage = "lock";
+      return await openStore({ ...repositories, device });
+    } catch (error) {
+      noteError("launch", error);
+      return error instanceof NewerDatabase ? "newerDatabase" : stage;
+    }
   }
+
+  function start() {
+    started = true;
+    const fonts = loadFonts().catch((error: unknown) => noteError("fonts", error));
+    const show = (next: Store | Obstacle) =>
+      void fonts.then(() => {
+        outcome = next;
+        listeners.forEach((listener) => listener());
+      });
+    void open(() => show("otherTab")).then(show);
+  }
+
+  return {
+    /** Null until the fonts are in and the storage has either opened or refused. */
+    outcome: () => outcome,
+    /** The first subscriber starts the launch. */
+    subscribe: (listener: () => void) => {
+      listeners.add(listener);
+      if (!started) start();
+      return () => void listeners.delete(listener);
+    },
+    retry: () => {
+      restartHost();
+      start();
+    },
+  };
 }

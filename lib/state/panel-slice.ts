@@ -54,6 +54,9 @@ export const panelSlice = createSlice({
       phase: { name: "leader" },
     }),
     sessionEnded: ({ lock }) => ({ ...initialState, lastStudyId: lock?.studyId ?? null }),
+    leaderReturned(state) {
+      state.lastStudyId = null;
+    },
     leaderAdmitted(state) {
       state.phase = { name: "leader" };
     },
@@ -93,6 +96,7 @@ export const panelSlice = createSlice({
 export const {
   sessionStarted,
   sessionEnded,
+  leaderReturned,
   leaderAdmitted,
   leaderLeft,
   sheetOpened,

@@ -4,6 +4,7 @@ import { printAsync } from "expo-print";
 import { router } from "expo-router";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
+import { openDatabaseAsync } from "expo-sqlite";
 import { BackHandler, Platform } from "react-native";
 import Toast from "react-native-simple-toast";
 import { METHOD_IDS } from "@/lib/methods/table";
@@ -24,6 +25,7 @@ async function launch(initialUrl = "/") {
 
 async function restart(initialUrl) {
   screen.unmount();
+  tablet.process = null;
   await launch(initialUrl);
 }
 
@@ -190,6 +192,16 @@ test("a lock that cannot be read is explained, never opened, and can be tried ag
   tablet.keychainFails = false;
   await tap("もう一度試す");
   expect(await see("最初の試験を作成")).toBeTruthy();
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
+test("a root that mounts again, as in a recreated Android activity, opens no second database", async () => {
+  await launch();
+  await see("最初の試験を作成");
+  screen.unmount();
+  await launch();
+  await see("最初の試験を作成");
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
 });
 
 test("a database from a newer version is explained", async () => {

@@ -15,7 +15,14 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) })
 jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => undefined) }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-font", () => ({ loadAsync: async () => undefined }));
-jest.mock("expo-sqlite", () => ({ openDatabaseAsync: async () => mockTablet().database }));
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn(async () => mockTablet().database) }));
+
+// The app keeps one launcher for its process, which here ends when a test clears `tablet.process`.
+jest.mock("@/lib/state/launch", () => {
+  const { createLauncher } = jest.requireActual("@/lib/state/launch");
+  const current = (_, name) => (mockTablet().process ??= createLauncher())[name];
+  return { createLauncher: () => new Proxy({}, { get: current }) };
+});
 
 jest.mock("expo-keep-awake", () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),

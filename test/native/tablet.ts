@@ -5,6 +5,7 @@ export const tablet = {};
 
 export async function wipeTablet() {
   Object.assign(tablet, {
+    process: null,
     database: await openSqlJs(),
     keychain: new Map(),
     files: new Map(),
