@@ -12,6 +12,7 @@ import { Explanation } from "../basics/explanation";
 import { Page, pageStyles } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 import { SearchField } from "../basics/search-field";
+import { OpenFailure } from "../shell/open-failure";
 import { DeleteStudyPrompt } from "./delete-study-prompt";
 import { StudyRow, type RowAction } from "./study-row";
 
@@ -112,15 +113,7 @@ export function StudyListScreen() {
           />
         </Explanation>
       )}
-      {studies === null && failed && (
-        <Explanation
-          icon="alert-circle-outline"
-          title={t("open.failed.title")}
-          body={t("open.failed.body")}
-        >
-          <Button label={t("common.retry")} onPress={refresh} />
-        </Explanation>
-      )}
+      {studies === null && failed && <OpenFailure fault="failed" onRetry={refresh} />}
     </Page>
   );
 }

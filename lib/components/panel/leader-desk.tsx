@@ -17,13 +17,13 @@ import { lastOpenedTray, offeredTray, plannedTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
-import { Explanation } from "../basics/explanation";
 import { layout, Surface } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { Page } from "../basics/page";
 import { TextField } from "../form/entry";
 import { HintButton } from "../hints/hint-button";
 import { CrashGuard } from "../shell/crash-guard";
+import { OpenFailure } from "../shell/open-failure";
 import { NextTray } from "./next-tray";
 
 function EndButton({ main }: { main?: boolean }) {
@@ -120,13 +120,7 @@ export function LeaderDesk({ lock }: { lock: PanelLock }) {
       </CrashGuard>
       {!record && fault && (
         <Page title={t("panel.leaderTitle")} onBack={null} footer={<EndButton main />}>
-          <Explanation
-            icon="file-alert-outline"
-            title={t(`open.${fault}.title`)}
-            body={t(`open.${fault}.body`)}
-          >
-            <Button look="outlined" label={t("common.retry")} onPress={retry} />
-          </Explanation>
+          <OpenFailure fault={fault} onRetry={retry} />
         </Page>
       )}
     </View>

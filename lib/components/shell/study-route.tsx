@@ -5,10 +5,9 @@ import { ActivityIndicator } from "react-native";
 import { useOpenStudy } from "@/lib/hooks/use-open-study";
 import type { StudyRecord } from "@/lib/methods/table";
 import { usePalette } from "@/lib/theme";
-import { Button } from "../basics/button";
-import { Explanation } from "../basics/explanation";
 import { layout } from "../basics/layout";
 import { Page } from "../basics/page";
+import { OpenFailure } from "./open-failure";
 
 export interface StudyScreenProps {
   record: StudyRecord;
@@ -32,13 +31,7 @@ export function StudyRoute({ screen: Screen, allowsDraft }: Props) {
   return (
     <Page title={t("detail.title")}>
       {fault ? (
-        <Explanation
-          icon="file-alert-outline"
-          title={t(`open.${fault}.title`)}
-          body={t(`open.${fault}.body`)}
-        >
-          {fault === "failed" && <Button label={t("common.retry")} onPress={retry} />}
-        </Explanation>
+        <OpenFailure fault={fault} onRetry={retry} />
       ) : (
         <ActivityIndicator
           aria-label={t("common.loading")}
