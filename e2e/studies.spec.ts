@@ -33,6 +33,8 @@ test("a swipe offers duplicate and delete, without opening the study", async ({ 
   await app.restore(TWO_STUDIES);
   await app.open();
   await swipeAndTap("緑茶", "複製");
+  await expect(app.field("試験名")).toHaveValue("緑茶（コピー）");
+  await app.tap("戻る");
   await expect(app.row("緑茶（コピー）")).toHaveText(/準備完了.*0\/12件/);
   await swipeAndTap("緑茶（コピー）", "削除");
   await app.tap("削除する");
@@ -79,13 +81,13 @@ test("leaving with unsaved changes asks first, by the arrow or the browser's Bac
   await expect(app.heading("手法を選ぶ")).toBeVisible();
 });
 
-test("a save that changes trays asks first, one that only adds trays does not, and a failed one keeps the form", async ({
+test("a save that changes trays asks first, one that adds trays or mends a name does not, and a failed one keeps the form", async ({
   app,
   page,
 }) => {
   await app.createTriangle(6);
   await app.row("試験の設定").click();
-  await app.fill({ 予定人数: 12 });
+  await app.fill({ 予定人数: 12, 試料B: "減塩の品" });
   await failNextStatement(page, "INSERT INTO studies");
   await app.tap("保存");
   await app.sees("保存に失敗しました");
@@ -134,4 +136,16 @@ test("a failed export toasts", async ({ app, page }) => {
   });
   await app.tap("CSVを書き出す");
   await expect(page.getByRole("alert")).toHaveText("書き出しに失敗しました");
+});
+
+test("what was typed into a locked setup is carried over to the duplicate", async ({ app }) => {
+  await app.show(TWO_STUDIES[0], "edit");
+  await app.fill({ 試験名: "プリンB", 予定人数: 24 });
+  await app.tap("複製して変更");
+  await expect(app.field("試料A")).toBeEditable();
+  await expect(app.field("試験名")).toHaveValue("プリンB");
+  await app.tap("戻る");
+  await app.tap("入力を続ける");
+  await app.saveStudy();
+  await app.sees("0/24件");
 });

@@ -26,8 +26,8 @@ function Studies({ studies }: { studies: StudySummary[] }) {
   const act = useCallback(
     async (action: RowAction, study: StudySummary) => {
       setOpen(action === "duplicate" ? null : { action, study });
-      if (action === "duplicate" && (await dispatch(duplicateStudy(study.id))) !== null)
-        await dispatch(readList());
+      const copyId = action === "duplicate" ? await dispatch(duplicateStudy(study.id)) : null;
+      if (copyId !== null) router.navigate(`/study/${copyId}/edit`);
     },
     [dispatch],
   );

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useCallback, useState } from "react";
 import { newId, newSeed } from "@/lib/device/crypto";
 import { useAppSelector } from "@/lib/hooks/use-store";
-import { blankStudy } from "@/lib/methods/drafts";
+import { blankStudy, duplicateOf } from "@/lib/methods/drafts";
 import type { MethodId, Study } from "@/lib/methods/table";
 import { namedCopy } from "@/lib/state/study-thunks";
 import type { StudyScreenProps } from "../shell/study-route";
@@ -29,16 +29,25 @@ export function NewStudyScreen({ method }: { method: MethodId }) {
 export function EditStudyScreen({ record }: StudyScreenProps) {
   const { study } = record;
   // The copy is stored only when it is saved, so backing out leaves nothing behind.
-  const [copy, setCopy] = useState<Study | null>(null);
-  const showStudy = useShowStudy((copy ?? study).id);
-  if (copy) return <StudyForm key={copy.id} original={copy} onSaved={showStudy} />;
+  const [copy, setCopy] = useState<{ original: Study; typed: Study } | null>(null);
+  const { id } = copy?.original ?? study;
+  const showStudy = useShowStudy(id);
+
+  function duplicate(form: Study) {
+    const origin = newOrigin();
+    const original = namedCopy(study, origin);
+    const name = form.name === study.name ? original.name : form.name;
+    setCopy({ original, typed: duplicateOf(form, name, origin) });
+  }
+
+  if (copy) return <StudyForm key={id} {...copy} onSaved={showStudy} />;
   return (
     <StudyForm
-      key={study.id}
+      key={id}
       original={study}
       stored={record}
       onSaved={showStudy}
-      onDuplicate={() => setCopy(namedCopy(study, newOrigin()))}
+      onDuplicate={duplicate}
     />
   );
 }

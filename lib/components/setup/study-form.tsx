@@ -18,17 +18,19 @@ import { StudyFields } from "./study-fields";
 
 interface Props {
   original: Study;
+  /** What the form starts with, where that is already a change from the original. */
+  typed?: Study;
   /** Left out for a study that is not stored yet. */
   stored?: StudyRecord;
   onSaved: () => void;
   /** Offered where responses have locked the study. */
-  onDuplicate?: () => void;
+  onDuplicate?: (form: Study) => void;
 }
 
-export function StudyForm({ original, stored, onSaved, onDuplicate }: Props) {
+export function StudyForm({ original, typed = original, stored, onSaved, onDuplicate }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [study, setStudy] = useState(original);
+  const [study, setStudy] = useState(typed);
   const [checked, setChecked] = useState(stored !== undefined);
   const [question, setQuestion] = useState<"draft" | "trays" | null>(null);
   const [saved, setSaved] = useState(false);
@@ -77,7 +79,7 @@ export function StudyForm({ original, stored, onSaved, onDuplicate }: Props) {
             look="outlined"
             icon="content-copy"
             label={t("setup.duplicateToChange")}
-            onPress={() => onDuplicate?.()}
+            onPress={() => onDuplicate?.(study)}
           />
         </Callout>
       )}
