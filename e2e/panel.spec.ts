@@ -192,3 +192,19 @@ test("a mistyped new PIN starts again, and a later session asks for the one that
   await app.tap("戻る");
   await expect(app.button("新しい試験")).toBeVisible();
 });
+
+test("a wrong PIN on a sheet does not greet the panelist afterwards, and still counts", async ({
+  app,
+  page,
+}) => {
+  await atSheet(app);
+  await app.tap("回答を中断（実施者用）");
+  await app.typePin("0000");
+  await app.sees("PINが違います。あと4回");
+  await app.tap("回答に戻る");
+  await page.getByRole("radio").first().click();
+  await app.submit();
+  await expect(app.text("PINが違います")).toBeHidden();
+  await app.typePin("0000");
+  await app.sees("PINが違います。あと3回");
+});

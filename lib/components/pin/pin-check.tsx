@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { buzzRefusal } from "@/lib/device/haptics";
 import { useLockout } from "@/lib/hooks/use-lockout";
@@ -19,14 +20,18 @@ export function PinCheck({ title, judge = tryPin, onPassed }: Props) {
   const dispatch = useAppDispatch();
   const failures = useAppSelector((state) => state.pin.failures);
   const seconds = useLockout();
+  // The count outlives this keypad, but the message belongs to a try that was made on it.
+  const [refused, setRefused] = useState(false);
 
   async function check(digits: string) {
     const outcome = await dispatch(judge(digits));
+    setRefused(outcome === "wrong");
     if (outcome === "right") await onPassed?.();
     else buzzRefusal();
   }
 
-  const wrong = failures > 0 ? t("pin.wrong", { left: MAX_FAILURES - failures }) : undefined;
+  const wrong =
+    refused && failures > 0 ? t("pin.wrong", { left: MAX_FAILURES - failures }) : undefined;
   return (
     <Keypad
       title={title}
