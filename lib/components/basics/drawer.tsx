@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { createContext, useContext, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CORNER, usePalette } from "@/lib/theme";
@@ -10,6 +10,7 @@ import { IconAction } from "./button";
 import { acceptsPress } from "./double-taps";
 import { layout } from "./layout";
 import { Overlay } from "./overlay";
+import { Scroller } from "./scroller";
 
 const WIDEST = 720;
 const TALLEST_CONTENT_SHARE = 0.75;
@@ -64,13 +65,12 @@ export function Drawer({ title, onClose, children }: PropsWithChildren<Props>) {
             style={{ marginHorizontal: Math.max(0, (width - WIDEST) / 2) }}
           >
             <BottomSheetView style={{ backgroundColor: palette.surface }}>
-              <ScrollView
-                tabIndex={0}
+              <Scroller
                 style={{ maxHeight: height * TALLEST_CONTENT_SHARE }}
                 contentContainerStyle={[styles.content, { paddingBottom: 16 + bottom }]}
               >
                 {children}
-              </ScrollView>
+              </Scroller>
             </BottomSheetView>
           </BottomSheet>
         </HeadingContext>

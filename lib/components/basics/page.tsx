@@ -1,12 +1,13 @@
 import { router } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { READABLE_WIDTH, usePalette, WIDE_WIDTH } from "@/lib/theme";
 import { AppText } from "./app-text";
 import { IconAction } from "./button";
 import { Hairline, layout } from "./layout";
+import { Scroller } from "./scroller";
 
 export function goBack() {
   if (router.canGoBack()) router.back();
@@ -53,14 +54,9 @@ export function Page({
         {unscrolled ? (
           children
         ) : (
-          <ScrollView
-            key={contentKey}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content]}
-          >
+          <Scroller key={contentKey} contentContainerStyle={[column, styles.content]}>
             {children}
-          </ScrollView>
+          </Scroller>
         )}
         {footer !== undefined && (
           <>

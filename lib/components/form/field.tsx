@@ -1,16 +1,27 @@
-import type { PropsWithChildren } from "react";
+import { useContext, useEffect, useRef, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import type { HintId } from "@/assets/hints";
 import { TOUCH_SIZE } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { layout } from "../basics/layout";
+import { useReveal } from "../basics/scroller";
 import { HintButton } from "../hints/hint-button";
+import { RefusalsContext } from "./form-context";
 
 export function FieldError({ text }: { text: string | undefined }) {
+  const view = useRef<View>(null);
+  const reveal = useReveal();
+  const refusals = useContext(RefusalsContext);
+  // Only a refused save scrolls: an error that comes up while typing must not move the form.
+  useEffect(() => {
+    if (refusals > 0) reveal(view.current);
+  }, [refusals, reveal]);
   return text === undefined ? null : (
-    <AppText role="alert" size="small" colour="danger">
-      {text}
-    </AppText>
+    <View ref={view} collapsable={false}>
+      <AppText role="alert" size="small" colour="danger">
+        {text}
+      </AppText>
+    </View>
   );
 }
 

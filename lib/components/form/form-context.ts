@@ -5,6 +5,9 @@ import type { Problem } from "@/lib/study/problems";
 /** The problems to show, each beside the field that it names. */
 export const ProblemsContext = createContext<readonly Problem[]>([]);
 
+/** How many saves the form has turned down. Each brings its first error into view. */
+export const RefusalsContext = createContext(0);
+
 /** True around the fields that a study's responses have locked. */
 export const ReadOnlyContext = createContext(false);
 

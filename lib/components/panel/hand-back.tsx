@@ -16,20 +16,23 @@ export function HandBack({ thanks }: { thanks: boolean }) {
       onBack={null}
       actions={<HintButton id="panel-forgotten-pin" topic={t("pin.forgotten")} />}
     >
-      <PinLayout>
-        <View style={styles.message}>
-          <Icon
-            name={thanks ? "check-circle-outline" : "lock-outline"}
-            size={64}
-            colour="accentInk"
-          />
-          <AppText centred size="large" colour="softInk">
-            {t(thanks ? "panel.thanks" : "panel.locked")}
-          </AppText>
-          <AppText bold centred size="title" level={2}>
-            {t("panel.handBack")}
-          </AppText>
-        </View>
+      <PinLayout
+        intro={
+          <View style={styles.message}>
+            <Icon
+              name={thanks ? "check-circle-outline" : "lock-outline"}
+              size={64}
+              colour="accentInk"
+            />
+            <AppText centred size="large" colour="softInk">
+              {t(thanks ? "panel.thanks" : "panel.locked")}
+            </AppText>
+            <AppText bold centred size="title" level={2}>
+              {t("panel.handBack")}
+            </AppText>
+          </View>
+        }
+      >
         <PinCheck title={t("pin.leaderEnter")} judge={admitLeader} />
       </PinLayout>
     </Page>

@@ -10,7 +10,6 @@ import { lengthFault } from "@/lib/study/problems";
 import { pageGaps } from "@/lib/study/sheet";
 import { AppText } from "../basics/app-text";
 import { Button, IconAction } from "../basics/button";
-import { Callout } from "../basics/callout";
 import { layout } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { Page } from "../basics/page";
@@ -18,6 +17,7 @@ import { TextField } from "../form/entry";
 import { componentsOf } from "../methods/table";
 import { PinCheck } from "../pin/pin-check";
 import { PinLayout } from "../pin/pin-layout";
+import { NoteLayout } from "./note-layout";
 
 function SheetFooter({ sheet }: { sheet: OpenSheet }) {
   const { t } = useTranslation();
@@ -26,12 +26,16 @@ function SheetFooter({ sheet }: { sheet: OpenSheet }) {
   const { missing, repeated, finished } = pageGaps(blind, marks[page]);
   const unanswered =
     marks[page].length === 1 ? t("sheet.chooseOne") : t("sheet.missing", { n: missing });
-  const status = repeated ? t("sheet.repeated") : missing > 0 ? unanswered : "\u00a0";
+  // The comment's own error may be below the fold, and it alone would keep Submit disabled.
+  const tooLong = lengthFault(sheet.comment, REMARK_LENGTH);
+  const error = repeated
+    ? t("sheet.repeated")
+    : tooLong && t("panel.commentTooLong", { max: REMARK_LENGTH });
 
   return (
     <>
-      <AppText centred aria-live="polite" colour={repeated ? "danger" : "softInk"}>
-        {status}
+      <AppText centred aria-live="polite" colour={error ? "danger" : "softInk"}>
+        {error ?? (missing > 0 ? unanswered : "\u00a0")}
       </AppText>
       <View style={layout.row}>
         {page > 0 && (
@@ -72,10 +76,13 @@ function AbandonPage({ onResume }: { onResume: () => void }) {
       onBack={null}
       footer={<Button label={t("sheet.resume")} onPress={onResume} />}
     >
-      <PinLayout>
-        <AppText centred colour="softInk">
-          {t("sheet.abandonBody")}
-        </AppText>
+      <PinLayout
+        intro={
+          <AppText centred colour="softInk">
+            {t("sheet.abandonBody")}
+          </AppText>
+        }
+      >
         <PinCheck title={t("pin.leaderEnter")} judge={admitLeader} />
       </PinLayout>
     </Page>
@@ -117,19 +124,20 @@ export function SheetPage({ sheet }: { sheet: OpenSheet }) {
       footer={<SheetFooter sheet={sheet} />}
     >
       {marks.length > 1 && <Meter label={progress} done={page + 1} total={marks.length} />}
-      {note !== "" && page === 0 && <Callout tone="quiet" text={note} />}
-      <View style={styles.questions}>
-        <Sheet view={blind.view} page={page} marks={marks[page]} onMark={onMark} />
-      </View>
-      {blind.takesComment && (
-        <TextField
-          multiline
-          label={t("sheet.comment")}
-          initial={comment}
-          error={tooLong && phrase(tooLong)}
-          onChange={(text) => dispatch(commentTyped(text))}
-        />
-      )}
+      <NoteLayout note={page === 0 ? note : ""}>
+        <View style={styles.questions}>
+          <Sheet view={blind.view} page={page} marks={marks[page]} onMark={onMark} />
+        </View>
+        {blind.takesComment && (
+          <TextField
+            multiline
+            label={t("sheet.comment")}
+            initial={comment}
+            error={tooLong && phrase(tooLong)}
+            onChange={(text) => dispatch(commentTyped(text))}
+          />
+        )}
+      </NoteLayout>
     </Page>
   );
 }

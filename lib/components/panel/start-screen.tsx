@@ -2,6 +2,7 @@ import { Redirect } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
+import { takesAnswers } from "@/lib/methods/lifecycle";
 import { startSession } from "@/lib/state/panel-thunks";
 import { AppText } from "../basics/app-text";
 import { Page } from "../basics/page";
@@ -18,22 +19,30 @@ export function StartScreen({ record: { study } }: StudyScreenProps) {
   const [hadPin] = useState(useAppSelector((state) => state.pin.exists));
   const start = () => dispatch(startSession(study.id));
 
-  if (study.state === "closed") return <Redirect href={`/study/${study.id}`} />;
+  if (!takesAnswers(study)) return <Redirect href={`/study/${study.id}`} />;
   return (
     <Page
       title={t("start.title")}
       actions={<HintButton id="panel-session" topic={t("start.hintTopic")} />}
     >
-      <PinLayout>
-        <AppText centred colour="softInk">
-          {t(hadPin ? "start.lockBody" : "start.newPinBody")}
-        </AppText>
+      <PinLayout
+        intro={
+          <>
+            {" "}
+            <AppText centred colour="softInk">
+              {t(hadPin ? "start.lockBody" : "start.newPinBody")}
+            </AppText>
+            {hadPin && (
+              <HintButton spelledOut id="panel-forgotten-pin" topic={t("pin.forgotten")} />
+            )}
+          </>
+        }
+      >
         {hadPin ? (
           <PinCheck title={t("pin.enter")} onPassed={start} />
         ) : (
           <PinChoice onSet={start} />
         )}
-        {hadPin && <HintButton spelledOut id="panel-forgotten-pin" topic={t("pin.forgotten")} />}
       </PinLayout>
     </Page>
   );

@@ -13,7 +13,7 @@ import { Callout } from "../basics/callout";
 import { Page } from "../basics/page";
 import { Prompt } from "../basics/prompt";
 import { FieldError } from "../form/field";
-import { ProblemsContext } from "../form/form-context";
+import { ProblemsContext, RefusalsContext } from "../form/form-context";
 import { StudyFields } from "./study-fields";
 
 interface Props {
@@ -31,7 +31,8 @@ export function StudyForm({ original, typed = original, stored, onSaved, onDupli
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [study, setStudy] = useState(typed);
-  const [checked, setChecked] = useState(stored !== undefined);
+  const [refusals, setRefusals] = useState(0);
+  const checked = stored !== undefined || refusals > 0;
   const [question, setQuestion] = useState<"draft" | "trays" | null>(null);
   const [saved, setSaved] = useState(false);
   const guard = useLeaveGuard(!saved && !equal(study, original));
@@ -51,7 +52,7 @@ export function StudyForm({ original, typed = original, stored, onSaved, onDupli
   }
 
   async function save() {
-    setChecked(true);
+    if (problems.length > 0) setRefusals(refusals + 1);
     if (problems.some(({ refused }) => refused)) return;
     if (stored && changesTrays(stored.study, withSetup(stored, study, study.updatedAt).study))
       setQuestion("trays");
@@ -84,7 +85,9 @@ export function StudyForm({ original, typed = original, stored, onSaved, onDupli
         </Callout>
       )}
       <ProblemsContext value={shown}>
-        <StudyFields study={study} locked={locked} onChange={setStudy} />
+        <RefusalsContext value={refusals}>
+          <StudyFields study={study} locked={locked} onChange={setStudy} />
+        </RefusalsContext>
       </ProblemsContext>
       {question && (
         <Prompt
