@@ -1,24 +1,52 @@
+import { LABEL_LENGTH } from "./limits";
+import { groupByPerson, personKey } from "./people";
 import type { CommonResponse } from "./shapes";
-import { searchKey } from "./typed-text";
+import { withSuffix } from "./typed-text";
 
-type Labelled = Pick<CommonResponse, "panelistLabel">;
+type Labelled = Pick<CommonResponse, "panelistLabel" | "excluded">;
 
-export function isLabelUsed(label: string, responses: readonly Labelled[]): boolean {
-  const key = searchKey(label);
-  return key !== "" && responses.some((response) => searchKey(response.panelistLabel) === key);
+/** Everyone who has answered, with the number of their answers that count. */
+export function peopleIn(responses: readonly Labelled[]) {
+  return groupByPerson(responses, ({ panelistLabel }) => panelistLabel).map((own) => ({
+    label: own[0].panelistLabel,
+    counted: own.filter(({ excluded }) => !excluded).length,
+  }));
+}
+
+export function countedFor(label: string, responses: readonly Labelled[]): number {
+  const key = personKey(label);
+  return responses.filter(
+    ({ panelistLabel, excluded }) => !excluded && key !== "" && personKey(panelistLabel) === key,
+  ).length;
+}
+
+function firstUnused(
+  responses: readonly Labelled[],
+  from: number,
+  labelOf: (number: number) => string,
+) {
+  const taken = new Set(responses.map(({ panelistLabel }) => personKey(panelistLabel)));
+  let number = from;
+  while (taken.has(personKey(labelOf(number)))) number++;
+  return labelOf(number);
 }
 
 export function unusedLabel(responses: readonly Labelled[]): string {
-  for (let number = responses.length + 1; ; number++) {
-    const label = `P${String(number).padStart(2, "0")}`;
-    if (!isLabelUsed(label, responses)) return label;
-  }
+  const from = peopleIn(responses).length + 1;
+  return firstUnused(responses, from, (number) => `P${String(number).padStart(2, "0")}`);
+}
+
+/** `佐藤(2)`, for somebody else of the same name. */
+export function namesakeLabel(label: string, responses: readonly Labelled[]): string {
+  return firstUnused(responses, 2, (number) =>
+    withSuffix(label.trim(), `(${number})`, LABEL_LENGTH),
+  );
 }
 
 /** The label is optional; the tray's number stands in, so that exported rows can still be told apart. */
 export function shownLabel({
   panelistLabel,
   tray,
-}: Labelled & Pick<CommonResponse, "tray">): string {
+}: Pick<CommonResponse, "panelistLabel" | "tray">): string {
   return panelistLabel === "" ? `#${tray}` : panelistLabel;
 }

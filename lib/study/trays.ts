@@ -45,7 +45,7 @@ export function trayStatuses({ study, sessions, responses }: TrayHistory): TrayS
 }
 
 /** Somebody may have tasted from its cups, and it still needs an answer. */
-export function needsPouringAgain(status: TrayStatus | undefined): boolean {
+export function needsPouringAgain(status: TrayStatus | undefined) {
   return status === "opened" || status === "excluded";
 }
 

@@ -14,6 +14,8 @@ interface Props {
   onClose?: () => void;
   closeLabel?: string;
   action?: { label: string; onPress: () => unknown; danger?: boolean };
+  /** A second answer, for a question that has two. */
+  alternative?: { label: string; onPress: () => unknown };
 }
 
 /** A dialog, shown for as long as it is rendered. */
@@ -23,6 +25,7 @@ export function Prompt({
   onClose,
   closeLabel,
   action,
+  alternative,
   children,
 }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
@@ -48,6 +51,7 @@ export function Prompt({
                   onPress={onClose}
                 />
               )}
+              {alternative && <Button look="outlined" {...alternative} />}
               {action && (
                 <Button
                   look={action.danger ? "danger" : "main"}

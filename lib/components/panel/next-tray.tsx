@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { withTrays } from "@/lib/methods/tray-plan";
 import type { StudyRecord } from "@/lib/methods/table";
 import { selectTrayStatuses } from "@/lib/state/selectors";
-import { plannedTrays, trayOf } from "@/lib/study/trays";
+import { needsPouringAgain, plannedTrays, trayOf } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
@@ -15,33 +15,33 @@ import { TrayPicker } from "./tray-picker";
 interface Props {
   record: StudyRecord;
   number: number;
-  lastShown: number;
-  onPick: (tray: number) => void;
+  lastOpened: number;
+  onPick: (tray: number) => unknown;
 }
 
 /** The tray about to be served. What is in its cups stays hidden until asked for, since a panelist may be looking. */
-export function NextTray({ record, number, lastShown, onPick }: Props) {
+export function NextTray({ record, number, lastOpened, onPick }: Props) {
   const { t } = useTranslation();
   const [revealed, setRevealed] = useState(false);
   const [picking, setPicking] = useState(false);
   const study = withTrays(record.study, number);
   const statuses = selectTrayStatuses(record);
-  const lastWasLeft = statuses[lastShown - 1] === "opened";
+  const status = statuses.at(number - 1);
+  const lastWasLeft = statuses[lastOpened - 1] === "opened";
 
   return (
     <Surface>
       <AppText bold size="display" level={2}>
         {t("panel.tray", { n: number })}
       </AppText>
-      {statuses[number - 1] === "excluded" && <Callout text={t("panel.repour")} />}
+      {needsPouringAgain(status) && <Callout text={t(`panel.repour.${status}`)} />}
       {number > plannedTrays(study) && <Callout tone="accent" text={t("panel.pastTarget")} />}
-      {lastWasLeft && lastShown === number && <Callout text={t("panel.sameTrayAgain")} />}
-      {lastWasLeft && lastShown !== number && (
-        <Callout text={t("panel.leftUnanswered", { n: lastShown })}>
+      {lastWasLeft && lastOpened !== number && (
+        <Callout text={t("panel.leftUnanswered", { n: lastOpened })}>
           <Button
             look="outlined"
-            label={t("panel.redoTray", { n: lastShown })}
-            onPress={() => onPick(lastShown)}
+            label={t("panel.redoTray", { n: lastOpened })}
+            onPress={() => onPick(lastOpened)}
           />
         </Callout>
       )}
@@ -69,7 +69,7 @@ export function NextTray({ record, number, lastShown, onPick }: Props) {
           onClose={() => setPicking(false)}
           onPick={(tray) => {
             setPicking(false);
-            onPick(tray);
+            return onPick(tray);
           }}
         />
       )}

@@ -1,30 +1,78 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { needsPouringAgain, type TrayStatus } from "@/lib/study/trays";
+import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { Drawer } from "../basics/drawer";
+import { Icon } from "../basics/icon";
 import { layout } from "../basics/layout";
-import { Options } from "../form/option-field";
+import { useReveal } from "../basics/scroller";
+import { Tappable } from "../basics/tappable";
+
+interface CellProps {
+  number: number;
+  status: TrayStatus;
+  chosen: boolean;
+  onPress: () => unknown;
+}
+
+function TrayCell({ number, status, chosen, onPress }: CellProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const view = useRef<View>(null);
+  const reveal = useReveal();
+  const [served, repour] = [status === "served", needsPouringAgain(status)];
+  const fill = chosen ? "accent" : served ? "inactive" : repour ? "cautionWash" : "surface";
+  const ink = chosen ? "onAccent" : served ? "softInk" : "ink";
+  return (
+    <View ref={view} onLayout={chosen ? () => reveal(view.current) : undefined}>
+      <Tappable
+        role="radio"
+        aria-label={t(repour ? "panel.trayToRepour" : "panel.tray", { n: number })}
+        aria-checked={chosen}
+        disabled={served}
+        onPress={onPress}
+        style={[
+          styles.cell,
+          { backgroundColor: palette[fill], borderColor: palette[served ? fill : "outline"] },
+        ]}
+      >
+        <AppText bold={!served} colour={ink}>
+          {number}
+        </AppText>
+        {repour && <Icon name="refresh" size={16} colour={ink} />}
+      </Tappable>
+    </View>
+  );
+}
 
 interface Props {
   statuses: readonly TrayStatus[];
   current: number;
-  onPick: (tray: number) => void;
+  onPick: (tray: number) => unknown;
   onClose: () => void;
 }
 
 export function TrayPicker({ statuses, current, onPick, onClose }: Props) {
   const { t } = useTranslation();
-  const open = statuses.flatMap((status, index) => (status === "served" ? [] : [index + 1]));
-  const options = [...new Set([...open, current])].map((n) => ({
-    value: n,
-    label: t(needsPouringAgain(statuses[n - 1]) ? "panel.trayToRepour" : "panel.tray", { n }),
-  }));
+  // The tray on offer may be one that is dealt only when its sheet opens.
+  const shown: readonly TrayStatus[] = current > statuses.length ? [...statuses, "free"] : statuses;
   return (
     <Drawer title={t("panel.pickTray")} onClose={onClose}>
       <View style={[layout.stack, styles.content]}>
         <AppText colour="softInk">{t("panel.pickTrayHelp")}</AppText>
-        <Options label={t("panel.pickTray")} options={options} value={current} onChange={onPick} />
+        <View role="radiogroup" aria-label={t("panel.pickTray")} style={layout.wrap}>
+          {shown.map((status, index) => (
+            <TrayCell
+              key={index}
+              number={index + 1}
+              status={status}
+              chosen={index + 1 === current}
+              onPress={() => onPick(index + 1)}
+            />
+          ))}
+        </View>
       </View>
     </Drawer>
   );
@@ -32,4 +80,12 @@ export function TrayPicker({ statuses, current, onPick, onClose }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 16 },
+  cell: {
+    minWidth: 59,
+    minHeight: 56,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderRadius: CORNER,
+  },
 });

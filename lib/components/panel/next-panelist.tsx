@@ -1,0 +1,134 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useLandscape } from "@/lib/hooks/use-landscape";
+import { useAppDispatch } from "@/lib/hooks/use-store";
+import { phrase } from "@/lib/i18n";
+import { nextPeople } from "@/lib/methods/desk";
+import { deskOf } from "@/lib/methods/lifecycle";
+import type { StudyRecord } from "@/lib/methods/table";
+import { changeDesk, openSheet } from "@/lib/state/panel-thunks";
+import { countedIn, selectTrayStatuses } from "@/lib/state/selectors";
+import { LABEL_LENGTH, MAX_TRAYS } from "@/lib/study/limits";
+import { countedFor } from "@/lib/study/panelist-labels";
+import { personKey } from "@/lib/study/people";
+import { lengthFault } from "@/lib/study/problems";
+import { lastOpenedTray, offeredTray, plannedTrays } from "@/lib/study/trays";
+import { AppText } from "../basics/app-text";
+import { Button } from "../basics/button";
+import { Callout } from "../basics/callout";
+import { layout, Surface } from "../basics/layout";
+import { Meter } from "../basics/meter";
+import { Page } from "../basics/page";
+import { HintButton } from "../hints/hint-button";
+import { EndButton } from "./end-button";
+import { NextTray } from "./next-tray";
+import { PanelistField } from "./panelist-field";
+import { SamePersonPrompt } from "./same-person-prompt";
+
+interface Props {
+  record: StudyRecord;
+  sessionId: string;
+  onActivity: () => void;
+}
+
+export function NextPanelist({ record, sessionId, onActivity }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const landscape = useLandscape();
+  const { study, sessions, responses } = record;
+  const desk = deskOf(record, sessionId);
+  const planned = plannedTrays(study);
+  const people = useMemo(() => nextPeople(record), [record]);
+  // Fixed on arrival: opening a sheet moves the last tray on, and the offer must not move with it.
+  const [lastOpened] = useState(lastOpenedTray(sessions));
+  const tray = desk.tray ?? offeredTray(selectTrayStatuses(record), planned, lastOpened);
+  // Held here as well as stored, so that a sheet opens with the last letter typed.
+  const [label, setLabel] = useState(desk.label ?? people.suggested);
+  const [asking, setAsking] = useState(false);
+  const tooLong = lengthFault(label, LABEL_LENGTH);
+  const unnamed = study.rounds > 1 && personKey(label) === "";
+  const counted = countedIn(record);
+  const reached = counted >= planned;
+
+  function changeLabel(text: string) {
+    onActivity();
+    setLabel(text);
+    if (!lengthFault(text, LABEL_LENGTH)) void dispatch(changeDesk({ label: text }));
+  }
+
+  const open = (who: string) => tray !== null && dispatch(openSheet(tray, who));
+  const begin = () =>
+    countedFor(label, responses) >= study.rounds ? setAsking(true) : open(label);
+
+  return (
+    <Page
+      wide={landscape}
+      title={t("panel.leaderTitle")}
+      onBack={null}
+      actions={<HintButton id="panel-session" topic={t("start.hintTopic")} />}
+      footer={
+        <View style={landscape ? styles.buttonRow : styles.buttons}>
+          <Button
+            large={!reached}
+            look={reached ? "outlined" : "main"}
+            label={t("panel.next")}
+            disabled={tray === null || tooLong !== undefined || unnamed}
+            onPress={begin}
+            style={landscape && styles.main}
+          />
+          <EndButton main={reached} style={landscape && layout.fill} />
+        </View>
+      }
+    >
+      <Surface style={styles.progress}>
+        <AppText>
+          {t(reached ? "panel.reached" : "panel.progress", { n: counted, planned })}
+        </AppText>
+        <Meter label={t("result.responses")} done={counted} total={planned} />
+      </Surface>
+      <View style={[layout.stack, landscape && styles.columns]}>
+        <View style={landscape && layout.fill}>
+          {tray === null ? (
+            <Callout text={t("panel.noTrayLeft", { max: MAX_TRAYS })} />
+          ) : (
+            <NextTray
+              record={record}
+              number={tray}
+              lastOpened={lastOpened}
+              onPick={(picked) => dispatch(changeDesk({ tray: picked }))}
+            />
+          )}
+        </View>
+        <View style={landscape && layout.fill}>
+          <PanelistField
+            label={label}
+            rounds={study.rounds}
+            people={people}
+            error={tooLong && phrase(tooLong)}
+            onChange={changeLabel}
+          />
+        </View>
+      </View>
+      {asking && (
+        <SamePersonPrompt
+          label={label}
+          responses={responses}
+          onClose={() => setAsking(false)}
+          onChosen={(who) => {
+            void dispatch(changeDesk({ label: who }));
+            return open(who);
+          }}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: 4, paddingVertical: 10 },
+  columns: { flexDirection: "row" },
+  buttons: { gap: 8 },
+  buttonRow: { flexDirection: "row-reverse", gap: 12 },
+  main: { flex: 2 },
+});
