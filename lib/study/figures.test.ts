@@ -1,4 +1,6 @@
-import { decimal, percentBeside, pStatement, signed } from "./figures";
+import { integer } from "fast-check";
+import { forAll } from "@/test/support/properties";
+import { decimal, percent, percentBeside, pStatement, signed } from "./figures";
 
 test.each([
   [0.018758, "p = 0.019"],
@@ -10,6 +12,19 @@ test.each([
 ])("%d reads as %s, on the same side of each level as it is", (p, text) =>
   expect(pStatement(p)).toBe(text),
 );
+
+test("a half rounds up, even where floating point leaves it a hair short", () => {
+  expect([decimal(1.005), decimal(-8.345), percent(0.285), pStatement(0.6875 - 1e-15)]).toEqual([
+    "1.01",
+    "−8.35",
+    "29%",
+    "p = 0.688",
+  ]);
+  forAll(integer({ min: 0, max: 10_000_000 }), (cents) => {
+    expect(Number(decimal((cents + 0.5) / 100))).toBe((cents + 1) / 100);
+    expect(Number(decimal((cents + 0.4999) / 100))).toBe(cents / 100);
+  });
+});
 
 test("a value that rounds to zero has no sign", () => {
   expect([decimal(-0.001), signed(0.001, 2), signed(-1.5, 1), signed(2)]).toEqual([

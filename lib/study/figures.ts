@@ -1,8 +1,10 @@
 import { ALPHAS } from "./limits";
 
-/** A fixed number of decimals, with a real minus sign and no "−0.00". */
+/** A fixed number of decimals, rounded half up, with a real minus sign and no "−0.00". */
 export function decimal(value: number, digits = 2): string {
-  const text = Math.abs(value).toFixed(digits);
+  // An exact half often arrives a hair short, as 1.005 does and as a computed 0.6875 can.
+  const hair = 10 ** -(digits + 7);
+  const text = (Math.abs(value) + hair).toFixed(digits);
   return value < 0 && Number(text) !== 0 ? `−${text}` : text;
 }
 
@@ -28,9 +30,9 @@ export function pFigure(p: number): string {
   if (p < 0.001) return "< 0.001";
   if (p > 1 - 1e-12) return "1";
   let digits = 3;
-  const misleads = (alpha: number) => p > alpha && Number(p.toFixed(digits)) <= alpha;
+  const misleads = (alpha: number) => p > alpha && Number(decimal(p, digits)) <= alpha;
   while (digits < 10 && ALPHAS.some(misleads)) digits++;
-  return p.toFixed(digits);
+  return decimal(p, digits);
 }
 
 export function pStatement(p: number): string {
