@@ -188,17 +188,32 @@ test("a QDA line is set by touch, drag or keys, and reaches both ends", async ({
   expect(rows.slice(0, 5).map(({ value }) => value)).toEqual(["50", "0", "100", "25", "51"]);
 });
 
-test("setup gives the power of the panel typed, and the panel needed", async ({ app }) => {
+test("setup gives the power of the panel typed, and one size that a tap takes", async ({ app }) => {
   await app.beginStudy("3点試験法");
   await app.fill({ 予定人数: "３０" });
-  await app.sees("30人での検出力は71%です");
-  await app.sees("必要な人数は40人です");
+  await app.sees("30人での検出力は71%で、目安の80%に届きません");
+  await app.sees("おすすめは42人です");
+  await app.radio("類似していることを示す").click();
+  await app.fill({ 予定人数: 42 });
+  await app.sees("30%とした場合（有意水準5%）");
+  await app.sees("42人での検出力は79.5%で、目安の80%に届きません");
+  await app.tap("48人にする");
+  await expect(app.field("予定人数")).toHaveValue("48");
+  await app.sees("おすすめの人数です");
+
+  await app.sees(/^コード \d/);
+  await app.fill({ "1人あたりの回数": 4 });
+  await app.tap("18人にする");
+  await app.sees(/18人×4回での検出力は8\d%です/);
+  await expect(app.text(/^コード \d/)).toBeHidden();
+
+  await app.fill({ "1人あたりの回数": 1 });
   await app.tap("手法を変更");
   await app.tap("1対2点試験法");
   await app.tap("詳細設定");
   await app.radio("20%").click();
   await app.radio("1%").click();
-  await app.sees("上限の200人を超えます");
+  await app.sees("上限の200人までには、おすすめできる人数がありません");
 });
 
 test("markup and formulas stay text on screen, in the CSV and on paper", async ({ app, page }) => {

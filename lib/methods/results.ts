@@ -1,8 +1,9 @@
 import { percent } from "@/lib/study/figures";
-import { say } from "@/lib/study/message";
+import { say, type Message } from "@/lib/study/message";
 import type { Served, DesignFact } from "@/lib/study/method";
-import type { Report } from "@/lib/study/report";
-import { trayOf } from "@/lib/study/trays";
+import { groupByPerson } from "@/lib/study/people";
+import type { Figure, Report } from "@/lib/study/report";
+import { plannedTrays, trayOf } from "@/lib/study/trays";
 import { methodOf, type Answers, type PanelResponse, type Study } from "./table";
 
 export function servedOf(study: Study, response: PanelResponse): Served<Answers> {
@@ -10,15 +11,67 @@ export function servedOf(study: Study, response: PanelResponse): Served<Answers>
 }
 
 export function designOf(study: Study): DesignFact[] {
+  const rounds = {
+    label: say("field.rounds"),
+    value: say("tally.times.amount", { n: study.rounds }),
+  };
   return [
     { label: say("field.method"), value: say(`method.${study.method}.name`) },
     ...methodOf(study.method).describe(study),
     { label: say("field.target"), value: say("unit.people", { n: study.targetPanelists }) },
+    ...(study.rounds > 1 ? [rounds] : []),
     { label: say("field.alpha"), value: percent(study.alpha) },
     { label: say("field.order"), value: say(`option.${study.orderMode}`) },
     { label: say("field.seed"), value: String(study.seed) },
     ...(study.note === "" ? [] : [{ label: say("field.note"), value: study.note }]),
   ];
+}
+
+/** Who has answered, against the plan. Answers are named beside people wherever the two can differ. */
+function turnoutOf({ rounds, targetPanelists }: Study, responses: readonly PanelResponse[]) {
+  const counted = responses.filter((response) => !response.excluded);
+  const people = groupByPerson(counted, (response) => response.panelistLabel).length;
+  const size = (n: number, answers: number) =>
+    say(rounds > 1 || answers > n ? "result.peopleAndAnswers" : "unit.people", { n, answers });
+  const words = {
+    actual: size(people, counted.length),
+    planned: size(targetPanelists, targetPanelists * rounds),
+    excluded: responses.length - counted.length,
+  };
+  return { counted, people, words };
+}
+
+type Turnout = ReturnType<typeof turnoutOf>;
+
+/** The people and answers counted, planned and excluded, in one line. */
+export function turnoutLine(study: Study, responses: readonly PanelResponse[]): Message {
+  return say("result.turnout", turnoutOf(study, responses).words);
+}
+
+/** Stopping or going on according to the results makes a false verdict likelier, so a reader must know. */
+function planCautions(study: Study, { counted, words }: Turnout): Message[] {
+  const changed = study.firstTarget !== study.targetPanelists;
+  const endedShort = study.state === "closed" && counted.length < plannedTrays(study);
+  if (!changed && !endedShort) return [];
+  const targets = { first: study.firstTarget, now: study.targetPanelists };
+  return [
+    say("result.offPlan", {
+      changed: changed ? say("result.targetChanged", targets) : "",
+      endedShort: endedShort ? say("result.endedShort", words) : "",
+    }),
+  ];
+}
+
+function notEnough(n: number, minimum: number, inAnswers: boolean): Report {
+  const needed = inAnswers ? "result.neededAnswers" : "result.needed";
+  return {
+    verdict: { found: false, label: say("verdict.notEnough") },
+    conclusion: [say("result.notEnough"), say(needed, { n, minimum, more: minimum - n })],
+    cautions: [],
+    charts: [],
+    figures: [],
+    tables: [],
+  };
 }
 
 /** The report on a study's counted responses, or on why there is none yet. */
@@ -27,36 +80,31 @@ export function reportOf(
   responses: readonly PanelResponse[],
 ): Report & { interim: boolean } {
   const method = methodOf(study.method);
-  const counted = responses
-    .filter((response) => !response.excluded)
-    .map((response) => servedOf(study, response));
-  const n = counted.length;
-  const counts = { n, planned: study.targetPanelists, excluded: responses.length - n };
-  const size = {
+  const turnout = turnoutOf(study, responses);
+  const { counted, people, words } = turnout;
+  const pools = method.takesRounds === true || "poolsSheets" in method;
+  const n = pools ? counted.length : people;
+  const isEnough = n >= method.minimumResponses;
+  const report = isEnough
+    ? method.report(
+        study,
+        counted.map((response) => servedOf(study, response)),
+      )
+    : notEnough(n, method.minimumResponses, pools && study.rounds > 1);
+  const interim = isEnough && study.state !== "closed" && counted.length < plannedTrays(study);
+  const size: Figure = {
     label: say("result.responses"),
-    value: say("result.counts", counts),
-    hint: "result-responses" as const,
+    value: say("result.turnout", words),
+    hint: "result-responses",
   };
-
-  if (n < method.minimumResponses) {
-    const needed = { n, minimum: method.minimumResponses, more: method.minimumResponses - n };
-    return {
-      interim: false,
-      verdict: { found: false, label: say("verdict.notEnough") },
-      conclusion: [say("result.notEnough"), say("result.needed", needed)],
-      cautions: [],
-      charts: [],
-      figures: [size],
-      tables: [],
-    };
-  }
-
-  const report = method.report(study, counted);
-  const interim = study.state !== "closed" && n < study.targetPanelists;
   return {
     ...report,
     interim,
-    cautions: interim ? [say("result.interim", counts), ...report.cautions] : report.cautions,
+    cautions: [
+      ...(interim ? [say("result.interim", words)] : []),
+      ...planCautions(study, turnout),
+      ...report.cautions,
+    ],
     figures: [size, ...report.figures],
   };
 }

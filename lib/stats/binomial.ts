@@ -14,16 +14,22 @@ export function binomialLower(x: number, n: number, p: number): number {
   return binomialUpper(n - x, n, 1 - p);
 }
 
-/** The smallest x with P(X ≥ x) ≤ alpha, or null where even n is too likely. */
-export function minimumCount(n: number, p: number, alpha: number): number | null {
-  let tooFew = 0;
+/** The first of 0 to n at which `holds`, which stays true from there on; n + 1 where it never does. */
+export function firstCount(n: number, holds: (count: number) => boolean): number {
+  let tooFew = -1;
   let enough = n + 1;
   while (enough - tooFew > 1) {
     const middle = (tooFew + enough) >> 1;
-    if (binomialUpper(middle, n, p) <= alpha) enough = middle;
+    if (holds(middle)) enough = middle;
     else tooFew = middle;
   }
-  return enough > n ? null : enough;
+  return enough;
+}
+
+/** The smallest x with P(X ≥ x) ≤ alpha, or null where even n is too likely. */
+export function minimumCount(n: number, p: number, alpha: number): number | null {
+  const count = firstCount(n, (x) => binomialUpper(x, n, p) <= alpha);
+  return count > n ? null : count;
 }
 
 /** Clopper–Pearson limits that leave `tail` outside each end. */

@@ -1,8 +1,9 @@
-import { pValue } from "@/lib/stats/binomial-test";
+import { analyseVotes, personalP } from "@/lib/methods/discrimination/analysis";
+import { LIKE_REFERENCE, ODD } from "@/lib/methods/discrimination/tasks";
 import { eachCase, expectClose } from "./cases";
 
 eachCase("binomial", ({ n, x, pUpperHalf, pUpperThird, pTwoSidedHalf }) => {
-  expectClose(pValue({ tail: "upper", nullP: 1 / 2 }, x, n), pUpperHalf);
-  expectClose(pValue({ tail: "upper", nullP: 1 / 3 }, x, n), pUpperThird);
-  expectClose(pValue({ tail: "both", nullP: 1 / 2 }, x, n), pTwoSidedHalf);
+  expectClose(personalP(LIKE_REFERENCE, x, n), pUpperHalf);
+  expectClose(personalP(ODD, x, n), pUpperThird);
+  expectClose(analyseVotes(0.05, x, n - x, 0).p, pTwoSidedHalf);
 });

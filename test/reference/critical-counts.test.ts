@@ -1,15 +1,16 @@
-import { criticalCount, fewestTrials } from "@/lib/stats/binomial-test";
+import { panelOf } from "@/lib/stats/binomial-repeats";
+import { differenceTest, twoSidedTest } from "@/lib/stats/binomial-test";
 import { eachCase } from "./cases";
 
 const TESTS = {
-  triangle: { tail: "upper", nullP: 1 / 3 },
-  oneSidedHalf: { tail: "upper", nullP: 1 / 2 },
-  twoSidedHalf: { tail: "both", nullP: 1 / 2 },
+  triangle: (n) => differenceTest(panelOf(1 / 3, Array(n).fill(1))),
+  oneSidedHalf: (n) => differenceTest(panelOf(1 / 2, Array(n).fill(1))),
+  twoSidedHalf: twoSidedTest,
 };
 
 eachCase("critical-counts", ({ n, alpha, ...expected }) => {
-  for (const [name, design] of Object.entries(TESTS)) {
-    expect(criticalCount({ ...design, alpha }, n)).toBe(expected[name]);
-    expect(n < fewestTrials({ ...design, alpha })).toBe(expected[name] === null);
+  for (const [name, testOf] of Object.entries(TESTS)) {
+    expect(testOf(n).criticalCount(alpha)).toBe(expected[name]);
+    expect(n < testOf(n).fewestTrials(alpha)).toBe(expected[name] === null);
   }
 });

@@ -1,14 +1,12 @@
 import { analyseCorrect } from "@/lib/methods/discrimination/analysis";
-import { defaultConfig } from "@/lib/methods/discrimination/config";
-import { LIKE_REFERENCE, ODD, STRONGER } from "@/lib/methods/discrimination/tasks";
 import { eachCase, expectClose, LOOSE } from "./cases";
-
-const TASKS = { triangle: ODD, duotrio: LIKE_REFERENCE, twoAFC: STRONGER };
-const config = { ...defaultConfig, sidedness: "one", expectedSample: 0 };
+import { FOR_DIFFERENCE, forSimilarity, TASKS } from "./discrimination-cases";
 
 eachCase("discrimination", ({ method, n, correct, p, pc, pd, dPrime, intervals, similarity }) => {
+  const analyse = (config, alpha) =>
+    analyseCorrect(TASKS[method], config, alpha, correct, Array(n).fill(1));
   for (const interval of intervals) {
-    const result = analyseCorrect(TASKS[method], config, interval.alpha, correct, n);
+    const result = analyse(FOR_DIFFERENCE, interval.alpha);
     expectClose(result, {
       p,
       level: interval.level,
@@ -18,7 +16,6 @@ eachCase("discrimination", ({ method, n, correct, p, pc, pd, dPrime, intervals, 
     expectClose(result.dPrime, { value: dPrime, interval: interval.dPrime }, LOOSE);
   }
   for (const { pd0, p: expected } of similarity ?? []) {
-    const similar = { ...config, purpose: "similarity", similarityLimit: 100 * pd0 };
-    expectClose(analyseCorrect(TASKS[method], similar, 0.05, correct, n).p, expected);
+    expectClose(analyse(forSimilarity(pd0), 0.05).p, expected);
   }
 });

@@ -1,110 +1,121 @@
+import { sum } from "@/lib/stats/arrays";
 import { binomialLower, exactInterval, type Interval } from "@/lib/stats/binomial";
+import { discriminatorInterval, panelOf, type Panel } from "@/lib/stats/binomial-repeats";
 import {
-  criticalCount,
-  fewestTrials,
-  power,
-  pValue,
-  smallestPanel,
+  differenceTest,
+  similarityTest,
+  twoSidedTest,
+  type CountTest,
 } from "@/lib/stats/binomial-test";
-import { discriminatorShare, dPrime, expectedCorrectShare } from "@/lib/stats/thurstone";
+import {
+  discriminatorShare,
+  dPrime,
+  expectedCorrectShare,
+  type Protocol,
+} from "@/lib/stats/thurstone";
 import { ALPHAS } from "@/lib/study/limits";
-import type { Served } from "@/lib/study/method";
-import type { DiscriminationAnswers, DiscriminationConfig } from "./config";
-import { binomialTestOf, type Task } from "./tasks";
-
-const SUSPICIOUSLY_LOW = 0.01;
-export const WANTED_POWER = 0.8;
+import type { DiscriminationConfig } from "./config";
+import type { Task } from "./tasks";
 
 export interface Estimate {
   value: number;
   interval: Interval;
 }
 
-/** The sample picked (null for no preference), and whether that was right (null where nothing is). */
-export function outcome(
-  task: Task,
-  config: DiscriminationConfig,
-  { response, tray }: Served<DiscriminationAnswers>,
-) {
-  const chosen = tray.cups.find((cup) => cup.code === response.answers.chosenCode)?.sample ?? null;
-  const right = task.rightSample(config, tray);
-  return { chosen, correct: right === null ? null : chosen === right };
-}
-
-/** The exact test of `count` in `n`, with the interval at the level that agrees with it. */
-export function judgeCount(
-  task: Task,
-  config: DiscriminationConfig,
-  alpha: number,
-  count: number,
-  n: number,
-) {
-  const test = binomialTestOf(task, config, alpha);
-  const outside = test.tail === "both" ? alpha / 2 : alpha;
-  const p = pValue(test, count, n);
-  const share: Estimate = { value: count / n, interval: exactInterval(count, n, outside) };
+function judge(test: CountTest, alpha: number, count: number) {
+  const p = test.p(count);
   return {
     p,
     significant: p <= alpha,
-    share,
-    level: 1 - 2 * outside,
-    fewestPanelists: fewestTrials(test),
-    criticalCounts: ALPHAS.map((level) => ({
-      alpha: level,
-      count: criticalCount({ ...test, alpha: level }, n),
-    })),
+    fewestTrials: test.fewestTrials(alpha),
+    criticalCounts: ALPHAS.map((level) => ({ alpha: level, count: test.criticalCount(level) })),
   };
 }
 
-export type CountJudgement = ReturnType<typeof judgeCount>;
+export type Judgement = ReturnType<typeof judge>;
 
+export function oneSidedTest(task: Task, config: DiscriminationConfig, panel: Panel): CountTest {
+  return task.tail(config) === "lower"
+    ? similarityTest(panel, config.similarityLimit / 100)
+    : differenceTest(panel);
+}
+
+/** The interval of the correct share, at the level that agrees with a one-sided test. */
+function shareInterval(
+  protocol: Protocol,
+  trials: readonly number[],
+  correct: number,
+  alpha: number,
+): Interval {
+  if (sum(trials) === trials.length) return exactInterval(correct, trials.length, alpha);
+  const [low, high] = discriminatorInterval(panelOf(protocol.chance, trials), correct, alpha);
+  return [expectedCorrectShare(protocol, low), expectedCorrectShare(protocol, high)];
+}
+
+/** `trials` has the number of trials of each person; `correct` is the total of them all. */
 export function analyseCorrect(
   task: Task,
   config: DiscriminationConfig,
   alpha: number,
   correct: number,
-  n: number,
+  trials: readonly number[],
 ) {
-  const judged = judgeCount(task, config, alpha, correct, n);
+  const { protocol } = task;
+  const n = sum(trials);
+  const share: Estimate = {
+    value: correct / n,
+    interval: shareInterval(protocol, trials, correct, alpha),
+  };
   const rescaled = (convert: typeof dPrime): Estimate => ({
-    value: convert(task.protocol, judged.share.value),
-    interval: [
-      convert(task.protocol, judged.share.interval[0]),
-      convert(task.protocol, judged.share.interval[1]),
-    ],
+    value: convert(protocol, share.value),
+    interval: [convert(protocol, share.interval[0]), convert(protocol, share.interval[1])],
   });
+  const countAtChance = Math.ceil(n * protocol.chance);
   return {
-    ...judged,
+    ...judge(oneSidedTest(task, config, panelOf(protocol.chance, trials)), alpha, correct),
+    level: 1 - 2 * alpha,
+    share,
     pd: rescaled(discriminatorShare),
     dPrime: rescaled(dPrime),
-    farBelowChance: binomialLower(correct, n, task.protocol.chance) <= SUSPICIOUSLY_LOW,
+    /** A count below chance has a tiny upper limit that proves little; this one is quoted instead. */
+    belowChance:
+      correct < countAtChance
+        ? {
+            p: binomialLower(correct, n, protocol.chance),
+            pdLimit: discriminatorShare(
+              protocol,
+              shareInterval(protocol, trials, countAtChance, alpha)[1],
+            ),
+          }
+        : null,
   };
 }
 
-/** Each sample gets half of the no-preference answers. An odd one could tip the verdict, so it is left out. */
-export function splitVotes(choseA: number, choseB: number, noPreference: number) {
-  const half = Math.floor(noPreference / 2);
-  return { votes: [choseA + half, choseB + half], n: choseA + choseB + 2 * half, half };
+export type CorrectAnalysis = ReturnType<typeof analyseCorrect>;
+
+/** Whether one person does better than chance. */
+export function personalP({ protocol }: Task, correct: number, trials: number): number {
+  return differenceTest(panelOf(protocol.chance, [trials])).p(correct);
 }
 
-/** A similarity test is planned for samples that nobody can tell apart. */
-function plannedTest(task: Task, config: DiscriminationConfig, alpha: number) {
-  const test = binomialTestOf(task, config, alpha);
-  const trueShare = test.tail === "lower" ? 0 : config.plannedEffect / 100;
-  return { test, trueP: expectedCorrectShare(task.protocol, trueShare) };
+/** The sample that a person chose more often, or null for a tie. */
+export function voteOf(choices: readonly (number | null)[]): number | null {
+  const [first, second] = [0, 1].map((sample) => choices.filter((c) => c === sample).length);
+  return first === second ? null : Number(second > first);
 }
 
-export function panelPower(
-  task: Task,
-  config: DiscriminationConfig,
-  alpha: number,
-  panelists: number,
-): number {
-  const { test, trueP } = plannedTest(task, config, alpha);
-  return power(test, trueP, panelists);
+/** Each sample gets half of the undecided. An odd one could tip the verdict, so it is left out. */
+export function analyseVotes(alpha: number, choseA: number, choseB: number, undecided: number) {
+  const half = Math.floor(undecided / 2);
+  const votes = [choseA + half, choseB + half];
+  const n = sum(votes);
+  const leader = Number(choseB > choseA);
+  const share: Estimate = {
+    value: votes[leader] / n,
+    interval: exactInterval(votes[leader], n, alpha / 2),
+  };
+  const judged = judge(twoSidedTest(n), alpha, votes[leader]);
+  return { ...judged, level: 1 - alpha, votes, n, half, leader, share };
 }
 
-export function panelNeeded(task: Task, config: DiscriminationConfig, alpha: number): number {
-  const { test, trueP } = plannedTest(task, config, alpha);
-  return smallestPanel(test, trueP, WANTED_POWER);
-}
+export type VoteAnalysis = ReturnType<typeof analyseVotes>;

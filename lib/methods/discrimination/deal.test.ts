@@ -44,13 +44,12 @@ test("the odd cup takes each of a triangle's four codes equally often", () => {
   });
 });
 
-test("with a code for each cup, no code appears twice in the study", () => {
+test.each([
+  ["by choice", { targetPanelists: 200, config: { codes: "perCup" } }, 600],
+  ["for rounds", { targetPanelists: 25, rounds: 10, config: { codes: "shared" } }, 750],
+])("with a code for each cup %s, no code appears twice in the study", (_, options, codes) => {
   forAll(anySeed, (seed) => {
-    const { trays } = readyStudy("triangle", {
-      seed,
-      targetPanelists: 200,
-      config: { codes: "perCup" },
-    });
-    expect(new Set(trays.flatMap(({ cups }) => cups.map(({ code }) => code))).size).toBe(600);
+    const { trays } = readyStudy("triangle", { seed, ...options });
+    expect(new Set(trays.flatMap(({ cups }) => cups.map(({ code }) => code))).size).toBe(codes);
   });
 });

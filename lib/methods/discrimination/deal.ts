@@ -3,7 +3,7 @@ import { blockOrders } from "@/lib/study/orders";
 import { seededDraw, shuffled } from "@/lib/study/random";
 import { sampleLetter } from "@/lib/study/samples";
 import type { Tray } from "@/lib/study/shapes";
-import type { DiscriminationStudy } from "./config";
+import type { DiscriminationConfig, DiscriminationStudy } from "./config";
 import type { Order, Task } from "./tasks";
 
 const REFERENCE_MARK = "R";
@@ -29,8 +29,13 @@ function sharedCodes({ samples, seed }: DiscriminationStudy): CodeDealer {
   };
 }
 
+/** A person who met a code again would know the cup, so rounds give every cup its own. */
+export function codingOf({ config, rounds }: DiscriminationStudy): DiscriminationConfig["codes"] {
+  return rounds > 1 ? "perCup" : config.codes;
+}
+
 export function dealTrays(task: Task, study: DiscriminationStudy, count: number): Tray[] {
-  const codesFor = study.config.codes === "perCup" ? perCupCodes(study) : sharedCodes(study);
+  const codesFor = codingOf(study) === "perCup" ? perCupCodes(study) : sharedCodes(study);
   return blockOrders(study, task.orders(study.config), count).map(({ reference, cups }, index) => ({
     number: index + 1,
     references: reference === undefined ? [] : [{ code: REFERENCE_MARK, sample: reference }],

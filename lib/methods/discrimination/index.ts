@@ -2,7 +2,6 @@ import { localTime } from "@/lib/study/figures";
 import { say } from "@/lib/study/message";
 import type { Method } from "@/lib/study/method";
 import { codesInOrder } from "@/lib/study/trays";
-import { outcome } from "./analysis";
 import {
   answersShape,
   configShape,
@@ -10,9 +9,10 @@ import {
   type DiscriminationAnswers,
   type DiscriminationConfig,
 } from "./config";
-import { dealTrays, trayOrderName } from "./deal";
+import { codingOf, dealTrays, trayOrderName } from "./deal";
 import { oneSidedReport } from "./one-sided-report";
-import { describeChoice } from "./report-parts";
+import { describeChoice } from "./report-tables";
+import { outcome, tallyOf } from "./tally";
 import { takesNoPreference, type Task } from "./tasks";
 import { twoSidedReport } from "./two-sided-report";
 
@@ -44,7 +44,7 @@ export function discrimination(
       trays.every((tray) => task.rightSample(config, tray) !== null),
     describe: (study) => [
       ...task.describe(study),
-      { label: say("field.codes"), value: say(`option.${study.config.codes}`) },
+      { label: say("field.codes"), value: say(`option.${codingOf(study)}`) },
     ],
     deal: (study, count) => dealTrays(task, study, count),
 
@@ -67,9 +67,11 @@ export function discrimination(
         ? takesNoPreference(task, config)
         : tray.cups.some((cup) => cup.code === chosenCode),
 
-    report: (study, counted) =>
-      (task.tail(study.config) === "both" ? twoSidedReport : oneSidedReport)(task, study, counted),
-    recap: (study, served) => [describeChoice(task, study, served)],
+    report(study, counted) {
+      const report = task.tail(study.config) === "both" ? twoSidedReport : oneSidedReport;
+      return report(task, study, tallyOf(task, study.config, counted));
+    },
+    recap: (study, served) => [describeChoice(study, outcome(task, study.config, served))],
     columns: [
       "tray",
       "order",

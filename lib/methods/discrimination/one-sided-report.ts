@@ -1,123 +1,99 @@
-import { decimal, percent, percentBeside, pStatement } from "@/lib/study/figures";
-import { say, type Message } from "@/lib/study/message";
-import type { Report } from "@/lib/study/report";
-import { significanceVerdict } from "../shared/verdicts";
-import { analyseCorrect, outcome } from "./analysis";
+import { decimal, percent, percentBeside, pFigure } from "@/lib/study/figures";
+import { say, type Message, type Wording } from "@/lib/study/message";
+import type { Figure, Report } from "@/lib/study/report";
+import { analyseCorrect, personalP, type CorrectAnalysis, type Estimate } from "./analysis";
 import type { DiscriminationStudy } from "./config";
 import {
-  commentTables,
+  differenceWords,
+  lowCountCautions,
+  onePersonSimilarityWords,
+  similarityWords,
+} from "./one-sided-words";
+import {
   criticalMarker,
   estimateFigure,
-  orderTable,
+  evidence,
   testFigures,
   tooFewCautions,
-  type Counted,
 } from "./report-parts";
+import { detailTables } from "./report-tables";
+import { amount, countCorrect, type Tally } from "./tally";
 import type { Task } from "./tasks";
 
-type Analysis = ReturnType<typeof analyseCorrect>;
-
+const formatShare = (share: number) => percent(share, 1);
 const formatDPrime = (value: number) =>
   Number.isFinite(value) ? decimal(value) : say("result.unbounded");
 
-function differenceHeadline(
-  task: Task,
-  { config, samples }: DiscriminationStudy,
-  significant: boolean,
-): Message {
-  if (task.name !== "stronger") {
-    const key = significant ? "discrimination.different" : "discrimination.notShownDifferent";
-    return say(key, { a: samples[0].label, b: samples[1].label });
-  }
-  const expected = config.expectedSample ?? 0;
-  return say(significant ? "discrimination.stronger" : "discrimination.notShownStronger", {
-    winner: samples[expected].label,
-    loser: samples[1 - expected].label,
-    attribute: config.directionAttribute,
-  });
-}
-
-function differenceSize({ significant, pd }: Analysis): Message {
-  const [low, high] = pd.interval;
-  if (significant)
-    return say("discrimination.pdEstimate", {
-      pd: percent(pd.value),
-      low: percentBeside(low, 0),
-      high: percent(high),
-    });
-  return high > 0
-    ? say("discrimination.pdStillPossible", { high: percentBeside(high, 0) })
-    : say("discrimination.pdUnknown");
-}
-
-function similarityWords({ config, samples }: DiscriminationStudy, { significant, pd }: Analysis) {
-  const values = {
-    a: samples[0].label,
-    b: samples[1].label,
-    limit: config.similarityLimit,
-    high: percentBeside(pd.interval[1], config.similarityLimit / 100),
-  };
-  return {
-    verdict: {
-      found: significant,
-      label: say(significant ? "verdict.similar" : "verdict.notShownSimilar"),
-    },
-    headline: say(
-      significant ? "discrimination.similar" : "discrimination.notShownSimilar",
-      values,
-    ),
-    size: say(
-      significant ? "discrimination.pdWithinLimit" : "discrimination.pdMayExceedLimit",
-      values,
-    ),
-  };
+function estimateFigures(analysis: CorrectAnalysis, { panel }: Tally, nullPd: number): Figure[] {
+  const { share, pd, dPrime, level, belowChance } = analysis;
+  const formatPd = (value: number) => percentBeside(value, nullPd, 1);
+  // An interval that stops at chance has little or no width for a count below it.
+  const fromChanceUp = (
+    label: Message,
+    hint: Figure["hint"],
+    estimate: Estimate,
+    format: (value: number) => Wording,
+  ): Figure =>
+    belowChance
+      ? { label, hint, value: say("discrimination.noInterval", { value: format(estimate.value) }) }
+      : estimateFigure(label, hint, estimate, level, format);
+  const shareFigure = [say("discrimination.correctShare"), "result-interval", share] as const;
+  return [
+    panel === "repeats"
+      ? fromChanceUp(...shareFigure, formatShare)
+      : estimateFigure(...shareFigure, level, formatShare),
+    ...(panel === "alone"
+      ? []
+      : [fromChanceUp(say("discrimination.pd"), "result-pd", pd, formatPd)]),
+    fromChanceUp(say("discrimination.dPrime"), "result-d-prime", dPrime, formatDPrime),
+  ];
 }
 
 /** For the tests that have a right answer: triangle, duo-trio and one-sided paired difference. */
-export function oneSidedReport(task: Task, study: DiscriminationStudy, counted: Counted): Report {
-  const { config, alpha } = study;
-  const n = counted.length;
-  const correct = counted.filter((served) => outcome(task, config, served).correct === true).length;
-  const analysis = analyseCorrect(task, config, alpha, correct, n);
-  const { significant, level } = analysis;
+export function oneSidedReport(task: Task, study: DiscriminationStudy, tally: Tally): Report {
+  const { alpha } = study;
+  const { outcomes, people, panel } = tally;
+  const n = outcomes.length;
+  const correct = countCorrect(outcomes);
+  const unit = panel === "once" ? "people" : "times";
+  const alone = panel === "alone";
+
+  // One person's trials are independent of each other, and can show a difference only.
+  const config = alone ? { ...study.config, purpose: "difference" as const } : study.config;
+  const trials = alone ? outcomes.map(() => 1) : people.map((own) => own.length);
+  const analysis = analyseCorrect(task, config, alpha, correct, trials);
   const aim = task.tail(config) === "lower" ? "similarity" : "difference";
-  const { verdict, headline, size } =
+  const words =
     aim === "similarity"
       ? similarityWords(study, analysis)
-      : {
-          verdict: significanceVerdict(significant),
-          headline: differenceHeadline(task, study, significant),
-          size: differenceSize(analysis),
-        };
-  const nullPd = aim === "similarity" ? config.similarityLimit / 100 : 0;
-  const marker = criticalMarker(analysis, alpha, `discrimination.${aim}.marker`);
-  const lowCountKey =
-    task.name === "stronger" ? "discrimination.checkDirection" : "discrimination.checkPouring";
+      : differenceWords(task, study, analysis, { alone, wrong: amount(unit, n - correct) });
+  const { verdict, headline, size } =
+    alone && task.tail(study.config) === "lower" ? onePersonSimilarityWords(words) : words;
+  const marker = criticalMarker(analysis, alpha, aim, unit);
+  const correctTotal = say("discrimination.correctTotal");
 
   return {
     verdict,
+    lead: { label: correctTotal, count: correct, outOf: say(`tally.${unit}.outOf`, { n }) },
     conclusion: [
       headline,
-      say("discrimination.correctCount", {
+      say(`discrimination.correctCount.${panel}`, {
+        people: people.length,
         n,
         correct,
-        p: pStatement(analysis.p),
-        alpha: percent(alpha),
+        evidence: evidence(analysis, alpha),
       }),
-      size,
+      ...size,
     ],
-    cautions: [
-      ...tooFewCautions(analysis, n, `discrimination.${aim}.tooFew`),
-      ...(analysis.farBelowChance ? [say(lowCountKey)] : []),
-    ],
+    cautions: [...tooFewCautions(analysis, n, aim, unit), ...lowCountCautions(task, analysis)],
     charts: [
       {
         kind: "bars",
         title: say("discrimination.correctChart"),
-        axis: { title: say("axis.people"), min: 0, max: n },
+        axis: { title: say(`axis.${unit}`), min: 0, max: n },
         rows: [
           { label: say("discrimination.correct"), values: [correct] },
-          { label: say("discrimination.wrong"), values: [n - correct] },
+          { label: say("discrimination.wrong"), values: [n - correct], hollow: true },
         ],
         digits: [0],
         marker: marker && { ...marker, firstRowOnly: true },
@@ -125,34 +101,22 @@ export function oneSidedReport(task: Task, study: DiscriminationStudy, counted: 
     ],
     figures: [
       {
-        label: say("discrimination.correctTotal"),
-        value: say("unit.outOf", { n, part: correct }),
+        label: correctTotal,
+        value: say(`tally.${unit}.part`, { n, part: correct }),
         hint: "result-count",
       },
-      ...testFigures(analysis, `discrimination.${aim}.p`, `discrimination.${aim}.critical`),
-      estimateFigure(
-        say("discrimination.correctShare"),
-        "result-interval",
-        analysis.share,
-        level,
-        (share) => percent(share, 1),
-      ),
-      estimateFigure(say("discrimination.pd"), "result-pd", analysis.pd, level, (pd) =>
-        percentBeside(pd, nullPd, 1),
-      ),
-      estimateFigure(
-        say("discrimination.dPrime"),
-        "result-d-prime",
-        analysis.dPrime,
-        level,
-        formatDPrime,
-      ),
+      ...testFigures(analysis, aim, unit),
+      ...estimateFigures(analysis, tally, aim === "similarity" ? config.similarityLimit / 100 : 0),
     ],
-    tables: [
-      orderTable(task, study, counted, [
-        [say("discrimination.correctTotal"), (result) => result.correct === true],
-      ]),
-      ...commentTables(task, study, counted),
-    ],
+    tables: detailTables(
+      task,
+      study,
+      tally,
+      [[correctTotal, countCorrect]],
+      [
+        say("discrimination.personalP"),
+        (own) => pFigure(personalP(task, countCorrect(own), own.length)),
+      ],
+    ),
   };
 }

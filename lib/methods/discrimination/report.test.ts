@@ -1,12 +1,31 @@
+import { array, constantFrom, integer, nat, record } from "fast-check";
+import { phrase } from "@/lib/i18n";
+import { forAll } from "@/test/support/properties";
 import { reading } from "@/test/support/reading";
-import { correctRecord, readyStudy, votedRecord } from "@/test/support/studies";
+import { correctInRounds, votedInRounds } from "@/test/support/rounds";
+import {
+  answeredRecord,
+  correctRecord,
+  labelledRecord,
+  readyStudy,
+  votedRecord,
+} from "@/test/support/studies";
+import { reportOf } from "../results";
 
 const triangle = (correct, n, options = {}) =>
   reading(correctRecord(readyStudy("triangle", { targetPanelists: n, ...options }), correct, n));
 const voted = (method, config, ...votes) =>
   reading(votedRecord(readyStudy(method, { targetPanelists: 2, config }), ...votes));
+const reportOfRecord = ({ study, responses }) => reportOf(study, responses);
 const SIMILARITY = { config: { purpose: "similarity" } };
 const expecting = (expectedSample) => ({ sidedness: "one", expectedSample });
+
+const UNSOUND = /同じ(?!回数)|NaN|Infinity|undefined|\{\{|[a-z]\.[a-z]/;
+
+function reads(_, text, expected) {
+  for (const words of expected) expect(text).toContain(words);
+  expect(text).not.toMatch(UNSOUND);
+}
 
 test.each([
   [
@@ -22,14 +41,14 @@ test.each([
     triangle(11, 30, SIMILARITY),
     [
       "判定：類似\r",
-      "多くても29.96%で、許容できる30%を下回ります",
+      "最大で29.96%と推定され（90%信頼区間の上限）、許容できる30%を下回ります",
       "最大正答数（有意水準5%）：11人",
     ],
   ],
   ["12 of 30 for similarity", triangle(12, 30, SIMILARITY), ["判定：類似とはいえない"]],
   ["3 of 30", triangle(3, 30), ["p = 0.999", "pd：0.0%", "d′：0.00", "入れ間違い"]],
   ["3 of 30 for similarity", triangle(3, 30, SIMILARITY), ["入れ間違い"]],
-  ["2 of 2", triangle(2, 2), ["判定：有意でない", "少なくとも3人が必要です", "この人数では不可"]],
+  ["2 of 2", triangle(2, 2), ["判定：有意でない", "少なくとも3人が必要です", "この回答数では不可"]],
   ["12 of 12", triangle(12, 12), ["p < 0.001", "d′：上限なし"]],
   ["1 of 1", triangle(1, 1), ["回答が足りません", "あと1人"]],
   [
@@ -63,16 +82,184 @@ test.each([
     voted("paired_preference", { allowNoPreference: true }, 24, 11, 5),
     [
       "判定：有意でない",
-      "39人中26人",
+      "40人中24人が「現行品」を、11人が「減塩品」を",
+      "調整後は26対13",
       "49.8%〜81%",
       "p = 0.053",
-      "「どちらでもない」を選んだ人：5人",
+      "「どちらでもない」を選んだ人数：5人",
       "端数の1人",
     ],
   ],
-])("%s", (_, text, expected) => {
-  for (const words of expected) expect(text).toContain(words);
-  expect(text).not.toMatch(/同じ|NaN|Infinity|undefined|\{\{/);
+])("%s", reads);
+
+describe("people who taste more than once", () => {
+  const threeCanTell = [4, 4, 4, 1, 1, 1, 1, 1, 1, 1, 0, 0];
+  const inRounds = (...plan) => reading(correctInRounds(...plan));
+  const votes = (...plan) => reading(votedInRounds(...plan));
+
+  test.each([
+    [
+      "12 × 4 for similarity",
+      inRounds("triangle", threeCanTell, 4, SIMILARITY),
+      [
+        "判定：類似とはいえない",
+        "12人・延べ48回答のうち、正答は19回でした（p = 0.114",
+        "最大で38%",
+        "最大正答数（有意水準5%）：16回",
+        "1人あたりの回数：4回",
+        "P1 | 4 | 4 | 0.012\r",
+        "P12 | 4 | 0 | 1\r",
+      ],
+      /48人|19人/,
+    ],
+    [
+      "repeats that were not planned",
+      inRounds("triangle", threeCanTell, 4, { ...SIMILARITY, rounds: 1, targetPanelists: 48 }),
+      ["判定：類似とはいえない", "p = 0.114", "集計 12人・延べ48回答（予定 48人"],
+      /48人中/,
+    ],
+    [
+      "repeats below chance",
+      inRounds("duo_trio", [2, 1, 1, 1, 2, 2], 4),
+      ["正答率：37.5%（偶然を下回るため信頼区間なし）"],
+      /〜\d+\.\d%/,
+    ],
+    [
+      "8 × 5 for preference",
+      votes("paired_preference", [5, 5, 5, 5, 5, 1, 1, 0], 5),
+      [
+        "判定：有意でない",
+        "8人・延べ40回答を1人1票にまとめると、5人が「現行品」を、3人が「減塩品」を多く選びました（p = 0.727",
+        "P6 | 5 | 1 | 4 | 減塩品\r",
+      ],
+      /40人|27人/,
+    ],
+    [
+      "people who choose each sample as often",
+      votes("paired_difference", [2, 2, 2, 2, 2, 2, 2, 2, 1, 1], 2),
+      ["両方を同数選んだ2人を1人ずつ振り分けると、調整後は9対1", "P9 | 2 | 1 | 1 | 同数\r"],
+      /どちらでもない/,
+    ],
+    [
+      "one person, 7 of 9",
+      inRounds("triangle", [7], 9),
+      ["判定：有意\r", "このパネリストは、", "識別できるといえます", "9回中7回", "p = 0.008"],
+      /9人|7人|pd|違いの分かる人/,
+    ],
+    [
+      "one person for similarity",
+      inRounds("triangle", [2], 10, { config: { purpose: "similarity", similarityLimit: 50 } }),
+      ["判定：類似とはいえない", "1人の回答では、類似していることは示せません", "10回中2回"],
+      /pd|最大正答数/,
+    ],
+    [
+      "one person's preference",
+      votes("paired_preference", [1], 10),
+      [
+        "判定：有意\r",
+        "このパネリストは、「現行品」より「減塩品」を好む",
+        "p = 0.021",
+        "5%）：9回",
+      ],
+      /10人|9人|選ぶ人/,
+    ],
+  ])("%s", (name, text, expected, forbidden) => {
+    reads(name, text, expected);
+    expect(text).not.toMatch(forbidden);
+  });
+});
+
+describe("a count that proves little", () => {
+  const duoTrio = (correct, n) =>
+    reading(
+      correctRecord(readyStudy("duo_trio", { targetPanelists: n, ...SIMILARITY }), correct, n),
+    );
+  const preferred = (...votes) => voted("paired_preference", { allowNoPreference: true }, ...votes);
+  const limitOf = (text) => text.match(/最大で[\d.]+%/)[0];
+
+  test.each([
+    [
+      "2 of 12 for similarity",
+      duoTrio(2, 12),
+      ["偶然で期待される数を下回っています", "入れ間違い", "許容できる30%を下回る"],
+      /最大で|0\.0+%?〜0\.0/,
+    ],
+    [
+      "3 of 36 for similarity",
+      duoTrio(3, 36),
+      ["判定：要確認", "入れ間違い"],
+      /類似しているといえ/,
+    ],
+    [
+      "7 of 36",
+      triangle(7, 36),
+      ["偶然で期待される数を下回っています", limitOf(triangle(12, 36))],
+      /0\.2%/,
+    ],
+    [
+      "3 of 12 for the expected sample",
+      voted("paired_difference", expecting(0), 3, 9),
+      ["「減塩品」を選んだのは9人", "逆向きの差は判定しません"],
+      /最大で|違いの分かる人/,
+    ],
+    [
+      "20 / 2 / 14",
+      preferred(20, 2, 14),
+      [
+        "36人中20人が「現行品」を",
+        "調整後は27対9",
+        "「現行品」の人数（調整後）：36人中 27人",
+        "最小人数（調整後、有意水準5%）：25人",
+      ],
+      /27人が/,
+    ],
+    ["5 / 0 / 1", preferred(5, 0, 1), ["判定：有意でない", "あと1人が必要"], /6人が必要/],
+    [
+      "4 to 2",
+      preferred(4, 2),
+      ["p = 0.688", "好みに有意な差は認められませんでした"],
+      /0\.687|調整後/,
+    ],
+  ])("%s", (name, text, expected, forbidden) => {
+    reads(name, text, expected);
+    expect(text).not.toMatch(forbidden);
+  });
+});
+
+test("the leading count is the one that the chart's threshold judges", () => {
+  const study = readyStudy("paired_preference", { config: { allowNoPreference: true } });
+  const { lead, charts } = reportOfRecord(votedRecord(study, 2, 20, 14));
+  expect([phrase(lead.label), lead.count, phrase(lead.outOf)]).toEqual([
+    "「減塩品」の人数（調整後）",
+    27,
+    "／36人",
+  ]);
+  expect(charts[0]).toMatchObject({
+    rows: [{ values: [9] }, { values: [27] }],
+    marker: { value: 25 },
+  });
+});
+
+test("any answers from any people read soundly, with no interval of zero width", () => {
+  forAll(
+    constantFrom(
+      ["triangle", {}],
+      ["duo_trio", SIMILARITY.config],
+      ["paired_difference", expecting(1)],
+      ["paired_preference", { allowNoPreference: true }],
+    ),
+    array(record({ person: nat(5), mark: nat(5) }), { minLength: 2, maxLength: 30, size: "max" }),
+    integer({ min: 1, max: 6 }),
+    ([method, config], answers, people) => {
+      const choices = method === "triangle" || method === "paired_preference" ? 3 : 2;
+      const answered = answeredRecord(readyStudy(method, { config }), answers.length, (...at) => [
+        [answers[at[2]].mark % choices],
+      ]);
+      const text = reading(labelledRecord(answered, (at) => `P${answers[at].person % people}`));
+      expect(text).not.toMatch(UNSOUND);
+      expect(text).not.toMatch(/信頼区間 (.+)〜\1）/);
+    },
+  );
 });
 
 test("an ordinary miss raises no doubt about the pouring", () => {

@@ -1,11 +1,4 @@
-import type { BinomialTest } from "@/lib/stats/binomial-test";
-import {
-  DUO_TRIO,
-  expectedCorrectShare,
-  TRIANGLE,
-  TWO_ALTERNATIVE,
-  type Protocol,
-} from "@/lib/stats/thurstone";
+import { DUO_TRIO, TRIANGLE, TWO_ALTERNATIVE, type Protocol } from "@/lib/stats/thurstone";
 import type { HintId } from "@/assets/hints";
 import { say } from "@/lib/study/message";
 import type { DesignFact } from "@/lib/study/method";
@@ -25,7 +18,8 @@ export interface Task {
   protocol: Protocol;
   codesPerSample: number;
   orders(config: DiscriminationConfig): Order[];
-  tail(config: DiscriminationConfig): BinomialTest["tail"];
+  /** Upper for a difference, lower for similarity, both where no answer is right or wrong. */
+  tail(config: DiscriminationConfig): "upper" | "lower" | "both";
   /** The sample that a right answer picks; null where no answer is right or wrong. */
   rightSample(config: DiscriminationConfig, tray: Tray): number | null;
   check?(config: DiscriminationConfig): Problem[];
@@ -127,16 +121,6 @@ export const LIKE_REFERENCE: Task = {
     },
   ],
 };
-
-export function binomialTestOf(
-  task: Task,
-  config: DiscriminationConfig,
-  alpha: number,
-): BinomialTest {
-  const tail = task.tail(config);
-  const nullShare = tail === "lower" ? config.similarityLimit / 100 : 0;
-  return { tail, alpha, nullP: expectedCorrectShare(task.protocol, nullShare) };
-}
 
 export function takesNoPreference(task: Task, config: DiscriminationConfig): boolean {
   return task.name === "preferred" && config.allowNoPreference;

@@ -1,106 +1,160 @@
-import { percent, percentBeside, pStatement } from "@/lib/study/figures";
+import { percent, percentBeside } from "@/lib/study/figures";
 import { say, type Message } from "@/lib/study/message";
 import type { Figure, Report } from "@/lib/study/report";
 import { significanceVerdict } from "../shared/verdicts";
-import { judgeCount, outcome, splitVotes } from "./analysis";
+import { analyseVotes, voteOf, type VoteAnalysis } from "./analysis";
 import type { DiscriminationStudy } from "./config";
 import {
-  commentTables,
   criticalMarker,
   estimateFigure,
-  orderTable,
+  evidence,
   testFigures,
   tooFewCautions,
-  type Counted,
 } from "./report-parts";
+import { detailTables, type Column } from "./report-tables";
+import { amount, countChosen, type Outcome, type Tally, type Unit } from "./tally";
 import { takesNoPreference, type Task } from "./tasks";
 
-function noPreferenceRule(undecided: number, half: number): Message[] {
-  if (undecided === 0) return [];
-  return [
-    say(undecided % 2 === 0 ? "discrimination.splitEvenly" : "discrimination.splitOdd", {
-      undecided,
-      half,
-    }),
-  ];
+/** The votes for each sample and for neither, before the undecided are split. */
+interface Votes {
+  counts: [first: number, second: number, undecided: number];
+  unit: Unit;
+  analysis: VoteAnalysis;
 }
 
-const HEADLINES = {
-  preferred: { found: "discrimination.preferred", notFound: "discrimination.notShownPreferred" },
-  stronger: { found: "discrimination.stronger", notFound: "discrimination.notShownEither" },
-} as const;
+const personalVote = (own: Outcome[]) => voteOf(own.map(({ chosen }) => chosen));
 
-/** For the tests that have no right answer: paired preference and two-sided paired difference. */
-export function twoSidedReport(task: Task, study: DiscriminationStudy, counted: Counted): Report {
-  const { config, alpha, samples } = study;
-  const choices = [0, 1, ...(takesNoPreference(task, config) ? [null] : [])];
-  const choiceLabel = (choice: number | null) =>
-    choice === null ? say("sheet.noPreference") : samples[choice].label;
-  const timesChosen = (choice: number | null) =>
-    counted.filter((served) => outcome(task, config, served).chosen === choice).length;
+/** Each person has one vote; where there is only one person, each trial has. */
+function votesOf({ outcomes, people, panel }: Tally, alpha: number): Votes {
+  const cast = panel === "alone" ? outcomes.map(({ chosen }) => chosen) : people.map(personalVote);
+  const countOf = (choice: number | null) => cast.filter((vote) => vote === choice).length;
+  const counts: Votes["counts"] = [countOf(0), countOf(1), countOf(null)];
+  return {
+    counts,
+    unit: panel === "alone" ? "times" : "people",
+    analysis: analyseVotes(alpha, ...counts),
+  };
+}
 
-  const undecided = timesChosen(null);
-  const { votes, n, half } = splitVotes(timesChosen(0), timesChosen(1), undecided);
-  const leader = votes[1] > votes[0] ? 1 : 0;
-  const judged = judgeCount(task, config, alpha, votes[leader], n);
-  const headlines = HEADLINES[task.name === "preferred" ? "preferred" : "stronger"];
+function conclusionOf(
+  task: Task,
+  { config, alpha, samples }: DiscriminationStudy,
+  { outcomes, people, panel }: Tally,
+  { counts, unit, analysis }: Votes,
+): Message[] {
+  const { significant, leader, votes, half, share, level } = analysis;
+  const undecided = counts[2];
   const values = {
     winner: samples[leader].label,
     loser: samples[1 - leader].label,
     attribute: config.directionAttribute,
-    n,
-    votes: votes[leader],
-    p: pStatement(judged.p),
-    alpha: percent(alpha),
-    low: percentBeside(judged.share.interval[0], 0.5),
-    high: percent(judged.share.interval[1]),
+    people: people.length,
+    answers: outcomes.length,
+    more: counts[leader],
+    fewer: counts[1 - leader],
+    undecided: amount(unit, undecided),
+    half: amount(unit, half),
+    odd: amount(unit, 1),
+    adjustedMore: votes[leader],
+    adjustedFewer: votes[1 - leader],
+    evidence: evidence(analysis, alpha),
+    adjusted: half > 0 ? say("discrimination.afterAdjusting") : "",
+    share: percent(share.value),
+    low: percentBeside(share.interval[0], 0.5),
+    high: percentBeside(share.interval[1], 1),
+    level: percent(level),
+  };
+  const subject = panel === "alone" ? "person" : "panel";
+  const claim = task.name === "preferred" ? "preferred" : "eitherStronger";
+  const split = undecided === 1 ? "one" : undecided % 2 === 0 ? "even" : "odd";
+  const neither = say(panel === "repeats" ? "discrimination.tied" : "discrimination.abstained");
+  return [
+    say(`claim.${subject}.${claim}.${significant ? "shown" : "notShown"}`, values),
+    say(`discrimination.voteCount.${panel}`, {
+      ...values,
+      evidence: undecided > 0 ? "" : values.evidence,
+    }),
+    ...(undecided > 0 ? [say(`discrimination.split.${split}`, { ...values, neither })] : []),
+    ...(significant ? [] : [say("result.notProofOfSameness")]),
+    say(panel === "alone" ? "discrimination.onePerson" : "discrimination.shareEstimate", values),
+  ];
+}
+
+/** For the tests that have no right answer: paired preference and two-sided paired difference. */
+export function twoSidedReport(task: Task, study: DiscriminationStudy, tally: Tally): Report {
+  const { config, alpha, samples } = study;
+  const cast = votesOf(tally, alpha);
+  const { counts, unit, analysis } = cast;
+  const { votes, n, leader } = analysis;
+  const aim = counts[2] > 0 ? "adjusted" : "twoSided";
+  const counted = say(`tally.${unit}.noun`);
+  const winner = samples[leader].label;
+
+  const choices = [0, 1, ...(takesNoPreference(task, config) ? [null] : [])];
+  const choiceLabel = (choice: number | null) =>
+    choice === null ? say("sheet.noPreference") : samples[choice].label;
+  const repeats = tally.panel === "repeats";
+  const countLabel = (choice: number | null) =>
+    repeats && choice === null
+      ? say("discrimination.tiedCount")
+      : say(`discrimination.${repeats ? "choseMore" : "choseCount"}`, {
+          choice: choiceLabel(choice),
+          counted,
+        });
+  // The critical count bears on this one, so it stands just above it.
+  const judgedLabel =
+    aim === "adjusted"
+      ? say("discrimination.adjustedCount", { winner, counted })
+      : countLabel(leader);
+  const judgedFigure: Figure = {
+    label: judgedLabel,
+    value: say(`tally.${unit}.part`, { n, part: votes[leader] }),
+    hint: "result-count",
   };
 
   return {
-    verdict: significanceVerdict(judged.significant),
-    conclusion: [
-      say(judged.significant ? headlines.found : headlines.notFound, values),
-      ...noPreferenceRule(undecided, half),
-      say("discrimination.voteCount", values),
-      say(
-        judged.significant ? "discrimination.shareEstimate" : "discrimination.shareStillPossible",
-        values,
-      ),
-    ],
-    cautions: tooFewCautions(judged, n, "discrimination.difference.tooFew"),
+    verdict: significanceVerdict(analysis.significant),
+    lead: { label: judgedLabel, count: votes[leader], outOf: say(`tally.${unit}.outOf`, { n }) },
+    conclusion: conclusionOf(task, study, tally, cast),
+    cautions: tooFewCautions(analysis, n, aim, unit),
     charts: [
       {
         kind: "bars",
-        title: say(undecided > 0 ? "discrimination.splitVoteChart" : "discrimination.voteChart"),
-        axis: { title: say("axis.people"), min: 0, max: n },
+        title: say(`discrimination.${aim}.chart`, { counted }),
+        axis: { title: say(`axis.${unit}`), min: 0, max: n },
         rows: samples.map(({ label }, sample) => ({ label, values: [votes[sample]] })),
         digits: [0],
-        marker: criticalMarker(judged, alpha, "discrimination.twoSided.marker"),
+        marker: criticalMarker(analysis, alpha, aim, unit),
       },
     ],
     figures: [
-      ...choices.map((choice): Figure => ({
-        label: say("discrimination.timesChosen", { choice: choiceLabel(choice) }),
-        value: say("unit.people", { n: timesChosen(choice) }),
+      ...(counts[2] > 0 ? [0, 1, null] : choices).map((choice): Figure => ({
+        label: countLabel(choice),
+        value: amount(unit, counts[choice ?? 2]),
         hint: "result-count",
       })),
-      ...testFigures(judged, "discrimination.twoSided.p", "discrimination.twoSided.critical"),
+      ...(aim === "adjusted" ? [judgedFigure] : []),
+      ...testFigures(analysis, aim, unit),
       estimateFigure(
-        say("discrimination.voteShare", values),
+        say(`discrimination.${aim}.share`, { winner }),
         "result-interval",
-        judged.share,
-        judged.level,
+        analysis.share,
+        analysis.level,
         (share) => percentBeside(share, 0.5, 1),
       ),
     ],
-    tables: [
-      orderTable(
-        task,
-        study,
-        counted,
-        choices.map((choice) => [choiceLabel(choice), (result) => result.chosen === choice]),
-      ),
-      ...commentTables(task, study, counted),
-    ],
+    tables: detailTables(
+      task,
+      study,
+      tally,
+      choices.map((choice): Column => [choiceLabel(choice), (own) => countChosen(own, choice)]),
+      [
+        say("discrimination.personalVote"),
+        (own) => {
+          const vote = personalVote(own);
+          return vote === null ? say("discrimination.tie") : samples[vote].label;
+        },
+      ],
+    ),
   };
 }

@@ -1,8 +1,11 @@
+import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { PD_CHOICES, type DiscriminationConfig } from "@/lib/methods/discrimination/config";
+import { codingOf } from "@/lib/methods/discrimination/deal";
 import type { Task } from "@/lib/methods/discrimination/tasks";
 import { sampleLetter } from "@/lib/study/samples";
 import { TextField } from "../../form/entry";
+import { ReadOnlyContext } from "../../form/form-context";
 import { OptionField } from "../../form/option-field";
 import type { FormProps } from "../parts";
 import { splitOf } from "./planner";
@@ -88,49 +91,66 @@ export function ReferenceField({ study, onChange }: Props) {
   );
 }
 
-export function PurposeField({ study, onChange }: Props) {
+export function PurposeFields({ study: { config }, onChange }: Props) {
   const { t } = useTranslation();
   return (
-    <OptionField
-      label={t("field.purpose")}
-      hint="setup-purpose"
-      options={(["difference", "similarity"] as const).map((value) => ({
-        value,
-        label: t(`option.${value}`),
-      }))}
-      value={study.config.purpose}
-      onChange={(purpose) => onChange({ purpose })}
-    />
+    <>
+      <OptionField
+        label={t("field.purpose")}
+        hint="setup-purpose"
+        options={(["difference", "similarity"] as const).map((value) => ({
+          value,
+          label: t(`option.${value}`),
+        }))}
+        value={config.purpose}
+        onChange={(purpose) => onChange({ purpose })}
+      />
+      {config.purpose === "similarity" && (
+        <OptionField
+          label={t("field.similarityLimit")}
+          hint="setup-similarity-limit"
+          options={PD_CHOICES.map((value) => ({ value, label: `${value}%` }))}
+          value={config.similarityLimit}
+          onChange={(similarityLimit) => onChange({ similarityLimit })}
+        />
+      )}
+    </>
   );
 }
 
 /** The size of difference that the test is planned around, and how cups are coded. */
-export function CommonFields({ task, study: { config }, onChange }: Props & { task: Task }) {
+export function CommonFields({ task, study, onChange }: Props & { task: Task }) {
   const { t } = useTranslation();
-  const tail = task.tail(config);
-  const size = tail === "lower" ? "similarityLimit" : "plannedEffect";
+  const tail = task.tail(study.config);
+  const inRounds = study.rounds > 1;
+  const readOnly = useContext(ReadOnlyContext);
   return (
     <>
-      <OptionField
-        label={t(tail === "both" ? "field.plannedSplit" : `field.${size}`)}
-        hint={tail === "lower" ? "setup-similarity-limit" : "setup-effect"}
-        options={PD_CHOICES.map((value) => ({
-          value,
-          label: tail === "both" ? splitOf(value) : `${value}%`,
-        }))}
-        value={config[size]}
-        onChange={(value) => onChange({ [size]: value })}
-      />
-      <OptionField
-        label={t("field.codes")}
-        hint="setup-codes"
-        options={(["shared", "perCup"] as const).map((value) => ({
-          value,
-          label: t(`option.${value}`),
-        }))}
-        value={config.codes}
-        onChange={(codes) => onChange({ codes })}
-      />
+      {tail !== "lower" && (
+        <OptionField
+          label={t(tail === "both" ? "field.plannedSplit" : "field.plannedEffect")}
+          hint="setup-effect"
+          options={PD_CHOICES.map((value) => ({
+            value,
+            label: tail === "both" ? splitOf(value) : `${value}%`,
+          }))}
+          value={study.config.plannedEffect}
+          onChange={(plannedEffect) => onChange({ plannedEffect })}
+        />
+      )}
+      <ReadOnlyContext value={readOnly || inRounds}>
+        <OptionField
+          label={t("field.codes")}
+          hint="setup-codes"
+          help={inRounds ? t("planner.codesInRounds") : undefined}
+          options={(["shared", "perCup"] as const).map((value) => ({
+            value,
+            label: t(`option.${value}`),
+          }))}
+          value={codingOf(study)}
+          onChange={(codes) => onChange({ codes })}
+        />
+      </ReadOnlyContext>
     </>
   );
 }

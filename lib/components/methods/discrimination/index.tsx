@@ -1,6 +1,6 @@
-import type { ComponentType } from "react";
 import type { DiscriminationView } from "@/lib/methods/discrimination";
 import type { DiscriminationConfig } from "@/lib/methods/discrimination/config";
+import { codingOf } from "@/lib/methods/discrimination/deal";
 import {
   LIKE_REFERENCE,
   ODD,
@@ -9,43 +9,48 @@ import {
   type Task,
 } from "@/lib/methods/discrimination/tasks";
 import type { IconName } from "../../basics/icon";
-import type { FormProps, MethodComponents } from "../parts";
+import type { MethodComponents } from "../parts";
 import {
   CommonFields,
   DirectionFields,
   NoPreferenceField,
-  PurposeField,
+  PurposeFields,
   ReferenceField,
 } from "./form";
 import { Planner } from "./planner";
 import { DiscriminationSheet } from "./sheet";
 
+type Components = MethodComponents<DiscriminationConfig, DiscriminationView>;
+
 function components(
   task: Task,
   icon: IconName,
-  foldedFields: ComponentType<FormProps<DiscriminationConfig>>[],
-): MethodComponents<DiscriminationConfig, DiscriminationView> {
+  { Fields, MoreFields }: Pick<Components, "Fields" | "MoreFields">,
+): Components {
   return {
     icon,
     family: "twoSamples",
-    Planner: ({ study }) => <Planner task={task} study={study} />,
+    Fields,
+    Planner: (props) => <Planner task={task} {...props} />,
     MoreFields: (props) => (
       <>
-        {foldedFields.map((Folded, index) => (
-          <Folded key={index} {...props} />
-        ))}
+        {MoreFields && <MoreFields {...props} />}
         <CommonFields task={task} {...props} />
       </>
     ),
-    usesSampleCodes: ({ config }) => config.codes === "shared",
+    usesSampleCodes: (study) => codingOf(study) === "shared",
     Sheet: DiscriminationSheet,
   };
 }
 
-export const triangle = components(ODD, "triangle-outline", [PurposeField]);
-export const duoTrio = components(LIKE_REFERENCE, "source-fork", [ReferenceField, PurposeField]);
-export const pairedDifference = {
-  ...components(STRONGER, "scale-unbalanced", []),
+export const triangle = components(ODD, "triangle-outline", { Fields: PurposeFields });
+export const duoTrio = components(LIKE_REFERENCE, "source-fork", {
+  Fields: PurposeFields,
+  MoreFields: ReferenceField,
+});
+export const pairedDifference = components(STRONGER, "scale-unbalanced", {
   Fields: DirectionFields,
-};
-export const pairedPreference = components(PREFERRED, "heart-outline", [NoPreferenceField]);
+});
+export const pairedPreference = components(PREFERRED, "heart-outline", {
+  MoreFields: NoPreferenceField,
+});

@@ -1,0 +1,45 @@
+import { say, type Message } from "@/lib/study/message";
+import type { Served } from "@/lib/study/method";
+import { groupByPerson } from "@/lib/study/people";
+import type { DiscriminationAnswers, DiscriminationConfig } from "./config";
+import type { Task } from "./tasks";
+
+export type Answer = Served<DiscriminationAnswers>;
+
+/** An answer, the sample picked (null for no preference), and whether that was right (null where nothing is). */
+export function outcome(task: Task, config: DiscriminationConfig, { response, tray }: Answer) {
+  const chosen = tray.cups.find((cup) => cup.code === response.answers.chosenCode)?.sample ?? null;
+  const right = task.rightSample(config, tray);
+  return { response, tray, chosen, correct: right === null ? null : chosen === right };
+}
+
+export type Outcome = ReturnType<typeof outcome>;
+
+export interface Tally {
+  outcomes: Outcome[];
+  people: Outcome[][];
+  /** Several people once each, several with repeats, or one person alone. */
+  panel: "once" | "repeats" | "alone";
+}
+
+export function tallyOf(task: Task, config: DiscriminationConfig, counted: Answer[]): Tally {
+  const outcomes = counted.map((answer) => outcome(task, config, answer));
+  const people = groupByPerson(outcomes, ({ response }) => response.panelistLabel);
+  if (people.length === 1) return { outcomes, people, panel: "alone" };
+  return { outcomes, people, panel: people.length < outcomes.length ? "repeats" : "once" };
+}
+
+export function countCorrect(outcomes: readonly Outcome[]): number {
+  return outcomes.filter(({ correct }) => correct).length;
+}
+
+export function countChosen(outcomes: readonly Outcome[], choice: number | null): number {
+  return outcomes.filter(({ chosen }) => chosen === choice).length;
+}
+
+/** What a test's count is a count of. */
+export type Unit = "people" | "times";
+
+export function amount(unit: Unit, n: number): Message {
+  return say(`tally.${unit}.amount`, { n });
+}

@@ -1,0 +1,81 @@
+import { reading } from "@/test/support/reading";
+import { correctInRounds } from "@/test/support/rounds";
+import {
+  closedRecord,
+  correctRecord,
+  labelledRecord,
+  NOW,
+  readyStudy,
+  tastingRecord,
+} from "@/test/support/studies";
+import { withSetup } from "./lifecycle";
+
+const OFF_PLAN = "途中の結果を見て決めた場合";
+const ofThirtySix = (correct, n) =>
+  correctRecord(readyStudy("triangle", { targetPanelists: 36 }), correct, n);
+const retargeted = (record, targetPanelists) =>
+  withSetup(record, { ...record.study, targetPanelists }, NOW);
+const firstAnswers = (record, count) => ({
+  ...record,
+  responses: record.responses.slice(0, count),
+});
+
+test("a target lowered after the first answer is stated, open or closed", () => {
+  const lowered = retargeted(ofThirtySix(4, 5), 5);
+  for (const text of [reading(lowered), reading(closedRecord(lowered))]) {
+    expect(text).toContain("判定：有意\r");
+    expect(text).toContain("当初の予定は36人でしたが、回答を集め始めたあとで5人に変更されました");
+    expect(text).not.toContain("達しないまま");
+  }
+});
+
+test("a raised target is stated too, and one put back is not", () => {
+  const raised = retargeted(ofThirtySix(17, 36), 48);
+  expect(reading(raised)).toContain("48人に変更されました");
+  expect(reading(closedRecord(retargeted(raised, 36)))).not.toContain(OFF_PLAN);
+});
+
+test("a study below its plan is interim while open, and says that it ended short once closed", () => {
+  const record = ofThirtySix(20, 34);
+  expect(reading(record)).toContain("予定36人のうち、34人の時点の途中経過");
+  expect(reading(record)).not.toContain(OFF_PLAN);
+  expect(reading(closedRecord(record))).toContain("予定の36人に達しないまま、34人で終了しました");
+  expect(reading(closedRecord(record))).not.toContain("途中経過");
+  expect(reading(closedRecord(ofThirtySix(1, 1)))).toContain("達しないまま、1人で終了");
+});
+
+test("with rounds, the plan is met only when the answers are all in", () => {
+  const record = correctInRounds("triangle", Array(12).fill(2), 4);
+  expect(reading(record)).toContain("集計 12人・延べ48回答（予定 12人・延べ48回答、除外 0件）");
+  expect(reading(record)).not.toContain("途中経過");
+  expect(reading(firstAnswers(record, 24))).toContain("12人・延べ24回答の時点の途中経過");
+});
+
+test("someone whose every answer is excluded is not counted", () => {
+  const record = correctInRounds("triangle", [2, 2, 2], 2);
+  const responses = record.responses.map((one) => ({
+    ...one,
+    excluded: one.panelistLabel === "P3",
+  }));
+  expect(reading({ ...record, responses })).toContain(
+    "集計 2人・延べ4回答（予定 3人・延べ6回答、除外 2件）",
+  );
+});
+
+test("two sheets each are not twice the people", () => {
+  const record = tastingRecord(readyStudy("qda", { targetPanelists: 10 }), 20);
+  expect(reading(labelledRecord(record, (at) => `P${at % 10}`))).toContain("集計 10人・延べ20回答");
+});
+
+test.each([
+  ["ranking", false],
+  ["scoring", false],
+  ["paired_comparison", false],
+  ["sd", false],
+  ["qda", false],
+  ["conjoint", true],
+  ["triangle", true],
+])("three %s sheets from one person are enough: %s", (method, isEnough) => {
+  const text = reading(labelledRecord(tastingRecord(readyStudy(method), 3), () => "田中"));
+  expect(text.includes("現在は1人で、あと1人です")).toBe(!isEnough);
+});

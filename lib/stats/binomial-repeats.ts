@@ -1,0 +1,83 @@
+import { sum, zeros } from "./arrays";
+import { firstCount, type Interval } from "./binomial";
+import { solveIncreasing } from "./solve";
+
+// The total correct where people taste more than once. Each person either tells the samples apart,
+// with probability pd, and is then always right, or guesses every time. Only guesses can be wrong,
+// so a tail is an average over the number of trials that were guessed.
+
+export interface Panel {
+  /** How often a guess is right. */
+  chance: number;
+  /** So many people, each with so many trials. */
+  groups: { people: number; trials: number }[];
+}
+
+export function panelOf(chance: number, trialsByPerson: readonly number[]): Panel {
+  const sizes = new Map<number, number>();
+  for (const trials of trialsByPerson) sizes.set(trials, (sizes.get(trials) ?? 0) + 1);
+  return { chance, groups: [...sizes].map(([trials, people]) => ({ people, trials })) };
+}
+
+export function totalTrials({ groups }: Panel): number {
+  return sum(groups.map(({ people, trials }) => people * trials));
+}
+
+/** P(X = k) for every k, worked from the likelier end so that the first term cannot underflow. */
+function binomialChances(n: number, p: number): number[] {
+  if (p > 0.5) return binomialChances(n, 1 - p).reverse();
+  const chances = [(1 - p) ** n];
+  for (let k = 0; k < n; k++) chances.push((chances[k] * p * (n - k)) / ((1 - p) * (k + 1)));
+  return chances;
+}
+
+/** For every m, the chance that exactly m trials are guessed. */
+function guessedChances({ groups }: Panel, pd: number): number[] {
+  let chances = [1];
+  for (const { people, trials } of groups) {
+    const guessers = binomialChances(people, 1 - pd);
+    const next = zeros(chances.length + people * trials);
+    for (let m = 0; m < chances.length; m++) {
+      for (let k = 0; k <= people; k++) next[m + k * trials] += chances[m] * guessers[k];
+    }
+    chances = next;
+  }
+  return chances;
+}
+
+function lowerTail(guessed: readonly number[], chance: number, correct: number): number {
+  const wrong = guessed.length - 1 - correct;
+  if (wrong <= 0) return 1;
+  // The chances that the wrong answers reach their number at the m-th guess, and by it.
+  let atGuess = (1 - chance) ** wrong;
+  let byGuess = 0;
+  let tail = 0;
+  for (let m = wrong; m < guessed.length; m++) {
+    byGuess += atGuess;
+    tail += guessed[m] * byGuess;
+    atGuess *= (chance * m) / (m - wrong + 1);
+  }
+  return Math.min(1, tail);
+}
+
+/** P(total ≤ correct). */
+export function atMostCorrect(panel: Panel, pd: number, correct: number): number {
+  return lowerTail(guessedChances(panel, pd), panel.chance, correct);
+}
+
+/** The greatest x with P(total ≤ x) ≤ alpha, or null where even 0 is too likely. */
+export function maximumCorrect(panel: Panel, pd: number, alpha: number): number | null {
+  const guessed = guessedChances(panel, pd);
+  const tooMany = firstCount(
+    guessed.length - 1,
+    (x) => lowerTail(guessed, panel.chance, x) > alpha,
+  );
+  return tooMany === 0 ? null : tooMany - 1;
+}
+
+/** The limits of pd that leave `tail` outside each end. */
+export function discriminatorInterval(panel: Panel, correct: number, tail: number): Interval {
+  const pdWhereMoreThan = (count: number, target: number) =>
+    solveIncreasing((pd) => 1 - atMostCorrect(panel, pd, count), target, 0, 1);
+  return [pdWhereMoreThan(correct - 1, tail), pdWhereMoreThan(correct, 1 - tail)];
+}
