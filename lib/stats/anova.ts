@@ -1,4 +1,4 @@
-import { sum, sumOfSquares, zeros } from "./arrays";
+import { factorial, sum, sumOfSquares, zeros, type Matrix } from "./arrays";
 import { fUpper } from "./distributions";
 
 export interface Variation {
@@ -25,24 +25,79 @@ export function testEffect(ss: number, df: number, error: Variation): Effect {
   return { ...effect, f, p: fUpper(f, df, error.df) };
 }
 
+// Averaged marks are fractions, which leave rounding dust where the true value is 0. These lie
+// above that dust, and below the least that whole-number marks on 250 sheets can differ by.
+const DUST_SHARE = 1e-12;
+export const NEGLIGIBLE = 1e-9;
+
+/** A sum of squares that was found by subtraction from `squares`, exactly 0 where it is only dust. */
+export function withoutDust(ss: number, squares: number): number {
+  return ss < DUST_SHARE * (1 + squares) ? 0 : ss;
+}
+
+/** How many distinct orders the values can be put in. */
+function orderingsOf(values: readonly number[]): number {
+  return values.reduce((orderings, value, index) => {
+    const equalSoFar = values.filter(
+      (other, place) => place <= index && Math.abs(other - value) < NEGLIGIBLE,
+    );
+    return orderings / equalSoFar.length;
+  }, factorial(values.length));
+}
+
 export interface PanelAnova {
   means: number[];
   standardDeviations: number[];
   total: Variation;
   oneWay: { sample: Effect; error: Variation };
   twoWay: { sample: Effect; panelist: Effect; error: Variation };
+  /** Everyone put the same differences between the samples, which leaves no error and no F. */
+  unanimous: boolean;
+  /** What the samples are judged by: the two-way p, or the chance of a unanimous panel. */
+  p: number;
 }
 
 /** One-way and two-way ANOVA of scores[panelist][sample]. */
-export function panelAnova(scores: readonly (readonly number[])[]): PanelAnova {
+export function panelAnova(scores: Matrix): PanelAnova {
   const n = scores.length;
   const k = scores[0].length;
   // Shifting by one score guards against cancellation, and keeps whole numbers whole.
   const origin = scores[0][0];
+  const { sampleSums, sampleSquares, panelistSquares } = tallies(scores, origin);
+
+  const cells = n * k;
+  const squares = sum(sampleSquares);
+  const correction = sum(sampleSums) ** 2;
+  const ss = (timesCells: number) => withoutDust(timesCells / cells, squares);
+  const total = cells * squares - correction;
+  const bySample = k * sumOfSquares(sampleSums) - correction;
+  const byPanelist = n * panelistSquares - correction;
+  const within = variation(ss(total - bySample), k * (n - 1));
+  const residual = variation(ss(total - bySample - byPanelist), (k - 1) * (n - 1));
+  const means = sampleSums.map((value) => (value + n * origin) / n);
+  const sample = testEffect(ss(bySample), k - 1, residual);
+  const unanimous = residual.ss === 0;
+
+  return {
+    means,
+    standardDeviations: sampleSums.map((value, index) =>
+      Math.sqrt(withoutDust(n * sampleSquares[index] - value * value, squares) / (n * (n - 1))),
+    ),
+    total: variation(ss(total), cells - 1),
+    oneWay: { sample: testEffect(ss(bySample), k - 1, within), error: within },
+    twoWay: { sample, panelist: testEffect(ss(byPanelist), n - 1, residual), error: residual },
+    unanimous,
+    p: unanimous ? orderingsOf(means) ** (1 - n) : (sample.p ?? 1),
+  };
+}
+
+function tallies(scores: Matrix, origin: number) {
+  const k = scores[0].length;
   const sampleSums = zeros(k);
   const sampleSquares = zeros(k);
   let panelistSquares = 0;
-  for (const row of scores) {
+  for (let panelist = 0; panelist < scores.length; panelist++) {
+    const row = scores[panelist];
     let rowSum = 0;
     for (let sample = 0; sample < k; sample++) {
       const value = row[sample] - origin;
@@ -52,27 +107,5 @@ export function panelAnova(scores: readonly (readonly number[])[]): PanelAnova {
     }
     panelistSquares += rowSum * rowSum;
   }
-
-  // Each sum of squares times n·k is a whole number, so a zero error term is exactly zero.
-  const cells = n * k;
-  const correction = sum(sampleSums) ** 2;
-  const total = cells * sum(sampleSquares) - correction;
-  const bySample = k * sumOfSquares(sampleSums) - correction;
-  const byPanelist = n * panelistSquares - correction;
-  const within = variation((total - bySample) / cells, k * (n - 1));
-  const residual = variation((total - bySample - byPanelist) / cells, (k - 1) * (n - 1));
-
-  return {
-    means: sampleSums.map((value) => (value + n * origin) / n),
-    standardDeviations: sampleSums.map((value, sample) =>
-      Math.sqrt((n * sampleSquares[sample] - value * value) / (n * (n - 1))),
-    ),
-    total: variation(total / cells, cells - 1),
-    oneWay: { sample: testEffect(bySample / cells, k - 1, within), error: within },
-    twoWay: {
-      sample: testEffect(bySample / cells, k - 1, residual),
-      panelist: testEffect(byPanelist / cells, n - 1, residual),
-      error: residual,
-    },
-  };
+  return { sampleSums, sampleSquares, panelistSquares };
 }

@@ -1,3 +1,5 @@
+export type Matrix = readonly (readonly number[])[];
+
 export function range(length: number): number[] {
   return Array.from({ length }, (_, index) => index);
 }
@@ -18,12 +20,25 @@ export function sumOfSquares(values: readonly number[]): number {
   return total;
 }
 
-export function columnSums(rows: readonly (readonly number[])[]): number[] {
+export function columnSums(rows: Matrix): number[] {
   const totals = zeros(rows[0].length);
   for (const row of rows) {
     for (let column = 0; column < row.length; column++) totals[column] += row[column];
   }
   return totals;
+}
+
+export function columnMeans(rows: Matrix): number[] {
+  return columnSums(rows).map((total) => total / rows.length);
+}
+
+export function factorial(n: number): number {
+  return n <= 1 ? 1 : n * factorial(n - 1);
+}
+
+/** The positions of the values, from the largest value down. Equal values keep their order. */
+export function descendingOrder(values: readonly number[]): number[] {
+  return range(values.length).sort((a, b) => values[b] - values[a] || a - b);
 }
 
 /** Every [i, j] with i < j < count. */

@@ -1,7 +1,6 @@
-import { range, sum, zeros } from "./arrays";
+import { factorial, range, sum, zeros } from "./arrays";
 import { normalUpper } from "./distributions";
 
-const factorial = (n: number): number => (n <= 1 ? 1 : n * factorial(n - 1));
 const derangements = (n: number): number => (n === 0 ? 1 : n * derangements(n - 1) + (-1) ** n);
 
 /** The chance that one panelist guesses 0, 1, … m of m pairs right. */

@@ -1,4 +1,4 @@
-import { testEffect, variation } from "./anova";
+import { testEffect, variation, withoutDust } from "./anova";
 import { sumOfSquares, zeros } from "./arrays";
 import { studentizedRangeQuantile } from "./studentized-range";
 
@@ -27,6 +27,7 @@ export function scheffeAnalysis(
   let grandSum = 0;
   let panelistNetSquares = 0;
   let panelistSumSquares = 0;
+  const ownPreferences: number[][] = [];
   for (const sheet of judgements) {
     const nets = zeros(k);
     let sheetSum = 0;
@@ -42,9 +43,10 @@ export function scheffeAnalysis(
     panelistNetSquares += sumOfSquares(nets);
     panelistSumSquares += sheetSum * sheetSum;
     grandSum += sheetSum;
+    ownPreferences.push(nets.map((net) => net / (orders * k)));
   }
 
-  // Each sum of squares times `scale` is a whole number, so a zero error term is exactly zero.
+  // Each sum of squares is worked out times `scale`, which keeps whole scores whole.
   const scale = orders * n * k * (k - 1);
   const main = (k - 1) * sumOfSquares(sampleNets);
   const mainByPanelist = n * (k - 1) * panelistNetSquares - main;
@@ -56,12 +58,15 @@ export function scheffeAnalysis(
   const totalDf = scale / 2;
   const combinationDf = ((k - 1) * (k - 2)) / 2;
   const errorDf = totalDf - n * (k - 1) - combinationDf - (bothOrders ? n : 0);
-  const error = variation(residual / scale, errorDf);
-  const effect = (scaled: number, df: number) => testEffect(scaled / scale, df, error);
+  const ss = (scaled: number) => withoutDust(scaled / scale, squares);
+  const error = variation(ss(residual), errorDf);
+  const effect = (scaled: number, df: number) => testEffect(ss(scaled), df, error);
   const divisor = orders * k * n;
 
   return {
     preferences: sampleNets.map((net) => net / divisor),
+    /** The scale values that each panelist's judgements alone would give. */
+    ownPreferences,
     effects: {
       main: effect(main, k - 1),
       mainByPanelist: effect(mainByPanelist, (k - 1) * (n - 1)),

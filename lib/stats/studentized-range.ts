@@ -28,7 +28,12 @@ function normalRangeDistribution(k: number): (w: number) => number {
   };
 }
 
-/** Tukey's q: the studentized range of k means that is exceeded with probability `upperP` (1% to 5%). */
+/** Tukey's q for a known variance: the range of k standard normal values that is exceeded with probability `upperP` (1% to 5%). */
+export function normalRangeQuantile(upperP: number, k: number): number {
+  return solveIncreasing(normalRangeDistribution(k), 1 - upperP, 2, 7);
+}
+
+/** Tukey's q: the same for k means whose variance is estimated on `df` degrees of freedom. */
 export function studentizedRangeQuantile(upperP: number, k: number, df: number): number {
   const rangeBelow = normalRangeDistribution(k);
   const step = Math.min(MAX_LOG_STEP, 0.6 / Math.sqrt(df));
@@ -55,6 +60,6 @@ export function studentizedRangeQuantile(upperP: number, k: number, df: number):
   }
 
   // q falls towards the known-variance value as df grows, which makes a tight bracket.
-  const floor = Math.log(solveIncreasing(rangeBelow, 1 - upperP, 2, 7));
+  const floor = Math.log(normalRangeQuantile(upperP, k));
   return Math.exp(solveIncreasing(lowerP, 1 - upperP, floor, floor + 5 / df));
 }

@@ -1,4 +1,4 @@
-import { honestDifferences } from "@/lib/methods/shared/ratings";
+import { honestDifferences } from "@/lib/methods/shared/anova-report";
 import { panelAnova } from "@/lib/stats/anova";
 import { eachCase, expectClose, LOOSE } from "./cases";
 

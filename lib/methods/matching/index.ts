@@ -33,6 +33,7 @@ function pairingsOf({ response, tray }: Served<MatchingAnswers>) {
 const matchesOf = (served: Served<MatchingAnswers>) =>
   pairingsOf(served).filter(({ correct }) => correct).length;
 
+/** Sheets are pooled, whoever gave them: one person's guesses are as independent as two people's. */
 function report({ alpha, samples }: CommonStudy, counted: Served<MatchingAnswers>[]): Report {
   const n = counted.length;
   const matches = counted.map(matchesOf);
@@ -58,6 +59,7 @@ function report({ alpha, samples }: CommonStudy, counted: Served<MatchingAnswers
         p: pStatement(pExact),
         alpha: percent(alpha),
       }),
+      ...(pNormal <= alpha !== significant ? [say("matching.whyExact")] : []),
       ...(significant ? [] : [say("result.notProofOfSameness")]),
     ],
     cautions: [],
@@ -65,7 +67,7 @@ function report({ alpha, samples }: CommonStudy, counted: Served<MatchingAnswers
       {
         kind: "bars",
         title: say("matching.chart"),
-        axis: { title: say("axis.people"), min: 0, max: n },
+        axis: { title: say("matching.axis"), min: 0, max: n },
         series: [say("matching.observed"), say("matching.expected")],
         rows: outcomes.map(({ right, chance, seen }) => ({
           label: say("matching.right", { n: right }),
@@ -88,11 +90,7 @@ function report({ alpha, samples }: CommonStudy, counted: Served<MatchingAnswers
       {
         title: say("matching.distribution"),
         hint: "result-matches",
-        columns: [
-          say("discrimination.correctTotal"),
-          say("matching.chance"),
-          say("matching.observed"),
-        ],
+        columns: [say("matching.matches"), say("matching.chance"), say("matching.observed")],
         rows: outcomes.map(({ right, chance, seen }) => [
           say("matching.right", { n: right }),
           percent(chance, 3),

@@ -7,10 +7,15 @@ type Pair = [number, number];
 
 const swapped = ([first, second]: Pair): Pair => [second, first];
 
+/** The pairs of samples that every sheet asks about: each once, or in both orders. */
+export function comparedPairs({ samples, config }: StudyWith<PairedComparisonConfig>): Pair[] {
+  const unordered = indexPairs(samples.length);
+  return config.variant === "order_effect" ? [...unordered, ...unordered.map(swapped)] : unordered;
+}
+
 export function dealTrays(study: StudyWith<PairedComparisonConfig>, count: number): Tray[] {
-  const unordered = indexPairs(study.samples.length);
   const bothOrders = study.config.variant === "order_effect";
-  const pairs = bothOrders ? [...unordered, ...unordered.map(swapped)] : unordered;
+  const pairs = comparedPairs(study);
   const sequences = itemOrders(study, pairs.length, count, "pairs");
 
   return dealOneCupEach(study, count).map((tray, index) => {

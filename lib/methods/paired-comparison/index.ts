@@ -1,12 +1,10 @@
-import { scheffeAnalysis, type Judgement } from "@/lib/stats/scheffe";
 import { signed } from "@/lib/study/figures";
 import { isWholeWithin } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
-import type { Method, Served } from "@/lib/study/method";
+import type { Method } from "@/lib/study/method";
 import { checkText } from "@/lib/study/problems";
-import type { Report } from "@/lib/study/report";
-import type { StudyWith, Tray } from "@/lib/study/shapes";
-import { anovaTable, sampleEffectReport } from "../shared/anova-report";
+import type { Tray } from "@/lib/study/shapes";
+import { judgementsOf } from "./analysis";
 import {
   answersShape,
   configShape,
@@ -15,6 +13,7 @@ import {
   type PairedComparisonConfig,
 } from "./config";
 import { dealTrays } from "./deal";
+import { report } from "./report";
 
 /** A page for each pair of codes, whose one mark is the score. */
 export interface PairedComparisonView {
@@ -25,57 +24,6 @@ export interface PairedComparisonView {
 
 const codePairs = ({ cups, pairs }: Tray) =>
   pairs.map(([first, second]) => ({ first: cups[first].code, second: cups[second].code }));
-
-function judgementsOf({ response, tray }: Served<PairedComparisonAnswers>): Judgement[] {
-  return tray.pairs.map(([first, second], index) => ({
-    first: tray.cups[first].sample,
-    second: tray.cups[second].sample,
-    score: response.answers.pairs[index].score,
-  }));
-}
-
-function report(
-  study: StudyWith<PairedComparisonConfig>,
-  counted: Served<PairedComparisonAnswers>[],
-): Report {
-  const { config, samples, alpha } = study;
-  const { preferences, effects, error, total, yardstick } = scheffeAnalysis(
-    counted.map(judgementsOf),
-    samples.length,
-    config.variant === "order_effect",
-    alpha,
-  );
-  const judged = sampleEffectReport(study, {
-    criterion: config.criterion,
-    effect: effects.main,
-    errorDf: error.df,
-    values: preferences,
-    threshold: yardstick,
-    thresholdLabel: say("pairedComparison.yardstick"),
-  });
-  const reach = Math.max(1, Math.ceil(Math.max(...preferences.map(Math.abs))));
-  const sources = (
-    ["main", "mainByPanelist", "combination", "order", "orderByPanelist"] as const
-  ).flatMap((source): Parameters<typeof anovaTable>[0] => {
-    const effect = effects[source];
-    return effect ? [[say(`pairedComparison.${source}`), effect]] : [];
-  });
-  return {
-    ...judged,
-    cautions: [],
-    charts: [
-      {
-        kind: "bars",
-        title: say("pairedComparison.chart"),
-        hint: "result-preference-scale",
-        axis: { title: say("pairedComparison.axis"), min: -reach, max: reach },
-        rows: samples.map(({ label }, sample) => ({ label, values: [preferences[sample]] })),
-        digits: [2],
-      },
-    ],
-    tables: [...judged.tables, anovaTable(sources, error, total)],
-  };
-}
 
 export const pairedComparison: Method<
   PairedComparisonConfig,

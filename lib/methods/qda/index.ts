@@ -7,16 +7,16 @@ import { checkNames, checkOptionalText } from "@/lib/study/problems";
 import type { Report, Table } from "@/lib/study/report";
 import { sampleLetter } from "@/lib/study/samples";
 import { idShape, listShape, type StudyWith } from "@/lib/study/shapes";
+import { judgedCells, testCells } from "../shared/anova-report";
 import { profileReport } from "../shared/profile-report";
 import {
-  analyseScales,
-  honestDifferences,
+  judgeScales,
   ratingMethod,
   type RatingAnswers,
   type RatingView,
   type Scale,
 } from "../shared/ratings";
-import { gapsBeyond, isSignificant } from "../shared/verdicts";
+import { gapsBeyond } from "../shared/verdicts";
 
 export const QDA_ATTRIBUTES: Bounds = { min: 3, max: 20 };
 const LINE: Bounds = { min: 0, max: 100 };
@@ -55,33 +55,28 @@ function pairList(means: number[], hsd: number): string {
 
 function report(study: StudyWith<QdaConfig>, counted: Served<RatingAnswers>[]): Report {
   const { alpha } = study;
-  const scales = scalesOf(study.config);
-  const analyses = analyseScales(scales, counted);
-  const hsds = honestDifferences(analyses, alpha);
+  const results = judgeScales(scalesOf(study.config), counted, alpha);
   const pairs: Table = {
     title: say("qda.pairs"),
     hint: "result-pairs",
-    columns: [say("profile.scale"), say("result.pairs"), say("qda.hsd")],
-    rows: analyses.flatMap(({ means, twoWay }, index) =>
-      isSignificant(twoWay.sample, alpha)
-        ? [
-            [
-              scales[index].name,
-              pairList(means, hsds[index]) || say("qda.noPairs"),
-              decimal(hsds[index]),
-            ],
-          ]
-        : [],
-    ),
+    columns: [say("profile.scale"), say("comparison.pairs"), say("qda.hsd")],
+    rows: results
+      .filter(({ analysis }) => !analysis.unanimous && analysis.p <= alpha)
+      .map(({ scale: { name }, analysis, hsd, found }) => [
+        found ? name : say("qda.tentative", { name }),
+        pairList(analysis.means, hsd) || say("qda.noPairs"),
+        decimal(hsd),
+      ]),
     textColumns: 2,
   };
-  const profile = profileReport(study, scales, analyses, {
+  const profile = profileReport(study, results, {
     section: "qda",
     kind: "radar",
     bounds: LINE,
     digits: 1,
     model: "twoWay",
-    aside: { heading: say("qda.panelistP"), effect: ({ twoWay }) => twoWay.panelist },
+    aside: say("qda.panelistP"),
+    cells: (analysis) => [...judgedCells(analysis), testCells(analysis.twoWay.panelist)[1]],
   });
   return pairs.rows.length > 0 ? { ...profile, tables: [...profile.tables, pairs] } : profile;
 }

@@ -9,14 +9,14 @@ import { wholeNumberShape, type StudyWith } from "@/lib/study/shapes";
 import { anovaTable, sampleEffectReport } from "../shared/anova-report";
 import {
   analyseScales,
-  honestDifferences,
   ratingMethod,
   type RatingAnswers,
   type RatingView,
   type Scale,
 } from "../shared/ratings";
+import { sortedBars } from "../shared/verdicts";
 
-const SCALE_ENDS: Bounds = { min: -20, max: 20 };
+const SCALE_ENDS: Bounds = { min: -100, max: 100 };
 
 const configShape = z.object({
   criterion: z.string(),
@@ -41,18 +41,17 @@ function check({ criterion, min, max }: ScoringConfig): Problem[] {
 
 function report(study: StudyWith<ScoringConfig>, counted: Served<RatingAnswers>[]): Report {
   const { config, samples } = study;
-  const analyses = analyseScales(scalesOf(config), counted);
-  const [{ means, standardDeviations, twoWay, total }] = analyses;
-  const judged = sampleEffectReport(study, {
+  const [analysis] = analyseScales(scalesOf(config), counted);
+  const { means, standardDeviations, twoWay, total } = analysis;
+  const { verdict, conclusion, figures, tables } = sampleEffectReport(study, {
     criterion: config.criterion,
-    effect: twoWay.sample,
-    errorDf: twoWay.error.df,
-    values: means,
-    threshold: honestDifferences(analyses, study.alpha)[0],
-    thresholdLabel: say("anova.hsd"),
+    analysis,
+    section: "scoring",
   });
   return {
-    ...judged,
+    verdict,
+    conclusion,
+    figures,
     cautions: [],
     charts: [
       {
@@ -63,12 +62,12 @@ function report(study: StudyWith<ScoringConfig>, counted: Served<RatingAnswers>[
           min: Math.min(0, config.min),
           max: Math.max(0, config.max),
         },
-        rows: samples.map(({ label }, sample) => ({ label, values: [means[sample]] })),
+        rows: sortedBars(means, (sample) => samples[sample].label),
         digits: [2],
       },
     ],
     tables: [
-      ...judged.tables,
+      ...tables,
       {
         title: say("scoring.spread"),
         columns: [say("field.samples"), say("scoring.mean"), say("scoring.standardDeviation")],

@@ -5,9 +5,10 @@ import type { Method, Served } from "@/lib/study/method";
 import { checkCount, checkDistinct, checkText, type Problem } from "@/lib/study/problems";
 import type { Report } from "@/lib/study/report";
 import { idShape, listShape, type StudyWith } from "@/lib/study/shapes";
+import { judgedCells, testCells } from "../shared/anova-report";
 import { profileReport } from "../shared/profile-report";
 import {
-  analyseScales,
+  judgeScales,
   ratingMethod,
   type RatingAnswers,
   type RatingView,
@@ -52,14 +53,14 @@ function check(config: SdConfig): Problem[] {
 }
 
 function report(study: StudyWith<SdConfig>, counted: Served<RatingAnswers>[]): Report {
-  const scales = scalesOf(study.config);
-  return profileReport(study, scales, analyseScales(scales, counted), {
+  return profileReport(study, judgeScales(scalesOf(study.config), counted, study.alpha), {
     section: "sd",
     kind: "profile",
     bounds: CATEGORIES,
     digits: 2,
     model: "oneWay",
-    aside: { heading: say("sd.adjustedP"), effect: ({ twoWay }) => twoWay.sample },
+    aside: say("sd.adjustedP"),
+    cells: (analysis) => [...testCells(analysis.oneWay.sample), judgedCells(analysis)[1]],
   });
 }
 

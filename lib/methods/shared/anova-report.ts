@@ -1,16 +1,26 @@
-import type { Effect, Variation } from "@/lib/stats/anova";
+import type { Effect, PanelAnova, Variation } from "@/lib/stats/anova";
+import { studentizedRangeQuantile } from "@/lib/stats/studentized-range";
 import { decimal, percent, pFigure, pStatement } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { Figure, Report, Table } from "@/lib/study/report";
 import type { CommonStudy } from "@/lib/study/shapes";
-import { fTest, gapsBeyond, samplesConclusion, zeroErrorConclusion } from "./verdicts";
+import { gapsBeyond, pairsTable, samplesConclusion } from "./verdicts";
 
 const NO_FIGURE = "—";
 
+/** Whether a textbook would call the effect significant, as it would any effect beside a zero error term. */
+export const exceedsError = ({ p }: Effect, alpha: number) => p !== null && p <= alpha;
+
 /** The F and p cells of a table row, in words where the error term is zero. */
-export function testCells(effect: Effect): Wording[] {
-  const test = fTest(effect);
-  return test ? [decimal(test.f), pFigure(test.p)] : [NO_FIGURE, say("anova.zeroErrorCell")];
+export function testCells({ f, p }: Effect): Wording[] {
+  return f !== null && p !== null && Number.isFinite(f)
+    ? [decimal(f), pFigure(p)]
+    : [NO_FIGURE, say("anova.zeroErrorCell")];
+}
+
+/** The same for the test that judges the samples, which has a p even where it has no F. */
+export function judgedCells({ twoWay, unanimous, p }: PanelAnova): Wording[] {
+  return unanimous ? [say("anova.zeroErrorCell"), pFigure(p)] : testCells(twoWay.sample);
 }
 
 export function anovaTable(
@@ -38,44 +48,52 @@ export function anovaTable(
   };
 }
 
-interface SampleEffect {
-  criterion: string;
-  effect: Effect;
-  errorDf: number;
-  /** Each sample's mean or scale value. */
-  values: number[];
-  /** The least difference between two values that counts, and what the field calls it. */
-  threshold: number;
-  thresholdLabel: Message;
+/** Tukey's HSD for each scale. They share one design, so the costly q is found once. */
+export function honestDifferences(analyses: readonly PanelAnova[], alpha: number): number[] {
+  const { sample, panelist, error } = analyses[0].twoWay;
+  const q = studentizedRangeQuantile(alpha, sample.df + 1, error.df);
+  return analyses.map(({ twoWay }) => q * Math.sqrt(twoWay.error.ms / (panelist.df + 1)));
 }
 
-/** The verdict on one F test of the samples, and on their pairs where it is significant. */
+interface SampleEffect {
+  criterion: string;
+  analysis: PanelAnova;
+  /** The section of the strings that names this test and its figures. */
+  section: "scoring" | "pairedComparison";
+  /** Sentences that follow the test's figures. */
+  remarks?: Message[];
+}
+
+/** The verdict on people's values for the samples, and on the pairs where it is significant. */
 export function sampleEffectReport(
   { alpha, samples }: CommonStudy,
-  { criterion, effect, errorDf, values, threshold, thresholdLabel }: SampleEffect,
-): Pick<Report, "verdict" | "conclusion" | "figures" | "tables"> {
-  const test = fTest(effect);
-  if (!test) return { ...zeroErrorConclusion([effect]), figures: [], tables: [] };
-  const significant = test.p <= alpha;
-  const f = `F(${effect.df}, ${errorDf}) = ${decimal(test.f)}`;
-  const p = pStatement(test.p);
-  const evidence = say("anova.evidence", { f, p, alpha: percent(alpha) });
-  const thresholdFigure: Figure = {
-    label: thresholdLabel,
-    value: decimal(threshold),
-    hint: "result-pairs",
-  };
+  { criterion, analysis, section, remarks = [] }: SampleEffect,
+): Pick<Report, "verdict" | "conclusion" | "figures" | "tables"> & { hsd: number | null } {
+  const { means, twoWay, unanimous } = analysis;
+  const significant = analysis.p <= alpha;
+  const hsd = unanimous ? null : honestDifferences([analysis], alpha)[0];
+  const stated = { p: pStatement(analysis.p), alpha: percent(alpha) };
+  const figures: Figure[] = [{ label: say(`${section}.p`), value: stated.p, hint: "result-p" }];
+  const gaps = significant && hsd !== null ? gapsBeyond(means, hsd) : [];
+
+  let evidence = say(twoWay.sample.ss > 0 ? "anova.unanimous" : "anova.noDifferenceGiven", stated);
+  if (hsd !== null) {
+    const f = `F(${twoWay.sample.df}, ${twoWay.error.df}) = ${decimal(twoWay.sample.f ?? 0)}`;
+    evidence = say(`${section}.evidence`, { f, ...stated });
+    figures.unshift({ label: say(`${section}.f`), value: f, hint: "result-anova" });
+    if (significant)
+      figures.push({ label: say(`${section}.hsd`), value: decimal(hsd), hint: "result-pairs" });
+  }
   return {
-    ...samplesConclusion(
-      { criterion, evidence, significant },
-      samples,
-      gapsBeyond(values, threshold),
-      2,
-    ),
-    figures: [
-      { label: say("anova.f"), value: f, hint: "result-anova" },
-      { label: say("anova.p"), value: p, hint: "result-p" },
-      ...(significant ? [thresholdFigure] : []),
-    ],
+    ...samplesConclusion(samples, {
+      criterion,
+      significant,
+      evidence: [evidence, ...remarks],
+      values: means,
+      threshold: hsd,
+    }),
+    figures,
+    tables: gaps.length > 0 ? [pairsTable(samples, gaps, 2)] : [],
+    hsd,
   };
 }

@@ -1,54 +1,75 @@
 import type { Effect, PanelAnova } from "@/lib/stats/anova";
 import { decimal, percent } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
-import { say, type Message } from "@/lib/study/message";
+import { say, type Message, type Wording } from "@/lib/study/message";
 import type { LineChart, Report, Table } from "@/lib/study/report";
 import { letteredLabel, sampleLetter } from "@/lib/study/samples";
 import type { CommonStudy } from "@/lib/study/shapes";
-import { testCells } from "./anova-report";
-import type { Scale } from "./ratings";
-import { fTest, isSignificant, significanceVerdict, zeroErrorConclusion } from "./verdicts";
+import { exceedsError } from "./anova-report";
+import { VERDICT_COLUMNS, verdictCells, zeroErrorCautions } from "./many-tests";
+import type { ScaleResult } from "./ratings";
+import { nearTop, significanceVerdict } from "./verdicts";
 
 // What SD and QDA report alike: each sample's profile across many scales.
 
 const MOST_SCALES_NAMED = 5;
 const LONGEST_HEADING = 6;
 
-function profileConclusion(
-  { alpha }: CommonStudy,
-  scales: readonly Scale[],
-  effects: readonly Effect[],
-): Pick<Report, "verdict" | "conclusion" | "cautions"> {
-  const untestable = effects.filter((effect) => fTest(effect) === null).length;
-  if (untestable === scales.length) {
-    return { ...zeroErrorConclusion(effects), cautions: [] };
-  }
-  const names = scales
-    .filter((_, index) => isSignificant(effects[index], alpha))
-    .map((scale) => scale.name);
-  const found = names.length > 0;
+interface ProfileLayout {
+  /** The section of the strings that names the chart, its axis and the table. */
+  section: "sd" | "qda";
+  kind: LineChart["kind"];
+  bounds: Bounds;
+  digits: number;
+  /** The model of the table's F and p. */
+  model: "oneWay" | "twoWay";
+  /** The heading of the p that follows those two, and all three cells. */
+  aside: Message;
+  cells: (analysis: PanelAnova) => Wording[];
+}
+
+/** Names the sample that is shown to exceed every other on a scale, where one is. */
+function topSample(
+  { samples }: CommonStudy,
+  section: ProfileLayout["section"],
+  { scale: { name, high }, analysis, hsd }: ScaleResult,
+): Message[] {
+  const top = nearTop(analysis.means, analysis.unanimous ? undefined : hsd);
+  const shown = top.length === 1 && (!analysis.unanimous || samples.length === 2);
+  return shown ? [say(`${section}.top`, { name, high, top: samples[top[0]].label })] : [];
+}
+
+function conclusionOf(
+  study: CommonStudy,
+  results: readonly ScaleResult[],
+  { section, model }: ProfileLayout,
+): Message[] {
+  const named = results.filter(({ found }) => found);
   const values = {
-    n: names.length,
-    all: scales.length,
-    alpha: percent(alpha),
-    names: names.join(" / "),
+    n: named.length,
+    all: results.length,
+    alpha: percent(study.alpha),
+    names: named.map(({ scale }) => scale.name).join(" / "),
   };
-  return {
-    verdict: significanceVerdict(found),
-    conclusion: found
-      ? [
-          say("profile.differ", values),
-          say(names.length > MOST_SCALES_NAMED ? "profile.seeTable" : "profile.names", values),
-        ]
-      : [say("profile.notShown", values), say("result.notProofOfSameness")],
-    cautions: untestable > 0 ? [say("profile.someUntestable", { n: untestable })] : [],
-  };
+  const textbookFinds = (effect: Effect) => exceedsError(effect, study.alpha);
+  const why = results.some(({ analysis, found }) => textbookFinds(analysis[model].sample) !== found)
+    ? [say(`${section}.why`)]
+    : [];
+  if (named.length === 0)
+    return [say("profile.notShown", values), ...why, say("result.notProofOfSameness")];
+  const scales =
+    named.length > MOST_SCALES_NAMED
+      ? [say("profile.seeTable", values)]
+      : [
+          say("profile.names", values),
+          ...named.flatMap((result) => topSample(study, section, result)),
+        ];
+  return [say("profile.differ", values), ...scales, ...why];
 }
 
 function meansTable(
   { samples }: CommonStudy,
-  scales: readonly Scale[],
-  analyses: readonly PanelAnova[],
+  results: readonly ScaleResult[],
   digits: number,
 ): Table {
   const labelsFit = samples.every(({ label }) => label.length <= LONGEST_HEADING);
@@ -60,70 +81,50 @@ function meansTable(
         labelsFit ? letteredLabel(sample, label) : sampleLetter(sample),
       ),
     ],
-    rows: scales.map(({ name }, index) => [
-      name,
-      ...analyses[index].means.map((mean) => decimal(mean, digits)),
+    rows: results.map(({ scale, analysis: { means, standardDeviations } }) => [
+      scale.name,
+      ...means.map(
+        (mean, sample) =>
+          `${decimal(mean, digits)} ± ${decimal(standardDeviations[sample], digits)}`,
+      ),
     ]),
   };
-}
-
-function verdictCell(effect: Effect, alpha: number) {
-  if (fTest(effect) === null) return say("verdict.untestable");
-  return significanceVerdict(isSignificant(effect, alpha)).label;
-}
-
-interface ProfileLayout {
-  /** The section of the strings that names the chart, its axis and the table. */
-  section: "sd" | "qda";
-  kind: LineChart["kind"];
-  bounds: Bounds;
-  digits: number;
-  /** The model whose sample effect gives the verdict. */
-  model: "oneWay" | "twoWay";
-  /** A second p-value, shown beside the verdict. */
-  aside: { heading: Message; effect: (analysis: PanelAnova) => Effect };
 }
 
 export function profileReport(
   study: CommonStudy,
-  scales: Scale[],
-  analyses: PanelAnova[],
-  { section, kind, bounds, digits, model, aside }: ProfileLayout,
+  results: readonly ScaleResult[],
+  layout: ProfileLayout,
 ): Report {
-  const effects = analyses.map((analysis) => analysis[model].sample);
-  const series = study.samples.map(({ label }, sample) => ({
-    label: letteredLabel(sample, label),
-    values: analyses.map(({ means }) => means[sample]),
-  }));
+  const { section, kind, bounds, digits, model, aside, cells } = layout;
+  const { sample, error } = results[0].analysis[model];
   const tests: Table = {
-    title: say(`${section}.anova`, { df1: effects[0].df, df2: analyses[0][model].error.df }),
+    title: say(`${section}.anova`, { df1: sample.df, df2: error.df }),
     hint: "result-anova",
-    columns: [
-      say("profile.scale"),
-      say("anova.f"),
-      say("anova.p"),
-      say("profile.verdict"),
-      aside.heading,
-    ],
-    rows: effects.map((effect, index) => [
-      scales[index].name,
-      ...testCells(effect),
-      verdictCell(effect, study.alpha),
-      testCells(aside.effect(analyses[index]))[1],
+    columns: [say("profile.scale"), say("anova.f"), say("anova.p"), aside, ...VERDICT_COLUMNS],
+    rows: results.map((result) => [
+      result.scale.name,
+      ...cells(result.analysis),
+      ...verdictCells(result),
     ]),
   };
   return {
-    ...profileConclusion(study, scales, effects),
+    verdict: significanceVerdict(results.some(({ found }) => found)),
+    conclusion: conclusionOf(study, results, layout),
+    cautions: zeroErrorCautions(results),
     charts: [
       {
         kind,
         title: say(`${section}.chart`),
         axis: { title: say(`${section}.axis`), ...bounds },
-        scales,
-        series,
+        scales: results.map(({ scale }) => scale),
+        series: study.samples.map(({ label }, position) => ({
+          label: letteredLabel(position, label),
+          values: results.map(({ analysis }) => analysis.means[position]),
+        })),
       },
     ],
     figures: [],
-    tables: [meansTable(study, scales, analyses, digits), tests],
+    tables: [meansTable(study, results, digits), tests],
   };
 }

@@ -1,13 +1,15 @@
 import * as z from "zod/mini";
 import { panelAnova, type PanelAnova } from "@/lib/stats/anova";
-import { studentizedRangeQuantile } from "@/lib/stats/studentized-range";
-import { decimal } from "@/lib/study/figures";
+import { decimal, signed } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
 import type { Method, Served } from "@/lib/study/method";
 import { dealOneCupEach } from "@/lib/study/orders";
 import { numbersByCodeShape } from "@/lib/study/shapes";
+import { honestDifferences } from "./anova-report";
+import { judgeTogether, type JointTest } from "./many-tests";
 import { marksByCode, marksFit, unblinder } from "./marks-by-code";
+import { personMeans } from "./person-means";
 
 // What scoring, SD and QDA share: every sample is rated on each of a set of scales.
 
@@ -70,12 +72,12 @@ export function ratingMethod<Config>(
       );
     },
     recap({ config, samples }, { response, tray }) {
-      const rows = scalesOf(config).map(({ id }) => unblinder(tray)(response.answers.values[id]));
+      const figure = boundsOf(config).min < 0 ? signed : decimal;
+      const rows = scalesOf(config).map(({ id, name }) =>
+        unblinder(tray)(response.answers.values[id]).map((mark) => `${name} ${figure(mark, 0)}`),
+      );
       return samples.map(({ label }, sample) =>
-        say("recap.entry", {
-          name: label,
-          value: rows.map((row) => decimal(row[sample], 0)).join(", "),
-        }),
+        say("recap.entry", { name: label, value: rows.map((row) => row[sample]).join(" / ") }),
       );
     },
     columns: ["tray", "code", "sample", "attribute", "value"],
@@ -98,16 +100,35 @@ export function analyseScales(
   scales: readonly Scale[],
   counted: readonly Served<RatingAnswers>[],
 ): PanelAnova[] {
-  const sheets = counted.map(({ response, tray }) => {
+  // Each person's row holds the samples on the first scale, then on the second, and so on.
+  const people = personMeans(counted, ({ response, tray }) => {
     const bySample = unblinder(tray);
-    return scales.map(({ id }) => bySample(response.answers.values[id]));
+    return ([] as number[]).concat(
+      ...scales.map(({ id }) => bySample(response.answers.values[id])),
+    );
   });
-  return scales.map((_, scale) => panelAnova(sheets.map((sheet) => sheet[scale])));
+  const k = people[0].length / scales.length;
+  return scales.map((_, scale) =>
+    panelAnova(people.map((own) => own.slice(scale * k, (scale + 1) * k))),
+  );
 }
 
-/** Tukey's HSD for each scale. They share one design, so the costly q is found once. */
-export function honestDifferences(analyses: readonly PanelAnova[], alpha: number): number[] {
-  const { sample, panelist, error } = analyses[0].twoWay;
-  const q = studentizedRangeQuantile(alpha, sample.df + 1, error.df);
-  return analyses.map(({ twoWay }) => q * Math.sqrt(twoWay.error.ms / (panelist.df + 1)));
+export interface ScaleResult extends JointTest {
+  scale: Scale;
+  hsd: number;
+}
+
+/** Each scale's analysis, judged with allowance for the number of scales. */
+export function judgeScales(
+  scales: readonly Scale[],
+  counted: readonly Served<RatingAnswers>[],
+  alpha: number,
+): ScaleResult[] {
+  const analyses = analyseScales(scales, counted);
+  const hsds = honestDifferences(analyses, alpha);
+  return judgeTogether(analyses, alpha).map((test, index) => ({
+    ...test,
+    scale: scales[index],
+    hsd: hsds[index],
+  }));
 }

@@ -1,34 +1,14 @@
-import type { Effect } from "@/lib/stats/anova";
-import { indexPairs } from "@/lib/stats/arrays";
+import { NEGLIGIBLE } from "@/lib/stats/anova";
+import { descendingOrder, indexPairs, range } from "@/lib/stats/arrays";
 import { decimal } from "@/lib/study/figures";
 import { say, type Message } from "@/lib/study/message";
-import type { Report, Table } from "@/lib/study/report";
+import type { BarChart, Report, Table } from "@/lib/study/report";
 import type { Sample } from "@/lib/study/shapes";
+
+const MOST_RIVALS_NAMED = 3;
 
 export function significanceVerdict(found: boolean): Report["verdict"] {
   return { found, label: say(found ? "verdict.significant" : "verdict.notSignificant") };
-}
-
-/** The F and p of an effect, or null where a zero error term leaves nothing to test against. */
-export function fTest({ f, p }: Effect): { f: number; p: number } | null {
-  return f === null || p === null || !Number.isFinite(f) ? null : { f, p };
-}
-
-export function isSignificant(effect: Effect, alpha: number): boolean {
-  return (fTest(effect)?.p ?? 1) <= alpha;
-}
-
-export function zeroErrorConclusion(
-  effects: readonly Effect[],
-): Pick<Report, "verdict" | "conclusion"> {
-  const samplesDiffer = effects.some((effect) => effect.ss > 0);
-  return {
-    verdict: { found: false, label: say("verdict.untestable") },
-    conclusion: [
-      say(samplesDiffer ? "anova.unanimous" : "anova.noDifferenceGiven"),
-      say("anova.zeroError"),
-    ],
-  };
 }
 
 export interface Gap {
@@ -46,30 +26,36 @@ export function gapsBeyond(values: readonly number[], threshold: number): Gap[] 
     .sort((a, b) => b.size - a.size);
 }
 
-/** The conclusion of a test across all samples, with the pairs that differ where it is significant. */
-export function samplesConclusion(
-  {
-    criterion,
-    evidence,
-    significant,
-  }: { criterion: string; evidence: Message; significant: boolean },
+/** The positions of the values within `reach` of the highest: by default, of those that tie for it. */
+export function nearTop(values: readonly number[], reach = NEGLIGIBLE): number[] {
+  const top = Math.max(...values);
+  return range(values.length).filter((index) => top - values[index] <= reach);
+}
+
+export function labelsOf(samples: readonly Sample[], positions: readonly number[]): string {
+  return positions.map((sample) => samples[sample].label).join(" / ");
+}
+
+/** A bar for each value, the longest first. */
+export function sortedBars(
+  values: readonly number[],
+  labelOf: (index: number) => BarChart["rows"][number]["label"],
+): BarChart["rows"] {
+  return descendingOrder(values).map((index) => ({
+    label: labelOf(index),
+    values: [values[index]],
+  }));
+}
+
+export function pairsTable(
   samples: readonly Sample[],
   gaps: readonly Gap[],
   digits: number,
-): Pick<Report, "verdict" | "conclusion" | "tables"> {
-  const verdict = significanceVerdict(significant);
-  if (!significant) {
-    const conclusion = [
-      say("result.samplesNotShown", { criterion }),
-      evidence,
-      say("result.notProofOfSameness"),
-    ];
-    return { verdict, conclusion, tables: [] };
-  }
-  const pairs: Table = {
-    title: say("result.pairs"),
+): Table {
+  return {
+    title: say("comparison.pairs"),
     hint: "result-pairs",
-    columns: [say("result.higher"), say("result.lower"), say("result.gap")],
+    columns: [say("comparison.higher"), say("comparison.lower"), say("comparison.gap")],
     rows: gaps.map(({ higher, lower, size }) => [
       samples[higher].label,
       samples[lower].label,
@@ -77,13 +63,50 @@ export function samplesConclusion(
     ]),
     textColumns: 2,
   };
-  return {
-    verdict,
-    conclusion: [
-      say("result.samplesDiffer", { criterion }),
-      evidence,
-      gaps.length > 0 ? say("result.pairCount", { n: gaps.length }) : say("result.noPairs"),
-    ],
-    tables: gaps.length > 0 ? [pairs] : [],
-  };
+}
+
+export interface Comparison {
+  criterion: string;
+  significant: boolean;
+  /** The test's figures, and whatever explains them. */
+  evidence: Message[];
+  /** Each sample's mean or scale value: the higher, the more of the criterion. */
+  values: readonly number[];
+  /** The least difference between two values that counts; null where pairs cannot be tested. */
+  threshold: number | null;
+}
+
+/** Names the highest sample with those that it is not shown to exceed. */
+function closeRace(samples: readonly Sample[], values: readonly number[], threshold: number) {
+  const tied = nearTop(values);
+  const top = labelsOf(samples, tied);
+  if (tied.length > 1) return say("comparison.tiedTop", { top });
+  const rivals = nearTop(values, threshold).filter((sample) => sample !== tied[0]);
+  return rivals.length > MOST_RIVALS_NAMED
+    ? say("comparison.manyRivals", { top, n: rivals.length })
+    : say("comparison.rivals", { top, rivals: labelsOf(samples, rivals) });
+}
+
+/** The conclusion of a test across all samples. Its headline names a sample only if that one exceeds every other. */
+export function samplesConclusion(
+  samples: readonly Sample[],
+  { criterion, significant, evidence, values, threshold }: Comparison,
+): Pick<Report, "verdict" | "conclusion"> {
+  const verdict = significanceVerdict(significant);
+  if (!significant) {
+    const headline = say("comparison.notShown", { criterion });
+    return { verdict, conclusion: [headline, ...evidence, say("result.notProofOfSameness")] };
+  }
+  const differ = say("comparison.differ", { criterion });
+  const top = labelsOf(samples, nearTop(values));
+  if (threshold === null)
+    return { verdict, conclusion: [differ, say("comparison.everyonesTop", { top }), ...evidence] };
+
+  const n = gapsBeyond(values, threshold).length;
+  const opening =
+    nearTop(values, threshold).length === 1
+      ? [say("comparison.clearTop", { criterion, top })]
+      : [differ, closeRace(samples, values, threshold)];
+  const pairs = n > 0 ? say("comparison.pairCount", { n }) : say("comparison.noPairs");
+  return { verdict, conclusion: [...opening, ...evidence, ...(samples.length > 2 ? [pairs] : [])] };
 }

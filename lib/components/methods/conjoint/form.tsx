@@ -7,7 +7,7 @@ import {
   levelCountsOf,
   LEVELS,
   type ConjointConfig,
-} from "@/lib/methods/conjoint";
+} from "@/lib/methods/conjoint/config";
 import { conjointDesign } from "@/lib/methods/conjoint/design";
 import { unusedId } from "@/lib/study/samples";
 import { usePalette } from "@/lib/theme";

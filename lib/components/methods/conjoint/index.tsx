@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { RATINGS, type ConjointConfig, type ConjointView } from "@/lib/methods/conjoint";
+import type { ConjointView } from "@/lib/methods/conjoint";
+import { RATINGS, type ConjointConfig } from "@/lib/methods/conjoint/config";
 import { Divided } from "../../basics/layout";
 import { FactRow } from "../../basics/rows";
 import type { MethodComponents, SheetProps } from "../parts";

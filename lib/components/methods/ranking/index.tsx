@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import type { RankingConfig, RankingView } from "@/lib/methods/ranking";
+import type { RankingView } from "@/lib/methods/ranking";
+import type { RankingConfig } from "@/lib/methods/ranking/config";
 import { repeatedItems } from "@/lib/study/sheet";
 import type { MethodComponents, SheetProps } from "../parts";
 import { ChoiceItem, numberedSteps } from "../shared/choice-item";

@@ -1,0 +1,13 @@
+import * as z from "zod/mini";
+import type { Served } from "@/lib/study/method";
+import { numbersByCodeShape } from "@/lib/study/shapes";
+import { unblinder } from "../shared/marks-by-code";
+
+export const configShape = z.object({ criterion: z.string() });
+export const answersShape = z.object({ rankByCode: numbersByCodeShape });
+
+export type RankingConfig = z.infer<typeof configShape>;
+export type RankingAnswers = z.infer<typeof answersShape>;
+
+export const ranksOf = ({ response, tray }: Served<RankingAnswers>) =>
+  unblinder(tray)(response.answers.rankByCode);
