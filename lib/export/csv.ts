@@ -1,7 +1,13 @@
 import { unparse } from "papaparse";
 import { servedOf } from "@/lib/methods/results";
-import { methodOf, type PanelResponse, type Study } from "@/lib/methods/table";
-import type { Cell } from "@/lib/study/method";
+import {
+  methodOf,
+  type Answers,
+  type ConfigOf,
+  type PanelResponse,
+  type Study,
+} from "@/lib/methods/table";
+import type { Cell, CsvLayout } from "@/lib/study/method";
 import { shownLabel } from "@/lib/study/panelist-labels";
 import { cupsInOrder } from "@/lib/study/trays";
 
@@ -16,24 +22,26 @@ export function responsesCsv(
   study: Study,
   responses: readonly PanelResponse[],
   withExcluded: boolean,
+  layout: CsvLayout<ConfigOf, Answers> = methodOf(study.method),
 ): string {
-  const method = methodOf(study.method);
+  const { columns } = layout;
   const rows: Cell[][] = [
     [
       "study",
       "panelist",
-      ...method.columns,
+      ...columns,
       ...(withExcluded ? ["excluded", "exclude_reason"] : []),
+      ...(layout.lastColumns?.(study) ?? []),
     ],
   ];
   for (const response of responses) {
     if (response.excluded && !withExcluded) continue;
-    const before: Cell[] = [study.name, shownLabel(response)];
-    const after = withExcluded
+    const who: Cell[] = [study.name, shownLabel(response)];
+    const exclusion = withExcluded
       ? [Number(response.excluded), response.excluded ? response.excludeReason : ""]
       : [];
-    for (const row of method.rows(study, servedOf(study, response)))
-      rows.push(before.concat(row, after));
+    for (const cells of layout.rows(study, servedOf(study, response)))
+      rows.push(who.concat(cells.slice(0, columns.length), exclusion, cells.slice(columns.length)));
   }
   return csvText(rows);
 }

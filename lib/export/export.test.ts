@@ -1,5 +1,5 @@
 import { parse } from "papaparse";
-import { METHOD_IDS } from "@/lib/methods/table";
+import { METHOD_IDS, methodOf } from "@/lib/methods/table";
 import { reading } from "@/test/support/reading";
 import { correctRecord, readyStudy, tastingRecord } from "@/test/support/studies";
 import { responsesCsv, servingCsv } from "./csv";
@@ -43,6 +43,29 @@ test("excluded responses are left out unless asked for, and then marked", () => 
   expect(reading(record)).toContain("#2（トレイ 2）：かぜ");
 });
 
+test("QDA's second CSV adds the tray and the sample to the same rows", () => {
+  const { study, responses } = tastingRecord(readyStudy("qda"), 3);
+  const plain = rowsOf(responsesCsv(study, responses, false));
+  const full = rowsOf(responsesCsv(study, responses, false, methodOf("qda").csvWithSamples));
+  expect(Object.keys(plain[0]).join()).toBe("study,panelist,code,attribute,value");
+  expect(full).toEqual(
+    plain.map((row) => ({
+      ...row,
+      tray: row.panelist.at(-1),
+      sample: study.samples.find(({ codes }) => codes[0] === row.code).label,
+    })),
+  );
+});
+
+test.each([
+  [false, "study,panelist,tray,code,profile,rating,容量,価格"],
+  [true, "study,panelist,tray,code,profile,rating,excluded,exclude_reason,容量,価格"],
+])("conjoint's factors come last (exclusions: %s)", (withExcluded, heading) => {
+  const rows = rowsOf(csvOf(tastingRecord(readyStudy("conjoint"), 2), withExcluded));
+  expect(Object.keys(rows[0]).join()).toBe(heading);
+  expect(rows.map((row) => `${row.容量} / ${row.価格}`)).toEqual(rows.map((row) => row.profile));
+});
+
 test("the serving CSV has a row for each cup", () => {
   const rows = rowsOf(servingCsv(readyStudy("duo_trio", HOSTILE)));
   expect(rows).toHaveLength(36);
@@ -63,7 +86,18 @@ test.each([
   [HOSTILE.name, "b_a,b_1_回答.csv"],
   ["../..", "回答.csv"],
   ["50% #1|a\nb", "50_1_a_b_回答.csv"],
-  ["🍙".repeat(60), `${"🍙".repeat(50)}_回答.csv`],
+  ["あ".repeat(60), `${"あ".repeat(60)}_回答.csv`],
 ])("a study named %j is saved as %s", (title, name) =>
   expect(fileName(title, "回答", "csv")).toBe(name),
+);
+
+test.each(["a", "あ", "🍙"])(
+  "long names of %s that differ at the end get files of their own",
+  (letter) => {
+    const names = ["1", "2", "🍙", "🍘"].map((last) =>
+      fileName(letter.repeat(59) + last, "回答_試料名つき", "csv"),
+    );
+    expect(new Set(names).size).toBe(4);
+    for (const name of names) expect(Buffer.byteLength(name)).toBeLessThan(240);
+  },
 );

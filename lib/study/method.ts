@@ -20,8 +20,18 @@ export interface DesignFact {
   value: Wording;
 }
 
+/** How responses are laid out in a CSV. */
+export interface CsvLayout<Config, Answers> {
+  /** The columns that follow `study` and `panelist`. */
+  columns: string[];
+  /** Columns at the very end, after those on exclusion, so that the ones that scripts rely on never move. */
+  lastColumns?(study: StudyWith<Config>): string[];
+  /** Each row has a cell for each of `columns`, then for each of `lastColumns`. */
+  rows(study: StudyWith<Config>, served: Served<Answers>): Cell[][];
+}
+
 /** Everything that the app needs to know of one test method, apart from its components. */
-export interface Method<Config, Answers, View> {
+export interface Method<Config, Answers, View> extends CsvLayout<Config, Answers> {
   hint: HintId;
   configShape: ZodMiniType<Config>;
   answersShape: ZodMiniType<Answers>;
@@ -49,7 +59,8 @@ export interface Method<Config, Answers, View> {
   report(study: StudyWith<Config>, counted: Served<Answers>[]): Report;
   /** One response in a few lines, for the list of responses. */
   recap(study: StudyWith<Config>, served: Served<Answers>): Wording[];
-  /** The CSV columns that follow `study` and `panelist`. */
-  columns: string[];
-  rows(study: StudyWith<Config>, served: Served<Answers>): Cell[][];
+  /** Null or left out where no answer is right or wrong. */
+  isRight?(study: StudyWith<Config>, served: Served<Answers>): boolean | null;
+  /** A second CSV, for a method whose first names no sample. */
+  csvWithSamples?: CsvLayout<Config, Answers>;
 }

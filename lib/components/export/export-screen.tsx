@@ -2,7 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
-import { shareResponses, shareSummary } from "@/lib/state/export-thunks";
+import { methodOf } from "@/lib/methods/table";
+import { shareResponses, shareResponsesWithSamples, shareSummary } from "@/lib/state/export-thunks";
 import { TOUCH_SIZE } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
@@ -39,6 +40,17 @@ export function ExportScreen({ record }: StudyScreenProps) {
             label={t("export.csv")}
             onPress={() => dispatch(shareResponses(record, withExcluded))}
           />
+          {methodOf(record.study.method).csvWithSamples && (
+            <>
+              <AppText>{t("export.withSamplesBody")}</AppText>
+              <Button
+                look="outlined"
+                icon="export-variant"
+                label={t("export.withSamples")}
+                onPress={() => dispatch(shareResponsesWithSamples(record, withExcluded))}
+              />
+            </>
+          )}
         </Surface>
       </Section>
       <Section title={t("export.textTitle")}>

@@ -92,11 +92,13 @@ export const conjoint: Method<ConjointConfig, ConjointAnswers, ConjointView> = {
       say("recap.entry", { name: samples[sample].label, value }),
     ),
   columns: ["tray", "code", "profile", "rating"],
-  rows: ({ samples }, { response, tray }) =>
+  lastColumns: ({ config }) => config.factors.map(({ name }) => name),
+  rows: ({ samples, config }, { response, tray }) =>
     tray.cups.map(({ code, sample }) => [
       tray.number,
       code,
       samples[sample].label,
       response.answers.ratings[code],
+      ...featuresOf(config, config.profiles[sample]).map(({ level }) => level),
     ]),
 };

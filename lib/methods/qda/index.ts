@@ -12,6 +12,7 @@ import { profileReport } from "../shared/profile-report";
 import {
   judgeScales,
   ratingMethod,
+  ratingsCsv,
   type RatingAnswers,
   type RatingView,
   type Scale,
@@ -109,4 +110,5 @@ export const qda: Method<QdaConfig, RatingAnswers, RatingView> = {
     tray.cups.flatMap(({ code }) =>
       config.attributes.map(({ id, name }) => [code, name, response.answers.values[id][code]]),
     ),
+  csvWithSamples: ratingsCsv(scalesOf),
 };

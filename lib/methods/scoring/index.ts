@@ -60,7 +60,7 @@ function report(study: StudyWith<ScoringConfig>, counted: Served<RatingAnswers>[
         axis: {
           title: say("scoring.axis"),
           min: Math.min(0, config.min),
-          max: Math.max(0, config.max),
+          max: config.max,
         },
         rows: sortedBars(means, (sample) => samples[sample].label),
         digits: [2],

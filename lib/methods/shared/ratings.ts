@@ -3,7 +3,7 @@ import { panelAnova, type PanelAnova } from "@/lib/stats/anova";
 import { decimal, signed } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
-import type { Method, Served } from "@/lib/study/method";
+import type { CsvLayout, Method, Served } from "@/lib/study/method";
 import { dealOneCupEach } from "@/lib/study/orders";
 import { numbersByCodeShape } from "@/lib/study/shapes";
 import { honestDifferences } from "./anova-report";
@@ -33,6 +33,27 @@ export interface RatingView {
 
 type RatingMethod<Config> = Method<Config, RatingAnswers, RatingView>;
 type OwnParts = "hint" | "configShape" | "defaultConfig" | "check" | "describe" | "report";
+
+/** A row for each rating. */
+export function ratingsCsv<Config>(
+  scalesOf: (config: Config) => Scale[],
+): CsvLayout<Config, RatingAnswers> {
+  return {
+    columns: ["tray", "code", "sample", "attribute", "value"],
+    rows({ config, samples }, { response, tray }) {
+      const scales = scalesOf(config);
+      return tray.cups.flatMap(({ code, sample }) =>
+        scales.map(({ id, name }) => [
+          tray.number,
+          code,
+          samples[sample].label,
+          name,
+          response.answers.values[id][code],
+        ]),
+      );
+    },
+  };
+}
 
 export function ratingMethod<Config>(
   scalesOf: (config: Config) => Scale[],
@@ -80,19 +101,7 @@ export function ratingMethod<Config>(
         say("recap.entry", { name: label, value: rows.map((row) => row[sample]).join(" / ") }),
       );
     },
-    columns: ["tray", "code", "sample", "attribute", "value"],
-    rows({ config, samples }, { response, tray }) {
-      const scales = scalesOf(config);
-      return tray.cups.flatMap(({ code, sample }) =>
-        scales.map(({ id, name }) => [
-          tray.number,
-          code,
-          samples[sample].label,
-          name,
-          response.answers.values[id][code],
-        ]),
-      );
-    },
+    ...ratingsCsv(scalesOf),
   };
 }
 
