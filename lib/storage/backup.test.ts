@@ -1,6 +1,6 @@
 import { assert, asyncProperty, constantFrom, nat } from "fast-check";
 import { responsesCsv } from "@/lib/export/csv";
-import { servingPage } from "@/lib/export/serving-page";
+import { servingPage } from "@/lib/export/print/serving-page";
 import { METHOD_IDS, methodOf } from "@/lib/methods/table";
 import { SEEDED } from "@/test/support/properties";
 import { reading } from "@/test/support/reading";
@@ -158,7 +158,7 @@ describe("a damaged backup is either refused whole or usable whole", () => {
       const output =
         reading(record) +
         responsesCsv(study, responses, true) +
-        servingPage(study) +
+        servingPage(record).html +
         JSON.stringify(sheets);
       expect(output).not.toMatch(/NaN|Infinity|undefined/);
     }
