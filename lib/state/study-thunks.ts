@@ -121,3 +121,8 @@ export const includeResponse = ({ studyId, id }: PanelResponse) =>
 
 export const deleteResponse = ({ studyId, id }: PanelResponse) =>
   changeStudy(studyId, (record) => withoutResponse(record, id), "delete");
+
+export const relabelResponse = ({ studyId, id }: PanelResponse, label: string) =>
+  changeStudy(studyId, (record) =>
+    withResponseChanged(record, id, { panelistLabel: label.trim() }),
+  );

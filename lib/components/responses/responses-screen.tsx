@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import type { PanelResponse } from "@/lib/methods/table";
 import { countedIn } from "@/lib/state/selectors";
@@ -8,13 +8,17 @@ import { deleteResponse, excludeResponse, includeResponse } from "@/lib/state/st
 import { REMARK_LENGTH } from "@/lib/study/limits";
 import { shownLabel } from "@/lib/study/panelist-labels";
 import { checkText } from "@/lib/study/problems";
+import { plannedTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
+import { Button } from "../basics/button";
 import { Explanation } from "../basics/explanation";
+import { layout } from "../basics/layout";
 import { Page, pageStyles } from "../basics/page";
 import { Prompt } from "../basics/prompt";
 import { EntryPrompt } from "../form/entry-prompt";
 import type { StudyScreenProps } from "../shell/study-route";
-import { ResponseCard, type ResponseAction } from "./response-card";
+import { RelabelPrompt } from "./relabel-prompt";
+import { ResponseRow, type ResponseAction } from "./response-row";
 
 export function ResponsesScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
@@ -26,26 +30,46 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
   const n = countedIn(record);
   const close = () => setAsking(null);
 
+  // The response as it was before it was last included, for as long as that is the last thing done.
+  const [included, setIncluded] = useState<PanelResponse | null>(null);
+
   const act = useCallback(
-    (action: ResponseAction, response: PanelResponse) =>
-      action === "include" ? dispatch(includeResponse(response)) : setAsking({ action, response }),
+    async (action: ResponseAction, response: PanelResponse) => {
+      setIncluded(null);
+      if (action !== "include") setAsking({ action, response });
+      else if (await dispatch(includeResponse(response))) setIncluded(response);
+    },
     [dispatch],
   );
 
+  async function undo(response: PanelResponse) {
+    if (await dispatch(excludeResponse(response, response.excludeReason))) setIncluded(null);
+  }
+
   return (
-    <Page unscrolled title={t("responses.title")}>
-      <AppText
-        aria-live="polite"
-        colour="softInk"
-        style={[pageStyles.column, { paddingBottom: 8 }]}
-      >
-        {t("result.counts", { n, planned: study.targetPanelists, excluded: responses.length - n })}
+    <Page
+      unscrolled
+      title={t("responses.title")}
+      footer={
+        included ? (
+          <View style={layout.row}>
+            <AppText aria-live="polite" style={layout.fill}>
+              {t("responses.included", { label: shownLabel(included) })}
+            </AppText>
+            <Button look="outlined" label={t("responses.undo")} onPress={() => undo(included)} />
+          </View>
+        ) : undefined
+      }
+    >
+      <AppText aria-live="polite" colour="softInk" style={[pageStyles.column, styles.counts]}>
+        {t("result.counts", { n, planned: plannedTrays(study), excluded: responses.length - n })}
       </AppText>
       <FlatList
         data={responses}
-        renderItem={({ item }) => <ResponseCard study={study} response={item} onAction={act} />}
+        renderItem={({ item }) => <ResponseRow study={study} response={item} onAction={act} />}
+        initialNumToRender={20}
         windowSize={5}
-        contentContainerStyle={pageStyles.list}
+        contentContainerStyle={[pageStyles.list, styles.table]}
         ListEmptyComponent={
           <Explanation
             icon="format-list-checks"
@@ -60,12 +84,15 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
           body={t("responses.excludeBody")}
           label={t("responses.reason")}
           placeholder={t("responses.reasonPlaceholder")}
-          initial=""
+          initial={asking.response.excludeReason}
           actionLabel={t("responses.confirmExclude")}
           check={(reason) => checkText("reason", reason, REMARK_LENGTH)}
           onAccept={(reason) => dispatch(excludeResponse(asking.response, reason))}
           onClose={close}
         />
+      )}
+      {asking?.action === "relabel" && (
+        <RelabelPrompt record={record} response={asking.response} onClose={close} />
       )}
       {asking?.action === "delete" && (
         <Prompt
@@ -82,3 +109,8 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  counts: { paddingBottom: 8 },
+  table: { gap: 0 },
+});
