@@ -196,6 +196,7 @@ test("acceptance 11: a QDA CSV has a row for each response, sample and attribute
   const record = tastingRecord(readyStudy("qda", { samples: 3 }), 4);
   await app.show(record);
   await app.tap("試験を終了");
+  await app.tap("終了する");
   await expect(app.button("セッションを開始")).toBeDisabled();
   await app.row("書き出し").click();
   const { columns, rows } = await app.downloadCsv();

@@ -16,6 +16,7 @@ import { Callout } from "../basics/callout";
 import { Divided, layout, Section, Surface } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { goBack, Page } from "../basics/page";
+import { Prompt } from "../basics/prompt";
 import { FactRow } from "../basics/rows";
 import { DeleteStudyPrompt } from "../list/delete-study-prompt";
 import { StateTag } from "../list/state-tag";
@@ -25,11 +26,13 @@ import { StudyLinks } from "./study-links";
 export function DetailScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [deleting, setDeleting] = useState(false);
+  const [asking, setAsking] = useState<"delete" | "closeEarly" | null>(null);
   const { study } = record;
   const { state } = study;
   const target = plannedTrays(study);
   const counted = countedIn(record);
+  const dismiss = () => setAsking(null);
+  const toggleClosed = () => dispatch(setStudyClosed(study.id, state !== "closed"));
 
   async function duplicate() {
     const id = await dispatch(duplicateStudy(study.id));
@@ -50,7 +53,7 @@ export function DetailScreen({ record }: StudyScreenProps) {
           <IconAction
             icon="trash-can-outline"
             label={t("common.delete")}
-            onPress={() => setDeleting(true)}
+            onPress={() => setAsking("delete")}
           />
         </>
       }
@@ -83,7 +86,9 @@ export function DetailScreen({ record }: StudyScreenProps) {
           <Button
             look="outlined"
             label={t(state === "closed" ? "detail.reopen" : "detail.close")}
-            onPress={() => dispatch(setStudyClosed(study.id, state !== "closed"))}
+            onPress={
+              state === "running" && counted < target ? () => setAsking("closeEarly") : toggleClosed
+            }
           />
         )}
       </Surface>
@@ -104,8 +109,25 @@ export function DetailScreen({ record }: StudyScreenProps) {
           </Divided>
         </Section>
       )}
-      {deleting && (
-        <DeleteStudyPrompt study={study} onClose={() => setDeleting(false)} onDeleted={goBack} />
+      {asking === "delete" && (
+        <DeleteStudyPrompt study={study} onClose={dismiss} onDeleted={goBack} />
+      )}
+      {asking === "closeEarly" && (
+        <Prompt
+          title={t("detail.closeEarly.title")}
+          body={t("detail.closeEarly.body", {
+            n: counted,
+            planned: target,
+            missing: target - counted,
+          })}
+          closeLabel={t("detail.closeEarly.goOn")}
+          onClose={dismiss}
+          action={{
+            label: t("detail.closeEarly.confirm"),
+            danger: true,
+            onPress: () => toggleClosed().then(dismiss),
+          }}
+        />
       )}
     </Page>
   );
