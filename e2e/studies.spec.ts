@@ -153,3 +153,18 @@ test("what was typed into a locked setup is carried over to the duplicate", asyn
   await app.saveStudy();
   await app.sees("0/24件");
 });
+
+test("the wizard opens a similarity test for a change that should go unnoticed, and another method keeps it", async ({
+  app,
+}) => {
+  await app.open("/wizard");
+  for (const answer of ["変えても気づかれないか", "訓練は受けていない", "標準試料は示さない"])
+    await app.row(answer).click();
+  await app.tap("この手法を使う");
+  await app.tap("手法を変更");
+  await app.tap("1対2点試験法");
+  await app.fill({ 試験名: "仕入れ先の変更", 試料A: "現行品", 試料B: "変更品" });
+  await app.saveStudy();
+  await expect(app.figure("手法")).toHaveText("1対2点試験法");
+  await expect(app.figure("試験の目的")).toContainText("類似していることを示す");
+});

@@ -37,8 +37,9 @@ export function blankStudy(
   method: MethodId,
   origin: Origin,
   defaults: Pick<CommonStudy, "alpha" | "targetPanelists">,
+  preset: object = {},
 ): Study {
-  const { sampleCount, defaultConfig } = methodOf(method);
+  const { sampleCount, defaultConfig, configShape } = methodOf(method);
   return asStudy({
     ...fresh(origin, method, numberedSamples([], sampleCount.min)),
     ...defaults,
@@ -49,7 +50,7 @@ export function blankStudy(
     note: "",
     remarks: "",
     orderMode: "balanced",
-    config: defaultConfig,
+    config: configShape.parse({ ...defaultConfig, ...preset }),
   });
 }
 

@@ -1,5 +1,5 @@
 import { METHOD_IDS, methodOf } from "./table";
-import { stepAfter, WIZARD } from "./wizard";
+import { PRESETS, stepAfter, WIZARD } from "./wizard";
 
 const walk = (step, choices = []) =>
   "branches" in step
@@ -47,3 +47,8 @@ test.each([
 ])("%s leads to %s", (choices, method) =>
   expect(stepAfter(choices.split(" ")).method).toBe(method),
 );
+
+test("the advice is a similarity test exactly where the goal is to go unnoticed", () => {
+  for (const { advice, choices } of PATHS)
+    expect(PRESETS[advice.preset]?.purpose === "similarity").toBe(choices[0] === "unnoticed");
+});

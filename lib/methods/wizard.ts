@@ -1,8 +1,16 @@
 import type { MessageKey } from "@/lib/study/message";
+import type { DiscriminationConfig } from "./discrimination/config";
 import type { MethodId } from "./table";
 
 type Tail<Key, Prefix extends string> = Key extends `${Prefix}${infer Rest}` ? Rest : never;
 
+/** Settings with which the advice opens setup. */
+export const PRESETS = {
+  similarity: { purpose: "similarity" },
+  similarityToFamiliar: { purpose: "similarity", constantReference: 0 },
+} as const satisfies Record<string, Partial<DiscriminationConfig>>;
+
+export type Preset = keyof typeof PRESETS;
 export type Choice = Tail<MessageKey, "wizard.choice.">;
 
 export interface Question {
@@ -13,11 +21,16 @@ export interface Question {
 export interface Advice {
   method: MethodId;
   alternative: MethodId;
+  preset?: Preset;
 }
 
 export type Step = Question | Advice;
 
-const advise = (method: MethodId, alternative: MethodId): Advice => ({ method, alternative });
+const advise = (method: MethodId, alternative: MethodId, preset?: Preset): Advice => ({
+  method,
+  alternative,
+  preset,
+});
 const ask = (topic: Question["topic"], ...branches: Question["branches"]): Question => ({
   topic,
   branches,
@@ -59,6 +72,14 @@ const difference = ask(
   ],
 );
 
+const withoutReference = advise("triangle", "duo_trio", "similarity");
+
+/** A trained panel knows the present product, which then makes the best constant reference. */
+const unnoticed = trained(
+  reference(advise("duo_trio", "triangle", "similarityToFamiliar"), withoutReference),
+  reference(advise("duo_trio", "triangle", "similarity"), withoutReference),
+);
+
 const preference = ask(
   "samples",
   [
@@ -98,6 +119,7 @@ const design = ask(
 export const WIZARD: Question = ask(
   "goal",
   ["difference", difference],
+  ["unnoticed", unnoticed],
   ["preference", preference],
   ["description", description],
   ["design", design],

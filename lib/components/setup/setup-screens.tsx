@@ -18,10 +18,15 @@ function useShowStudy(id: string) {
   }, [id]);
 }
 
-export function NewStudyScreen({ method }: { method: MethodId }) {
+export function NewStudyScreen({ method, preset }: { method: MethodId; preset?: object }) {
   const { defaultAlpha, defaultPanelists } = useAppSelector((state) => state.settings);
   const [study] = useState(() =>
-    blankStudy(method, newOrigin(), { alpha: defaultAlpha, targetPanelists: defaultPanelists }),
+    blankStudy(
+      method,
+      newOrigin(),
+      { alpha: defaultAlpha, targetPanelists: defaultPanelists },
+      preset,
+    ),
   );
   return <StudyForm original={study} onSaved={useShowStudy(study.id)} />;
 }

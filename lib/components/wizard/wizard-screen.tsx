@@ -3,15 +3,24 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { methodOf, type MethodId } from "@/lib/methods/table";
-import { stepAfter, type Choice } from "@/lib/methods/wizard";
+import { stepAfter, type Choice, type Preset } from "@/lib/methods/wizard";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
+import { Callout } from "../basics/callout";
 import { Divided, layout, Section, Surface } from "../basics/layout";
 import { goBack, Page } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 import { HintButton } from "../hints/hint-button";
 
-function Suggestion({ method, main }: { method: MethodId; main?: boolean }) {
+function Suggestion({
+  method,
+  preset,
+  main,
+}: {
+  method: MethodId;
+  preset?: Preset;
+  main?: boolean;
+}) {
   const { t } = useTranslation();
   const name = t(`method.${method}.name`);
   return (
@@ -24,10 +33,11 @@ function Suggestion({ method, main }: { method: MethodId; main?: boolean }) {
           <HintButton id={methodOf(method).hint} topic={name} />
         </View>
         <AppText>{t(`method.${method}.why`)}</AppText>
+        {preset && main && <Callout tone="accent" text={t(`wizard.preset.${preset}`)} />}
         <Button
           look={main ? "main" : "outlined"}
           label={t(main ? "wizard.use" : "wizard.useAlternative")}
-          onPress={() => router.navigate({ pathname: "/new", params: { method } })}
+          onPress={() => router.navigate({ pathname: "/new", params: { method, preset } })}
         />
       </Surface>
     </Section>
@@ -66,8 +76,8 @@ export function WizardScreen() {
         </>
       ) : (
         <>
-          <Suggestion main method={step.method} />
-          <Suggestion method={step.alternative} />
+          <Suggestion main method={step.method} preset={step.preset} />
+          <Suggestion method={step.alternative} preset={step.preset} />
           <Section title={t("wizard.yourAnswers")}>
             <Surface>
               <AppText>
