@@ -7,16 +7,19 @@ const TWO_STUDIES = [
   tastingRecord(readyStudy("sd", { name: "緑茶" }), 2),
 ];
 
-test("the list shows method, state and count, and search ignores width and kana", async ({
+test("the list shows method, state, date and count, and search finds samples and ignores width and kana", async ({
   app,
   page,
 }) => {
   await app.restore(TWO_STUDIES);
   await app.open();
-  await expect(app.row("プリンA")).toHaveText(/実施中.*3点試験法.*3\/12件/);
+  await expect(app.row("プリンA")).toHaveText(/実施中.*3点試験法.*2027-01-06.*3\/12件/);
   await page.getByRole("searchbox").fill("ぷりんａ");
   await expect(app.row("緑茶")).toBeHidden();
   await expect(app.row("プリンA")).toBeVisible();
+  await page.getByRole("searchbox").fill("他社品");
+  await expect(app.row("プリンA")).toBeHidden();
+  await expect(app.row("緑茶")).toBeVisible();
   await page.getByRole("searchbox").fill("ようかん");
   await app.sees("該当する試験がありません");
 });

@@ -33,8 +33,11 @@ function Studies({ studies }: { studies: StudySummary[] }) {
   );
 
   const words = searchKey(query).split(/\s+/);
-  const found = studies.filter(({ name, method }) => {
-    const text = searchKey(`${name} ${t(`method.${method}.name`)}`);
+  const found = studies.filter(({ name, method, sampleLabels }) => {
+    if (query === "") return true;
+    const text = searchKey(
+      `${name} ${sampleLabels} ${t(`method.${method}.name`)} ${t(`method.${method}.summary`)}`,
+    );
     return words.every((word) => text.includes(word));
   });
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import type { StudySummary } from "@/lib/storage/repositories";
+import { localTime } from "@/lib/study/figures";
 import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { IconAction } from "../basics/button";
@@ -75,7 +76,7 @@ export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
           <View style={layout.wrap}>
             <StateTag state={study.state} />
             <AppText size="small" colour="softInk">
-              {t(`method.${study.method}.name`)}
+              {`${t(`method.${study.method}.name`)}　${localTime(study.createdAt).slice(0, 10)}`}
             </AppText>
             <AppText colour="softInk" style={styles.count}>
               {t("list.progress", { n: study.counted, target: study.planned })}
