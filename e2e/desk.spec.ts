@@ -14,6 +14,7 @@ async function atDesk(app, record = correctRecord(readyStudy("triangle"), 0, 0))
 }
 
 async function answer(app) {
+  await expect(app.button("回答を送信")).toBeVisible();
   await app.page.getByRole("radio").first().click();
   await app.submit();
   await app.unlock();
