@@ -97,7 +97,7 @@ test("acceptance 6: excluding a response recomputes n and the means", async ({ a
     await expect(page.getByRole("img", { name: means })).toBeVisible();
   };
   await app.show(record, "results");
-  await expectMeans(3, "現行品 5.00, 減塩品 6.00");
+  await expectMeans(3, "減塩品 6.00, 現行品 5.00");
 
   await app.tap("回答一覧");
   await app.tap("P03の回答を除外");
@@ -107,7 +107,7 @@ test("acceptance 6: excluding a response recomputes n and the means", async ({ a
   await app.tap("除外する");
   await app.sees("除外の理由：かぜ気味");
   await app.tap("戻る");
-  await expectMeans(2, "現行品 3.00, 減塩品 6.50");
+  await expectMeans(2, "減塩品 6.50, 現行品 3.00");
 
   await app.tap("回答一覧");
   await app.tap("P03の回答を集計に戻す");

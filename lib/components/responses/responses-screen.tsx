@@ -2,13 +2,13 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
+import { phrase } from "@/lib/i18n";
+import { turnoutLine } from "@/lib/methods/results";
 import type { PanelResponse } from "@/lib/methods/table";
-import { countedIn } from "@/lib/state/selectors";
 import { deleteResponse, excludeResponse, includeResponse } from "@/lib/state/study-thunks";
 import { REMARK_LENGTH } from "@/lib/study/limits";
 import { shownLabel } from "@/lib/study/panelist-labels";
 import { checkText } from "@/lib/study/problems";
-import { plannedTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Explanation } from "../basics/explanation";
@@ -27,7 +27,6 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
     null,
   );
   const { study, responses } = record;
-  const n = countedIn(record);
   const close = () => setAsking(null);
 
   // The response as it was before it was last included, for as long as that is the last thing done.
@@ -62,7 +61,7 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
       }
     >
       <AppText aria-live="polite" colour="softInk" style={[pageStyles.column, styles.counts]}>
-        {t("result.counts", { n, planned: plannedTrays(study), excluded: responses.length - n })}
+        {phrase(turnoutLine(study, responses))}
       </AppText>
       <FlatList
         data={responses}
