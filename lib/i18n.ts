@@ -1,6 +1,7 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
-import type { Wording } from "@/lib/study/message";
+import { isolated } from "@/lib/study/bidi";
+import type { Message, Wording } from "@/lib/study/message";
 import ja from "@/locales";
 
 declare module "i18next" {
@@ -9,21 +10,24 @@ declare module "i18next" {
   }
 }
 
-const i18n = createInstance();
-
-void i18n.use(initReactI18next).init({
-  lng: "ja",
-  resources: { ja: { translation: ja } },
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
-
-/** Puts a message from the lower layers into Japanese. */
-export function phrase(wording: Wording): string {
-  if (typeof wording !== "object") return String(wording);
-  // i18next fills placeholders one after another, so a sample named "{{b}}" would be filled in too.
-  const template = String(i18n.getResource("ja", "translation", wording.key) ?? wording.key);
+/** In one pass: i18next fills placeholders one after another, so a sample named "{{b}}" would be filled in too. */
+function fill(template: string, values: Message["values"]): string {
   return template.replace(/\{\{(\w+)\}\}/g, (placeholder, name: string) =>
-    phrase(wording.values?.[name] ?? placeholder),
+    phrase(values?.[name] ?? placeholder),
   );
+}
+
+const i18n = createInstance();
+const format = { type: "i18nFormat" as const, parse: fill };
+
+void i18n
+  .use(initReactI18next)
+  .use(format)
+  .init({ lng: "ja", resources: { ja: { translation: ja } }, initAsync: false });
+
+/** Puts a message from the lower layers into Japanese. Users' text in it cannot reorder the rest. */
+export function phrase(wording: Wording): string {
+  if (typeof wording !== "object") return isolated(String(wording));
+  const template = String(i18n.getResource("ja", "translation", wording.key) ?? wording.key);
+  return fill(template, wording.values);
 }
