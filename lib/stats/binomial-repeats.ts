@@ -1,5 +1,5 @@
 import { sum, zeros } from "./arrays";
-import { firstCount, type Interval } from "./binomial";
+import { binomialLower, firstCount, type Interval } from "./binomial";
 import { solveIncreasing } from "./solve";
 
 // The total correct where people taste more than once. Each person either tells the samples apart,
@@ -62,7 +62,10 @@ function lowerTail(guessed: readonly number[], chance: number, correct: number):
 
 /** P(total ≤ correct). */
 export function atMostCorrect(panel: Panel, pd: number, correct: number): number {
-  return lowerTail(guessedChances(panel, pd), panel.chance, correct);
+  const { chance, groups } = panel;
+  return groups.every(({ trials }) => trials === 1)
+    ? binomialLower(correct, totalTrials(panel), chance + pd * (1 - chance))
+    : lowerTail(guessedChances(panel, pd), chance, correct);
 }
 
 /** The greatest x with P(total ≤ x) ≤ alpha, or null where even 0 is too likely. */
