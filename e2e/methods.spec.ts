@@ -5,7 +5,8 @@ import { expect, test } from "./support/test";
 const TWO = { 試料A: "現行品", 試料B: "減塩品" };
 const THREE = { ...TWO, 試料C: "他社品" };
 const CRITERION = { 評価項目: "好ましさ" };
-const CHOICE_COLUMNS = "tray order codes chosen_code chosen_sample correct comment submitted_at";
+const CHOICE_COLUMNS =
+  "tray order codes chosen_code chosen_sample correct comment submitted_at source";
 
 /** Name, fields, options to choose, then the CSV's own columns and its rows for each response. */
 const METHODS = [
@@ -66,7 +67,7 @@ const METHODS = [
       要因2の水準2: "青",
     },
     [],
-    "tray code profile rating",
+    "tray code profile rating 容量 色",
     4,
   ],
 ];

@@ -72,6 +72,7 @@ export function discrimination(
       return report(task, study, tallyOf(task, study.config, counted));
     },
     recap: (study, served) => [describeChoice(study, outcome(task, study.config, served))],
+    isRight: ({ config }, served) => outcome(task, config, served).correct,
     columns: [
       "tray",
       "order",
@@ -82,6 +83,7 @@ export function discrimination(
       "comment",
       "submitted_at",
     ],
+    lastColumns: () => ["source"],
     rows(study, served) {
       const { response, tray } = served;
       const { chosen, correct } = outcome(task, study.config, served);
@@ -95,6 +97,7 @@ export function discrimination(
           correct === null ? "" : Number(correct),
           response.comment,
           localTime(response.submittedAt),
+          response.source,
         ],
       ];
     },

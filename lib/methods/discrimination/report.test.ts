@@ -10,7 +10,8 @@ import {
   readyStudy,
   votedRecord,
 } from "@/test/support/studies";
-import { reportOf } from "../results";
+import { reportOf, servedOf } from "../results";
+import { methodOf } from "../table";
 
 const triangle = (correct, n, options = {}) =>
   reading(correctRecord(readyStudy("triangle", { targetPanelists: n, ...options }), correct, n));
@@ -224,6 +225,13 @@ describe("a count that proves little", () => {
     reads(name, text, expected);
     expect(text).not.toMatch(forbidden);
   });
+});
+
+test("an answer is right or wrong only in a test that has a right answer", () => {
+  const marks = ({ study, responses }) =>
+    responses.map((response) => methodOf(study.method).isRight(study, servedOf(study, response)));
+  expect(marks(correctRecord(readyStudy("triangle"), 1, 2))).toEqual([true, false]);
+  expect(marks(votedRecord(readyStudy("paired_preference"), 1, 1))).toEqual([null, null]);
 });
 
 test("the leading count is the one that the chart's threshold judges", () => {

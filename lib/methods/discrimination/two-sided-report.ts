@@ -101,7 +101,6 @@ export function twoSidedReport(task: Task, study: DiscriminationStudy, tally: Ta
           choice: choiceLabel(choice),
           counted,
         });
-  // The critical count bears on this one, so it stands just above it.
   const judgedLabel =
     aim === "adjusted"
       ? say("discrimination.adjustedCount", { winner, counted })
