@@ -39,6 +39,8 @@ export interface Method<Config, Answers, View> extends CsvLayout<Config, Answers
   sampleCount: Bounds;
   codesPerSample: number;
   minimumResponses: number;
+  /** Whether one person's sheets each count towards the minimum, where other methods average them. */
+  poolsSheets?: boolean;
   /** Whether a person can be planned to taste more than one tray. */
   takesRounds?: boolean;
 

@@ -19,6 +19,8 @@ interface Props {
   /** Null for a screen that has nowhere to go back to. */
   onBack?: (() => void) | null;
   actions?: ReactNode;
+  /** Stays in view above the content. */
+  header?: ReactNode;
   /** Stays in view below the content. */
   footer?: ReactNode;
   wide?: boolean;
@@ -33,6 +35,7 @@ export function Page({
   title,
   onBack = goBack,
   actions,
+  header,
   footer,
   wide,
   unscrolled,
@@ -51,6 +54,7 @@ export function Page({
           </AppText>
           {actions}
         </View>
+        {header}
         {unscrolled ? (
           children
         ) : (

@@ -35,4 +35,6 @@ export interface MethodComponents<Config, View> {
   MoreFields?(this: void, props: FormProps<Config>): ReactNode;
   usesSampleCodes?(study: StudyWith<Config>): boolean;
   Sheet(this: void, props: SheetProps<View>): ReactNode;
+  /** The code that a long page is about, which stays in view while its questions scroll. */
+  pinnedCode?(this: void, view: View, page: number): string;
 }

@@ -10,22 +10,24 @@ import { lengthFault } from "@/lib/study/problems";
 import { pageGaps } from "@/lib/study/sheet";
 import { AppText } from "../basics/app-text";
 import { Button, IconAction } from "../basics/button";
-import { layout } from "../basics/layout";
+import { Hairline, layout } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { Page } from "../basics/page";
 import { TextField } from "../form/entry";
+import { SampleCode } from "../methods/shared/instruction";
+import { SoughtItemContext } from "../methods/shared/sought-item";
 import { componentsOf } from "../methods/table";
 import { PinCheck } from "../pin/pin-check";
 import { PinLayout } from "../pin/pin-layout";
 import { NoteLayout } from "./note-layout";
 
-function SheetFooter({ sheet }: { sheet: OpenSheet }) {
+function SheetFooter({ sheet, onSeek }: { sheet: OpenSheet; onSeek: (item: number) => void }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { blind, page, marks } = sheet;
   const { missing, repeated, finished } = pageGaps(blind, marks[page]);
-  const unanswered =
-    marks[page].length === 1 ? t("sheet.chooseOne") : t("sheet.missing", { n: missing });
+  const hasMany = marks[page].length > 1;
+  const unanswered = hasMany ? t("sheet.missing", { n: missing }) : t("sheet.chooseOne");
   // The comment's own error may be below the fold, and it alone would keep Submit disabled.
   const tooLong = lengthFault(sheet.comment, REMARK_LENGTH);
   const error = repeated
@@ -34,9 +36,23 @@ function SheetFooter({ sheet }: { sheet: OpenSheet }) {
 
   return (
     <>
-      <AppText centred aria-live="polite" colour={error ? "danger" : "softInk"}>
-        {error ?? (missing > 0 ? unanswered : "\u00a0")}
-      </AppText>
+      <View style={[layout.row, styles.status, hasMany && styles.roomToSeek]}>
+        <AppText
+          centred
+          aria-live="polite"
+          colour={error ? "danger" : "softInk"}
+          style={layout.shrink}
+        >
+          {error ?? (missing > 0 ? unanswered : "\u00a0")}
+        </AppText>
+        {hasMany && missing > 0 && !error && (
+          <Button
+            look="plain"
+            label={t("sheet.seek")}
+            onPress={() => onSeek(marks[page].indexOf(null))}
+          />
+        )}
+      </View>
       <View style={layout.row}>
         {page > 0 && (
           <Button
@@ -93,14 +109,16 @@ export function SheetPage({ sheet }: { sheet: OpenSheet }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [abandoning, setAbandoning] = useState(false);
+  const [sought, setSought] = useState<{ page: number; item: number } | null>(null);
   const onMark = useCallback(
     (item: number, mark: number) => dispatch(itemMarked({ item, mark })),
     [dispatch],
   );
+  if (sought && sought.page !== sheet.page) setSought(null);
   if (abandoning) return <AbandonPage onResume={() => setAbandoning(false)} />;
 
   const { blind, page, marks, note, comment } = sheet;
-  const { Sheet } = componentsOf(sheet.method);
+  const { Sheet, pinnedCode } = componentsOf(sheet.method);
   const tooLong = lengthFault(comment, REMARK_LENGTH);
   const progress = t("sheet.page", { n: page + 1, pages: marks.length });
 
@@ -121,12 +139,22 @@ export function SheetPage({ sheet }: { sheet: OpenSheet }) {
           />
         </>
       }
-      footer={<SheetFooter sheet={sheet} />}
+      header={
+        pinnedCode && (
+          <>
+            <SampleCode code={pinnedCode(blind.view, page)} />
+            <Hairline />
+          </>
+        )
+      }
+      footer={<SheetFooter sheet={sheet} onSeek={(item) => setSought({ page, item })} />}
     >
       {marks.length > 1 && <Meter label={progress} done={page + 1} total={marks.length} />}
       <NoteLayout note={page === 0 ? note : ""}>
         <View style={styles.questions}>
-          <Sheet view={blind.view} page={page} marks={marks[page]} onMark={onMark} />
+          <SoughtItemContext value={sought}>
+            <Sheet view={blind.view} page={page} marks={marks[page]} onMark={onMark} />
+          </SoughtItemContext>
         </View>
         {blind.takesComment && (
           <TextField
@@ -143,5 +171,8 @@ export function SheetPage({ sheet }: { sheet: OpenSheet }) {
 }
 
 const styles = StyleSheet.create({
+  status: { justifyContent: "center" },
+  // As tall as its button, so that the footer does not move when the last answer is given.
+  roomToSeek: { minHeight: 52, marginVertical: -8 },
   questions: { flexGrow: 1, justifyContent: "center", gap: 12 },
 });

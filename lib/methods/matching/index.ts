@@ -109,6 +109,7 @@ export const matching: Method<z.infer<typeof configShape>, MatchingAnswers, Matc
   sampleCount: { min: 3, max: 8 },
   codesPerSample: 1,
   minimumResponses: 2,
+  poolsSheets: true,
 
   check: () => [],
   describe: () => [],

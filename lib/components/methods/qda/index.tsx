@@ -52,17 +52,18 @@ function QdaFields({ study: { config }, onChange }: FormProps<QdaConfig>) {
   );
 }
 
-function QdaSheet({ view: { codes, scales }, page, marks, onMark }: SheetProps<RatingView>) {
+function QdaSheet({ view: { scales, bounds }, marks, onMark }: SheetProps<RatingView>) {
   const { t } = useTranslation();
   return (
     <>
-      <Instruction text={t("sheet.qda.instruction")} code={codes[page]} />
+      <Instruction text={t("sheet.qda.instruction")} />
       {scales.map(({ id, name, low, high }, item) => (
         <LineItem
           key={id}
           name={name}
           low={low || t("sheet.qda.low")}
           high={high || t("sheet.qda.high")}
+          bounds={bounds}
           item={item}
           mark={marks[item]}
           onMark={onMark}
@@ -77,4 +78,5 @@ export const qda: MethodComponents<QdaConfig, RatingView> = {
   family: "profiles",
   Fields: QdaFields,
   Sheet: QdaSheet,
+  pinnedCode: ({ codes }, page) => codes[page],
 };

@@ -8,6 +8,9 @@ import type { FormProps, MethodComponents, SheetProps } from "../parts";
 import { ChoiceItem, numberedSteps } from "../shared/choice-item";
 import { CriterionField } from "../shared/criterion-field";
 import { Instruction } from "../shared/instruction";
+import { LongScaleItem } from "./long-scale-item";
+
+const MOST_BUTTONS = 41;
 
 function ScoringFields({ study, onChange }: FormProps<ScoringConfig>) {
   const { t } = useTranslation();
@@ -40,18 +43,32 @@ function ScoringSheet({
 }: SheetProps<RatingView>) {
   const { t } = useTranslation();
   const criterion = scales[0].name;
+  const isLong = bounds.max - bounds.min + 1 > MOST_BUTTONS;
   return (
     <>
-      <Instruction text={t("sheet.scoring.instruction", { criterion })} code={codes[page]} />
-      <ChoiceItem
-        label={criterion}
-        low={t("sheet.scoring.low")}
-        high={t("sheet.scoring.high")}
-        steps={numberedSteps(bounds)}
-        item={0}
-        mark={marks[0]}
-        onMark={onMark}
+      <Instruction
+        text={t("sheet.scoring.instruction", { criterion })}
+        help={isLong ? t("sheet.scoring.longHelp") : undefined}
+        code={codes[page]}
       />
+      {isLong ? (
+        <LongScaleItem
+          label={criterion}
+          bounds={bounds}
+          mark={marks[0]}
+          onMark={(mark) => onMark(0, mark)}
+        />
+      ) : (
+        <ChoiceItem
+          label={criterion}
+          low={t("sheet.scoring.low")}
+          high={t("sheet.scoring.high")}
+          steps={numberedSteps(bounds)}
+          item={0}
+          mark={marks[0]}
+          onMark={onMark}
+        />
+      )}
     </>
   );
 }

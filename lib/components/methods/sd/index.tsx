@@ -44,11 +44,11 @@ function SdFields({ study: { config }, onChange }: FormProps<SdConfig>) {
   );
 }
 
-function SdSheet({ view: { codes, scales, bounds }, page, marks, onMark }: SheetProps<RatingView>) {
+function SdSheet({ view: { scales, bounds }, marks, onMark }: SheetProps<RatingView>) {
   const { t } = useTranslation();
   return (
     <>
-      <Instruction text={t("sheet.sd.instruction")} code={codes[page]} />
+      <Instruction text={t("sheet.sd.instruction")} />
       {scales.map(({ id, name, low, high }, item) => (
         <ChoiceItem
           key={id}
@@ -71,4 +71,5 @@ export const sd: MethodComponents<SdConfig, RatingView> = {
   family: "profiles",
   Fields: SdFields,
   Sheet: SdSheet,
+  pinnedCode: ({ codes }, page) => codes[page],
 };

@@ -6,11 +6,13 @@ import { decimal } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
 import { TOUCH_SIZE, WIDE_WIDTH } from "@/lib/theme";
 import { AppText } from "../../basics/app-text";
+import { layout } from "../../basics/layout";
 import { Choice, choiceInk } from "./choice";
 import { ItemCard, type ItemCardProps } from "./item-card";
 
 export interface Step {
   mark: number;
+  /** Where it holds zero-width spaces, it wraps at those alone. */
   text: string;
   /** For a screen reader, where the text alone is ambiguous. */
   spoken?: string;
@@ -29,11 +31,11 @@ interface Props extends Omit<ItemCardProps, "answered"> {
   steps: Step[];
   /** The steps are words on one scale, so they are set small and never wrap. */
   worded?: boolean;
-  item: number;
   mark: number | null;
   onMark: (item: number, mark: number) => void;
 }
 
+const BREAK = "\u200b";
 const GAP = 4;
 const ROOM_FOR_BODY_TEXT = 80;
 const PAGE_AND_CARD_PADDING = 56;
@@ -43,7 +45,6 @@ export const ChoiceItem = memo(function ChoiceItem({
   label,
   steps,
   worded,
-  item,
   mark,
   onMark,
   ...card
@@ -64,20 +65,24 @@ export const ChoiceItem = memo(function ChoiceItem({
             style={[styles.slot, { width: `${Math.floor(10000 / perLine) / 100}%` }]}
           >
             <Choice
-              label={step.spoken ?? step.text}
+              label={step.spoken ?? step.text.replaceAll(BREAK, "")}
               chosen={step.mark === mark}
               clashes={card.clashes}
-              onPress={() => onMark(item, step.mark)}
+              onPress={() => onMark(card.item, step.mark)}
               style={styles.step}
             >
-              <AppText
-                centred
-                bold={!worded}
-                size={worded ? wordSize : "large"}
-                colour={choiceInk(step.mark === mark, card.clashes)}
-              >
-                {step.text}
-              </AppText>
+              {step.text.split(BREAK).map((piece) => (
+                <AppText
+                  key={piece}
+                  centred
+                  bold={!worded}
+                  size={worded ? wordSize : "large"}
+                  colour={choiceInk(step.mark === mark, card.clashes)}
+                  style={layout.shrink}
+                >
+                  {piece}
+                </AppText>
+              ))}
             </Choice>
           </View>
         ))}
@@ -89,5 +94,12 @@ export const ChoiceItem = memo(function ChoiceItem({
 const styles = StyleSheet.create({
   steps: { flexDirection: "row", flexWrap: "wrap", margin: -GAP / 2, paddingTop: 4 },
   slot: { padding: GAP / 2 },
-  step: { flexGrow: 1, minHeight: 60, paddingVertical: 4 },
+  step: {
+    flexGrow: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    minHeight: 60,
+    paddingVertical: 4,
+  },
 });

@@ -8,6 +8,14 @@ interface Props {
   code?: string;
 }
 
+export function SampleCode({ code }: { code: string }) {
+  return (
+    <AppText bold centred style={styles.code}>
+      {code}
+    </AppText>
+  );
+}
+
 export function Instruction({ text, help, code }: Props) {
   return (
     <View style={styles.frame}>
@@ -19,11 +27,7 @@ export function Instruction({ text, help, code }: Props) {
           {help}
         </AppText>
       )}
-      {code !== undefined && (
-        <AppText bold centred style={styles.code}>
-          {code}
-        </AppText>
-      )}
+      {code !== undefined && <SampleCode code={code} />}
     </View>
   );
 }
