@@ -14,12 +14,12 @@ export const ratedRecord = (ready, marks) =>
     bySample(tray, marks[sheet]).map((mark) => [mark].flat()),
   );
 
-/** Each pair scores the difference of values[sheet][sample], plus `slip(sheet, page)`. */
-export const comparedRecord = (ready, values, slip = () => 0) =>
+/** Each pair scores `scoreOf` the difference of values[sheet][sample]. */
+export const comparedRecord = (ready, values, scoreOf = (gap) => gap) =>
   answeredRecord(ready, values.length, (tray, _, sheet) => {
     const own = bySample(tray, values[sheet]);
     return tray.pairs.map(([first, second], page) => [
-      own[first] - own[second] + slip(sheet, page),
+      scoreOf(own[first] - own[second], sheet, page),
     ]);
   });
 

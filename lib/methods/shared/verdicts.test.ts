@@ -68,7 +68,7 @@ describe("ranking", () => {
 
 describe.each(["no_order", "order_effect"])("paired comparison, %s", (variant) => {
   const ready = readyStudy("paired_comparison", { samples: ABC, config: { variant } });
-  const slip = (sheet, page) => Number((sheet + 3 * page) % 11 === 0);
+  const slip = (gap, sheet, page) => gap + Number((sheet + 3 * page) % 11 === 0);
 
   test("a divided panel is not significant, and the textbook F stays in its table", () => {
     const record = comparedRecord(ready, [...times(7, [2, 1, 0]), ...times(5, [0, 1, 2])], slip);
