@@ -12,7 +12,6 @@ import { openRepositories } from "@/lib/storage/sql-repositories";
 import { UnreadableData } from "@/lib/storage/stored-json";
 import { DATA_VERSION } from "@/lib/storage/upgrades";
 import { codeDeck } from "@/lib/study/codes";
-import { lastOpenedTray } from "@/lib/study/trays";
 import { sqlRepositories } from "./support/repositories";
 import { openSqlJs } from "./support/sql-js";
 
@@ -35,7 +34,7 @@ describe.each(readdirSync(folder))("what release %s wrote", (release) => {
       expect(record).toMatchObject({ study, responses });
       for (const [index, { lastTray, ...session }] of sessions.entries()) {
         expect(record.sessions[index]).toMatchObject(session);
-        if (lastTray) expect(lastOpenedTray([record.sessions[index]])).toBe(lastTray);
+        if (lastTray) expect(record.sessions[index].openedTrays.at(-1)).toBe(lastTray);
       }
       expect(recordFault(record)).toBeNull();
       expect(reportOf(record.study, record.responses).charts).not.toEqual([]);

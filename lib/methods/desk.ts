@@ -9,7 +9,7 @@ export function nextPeople({ study, responses }: StudyRecord) {
     study.rounds > 1
       ? people.filter(({ label, counted }) => personKey(label) !== "" && counted < study.rounds)
       : [];
-  const newcomer = unusedLabel(responses);
+  const newcomer = unusedLabel(responses, study.tablet);
   const allHere = people.filter(({ counted }) => counted > 0).length >= study.targetPanelists;
   // Once everyone has begun, a new label taken in a hurry would turn a later round into another person.
   return { returning, newcomer, suggested: allHere && returning.length > 0 ? "" : newcomer };

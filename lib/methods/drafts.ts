@@ -1,6 +1,7 @@
 import { range } from "@/lib/stats/arrays";
 import { withDealtCodes } from "@/lib/study/codes";
 import type { CommonStudy, Sample } from "@/lib/study/shapes";
+import { HOME_TABLET } from "@/lib/study/shares";
 import { asStudy, methodOf, type MethodId, type Study } from "./table";
 
 // What a setup form starts from and works on. None of it is stored until lifecycle.ts takes it.
@@ -28,6 +29,9 @@ function fresh({ id, seed, now }: Origin, method: MethodId, samples: readonly Sa
     closedAt: null,
     samples: withDealtCodes(samples, methodOf(method).codesPerSample, seed),
     trays: [],
+    tablet: HOME_TABLET,
+    shares: [],
+    deletedResponses: [],
     createdAt: now,
     updatedAt: now,
   };

@@ -1,7 +1,8 @@
 import equal from "fast-deep-equal";
 import { isWholeWithin } from "@/lib/study/limits";
 import type { Cup, Tray } from "@/lib/study/shapes";
-import { codesInOrder, plannedTrays } from "@/lib/study/trays";
+import { HOME_TABLET, isPart, sharesInForce } from "@/lib/study/shares";
+import { codesInOrder, findTray, plannedTrays } from "@/lib/study/trays";
 import { responseFits } from "./responses";
 import { methodOf, type Study, type StudyRecord } from "./table";
 
@@ -42,10 +43,24 @@ function traysAreSound(study: Study): boolean {
   );
 }
 
+function sharesAreSound(study: Study): boolean {
+  const inForce = sharesInForce(study);
+  const numbers = inForce.flatMap(({ trays }) => trays);
+  return (
+    new Set(numbers).size === numbers.length &&
+    study.shares.every(
+      ({ tablet, trays }) =>
+        tablet > HOME_TABLET && trays.every((number) => findTray(study, number)),
+    ) &&
+    (!isPart(study) ||
+      inForce.some(({ tablet, trays }) => tablet === study.tablet && trays.length > 0))
+  );
+}
+
 /** What is wrong with a well-shaped record from outside, if anything. */
 export function recordFault(record: StudyRecord): "design" | "answers" | null {
   const { study, sessions, responses } = record;
-  if (!traysAreSound(study)) return "design";
+  if (!traysAreSound(study) || !sharesAreSound(study)) return "design";
   const sessionIds = new Set(sessions.map(({ id }) => id));
   const fits =
     sessionIds.size === sessions.length &&

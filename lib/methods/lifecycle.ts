@@ -1,13 +1,15 @@
 import { MAX_TRAYS } from "@/lib/study/limits";
 import type { CommonResponse, Desk, Session, StudyState } from "@/lib/study/shapes";
+import { servesTray } from "@/lib/study/shares";
 import { plannedTrays } from "@/lib/study/trays";
+import { editedHere } from "./edits";
 import { studyProblems } from "./readiness";
 import { buildResponse, responseFits, type SheetEntry } from "./responses";
 import { asStudy, methodOf, type Study, type StudyRecord } from "./table";
 import { changesTrays, withTrays } from "./tray-plan";
 
-// Everything that can happen to a study. Each function gives the record as it is to be stored,
-// with whatever it did not touch left as the same object, or throws where the change is not allowed.
+// What can happen to a study; ballots, shares and merges build on these steps. Each gives the record
+// as it is to be stored, with what it did not touch left as it was, or throws where that is not allowed.
 
 const EMPTY_DESK: Desk = { tray: null, label: null };
 
@@ -16,7 +18,7 @@ export type ResponseChanges = Partial<
   Pick<CommonResponse, "panelistLabel" | "comment" | "excluded" | "excludeReason">
 >;
 
-function insist(allowed: boolean, rule: string): asserts allowed {
+export function insist(allowed: boolean, rule: string): asserts allowed {
   if (!allowed) throw new Error(`Refused: ${rule}`);
 }
 
@@ -32,7 +34,7 @@ function stateOf({ study, sessions }: StudyRecord): StudyState {
   return sessions.length > 0 ? "running" : "ready";
 }
 
-function restated(record: StudyRecord): StudyRecord {
+export function restated(record: StudyRecord): StudyRecord {
   const state = stateOf(record);
   return state === record.study.state ? record : { ...record, study: { ...record.study, state } };
 }
@@ -42,8 +44,8 @@ export function takesAnswers({ state }: Study): boolean {
 }
 
 /** Whether all that gives the responses their meaning is past changing. */
-export function isDesignLocked({ responses }: StudyRecord): boolean {
-  return responses.length > 0;
+export function isDesignLocked({ study, responses }: StudyRecord): boolean {
+  return responses.length > 0 || study.shares.length > 0;
 }
 
 function trimmed(study: Study): Study {
@@ -54,17 +56,22 @@ function trimmed(study: Study): Study {
 function withOpenFields({ study, responses }: StudyRecord, form: Study): Study {
   const { name, targetPanelists, note, remarks } = form;
   const edited = { ...study, name, targetPanelists, note, remarks };
-  const count = Math.max(plannedTrays(edited), ...responses.map(({ tray }) => tray));
+  const count = Math.max(
+    plannedTrays(edited),
+    ...responses.map(({ tray }) => tray),
+    ...study.shares.flatMap(({ trays }) => trays),
+  );
   return withTrays({ ...edited, trays: study.trays.slice(0, count) }, count);
 }
 
-function redesigned({ id, createdAt, closedAt }: Study, form: Study): Study {
+function redesigned({ id, createdAt, closedAt, deletedResponses }: Study, form: Study): Study {
   const study = asStudy({
     ...form,
     ...methodOf(form.method).deriveSamples?.(form),
     id,
     createdAt,
     closedAt,
+    deletedResponses,
     firstTarget: form.targetPanelists,
   });
   return studyProblems(study, false).length > 0 ? study : withTrays(study, plannedTrays(study));
@@ -128,6 +135,7 @@ export function withDesk(record: StudyRecord, start: SessionStart, changes: Part
 export function withSheetOpened(record: StudyRecord, start: SessionStart, tray: number) {
   const { study } = record;
   insist(tray >= 1 && tray <= Math.min(study.trays.length + 1, MAX_TRAYS), "no such tray");
+  insist(servesTray(study, tray), "another tablet's tray");
   return inSession({ ...record, study: withTrays(study, tray) }, start, ({ openedTrays }) => ({
     openedTrays: [...openedTrays.filter((other) => other !== tray), tray],
   }));
@@ -147,8 +155,11 @@ export function withAnswer(
   entry: Omit<SheetEntry, "sessionId">,
 ): StudyRecord {
   const { study, responses } = record;
-  const response = buildResponse(study, { ...entry, sessionId: start.id });
-  const firstTarget = responses.length === 0 ? study.targetPanelists : study.firstTarget;
+  insist(servesTray(study, entry.tray), "another tablet's tray");
+  const built = buildResponse(study, { ...entry, sessionId: start.id });
+  const before = responses.find(({ id }) => id === entry.id);
+  const response = before ? editedHere(before, built) : built;
+  const firstTarget = isDesignLocked(record) ? study.firstTarget : study.targetPanelists;
   return inSession(
     { ...record, study: { ...study, firstTarget }, responses: upserted(responses, response) },
     start,
@@ -163,11 +174,16 @@ export function withResponseChanged(
 ): StudyRecord {
   const before = record.responses.find((response) => response.id === id);
   insist(before !== undefined, "no such response");
-  const response = { ...before, ...changes };
+  const response = editedHere(before, { ...before, ...changes });
   insist(responseFits(record.study, response), "a response past a limit");
   return { ...record, responses: upserted(record.responses, response) };
 }
 
 export function withoutResponse(record: StudyRecord, id: string): StudyRecord {
-  return { ...record, responses: record.responses.filter((response) => response.id !== id) };
+  const { study, responses } = record;
+  return {
+    ...record,
+    study: { ...study, deletedResponses: [...study.deletedResponses, id] },
+    responses: responses.filter((response) => response.id !== id),
+  };
 }

@@ -41,6 +41,7 @@ export function buildResponse(study: Study, { marks, ...entry }: SheetEntry): Pa
     comment: entry.comment.trim(),
     excluded: false,
     excludeReason: "",
+    edits: {},
   };
   const pageSizes = marks.map((page) => page.length);
   if (

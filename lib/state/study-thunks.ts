@@ -59,7 +59,8 @@ export const changeStudy = (
       if (!before) throw new Error("The study is gone");
       const after = change(before, services.device.now());
       await services.studies.save(after, before);
-      if (after.responses.length < before.responses.length) eraseExports(services);
+      if (after.study.deletedResponses.length > before.study.deletedResponses.length)
+        eraseExports(services);
       dispatch(studyChanged(after));
     }),
   );

@@ -70,6 +70,12 @@ describe.each([
     expect(await stored.studies.load(study.id)).toEqual(changed);
   });
 
+  test("give responses back in the order of the last save", async () => {
+    const reordered = { ...record, responses: [2, 0, 1].map((index) => responses[index]) };
+    await stored.studies.save(reordered, record);
+    expect(await stored.studies.load(study.id)).toEqual(reordered);
+  });
+
   test("follow a change of method", async () => {
     const [before, after] = ["sd", "qda"].map((method) => unanswered(method, { id: "changing" }));
     await stored.studies.save(before);

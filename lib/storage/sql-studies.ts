@@ -9,7 +9,7 @@ import {
   type StudyRecord,
 } from "@/lib/methods/table";
 import { sessionShape } from "@/lib/study/shapes";
-import { plannedTrays } from "@/lib/study/trays";
+import { expectedAnswers } from "@/lib/study/trays";
 import type { Database } from "./database";
 import type { Repositories, StudySummary } from "./repositories";
 import { bodiesOf, insertRows, type SqlConnection } from "./sql-connection";
@@ -31,7 +31,7 @@ function putStudy(sql: SqlConnection, study: Study) {
       study.name,
       study.method,
       study.state,
-      plannedTrays(study),
+      expectedAnswers(study),
       study.samples.map(({ label }) => label).join("\n"),
       study.createdAt,
       JSON.stringify(withoutTrays(study)),
@@ -39,11 +39,40 @@ function putStudy(sql: SqlConnection, study: Study) {
   );
 }
 
-function differences<Row extends { id: string }>(rows: Row[], earlier: Row[] = []) {
-  const unmatched = new Map(earlier.map((row) => [row.id, row]));
-  const changed = rows.filter((row) => !equal(row, unmatched.get(row.id)));
-  for (const { id } of rows) unmatched.delete(id);
-  return { changed, removed: [...unmatched.keys()] };
+function changedRows<Row extends { id: string }>(rows: Row[], earlier: Row[] = []): Row[] {
+  const stored = new Map(earlier.map((row) => [row.id, row]));
+  return rows.filter((row) => !equal(row, stored.get(row.id)));
+}
+
+async function putResponses(
+  sql: SqlConnection,
+  studyId: string,
+  responses: PanelResponse[],
+  earlier: PanelResponse[] = [],
+) {
+  // Rows are read back in the order of their insertion, so any that is out of place is inserted anew.
+  const [inPlace, gone]: PanelResponse[][] = [[], []];
+  for (const row of earlier)
+    (row.id === responses.at(inPlace.length)?.id ? inPlace : gone).push(row);
+  if (gone.length > 0) {
+    await sql.runAsync(
+      "DELETE FROM responses WHERE study_id = ? AND id IN (SELECT value FROM json_each(?))",
+      [studyId, JSON.stringify(gone.map(({ id }) => id))],
+    );
+  }
+  await insertRows(
+    sql,
+    changedRows(responses, inPlace).map((row) => [
+      studyId,
+      row.id,
+      row.sessionId,
+      Number(row.excluded),
+      JSON.stringify(row),
+    ]),
+    (values) =>
+      `INSERT INTO responses (study_id, id, session_id, excluded, body) VALUES ${values}
+       ON CONFLICT (study_id, id) DO UPDATE SET excluded = excluded.excluded, body = excluded.body`,
+  );
 }
 
 /** Writes only the rows that differ from `before`. Sessions are never removed. */
@@ -59,7 +88,7 @@ async function putRecord(sql: SqlConnection, record: StudyRecord, before?: Study
   }
   await insertRows(
     sql,
-    differences(record.sessions, before?.sessions).changed.map((session) => [
+    changedRows(record.sessions, before?.sessions).map((session) => [
       study.id,
       session.id,
       JSON.stringify(session),
@@ -68,22 +97,7 @@ async function putRecord(sql: SqlConnection, record: StudyRecord, before?: Study
       `INSERT INTO sessions (study_id, id, body) VALUES ${values}
        ON CONFLICT (study_id, id) DO UPDATE SET body = excluded.body`,
   );
-  const { changed, removed } = differences(record.responses, before?.responses);
-  await insertRows(
-    sql,
-    changed.map((row) => [
-      study.id,
-      row.id,
-      row.sessionId,
-      Number(row.excluded),
-      JSON.stringify(row),
-    ]),
-    (values) =>
-      `INSERT INTO responses (study_id, id, session_id, excluded, body) VALUES ${values}
-       ON CONFLICT (study_id, id) DO UPDATE SET excluded = excluded.excluded, body = excluded.body`,
-  );
-  for (const id of removed)
-    await sql.runAsync("DELETE FROM responses WHERE study_id = ? AND id = ?", [study.id, id]);
+  await putResponses(sql, study.id, record.responses, before?.responses);
 }
 
 export function parseResponses(method: MethodId, bodies: readonly string[]): PanelResponse[] {

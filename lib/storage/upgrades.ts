@@ -21,6 +21,9 @@ export function toVersion2({ study, sessions, responses }: RawRecord): RawRecord
       firstTarget: study.targetPanelists,
       rounds: 1,
       remarks: "",
+      tablet: 1,
+      shares: [],
+      deletedResponses: [],
     },
     sessions: sessions.map(({ lastTray, ...session }) => ({
       ...session,
@@ -30,7 +33,11 @@ export function toVersion2({ study, sessions, responses }: RawRecord): RawRecord
       ],
       desk: { tray: null, label: null },
     })),
-    responses: responses.map((response) => ({ ...response, source: "tablet" })),
+    responses: responses.map((response) => ({
+      ...response,
+      source: "tablet",
+      edits: response.excluded ? { exclusion: { count: 1, here: true } } : {},
+    })),
   };
 }
 

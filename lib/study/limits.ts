@@ -9,6 +9,7 @@ export const REMARK_LENGTH = 500;
 export const MAX_TRAYS = 250;
 export const PANELISTS: Bounds = { min: 1, max: 200 };
 export const ROUNDS: Bounds = { min: 1, max: 10 };
+export const TABLETS: Bounds = { min: 2, max: 10 };
 export const SEEDS: Bounds = { min: 0, max: 999_999_999 };
 export const ALPHAS = [0.05, 0.01] as const;
 

@@ -4,12 +4,11 @@ const by = (...labels) =>
   labels.map((label) => ({ panelistLabel: label.replace("!", ""), excluded: label.endsWith("!") }));
 
 test("the suggested label counts people, and is nobody's yet", () => {
-  expect([by(), by("P01", "P01", "佐藤"), by("ｐ ０２"), by("P01!")].map(unusedLabel)).toEqual([
-    "P01",
-    "P03",
-    "P03",
-    "P02",
-  ]);
+  expect(
+    [by(), by("P01", "P01", "佐藤"), by("ｐ ０２"), by("P01!")].map((responses) =>
+      unusedLabel(responses, 1),
+    ),
+  ).toEqual(["P01", "P03", "P03", "P02"]);
 });
 
 test("an excluded answer leaves its person a round", () => {

@@ -1,6 +1,7 @@
 import { LABEL_LENGTH } from "./limits";
 import { groupByPerson, personKey } from "./people";
 import type { CommonResponse } from "./shapes";
+import { HOME_TABLET } from "./shares";
 import { withSuffix } from "./typed-text";
 
 type Labelled = Pick<CommonResponse, "panelistLabel" | "excluded">;
@@ -31,9 +32,21 @@ function firstUnused(
   return labelOf(number);
 }
 
-export function unusedLabel(responses: readonly Labelled[]): string {
+const prefixOf = (tablet: number) => (tablet === HOME_TABLET ? "P" : `${tablet}-P`);
+
+/** `P07`, or `2-P07` on the second of several tablets. */
+export function unusedLabel(responses: readonly Labelled[], tablet: number): string {
   const from = peopleIn(responses).length + 1;
-  return firstUnused(responses, from, (number) => `P${String(number).padStart(2, "0")}`);
+  return firstUnused(
+    responses,
+    from,
+    (number) => prefixOf(tablet) + String(number).padStart(2, "0"),
+  );
+}
+
+/** Whether that tablet could have suggested it, so that it need not mean the same person on another. */
+export function isSuggestedOn(tablet: number, label: string): boolean {
+  return new RegExp(`^${prefixOf(tablet)}\\d{2,3}$`, "i").test(personKey(label));
 }
 
 /** `佐藤(2)`, for somebody else of the same name. */

@@ -36,6 +36,16 @@ const trayShape = z.object({
   pairs: z.array(z.tuple([indexShape, indexShape])),
 });
 
+/** Trays handed to another tablet. One that was taken back stays listed, as its answers may yet arrive. */
+const shareShape = z.object({
+  tablet: indexShape,
+  trays: z.array(indexShape),
+  takenBack: z.boolean(),
+});
+
+/** How often a side of a response was changed, and whether on this tablet. A merge goes by these. */
+const editShape = z.optional(z.object({ count: indexShape, here: z.boolean() }));
+
 export const commonStudyShape = z.object({
   id: idShape,
   name: z.string(),
@@ -56,6 +66,11 @@ export const commonStudyShape = z.object({
   remarks: z.string(),
   samples: z.array(sampleShape),
   trays: z.array(trayShape),
+  /** 1 where the study is whole; any other number holds only that tablet's share. */
+  tablet: indexShape,
+  shares: z.array(shareShape),
+  /** Ids alone, so that no file can bring a deleted response back. */
+  deletedResponses: z.array(idShape),
   createdAt: timeShape,
   updatedAt: timeShape,
 });
@@ -83,12 +98,14 @@ export const commonResponseShape = z.object({
   excluded: z.boolean(),
   excludeReason: z.string(),
   submittedAt: timeShape,
+  edits: z.object({ label: editShape, exclusion: editShape, content: editShape }),
 });
 
 export type Sample = z.infer<typeof sampleShape>;
 export type Tray = z.infer<typeof trayShape>;
 export type Cup = Tray["cups"][number];
 export type Session = z.infer<typeof sessionShape>;
+export type Share = z.infer<typeof shareShape>;
 export type Desk = Session["desk"];
 export type CommonStudy = z.infer<typeof commonStudyShape>;
 export type CommonResponse = z.infer<typeof commonResponseShape>;

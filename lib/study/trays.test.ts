@@ -4,11 +4,13 @@ import { forAll } from "@/test/support/properties";
 import { offeredTray, trayStatuses } from "./trays";
 
 const statuses = (letters) =>
-  [...letters].map((letter) => ({ f: "free", s: "served", r: "excluded", o: "opened" })[letter]);
+  [...letters].map(
+    (letter) => ({ f: "free", s: "served", r: "excluded", o: "opened", e: "elsewhere" })[letter],
+  );
 
 const statusesOf = (count, responses, openedTrays = []) =>
   trayStatuses({
-    study: { trays: range(count).map((index) => ({ number: index + 1 })) },
+    study: { trays: range(count).map((index) => ({ number: index + 1 })), tablet: 1, shares: [] },
     sessions: [{ openedTrays }],
     responses,
   });
@@ -21,6 +23,8 @@ test.each([
   ["srss", 4, 4, 2, "one to pour again before a new one"],
   ["ssss", 4, 4, 5, "a new one once all are served"],
   ["sssso", 4, 5, 5, "an abandoned extra one before another"],
+  ["sefe", 4, 0, 3, "none of another tablet's"],
+  ["ssee", 4, 2, null, "no new one while another tablet has some"],
   ["s".repeat(250), 200, 250, null, "none at the limit"],
 ])("%s with target %d after tray %d offers %s: %s", (letters, target, lastShown, offered) =>
   expect(offeredTray(statuses(letters), target, lastShown)).toBe(offered),

@@ -1,18 +1,31 @@
 import { sum } from "@/lib/stats/arrays";
 import { MAX_TRAYS } from "./limits";
 import type { CommonResponse, CommonStudy, Cup, Session, Tray } from "./shapes";
+import { isPart, servesTray, type Sharing } from "./shares";
 
-/** `opened`: its sheet was shown, but it has no response. `excluded`: it has only excluded ones. */
-export type TrayStatus = "free" | "opened" | "excluded" | "served";
+/**
+ * `opened`: its sheet was shown, but it has no response. `excluded`: it has only excluded ones.
+ * `elsewhere`: another tablet is to serve it.
+ */
+export type TrayStatus = "free" | "opened" | "excluded" | "elsewhere" | "served";
 
 interface TrayHistory {
-  study: Pick<CommonStudy, "trays">;
+  study: Pick<CommonStudy, "trays"> & Sharing;
   sessions: readonly Pick<Session, "openedTrays">[];
   responses: readonly Pick<CommonResponse, "tray" | "excluded">[];
 }
 
 export function plannedTrays(study: Pick<CommonStudy, "targetPanelists" | "rounds">): number {
   return study.targetPanelists * study.rounds;
+}
+
+/** What this tablet's progress is counted against: the whole plan, or a part's own trays. */
+export function expectedAnswers(study: CommonStudy): number {
+  return isPart(study) ? ownTrays(study).length : plannedTrays(study);
+}
+
+export function ownTrays(study: CommonStudy): Tray[] {
+  return study.trays.filter(({ number }) => servesTray(study, number));
 }
 
 export function findTray({ trays }: Pick<CommonStudy, "trays">, number: number): Tray | undefined {
@@ -39,7 +52,9 @@ export function trayStatuses({ study, sessions, responses }: TrayHistory): TrayS
   const answered = new Set(responses.map(({ tray }) => tray));
   const counted = new Set(responses.flatMap(({ tray, excluded }) => (excluded ? [] : [tray])));
   return study.trays.map(({ number }) => {
-    if (answered.has(number)) return counted.has(number) ? "served" : "excluded";
+    if (counted.has(number)) return "served";
+    if (!servesTray(study, number)) return "elsewhere";
+    if (answered.has(number)) return "excluded";
     return opened.has(number) ? "opened" : "free";
   });
 }
@@ -49,13 +64,14 @@ export function needsPouringAgain(status: TrayStatus | undefined) {
   return status === "opened" || status === "excluded";
 }
 
-/** The tray whose sheet was opened last, or 0. */
-export function lastOpenedTray(sessions: TrayHistory["sessions"]): number {
-  return sessions.flatMap(({ openedTrays }) => openedTrays).at(-1) ?? 0;
+/** The tray of this tablet's whose sheet was opened last, or 0. */
+export function lastOpenedTray({ study, sessions }: Omit<TrayHistory, "responses">): number {
+  const opened = sessions.flatMap(({ openedTrays }) => openedTrays);
+  return opened.filter((number) => servesTray(study, number)).at(-1) ?? 0;
 }
 
 /**
- * The number of the tray to offer next, or null at the limit. Gaps within the plan are
+ * The number of the tray to offer next, or null where there is none. Gaps within the plan are
  * filled before any tray is added, so that the orders stay balanced despite drop-outs.
  */
 export function offeredTray(
@@ -69,8 +85,16 @@ export function offeredTray(
     const gaps = numbers.filter((number) => number <= planned);
     if (gaps.length > 0) return gaps.find((number) => number > lastOpened) ?? gaps[0];
   }
-  const added = statuses.length < MAX_TRAYS ? statuses.length + 1 : null;
+  const mayAdd = statuses.length < MAX_TRAYS && !statuses.includes("elsewhere");
+  const added = mayAdd ? statuses.length + 1 : null;
   return numbersOf("free", "opened", "excluded").at(0) ?? added;
+}
+
+/** The trays that have more than one counted response. */
+export function doubledTrays(responses: TrayHistory["responses"]): number[] {
+  const counted = responses.flatMap(({ tray, excluded }) => (excluded ? [] : [tray]));
+  const repeats = counted.filter((tray, index) => counted.indexOf(tray) < index);
+  return [...new Set(repeats)].sort((a, b) => a - b);
 }
 
 export interface PourCount {

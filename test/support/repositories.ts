@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DEFAULT_SETTINGS } from "@/lib/storage/repositories";
 import { openRepositories } from "@/lib/storage/sql-repositories";
-import { plannedTrays } from "@/lib/study/trays";
+import { expectedAnswers } from "@/lib/study/trays";
 import { openSqlJs } from "./sql-js";
 
 const copy = (value) => JSON.parse(JSON.stringify(value));
@@ -48,7 +48,7 @@ export async function memoryRepositories() {
             state: study.state,
             createdAt: study.createdAt,
             sampleLabels: study.samples.map(({ label }) => label).join("\n"),
-            planned: plannedTrays(study),
+            planned: expectedAnswers(study),
             counted: responses.filter(({ excluded }) => !excluded).length,
           })),
       load: async (id) => copy(records.get(id) ?? null),

@@ -13,7 +13,8 @@ import { LABEL_LENGTH, MAX_TRAYS } from "@/lib/study/limits";
 import { countedFor } from "@/lib/study/panelist-labels";
 import { personKey } from "@/lib/study/people";
 import { lengthFault } from "@/lib/study/problems";
-import { lastOpenedTray, offeredTray, plannedTrays } from "@/lib/study/trays";
+import { sharesInForce } from "@/lib/study/shares";
+import { expectedAnswers, lastOpenedTray, offeredTray, plannedTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
@@ -36,13 +37,14 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const landscape = useLandscape();
-  const { study, sessions, responses } = record;
+  const { study, responses } = record;
   const desk = deskOf(record, sessionId);
-  const planned = plannedTrays(study);
+  const planned = expectedAnswers(study);
   const people = useMemo(() => nextPeople(record), [record]);
   // Fixed on arrival: opening a sheet moves the last tray on, and the offer must not move with it.
-  const [lastOpened] = useState(lastOpenedTray(sessions));
-  const tray = desk.tray ?? offeredTray(selectTrayStatuses(record), planned, lastOpened);
+  const [lastOpened] = useState(() => lastOpenedTray(record));
+  const tray =
+    desk.tray ?? offeredTray(selectTrayStatuses(record), plannedTrays(study), lastOpened);
   // Held here as well as stored, so that a sheet opens with the last letter typed.
   const [label, setLabel] = useState(desk.label ?? people.suggested);
   const [asking, setAsking] = useState(false);
@@ -50,6 +52,7 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
   const unnamed = study.rounds > 1 && personKey(label) === "";
   const counted = countedIn(record);
   const reached = counted >= planned;
+  const done = reached || tray === null;
 
   function changeLabel(text: string) {
     onActivity();
@@ -70,14 +73,14 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
       footer={
         <View style={landscape ? styles.buttonRow : styles.buttons}>
           <Button
-            large={!reached}
-            look={reached ? "outlined" : "main"}
+            large={!done}
+            look={done ? "outlined" : "main"}
             label={t("panel.next")}
             disabled={tray === null || tooLong !== undefined || unnamed}
             onPress={begin}
             style={landscape && styles.main}
           />
-          <EndButton main={reached} style={landscape && layout.fill} />
+          <EndButton main={done} style={landscape && layout.fill} />
         </View>
       }
     >
@@ -90,7 +93,14 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
       <View style={[layout.stack, landscape && styles.columns]}>
         <View style={landscape && layout.fill}>
           {tray === null ? (
-            <Callout text={t("panel.noTrayLeft", { max: MAX_TRAYS })} />
+            <Callout
+              tone="accent"
+              text={
+                sharesInForce(study).length > 0
+                  ? t("tablets.shareDone")
+                  : t("panel.noTrayLeft", { max: MAX_TRAYS })
+              }
+            />
           ) : (
             <NextTray
               record={record}

@@ -22,23 +22,26 @@ function TrayCell({ number, status, chosen, onPress }: CellProps) {
   const palette = usePalette();
   const view = useRef<View>(null);
   const reveal = useReveal();
-  const [served, repour] = [status === "served", needsPouringAgain(status)];
-  const fill = chosen ? "accent" : served ? "inactive" : repour ? "cautionWash" : "surface";
-  const ink = chosen ? "onAccent" : served ? "softInk" : "ink";
+  const [taken, repour] = [
+    status === "served" || status === "elsewhere",
+    needsPouringAgain(status),
+  ];
+  const fill = chosen ? "accent" : taken ? "inactive" : repour ? "cautionWash" : "surface";
+  const ink = chosen ? "onAccent" : taken ? "softInk" : "ink";
   return (
     <View ref={view} onLayout={chosen ? () => reveal(view.current) : undefined}>
       <Tappable
         role="radio"
         aria-label={t(repour ? "panel.trayToRepour" : "panel.tray", { n: number })}
         aria-checked={chosen}
-        disabled={served}
+        disabled={taken}
         onPress={onPress}
         style={[
           styles.cell,
-          { backgroundColor: palette[fill], borderColor: palette[served ? fill : "outline"] },
+          { backgroundColor: palette[fill], borderColor: palette[taken ? fill : "outline"] },
         ]}
       >
-        <AppText bold={!served} colour={ink}>
+        <AppText bold={!taken} colour={ink}>
           {number}
         </AppText>
         {repour && <Icon name="refresh" size={16} colour={ink} />}

@@ -1,0 +1,154 @@
+import equal from "fast-deep-equal";
+import { isSuggestedOn } from "@/lib/study/panelist-labels";
+import { groupByPerson, personKey } from "@/lib/study/people";
+import { seededDraw } from "@/lib/study/random";
+import { HOME_TABLET, isPart } from "@/lib/study/shares";
+import { doubledTrays } from "@/lib/study/trays";
+import { editedElsewhere, reconciled, wasEditedHere } from "./edits";
+import { insist, isDesignLocked, restated, takesAnswers } from "./lifecycle";
+import type { PanelResponse, Study, StudyRecord } from "./table";
+import { withTrays } from "./tray-plan";
+
+const TAG_LENGTH = 4;
+
+/** The id that a study shares with its restored copies. */
+export function familyOf(id: string): string {
+  return id.split("~")[0];
+}
+
+/** Whether an answer to one means the same in the other. */
+export function sameDesign(ours: Study, theirs: Study): boolean {
+  const shared = Math.min(ours.trays.length, theirs.trays.length);
+  const designOf = ({ method, samples, config, alpha, orderMode, seed, rounds, trays }: Study) => [
+    method,
+    samples,
+    config,
+    alpha,
+    orderMode,
+    seed,
+    rounds,
+    trays.slice(0, shared),
+  ];
+  return shared > 0 && equal(designOf(ours), designOf(theirs));
+}
+
+const byId = (responses: readonly PanelResponse[]) =>
+  new Map(responses.map((response) => [response.id, response]));
+const labelOf = ({ panelistLabel }: PanelResponse) => panelistLabel;
+
+/** Whether a label that the file's tablet suggested may be somebody else's here. */
+function mayBeAnother(label: string, ours: StudyRecord, { tablet }: Study): boolean {
+  if (!isSuggestedOn(tablet, label)) return false;
+  // Every whole copy of a study suggests P01. A share's labels repeat only if two tablets opened its file.
+  if (tablet === HOME_TABLET) return true;
+  const trays = ours.study.shares.find((share) => share.tablet === tablet)?.trays ?? [];
+  return ours.responses.some(
+    ({ tray, panelistLabel }) =>
+      trays.includes(tray) && personKey(panelistLabel) === personKey(label),
+  );
+}
+
+/** The file's responses as this tablet would hold them, each person under the label that they have or get here. */
+function arriving(ours: StudyRecord, theirs: StudyRecord): PanelResponse[] {
+  const known = byId(ours.responses);
+  return groupByPerson(theirs.responses, labelOf).flatMap((own) => {
+    const [{ id, panelistLabel: label }] = own;
+    const labelHere = own
+      .map((response) => (response.edits.label ? undefined : known.get(response.id)))
+      .find((present) => present && !present.edits.label)?.panelistLabel;
+    const tag = seededDraw(
+      0,
+      id,
+    )(36 ** TAG_LENGTH)
+      .toString(36)
+      .padStart(TAG_LENGTH, "0");
+    const apart = mayBeAnother(label, ours, theirs.study) ? `${label}-${tag}` : label;
+    const chosen = labelHere ?? apart;
+    return own.map((response) => ({
+      ...editedElsewhere(response),
+      studyId: ours.study.id,
+      ...(personKey(chosen) !== personKey(label) && { panelistLabel: chosen }),
+    }));
+  });
+}
+
+const inOrderGiven = (a: PanelResponse, b: PanelResponse) =>
+  Date.parse(a.submittedAt) - Date.parse(b.submittedAt) ||
+  a.tray - b.tray ||
+  (a.id < b.id ? -1 : 1);
+
+/** Adds another copy's answers. Doing it again, or with an older copy, changes nothing. */
+export function withMerged(ours: StudyRecord, theirs: StudyRecord): StudyRecord {
+  const { study } = ours;
+  insist(takesAnswers(study) && !isPart(study), "the study takes no answers");
+  insist(
+    familyOf(study.id) === familyOf(theirs.study.id) && sameDesign(study, theirs.study),
+    "another study",
+  );
+
+  const held = byId(ours.responses);
+  const deleted = new Set(study.deletedResponses);
+  for (const id of theirs.study.deletedResponses) {
+    const response = held.get(id);
+    if (response && wasEditedHere(response)) continue;
+    deleted.add(id);
+    held.delete(id);
+  }
+  for (const response of arriving({ ...ours, responses: [...held.values()] }, theirs)) {
+    const present = held.get(response.id);
+    if (!deleted.has(response.id))
+      held.set(response.id, present ? reconciled(present, response) : response);
+  }
+
+  const merged = [...held.values()];
+  const responses = equal(merged, ours.responses) ? ours.responses : merged.sort(inOrderGiven);
+  const sessions = theirs.sessions
+    .filter(({ id }) => !ours.sessions.some((session) => session.id === id))
+    .map((session) => ({ ...session, studyId: study.id }));
+  return restated({
+    study: {
+      ...withTrays(study, Math.max(0, ...responses.map(({ tray }) => tray))),
+      firstTarget:
+        isDesignLocked(ours) || !isDesignLocked(theirs)
+          ? study.firstTarget
+          : theirs.study.firstTarget,
+      deletedResponses: [...deleted],
+    },
+    sessions: [...ours.sessions, ...sessions],
+    responses,
+  });
+}
+
+/** What a merge would do, for the leader to see first. */
+export function mergePreview(ours: StudyRecord, copies: readonly StudyRecord[]) {
+  const { responses } = copies.reduce(withMerged, ours);
+  const [before, after] = [byId(ours.responses), byId(responses)];
+  const offered = byId(copies.flatMap((copy) => copy.responses));
+  const added = responses.filter(({ id }) => !before.has(id));
+  // Somebody whose earlier answers came from the same file is no news.
+  const namesHere = new Set(
+    ours.responses
+      .filter(({ id }) => !offered.has(id))
+      .map(labelOf)
+      .map(personKey),
+  );
+  const newPeople = groupByPerson(added, labelOf).map(([first]) => first);
+  return {
+    added: added.length,
+    addedExcluded: added.filter(({ excluded }) => excluded).length,
+    changed: responses.filter(
+      (response) => before.has(response.id) && before.get(response.id) !== response,
+    ).length,
+    removed: ours.responses.filter(({ id }) => !after.has(id)).length,
+    keptOut: [...offered.keys()].filter((id) => !after.has(id)).length,
+    samePeople: newPeople
+      .map(labelOf)
+      .filter((label) => label !== "" && namesHere.has(personKey(label))),
+    relabelled: newPeople
+      .filter(({ id, panelistLabel }) => offered.get(id)?.panelistLabel !== panelistLabel)
+      .map(labelOf),
+    doubledTrays: doubledTrays(responses),
+  };
+}
+
+export type MergePreview = ReturnType<typeof mergePreview>;
