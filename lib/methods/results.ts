@@ -82,7 +82,7 @@ export function reportOf(
   const method = methodOf(study.method);
   const turnout = turnoutOf(study, responses);
   const { counted, people, words } = turnout;
-  const pools = method.takesRounds === true || "poolsSheets" in method;
+  const pools = method.poolsSheets === true;
   const n = pools ? counted.length : people;
   const isEnough = n >= method.minimumResponses;
   const report = isEnough

@@ -73,6 +73,7 @@ test.each([
   ["paired_comparison", false],
   ["sd", false],
   ["qda", false],
+  ["matching", true],
   ["conjoint", true],
   ["triangle", true],
 ])("three %s sheets from one person are enough: %s", (method, isEnough) => {

@@ -36,6 +36,7 @@ export function discrimination(
     sampleCount: { min: 2, max: 2 },
     codesPerSample: task.codesPerSample,
     minimumResponses: 2,
+    poolsSheets: true,
     takesRounds: true,
 
     check: (config) => task.check?.(config) ?? [],
