@@ -4,6 +4,7 @@ import { PD_CHOICES, type DiscriminationConfig } from "@/lib/methods/discriminat
 import { codingOf } from "@/lib/methods/discrimination/deal";
 import type { Task } from "@/lib/methods/discrimination/tasks";
 import { sampleLetter } from "@/lib/study/samples";
+import { trimmed } from "@/lib/study/typed-text";
 import { TextField } from "../../form/entry";
 import { ReadOnlyContext } from "../../form/form-context";
 import { OptionField } from "../../form/option-field";
@@ -16,7 +17,7 @@ function useSampleOptions({ samples }: Props["study"]) {
   const { t } = useTranslation();
   return ([0, 1] as const).map((value) => ({
     value,
-    label: samples[value].label.trim() || t("setup.sample", { letter: sampleLetter(value) }),
+    label: trimmed(samples[value].label) || t("setup.sample", { letter: sampleLetter(value) }),
   }));
 }
 
