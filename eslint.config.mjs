@@ -10,9 +10,10 @@ const LAYERS = [
   "lib/hooks",
   "lib/state",
   "lib/export",
+  "lib/charts",
   "lib/storage",
   "lib/device",
-  ["lib/theme.ts", "lib/i18n.ts", "lib/error-log.ts"],
+  ["lib/theme.ts", "lib/colours.ts", "lib/i18n.ts", "lib/error-log.ts"],
   "lib/methods",
   "lib/study",
   "lib/stats",
@@ -52,6 +53,7 @@ export default defineConfig(
         "error",
         { allowConstantLoopConditions: true },
       ],
+      "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
         {
@@ -70,6 +72,14 @@ export default defineConfig(
     rules: onlyImports(
       "^(?!\\.|@/lib/|@/assets/hints$|zod/mini$|fast-deep-equal$)",
       "Methods and studies know nothing of React, Expo or Japanese.",
+    ),
+  },
+  {
+    files: ["lib/charts/**"],
+    ignores: TESTS,
+    rules: onlyImports(
+      "^(?!\\.$|\\./|@/lib/(study|stats)/)",
+      "Charts know nothing of React, Expo or Japanese.",
     ),
   },
   {

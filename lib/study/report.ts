@@ -47,6 +47,7 @@ export interface Axis {
   max: number;
 }
 
+/** Bars start at the axis's minimum, so the highest value is always the longest. */
 export interface BarChart {
   kind: "bars";
   hint?: HintId;
