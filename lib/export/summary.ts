@@ -5,7 +5,8 @@ import { localTime } from "@/lib/study/figures";
 import { say, type Wording } from "@/lib/study/message";
 import { shownLabel } from "@/lib/study/panelist-labels";
 import type { Chart, Table } from "@/lib/study/report";
-import { asBars, barFigures } from "./bar-figures";
+import { chartFigures } from "./chart-figures";
+import { conductOf, onPaper } from "./conduct";
 import { pourTable } from "./pour-table";
 
 /** A line break in a comment must not pass for a new line of the record. */
@@ -23,13 +24,10 @@ function tableSection({ title, columns, rows }: Table): string[] {
   );
 }
 
-/** A line chart's figures are in the report's table of means already. */
 function chartSection(chart: Chart): string[] {
-  if (chart.kind === "numberLine") return chartSection(asBars(chart));
-  if (chart.kind !== "bars") return [];
   return section(
     chart.title,
-    chart.rows.map(({ label, values }) => entry(label, barFigures(chart, values))),
+    chartFigures(chart).map(({ label, figures }) => entry(label, figures)),
   );
 }
 
@@ -40,8 +38,10 @@ export function summaryText(
   now: string,
 ): string {
   const report = reportOf(study, responses);
-  const times = responses.map((response) => response.submittedAt).sort();
-  const period = { min: localTime(times.at(0) ?? now), max: localTime(times.at(-1) ?? now) };
+  const paperTrays = responses
+    .filter(onPaper)
+    .map(({ tray }) => tray)
+    .sort((a, b) => a - b);
   const exclusions = responses
     .filter((response) => response.excluded)
     .map((response) =>
@@ -64,10 +64,12 @@ export function summaryText(
       ...report.cautions,
     ]),
     ...section(say("detail.design"), [
-      ...designOf(study).map(({ label, value }) => entry(label, value)),
-      entry(say("summary.state"), say(`state.${study.state}`)),
-      ...(times.length > 0 ? [entry(say("summary.period"), say("design.range", period))] : []),
+      ...[...designOf(study), ...conductOf(study, responses)].map(({ label, value }) =>
+        entry(label, value),
+      ),
+      ...(paperTrays.length > 0 ? [entry(say("summary.paperTrays"), paperTrays.join(", "))] : []),
     ]),
+    ...section(say("field.remarks"), study.remarks === "" ? [] : [study.remarks]),
     ...tableSection({ ...pourTable(study), title: say("summary.codeKey") }),
     ...section(
       say("result.figures"),

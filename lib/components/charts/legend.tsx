@@ -1,71 +1,52 @@
-import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Svg from "react-native-svg";
+import { swatchOf } from "@/lib/charts/series";
 import { CORNER, TOUCH_SIZE, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { layout } from "../basics/layout";
 import { Tappable } from "../basics/tappable";
+import { Picture } from "./picture";
 
-export const SWATCH = { width: 40, height: 20 };
+const SWATCH_SIZE = 15;
 
 interface Props {
-  entries: { label: string; swatch: ReactNode }[];
-  /** Given, an entry can be tapped to bring its series forward. */
-  focus?: { index: number | null; onChange: (index: number | null) => void };
+  labels: string[];
+  focus: number | null;
+  onFocus: (series: number | null) => void;
 }
 
-export function Legend({ entries, focus }: Props) {
+/** Names the lines of a chart. An entry can be tapped to bring its line forward. */
+export function Legend({ labels, focus, onFocus }: Props) {
+  const { t } = useTranslation();
   const palette = usePalette();
   return (
-    <View style={styles.legend}>
-      {entries.map(({ label, swatch }, index) => {
-        const content = (
-          <>
-            <Svg {...SWATCH} style={styles.swatch}>
-              {swatch}
-            </Svg>
-            <AppText size="small" style={layout.shrink}>
-              {label}
-            </AppText>
-          </>
-        );
-        if (!focus) {
-          return (
-            <View key={index} style={styles.entry}>
-              {content}
-            </View>
-          );
-        }
-        const focused = focus.index === index;
-        return (
+    <View>
+      <View style={styles.legend}>
+        {labels.map((label, series) => (
           <Tappable
-            key={index}
+            key={series}
             role="checkbox"
-            aria-checked={focused}
-            onPress={() => focus.onChange(focused ? null : index)}
+            aria-checked={focus === series}
+            onPress={() => onFocus(focus === series ? null : series)}
             style={[
+              layout.row,
               styles.entry,
-              styles.tappable,
-              focused && { backgroundColor: palette.accentWash },
+              focus === series && { backgroundColor: palette.accentWash },
             ]}
           >
-            {content}
+            <Picture drawing={swatchOf(series, SWATCH_SIZE)} />
+            <AppText style={layout.shrink}>{label}</AppText>
           </Tappable>
-        );
-      })}
+        ))}
+      </View>
+      <AppText centred size="small" colour="softInk">
+        {t("chart.tapLegend")}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
-  entry: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 8,
-    maxWidth: "100%",
-    paddingHorizontal: 8,
-  },
-  tappable: { minHeight: TOUCH_SIZE, borderRadius: CORNER },
-  swatch: { flexShrink: 0 },
+  legend: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  entry: { maxWidth: "100%", minHeight: TOUCH_SIZE, paddingHorizontal: 8, borderRadius: CORNER },
 });

@@ -1,25 +1,53 @@
-import { asBars } from "@/lib/export/bar-figures";
+import { useMemo, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { drawChart } from "@/lib/charts";
+import { chartAlternative } from "@/lib/export/chart-figures";
 import { phrase } from "@/lib/i18n";
 import type { Chart } from "@/lib/study/report";
 import { Section, Surface } from "../basics/layout";
 import { HintButton } from "../hints/hint-button";
-import { Bars } from "./bars";
-import { Lines } from "./lines";
+import { Legend } from "./legend";
+import { Picture } from "./picture";
 
-export function ReportChart({ chart }: { chart: Chart }) {
+const PADDING = 16;
+/** The top bar, the footer, and a chart's own heading, padding and legend. */
+const HEIGHT_AROUND = 320;
+const TALLEST = 520;
+const TABLET_WIDTH = 500;
+
+/** The width is given and not measured, so that the chart is there in the screen's first frame. */
+export function ReportChart({ chart, width }: { chart: Chart; width: number }) {
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const [focus, setFocus] = useState<number | null>(null);
+  const height = Math.min(TALLEST, windowHeight - HEIGHT_AROUND);
+  const hasLines = chart.kind === "radar" || chart.kind === "profile";
+  // SVG text does not follow the system's text size by itself.
+  const size = fontScale * (width < TABLET_WIDTH ? 14 : hasLines ? 16 : 20);
+  const drawing = useMemo(
+    () => drawChart(chart, { width: width - 2 * PADDING, height, size, words: phrase }),
+    [chart, width, height, size],
+  );
   const title = phrase(chart.title);
   const hint = "hint" in chart ? chart.hint : undefined;
+
   return (
     <Section title={title} beside={hint && <HintButton id={hint} topic={title} />}>
-      <Surface>
-        {chart.kind === "bars" ? (
-          <Bars chart={chart} />
-        ) : chart.kind === "numberLine" ? (
-          <Bars chart={asBars(chart)} />
-        ) : (
-          <Lines chart={chart} />
+      <Surface flush style={styles.chart}>
+        <View accessible role="img" aria-label={chartAlternative(chart)}>
+          <Picture drawing={drawing} focus={focus} />
+        </View>
+        {hasLines && (
+          <Legend
+            labels={chart.series.map(({ label }) => label)}
+            focus={focus}
+            onFocus={setFocus}
+          />
         )}
       </Surface>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { padding: PADDING, gap: 4 },
+});

@@ -4,34 +4,63 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { phrase } from "@/lib/i18n";
 import { selectReport } from "@/lib/state/selectors";
-import type { Table } from "@/lib/study/report";
-import { AppText } from "../basics/app-text";
+import type { Figure, Table } from "@/lib/study/report";
+import { WIDE_WIDTH } from "@/lib/theme";
 import { IconAction } from "../basics/button";
-import { Callout, Tag } from "../basics/callout";
 import { DataTable } from "../basics/data-table";
-import { Divided, layout, Section, Surface } from "../basics/layout";
+import { Divided, layout, Section } from "../basics/layout";
 import { Page } from "../basics/page";
 import { FactRow } from "../basics/rows";
 import { ReportChart } from "../charts/report-chart";
 import { HintButton } from "../hints/hint-button";
 import type { StudyScreenProps } from "../shell/study-route";
+import { Conclusion } from "./conclusion";
+import { ReportBar } from "./report-bar";
 
 const TWO_COLUMN_WIDTH = 1000;
+const PAGE_PADDING = 16;
+const COLUMN_GAP = 16;
 const NO_TABLES: Table[] = [];
+
+function Figures({ figures }: { figures: Figure[] }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("result.figures")}>
+      <Divided>
+        {figures.map(({ label, value, hint }, index) => (
+          <FactRow
+            key={index}
+            label={phrase(label)}
+            value={phrase(value)}
+            beside={<HintButton id={hint} topic={phrase(label)} />}
+          />
+        ))}
+      </Divided>
+    </Section>
+  );
+}
 
 export function ResultsScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const { study } = record;
-  const { verdict, lead, interim, conclusion, cautions, charts, figures, tables } =
-    selectReport(record);
+  const report = selectReport(record);
   // The details are below the fold, so they are drawn after the conclusion has appeared.
-  const laterTables = useDeferredValue(tables, NO_TABLES);
-  const [headline, ...explanation] = conclusion.map(phrase);
-  // A line chart needs the whole width for its labels.
-  const sideBySide =
-    width / fontScale >= TWO_COLUMN_WIDTH && charts.every((chart) => chart.kind === "bars");
-  const column = sideBySide && layout.fill;
+  const laterTables = useDeferredValue(report.tables, NO_TABLES);
+
+  const whole = Math.min(windowWidth, WIDE_WIDTH) - 2 * PAGE_PADDING;
+  const twoColumns = windowWidth / fontScale >= TWO_COLUMN_WIDTH && report.charts.length > 0;
+  const column = twoColumns ? (whole - COLUMN_GAP) / 2 : whole;
+  // A count leads across the whole width. Without one the chart is the news, and moves up beside the verdict.
+  const chartBesideVerdict = twoColumns && !report.lead;
+  const conclusion = (
+    <Conclusion study={study} report={report} width={chartBesideVerdict ? column : whole} />
+  );
+  const charts = report.charts.map((chart, index) => (
+    <ReportChart key={index} chart={chart} width={column} />
+  ));
+  const figures = <Figures figures={report.figures} />;
+  const half = [layout.stack, twoColumns && layout.fill];
 
   return (
     <Page
@@ -51,47 +80,15 @@ export function ResultsScreen({ record }: StudyScreenProps) {
           />
         </>
       }
+      footer={<ReportBar record={record} />}
     >
-      <Surface style={styles.conclusion}>
-        <AppText colour="softInk">{`${study.name}　${t(`method.${study.method}.name`)}`}</AppText>
-        <View style={layout.wrap}>
-          <Tag large tone={verdict.found ? "accent" : "quiet"} text={phrase(verdict.label)} />
-          {interim && <Tag large tone="caution" text={t("results.interim")} />}
+      {!chartBesideVerdict && conclusion}
+      <View style={twoColumns ? styles.columns : layout.stack}>
+        <View style={half}>
+          {chartBesideVerdict ? conclusion : charts}
+          {chartBesideVerdict && figures}
         </View>
-        {lead && (
-          <AppText
-            bold
-            size="title"
-          >{`${phrase(lead.label)} ${lead.count}${phrase(lead.outOf)}`}</AppText>
-        )}
-        <AppText bold size="title" level={2}>
-          {headline}
-        </AppText>
-        <AppText>{explanation.join("\n")}</AppText>
-        {cautions.map((caution) => (
-          <Callout key={caution.key} text={phrase(caution)} />
-        ))}
-      </Surface>
-      <View style={[layout.stack, sideBySide && styles.columns]}>
-        {charts.map((chart, index) => (
-          <View key={index} style={column}>
-            <ReportChart chart={chart} />
-          </View>
-        ))}
-        <View style={column}>
-          <Section title={t("result.figures")}>
-            <Divided>
-              {figures.map(({ label, value, hint }, index) => (
-                <FactRow
-                  key={index}
-                  label={phrase(label)}
-                  value={phrase(value)}
-                  beside={<HintButton id={hint} topic={phrase(label)} />}
-                />
-              ))}
-            </Divided>
-          </Section>
-        </View>
+        <View style={half}>{chartBesideVerdict ? charts : figures}</View>
       </View>
       {laterTables.map((table, index) => (
         <DataTable key={index} table={table} />
@@ -101,6 +98,5 @@ export function ResultsScreen({ record }: StudyScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  conclusion: { padding: 20 },
-  columns: { flexDirection: "row", gap: 16 },
+  columns: { flexDirection: "row", gap: COLUMN_GAP },
 });

@@ -1,0 +1,84 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Provider } from "react-redux";
+import { chartFigures } from "@/lib/export/chart-figures";
+import { phrase } from "@/lib/i18n";
+import { reportOf } from "@/lib/methods/results";
+import { METHOD_IDS } from "@/lib/methods/table";
+import { reading } from "@/test/support/reading";
+import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";
+import { ResultsScreen } from "./results-screen";
+
+/** The screen, on a store that only runs thunks. `print()` taps 報告書 and gives the document. */
+function show(record) {
+  const device = { printPage: jest.fn(), now: () => NOW };
+  const getState = () => null;
+  const dispatch = (thunk) => thunk(dispatch, getState, { device });
+  render(
+    <Provider store={{ dispatch, getState, subscribe: () => () => undefined }}>
+      <ResultsScreen record={record} />
+    </Provider>,
+  );
+  return async () => {
+    await act(async () => fireEvent.press(screen.getByLabelText("報告書")));
+    return device.printPage.mock.lastCall[0].html;
+  };
+}
+
+/** Every text on the screen, a chart's included, in the order drawn. */
+const textsOf = (node) =>
+  typeof node === "string"
+    ? [node]
+    : [node.props.content ?? [], ...(node.children ?? []).map(textsOf)].flat();
+
+const paperTexts = (html) =>
+  html
+    .split("<body>")[1]
+    .split(/<[^>]+>/)
+    .map((text) => text.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code)));
+
+/** Only the separators differ between the three. */
+const bare = (texts) => texts.join("").replace(/[\s|：\u2068\u2069]/g, "");
+
+test.each(METHOD_IDS)("%s: screen, summary and report give the same figures", async (method) => {
+  const record = tastingRecord(readyStudy(method, { targetPanelists: 20 }), 13);
+  Object.assign(record.responses[0], { excluded: true, excludeReason: "かぜ" });
+  const { verdict, conclusion, cautions, figures, charts, tables } = reportOf(
+    record.study,
+    record.responses,
+  );
+  const print = show(record);
+  const onScreen = textsOf(screen.toJSON());
+  fireEvent.press(screen.getByRole("switch"));
+  fireEvent.press(screen.getByText("名前も載せる"));
+  const onPaper = paperTexts(await print());
+  const summary = bare([reading(record)]);
+
+  const statements = [
+    ...[verdict.label, ...conclusion, ...cautions].map((sentence) => [sentence]),
+    ...figures.map(({ label, value }) => [label, value]),
+    ...tables.map(({ columns, rows }) => [...columns, ...rows.flat()]),
+  ].map((words) => bare(words.map(phrase)));
+  for (const text of [bare(onScreen), bare(onPaper), summary])
+    expect(statements.filter((statement) => !text.includes(statement))).toEqual([]);
+
+  expect(charts).not.toEqual([]);
+  for (const { label, figures: values } of charts.flatMap(chartFigures)) {
+    expect(summary).toContain(bare([phrase(label), values]));
+    const drawn = values.match(/[−\d.%]+/g);
+    for (const texts of [onScreen, onPaper]) expect(texts).toEqual(expect.arrayContaining(drawn));
+  }
+});
+
+test("answers and names reach paper only by their switches", async () => {
+  const record = tastingRecord(readyStudy("triangle"), 3);
+  Object.assign(record.responses[0], { panelistLabel: "山田", comment: "後味が軽い" });
+  const print = show(record);
+  const printed = async () => (await print()).match(/山田|後味が軽い/g) ?? [];
+  expect(await printed()).toEqual([]);
+  fireEvent.press(screen.getByText("回答とコメントも載せる"));
+  expect(await printed()).toEqual(["後味が軽い"]);
+  fireEvent.press(screen.getByText("名前も載せる"));
+  expect(await printed()).toEqual(["山田", "後味が軽い"]);
+  fireEvent.press(screen.getByText("回答とコメントも載せる"));
+  expect(await printed()).toEqual([]);
+});

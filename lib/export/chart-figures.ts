@@ -1,0 +1,23 @@
+import { barValue } from "@/lib/charts/bars";
+import { rankedPoints } from "@/lib/charts/number-line";
+import { phrase } from "@/lib/i18n";
+import { say, type Wording } from "@/lib/study/message";
+import type { Chart } from "@/lib/study/report";
+
+/** A chart's values in the order drawn. A line chart's are in the report's table of means instead. */
+export function chartFigures(chart: Chart): { label: Wording; figures: string }[] {
+  if (chart.kind === "numberLine")
+    return rankedPoints(chart).map(({ label, figure }) => ({ label, figures: figure }));
+  if (chart.kind !== "bars") return [];
+  const named = (value: number, series: number) =>
+    `${chart.series ? `${phrase(chart.series[series])} ` : ""}${barValue(chart, value, series)}`;
+  return chart.rows.map(({ label, values }) => ({ label, figures: values.map(named).join(" / ") }));
+}
+
+/** For a reader who cannot see the chart. */
+export function chartAlternative(chart: Chart): string {
+  const values = chartFigures(chart).map(({ label, figures }) => `${phrase(label)} ${figures}`);
+  return values.length > 0
+    ? `${phrase(chart.title)}: ${values.join(", ")}`
+    : phrase(say("chart.seeTable", { title: chart.title }));
+}

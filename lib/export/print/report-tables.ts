@@ -1,0 +1,77 @@
+import { phrase } from "@/lib/i18n";
+import { servedOf } from "@/lib/methods/results";
+import { methodOf, type StudyRecord } from "@/lib/methods/table";
+import { say, type Wording } from "@/lib/study/message";
+import { shownLabel } from "@/lib/study/panelist-labels";
+import type { Table } from "@/lib/study/report";
+import { onPaper } from "../conduct";
+import { markup, type Markup } from "./markup";
+
+/** A table of no more rows than this moves to the next page whole. */
+const MOST_UNSPLIT_ROWS = 8;
+const MOST_ROOMY_COLUMNS = 7;
+/** A column of no more characters than this is never squeezed onto two lines by a wordy neighbour. */
+const LONGEST_UNBROKEN = 12;
+
+export function tableSection({ title, columns, rows, textColumns = 1 }: Table): Markup {
+  const isDense = columns.length > MOST_ROOMY_COLUMNS;
+  const kinds = columns.map((_, column) => {
+    if (column >= textColumns) return "figure";
+    return rows.every((row) => phrase(row[column]).length <= LONGEST_UNBROKEN) ? "brief" : "wordy";
+  });
+  const line = (tag: "th" | "td", cells: Wording[]) =>
+    markup`<tr>${cells.map((cell, column) => markup`<${tag} class="${kinds[column]}">${cell}</${tag}>`)}</tr>`;
+  return markup`<section class="${rows.length <= MOST_UNSPLIT_ROWS ? "whole" : ""}"><h2>${title}</h2>
+<table class="data ${isDense ? "dense" : ""}"><thead>${line("th", columns)}</thead><tbody>${rows.map((row) => line("td", row))}</tbody></table></section>`;
+}
+
+/** A table with a row for each person, with running numbers in place of their names. */
+function withoutNames(table: Table): Table {
+  return {
+    ...table,
+    columns: [say("report.row"), ...table.columns.slice(1)],
+    rows: table.rows.map((row, index) => [index + 1, ...row.slice(1)]),
+  };
+}
+
+function answersTable({ study, responses }: StudyRecord, withNames: boolean): Table {
+  const counted = responses.filter(({ excluded }) => !excluded).sort((a, b) => a.tray - b.tray);
+  const paper = counted.filter(onPaper).length;
+  const method = methodOf(study.method);
+  const between = phrase(say("report.between"));
+  const offered: [Wording, boolean, (response: (typeof counted)[number]) => Wording][] = [
+    [say("report.tray"), true, ({ tray }) => tray],
+    [say("result.panelist"), withNames, shownLabel],
+    [
+      say("summary.source"),
+      paper > 0 && paper < counted.length,
+      (response) => say(onPaper(response) ? "summary.paper" : "summary.tablet"),
+    ],
+    [
+      say("result.answer"),
+      true,
+      (response) => method.recap(study, servedOf(study, response)).map(phrase).join(between),
+    ],
+    [
+      say("result.comment"),
+      counted.some(({ comment }) => comment !== ""),
+      ({ comment }) => comment,
+    ],
+  ];
+  const columns = offered.filter(([, shown]) => shown);
+  return {
+    title: say("report.answers"),
+    columns: columns.map(([heading]) => heading),
+    rows: counted.map((response) => columns.map(([, , cell]) => cell(response))),
+    textColumns: columns.length,
+  };
+}
+
+/** What a handout adds: the report's finer tables, and every counted answer with its comment. */
+export function handoutTables(record: StudyRecord, tables: Table[], withNames: boolean): Table[] {
+  const details = tables.flatMap((table) => {
+    if (table.detail === "people") return withNames ? table : withoutNames(table);
+    return table.detail === "breakdown" ? table : [];
+  });
+  return [...details, answersTable(record, withNames)].filter(({ rows }) => rows.length > 0);
+}
