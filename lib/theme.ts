@@ -13,7 +13,8 @@ function withInks(colours: Colours) {
 
 export const PALETTES = { light: withInks(LIGHT), dark: withInks(DARK) };
 
-export const FONTS = { regular: "BIZUDPGothic_400Regular", bold: "BIZUDPGothic_700Bold" };
+/** PostScript names, by which iOS finds an embedded font. */
+export const FONTS = { regular: "BIZUDPGothic-Regular", bold: "BIZUDPGothic-Bold" };
 export const CORNER = 8;
 export const TOUCH_SIZE = 48;
 export const READABLE_WIDTH = 820;
