@@ -1,0 +1,46 @@
+import { say, type Message, type Wording } from "@/lib/study/message";
+import type { Tray } from "@/lib/study/shapes";
+import { ownTrays, trayStatuses } from "@/lib/study/trays";
+import type { DiscriminationView } from "./discrimination";
+import { answersShape } from "./discrimination/config";
+import { methodOf, type Study, type StudyRecord } from "./table";
+
+type Rounds = Pick<Study, "rounds">;
+
+/** A ballot has room for one kind of answer: a chosen code. */
+export function takesBallots({ method }: Study): boolean {
+  return methodOf(method).answersShape === answersShape;
+}
+
+/** Samples that a method works out from its settings are profiles to read, and are not poured. */
+export function hasCups({ method }: Study): boolean {
+  return methodOf(method).deriveSamples === undefined;
+}
+
+/** What the tablet's sheet would show for the tray, so with no sample in it. */
+export function ballotView(study: Study, tray: Tray): DiscriminationView {
+  const { view } = methodOf(study.method).sheet(study.config, tray);
+  if (!("task" in view)) throw new TypeError("The method has no ballots");
+  return view;
+}
+
+/** On paper each person takes a run of consecutive trays. Both numbers count from 1. */
+export function turnOf({ rounds }: Rounds, tray: number) {
+  return { person: Math.ceil(tray / rounds), round: ((tray - 1) % rounds) + 1 };
+}
+
+/** Tells apart the people who answer on paper, and is unlike the labels that the tablet suggests. */
+export function personMark(study: Rounds, tray: number): Message {
+  return say("ballots.person", { n: String(turnOf(study, tray).person).padStart(2, "0") });
+}
+
+/** The label of a ballot with no name. Blank labels are different people, so rounds need the mark. */
+export function unnamedLabel(study: Rounds, tray: number): Wording {
+  return study.rounds > 1 ? personMark(study, tray) : "";
+}
+
+/** This tablet's trays with no counted answer. */
+export function unansweredTrays(record: StudyRecord): Tray[] {
+  const statuses = trayStatuses(record);
+  return ownTrays(record.study).filter(({ number }) => statuses[number - 1] !== "served");
+}

@@ -1,0 +1,50 @@
+import { trayOf } from "@/lib/study/trays";
+import { ballotView, turnOf } from "./ballots";
+import type { DiscriminationView } from "./discrimination";
+import { ballotLabel, isTakenByTablet, standingBallot } from "./paper-entry";
+import type { PanelResponse, StudyRecord } from "./table";
+
+/** A tray as whoever keys in the ballots sees it: codes, and no sample or right answer. */
+export interface PaperRow {
+  tray: number;
+  view: DiscriminationView;
+  mark: number | null;
+  /** Empty where the ballot has no label and none of its person's has. */
+  label: string;
+  comment: string;
+  /** What the tray has besides its ballot: the tablet's answer alone, a second answer, or an excluded one. */
+  besides: "tablet" | "another" | "excluded" | null;
+}
+
+function markOf({ codes }: DiscriminationView, { answers }: PanelResponse): number {
+  const chosen = "chosenCode" in answers ? answers.chosenCode : null;
+  return chosen === null ? codes.length : codes.indexOf(chosen);
+}
+
+function besidesBallot(responses: PanelResponse[], tray: number): PaperRow["besides"] {
+  if (isTakenByTablet(responses, tray)) return "tablet";
+  const ofTray = responses.filter((response) => response.tray === tray);
+  if (ofTray.filter(({ excluded }) => !excluded).length > 1) return "another";
+  return ofTray.some(({ excluded }) => excluded) ? "excluded" : null;
+}
+
+/** Gives each tray's row. Every row in view is wanted at every tap, so the responses are sorted out once. */
+export function paperRows(record: StudyRecord): (tray: number) => PaperRow {
+  const { study } = record;
+  const byPerson: (PanelResponse[] | undefined)[] = [];
+  for (const response of record.responses)
+    (byPerson[turnOf(study, response.tray).person] ??= []).push(response);
+  return (tray) => {
+    const responses = byPerson[turnOf(study, tray).person] ?? [];
+    const view = ballotView(study, trayOf(study, tray));
+    const ballot = standingBallot(responses, tray);
+    return {
+      tray,
+      view,
+      mark: ballot ? markOf(view, ballot) : null,
+      label: ballotLabel({ ...record, responses }, tray, ""),
+      comment: ballot?.comment ?? "",
+      besides: besidesBallot(responses, tray),
+    };
+  };
+}
