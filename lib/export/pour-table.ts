@@ -1,9 +1,22 @@
 import { phrase } from "@/lib/i18n";
 import type { Study } from "@/lib/methods/table";
-import { say } from "@/lib/study/message";
+import { say, type Message } from "@/lib/study/message";
 import type { Table } from "@/lib/study/report";
 import { letteredLabel } from "@/lib/study/samples";
-import { pourCounts, type PourCount } from "@/lib/study/trays";
+import type { Tray } from "@/lib/study/shapes";
+import { holderOf, isPart, sharesInForce } from "@/lib/study/shares";
+import { ownTrays, pourCounts, type PourCount } from "@/lib/study/trays";
+
+/** The first tablet's serving sheet has every tray; another tablet's has its own. */
+export function traysToPour(study: Study): Tray[] {
+  return isPart(study) ? ownTrays(study) : study.trays;
+}
+
+/** Which tablet serves a tray, where a serving sheet has the trays of several. */
+export function holderMark(study: Study, tray: number): Message | undefined {
+  const isShared = !isPart(study) && sharesInForce(study).length > 0;
+  return isShared ? say("serving.holder", { n: holderOf(study, tray) }) : undefined;
+}
 
 /** A code that one cup alone carries needs no count beside it. */
 function codeList({ byCode }: PourCount): string {
@@ -18,7 +31,7 @@ export function pourTable(study: Study): Table {
     title: say("serving.pour"),
     hint: "serving",
     columns: [say("field.samples"), say("serving.codes"), say("serving.cups")],
-    rows: pourCounts(study).map((count, sample) => [
+    rows: pourCounts({ ...study, trays: traysToPour(study) }).map((count, sample) => [
       letteredLabel(sample, count.label),
       codeList(count),
       count.total,

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import { pourTable } from "@/lib/export/pour-table";
+import { holderMark, pourTable, traysToPour } from "@/lib/export/pour-table";
 import { servingPage } from "@/lib/export/print/serving-page";
 import { useAppDispatch } from "@/lib/hooks/use-store";
+import { phrase } from "@/lib/i18n";
 import { shareServingSheet } from "@/lib/state/export-thunks";
 import { print } from "@/lib/state/print-thunks";
 import { selectTrayStatuses } from "@/lib/state/selectors";
@@ -45,7 +46,7 @@ export function ServingScreen({ record }: StudyScreenProps) {
       }
     >
       <FlatList
-        data={study.trays}
+        data={traysToPour(study)}
         keyExtractor={(tray) => String(tray.number)}
         initialNumToRender={12}
         contentContainerStyle={pageStyles.list}
@@ -58,19 +59,27 @@ export function ServingScreen({ record }: StudyScreenProps) {
             </View>
           </>
         }
-        renderItem={({ item: tray }) => (
-          <Surface style={styles.tray}>
-            <View style={styles.number}>
-              <AppText bold level={3}>
-                {t("panel.tray", { n: tray.number })}
-              </AppText>
-              <TrayStatusTag status={statuses[tray.number - 1]} />
-            </View>
-            <View style={styles.cups}>
-              <TrayCups tray={tray} samples={study.samples} />
-            </View>
-          </Surface>
-        )}
+        renderItem={({ item: tray }) => {
+          const holder = holderMark(study, tray.number);
+          return (
+            <Surface style={styles.tray}>
+              <View style={styles.number}>
+                <AppText bold level={3}>
+                  {t("panel.tray", { n: tray.number })}
+                </AppText>
+                {holder && (
+                  <AppText size="small" colour="softInk">
+                    {phrase(holder)}
+                  </AppText>
+                )}
+                <TrayStatusTag status={statuses[tray.number - 1]} />
+              </View>
+              <View style={styles.cups}>
+                <TrayCups tray={tray} samples={study.samples} />
+              </View>
+            </Surface>
+          );
+        }}
       />
     </Page>
   );

@@ -4,18 +4,23 @@ import { say, type Wording } from "@/lib/study/message";
 import { letteredLabel } from "@/lib/study/samples";
 import type { Cup, Tray } from "@/lib/study/shapes";
 import { cupsInOrder, needsPouringAgain, trayStatuses, type TrayStatus } from "@/lib/study/trays";
-import { pourTable } from "../pour-table";
+import { textLength } from "@/lib/study/typed-text";
+import { holderMark, pourTable, traysToPour } from "../pour-table";
 import { framed } from "./frame";
 import { markup } from "./markup";
 
-/** Past this many cups a row has room only for each sample's letter. */
+/** With more cups or longer names than this, a row has room only for each sample's letter. */
 const MOST_LABELLED_CUPS = 4;
+const LONGEST_SHOWN_NAME = 20;
 const CUPS_PER_LINE = 13;
 
 const STYLE = `
   table { table-layout: fixed; }
   tr > :last-child { width: 20mm; padding: 0 1mm; text-align: center; }
+  .pour th:first-child { width: 38%; }
+  .pour tr { break-inside: auto; }
   .number { width: 13mm; text-align: center; }
+  .number small { display: block; font-size: 7pt; white-space: nowrap; }
   .served { color: #666; background: #eee; }
   .cups { display: grid; gap: 1mm 2mm; }
   .cups b { margin-right: 1.5mm; font-size: 12pt; }
@@ -23,15 +28,18 @@ const STYLE = `
   .many span { text-align: center; }
   .many b { display: block; margin: 0; font-size: 10pt; white-space: nowrap; }`;
 
-function trayRow({ samples }: Study, tray: Tray, status: TrayStatus) {
+function trayRow(study: Study, tray: Tray, status: TrayStatus) {
+  const { samples } = study;
   const cups = cupsInOrder(tray);
-  const labelled = cups.length <= MOST_LABELLED_CUPS;
+  const labelled =
+    cups.length <= MOST_LABELLED_CUPS &&
+    samples.every(({ label }) => textLength(label) <= LONGEST_SHOWN_NAME);
   const cell = ({ code, sample }: Cup) =>
     markup`<span><b>${code}</b>${letteredLabel(sample, labelled ? samples[sample].label : "")}</span>`;
   const columns = cups.length > CUPS_PER_LINE ? Math.ceil(cups.length / 2) : cups.length;
   return markup`<tr class="${status}">
-    <th class="number">${tray.number}</th>
-    <td><div class="cups ${!labelled && "many"}" style="grid-template-columns: repeat(${columns}, 1fr)">${cups.map(cell)}</div></td>
+    <th class="number">${tray.number}<small>${holderMark(study, tray.number)}</small></th>
+    <td><div class="cups ${cups.length > MOST_LABELLED_CUPS && "many"}" style="grid-template-columns: repeat(${columns}, 1fr)">${cups.map(cell)}</div></td>
     <td>${status === "served" && say("serving.served")}${needsPouringAgain(status) && markup`<b>${say("serving.repour")}</b>`}</td></tr>`;
 }
 
@@ -47,10 +55,10 @@ export function servingPage(record: StudyRecord): Printout {
   const body = markup`<h1>${title}</h1>
 <p>${say(`method.${study.method}.name`)}　${say("serving.leaderOnly")}</p>
 <h2>${pour.title}</h2>
-<table><thead><tr>${cells("th", pour.columns)}</tr></thead>
+<table class="pour"><thead><tr>${cells("th", pour.columns)}</tr></thead>
 <tbody>${pour.rows.map((row) => markup`<tr>${cells("td", row)}</tr>`)}</tbody></table>
 <h2>${say("serving.trays")}</h2>
 <table><thead><tr><th class="number">${say("serving.tray")}</th>${cells("th", [say("serving.leftToRight"), say("serving.tick")])}</tr></thead>
-<tbody>${study.trays.map((tray, index) => trayRow(study, tray, statuses[index]))}</tbody></table>`;
+<tbody>${traysToPour(study).map((tray) => trayRow(study, tray, statuses[tray.number - 1]))}</tbody></table>`;
   return framed({ title, style: STYLE, body });
 }

@@ -1,0 +1,115 @@
+import { hasCups, takesBallots, unansweredTrays } from "@/lib/methods/ballots";
+import { withResponseChanged, withSheetOpened } from "@/lib/methods/lifecycle";
+import { partFor, withShares } from "@/lib/methods/sharing";
+import { METHOD_IDS } from "@/lib/methods/table";
+import { cupsInOrder } from "@/lib/study/trays";
+import { correctRecord, NOW, readyStudy } from "@/test/support/studies";
+import { ballotPage } from "./ballot-page";
+import { labelPage, labelSheets } from "./label-page";
+import { servingPage } from "./serving-page";
+
+const HOSTILE = `<img src="x">&'`;
+const ESCAPED = "&#60;img src=&#34;x&#34;&#62;&#38;&#39;";
+const methodsThat = (apply) => METHOD_IDS.filter((method) => apply(readyStudy(method)));
+const partsOf = ({ html }, tag) => html.match(new RegExp(`<${tag}[ >].*?</${tag}>`, "gs"));
+
+test("the four discrimination tests have ballots, and every method but conjoint has labels", () => {
+  expect(methodsThat(takesBallots)).toEqual([
+    "triangle",
+    "duo_trio",
+    "paired_difference",
+    "paired_preference",
+  ]);
+  expect(methodsThat((study) => !hasCups(study))).toEqual(["conjoint"]);
+});
+
+test("users' text is never markup on paper", () => {
+  const study = readyStudy("paired_difference", {
+    name: HOSTILE,
+    note: HOSTILE,
+    samples: [HOSTILE, "B"],
+    config: { directionAttribute: HOSTILE },
+  });
+  for (const { html } of [
+    servingPage({ study, sessions: [], responses: [] }),
+    ballotPage(study, study.trays),
+    labelPage(study, study.trays),
+  ]) {
+    expect(html).not.toContain("<img");
+    expect(html).toContain(ESCAPED);
+  }
+});
+
+test.each(methodsThat(takesBallots))("%s ballots differ in nothing but their numbers", (method) => {
+  const study = readyStudy(method, {
+    name: "秘密の試験",
+    remarks: "秘密の備考",
+    samples: ["秘密A", "秘密B"],
+  });
+  const page = ballotPage(study, study.trays);
+  expect(page.html).not.toContain("秘密");
+  const ballots = partsOf(page, "section");
+  expect(ballots).toHaveLength(12);
+  expect(new Set(ballots.map((ballot) => ballot.replace(/\d+/g, ""))).size).toBe(1);
+});
+
+test("with rounds, a person's ballots come together under one mark, also in a reprint", () => {
+  const record = correctRecord(readyStudy("triangle", { targetPanelists: 2, rounds: 3 }), 1, 1);
+  const { html } = ballotPage(record.study, unansweredTrays(record));
+  expect(html.match(/紙\d+　\d回目/g)).toEqual([
+    "紙01　2回目",
+    "紙01　3回目",
+    "紙02　1回目",
+    "紙02　2回目",
+    "紙02　3回目",
+  ]);
+});
+
+test.each(methodsThat(hasCups))(
+  "every cup of a %s study has one label, among its sample's",
+  (method) => {
+    const study = readyStudy(method, { targetPanelists: 70 });
+    const printed = labelSheets(study, study.trays).flatMap(({ sample, labels }) =>
+      labels.map(({ tray, code }) => `${tray} ${code} ${sample}`),
+    );
+    const cups = study.trays.flatMap((tray) =>
+      cupsInOrder(tray).map(({ code, sample }) => `${tray.number} ${code} ${sample}`),
+    );
+    expect(printed.sort()).toEqual(cups.sort());
+    for (const label of partsOf(labelPage(study, study.trays), "p"))
+      expect(label.replace(/<.*?>/g, "")).toMatch(/^(\d{3}|[A-Z])トレイ \d+$/);
+  },
+);
+
+test("a reprinted serving sheet marks the trays that are answered and those to pour again", () => {
+  const answered = correctRecord(readyStudy("triangle", { targetPanelists: 4 }), 2, 2);
+  const record = withSheetOpened(
+    withResponseChanged(answered, "r2", { excluded: true }),
+    { id: "later", startedAt: NOW },
+    3,
+  );
+  const rows = partsOf(servingPage(record), "tr").slice(-4);
+  expect(rows.map((row) => row.match(/回答済み|要再提示/g))).toEqual([
+    ["回答済み"],
+    ["要再提示"],
+    ["要再提示"],
+    null,
+  ]);
+});
+
+test("of a study that is split, each tablet prints its own trays, and the first one's serving sheet says whose each is", () => {
+  const home = withShares({ study: readyStudy("triangle"), sessions: [], responses: [] }, 2);
+  const part = partFor(home, 2);
+  const numbers = (record) => unansweredTrays(record).map(({ number }) => number);
+  expect([home, part].map(numbers)).toEqual([
+    [1, 2, 3, 4, 5, 6],
+    [7, 8, 9, 10, 11, 12],
+  ]);
+  const heads = (record) =>
+    [...servingPage(record).html.matchAll(/(\d+)<small>(.*?)</g)].map(
+      ([, tray, holder]) => tray + holder,
+    );
+  expect(heads(home).slice(5, 7)).toEqual(["6端末1", "7端末2"]);
+  expect(heads(part)).toEqual(numbers(part).map(String));
+  expect(servingPage(part).html).toContain("<td>9</td>");
+});
