@@ -1,32 +1,67 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { hasCups, takesBallots } from "@/lib/methods/ballots";
 import type { Study } from "@/lib/methods/table";
-import { Divided } from "../basics/layout";
+import type { IconName } from "../basics/icon";
+import { Divided, Section } from "../basics/layout";
 import { ActionRow } from "../basics/rows";
 
-const LINKS = [
-  { path: "serving", icon: "tray-full" },
-  { path: "results", icon: "chart-bar" },
-  { path: "responses", icon: "format-list-checks" },
-  { path: "export", icon: "export-variant" },
-] as const;
+interface Link {
+  /** Also names the row's strings: its `title` and `summary`. */
+  path: "edit" | "serving" | "labels" | "ballots" | "entry" | "responses" | "results" | "export";
+  icon: IconName;
+  appliesTo?: (study: Study) => boolean;
+}
+
+const STAGES = {
+  preparing: [
+    { path: "edit", icon: "pencil-outline" },
+    { path: "serving", icon: "tray-full" },
+    { path: "labels", icon: "label-outline", appliesTo: hasCups },
+    { path: "ballots", icon: "ballot-outline", appliesTo: takesBallots },
+  ],
+  running: [
+    { path: "entry", icon: "playlist-edit", appliesTo: takesBallots },
+    { path: "responses", icon: "format-list-checks" },
+  ],
+  reporting: [
+    { path: "results", icon: "chart-bar" },
+    { path: "export", icon: "export-variant" },
+  ],
+} satisfies Record<string, Link[]>;
+
+const COLUMNS = [["preparing"], ["running", "reporting"]] as const;
 
 export function StudyLinks({ study }: { study: Study }) {
   const { t } = useTranslation();
-  const visit = (path: string) => router.navigate(`/study/${study.id}/${path}`);
+  const row = ({ path, icon, appliesTo }: Link) =>
+    (appliesTo?.(study) ?? true) && (
+      <ActionRow
+        key={path}
+        icon={icon}
+        label={t(path === "edit" ? "setup.editTitle" : `${path}.title`)}
+        detail={t(`${path}.summary`)}
+        disabled={study.state === "draft" && path !== "edit"}
+        onPress={() => router.navigate(`/study/${study.id}/${path}`)}
+      />
+    );
   return (
-    <Divided>
-      {LINKS.map(({ path, icon }) => (
-        <ActionRow
-          key={path}
-          icon={icon}
-          label={t(`${path}.title`)}
-          detail={t(`${path}.summary`)}
-          disabled={study.state === "draft"}
-          onPress={() => visit(path)}
-        />
+    <View style={styles.columns}>
+      {COLUMNS.map((stages) => (
+        <View key={stages[0]} style={styles.column}>
+          {stages.map((stage) => (
+            <Section key={stage} title={t(`stage.${stage}`)}>
+              <Divided>{STAGES[stage].map(row)}</Divided>
+            </Section>
+          ))}
+        </View>
       ))}
-      <ActionRow icon="pencil-outline" label={t("setup.editTitle")} onPress={() => visit("edit")} />
-    </Divided>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", flexWrap: "wrap", columnGap: 12 },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
+});

@@ -1,0 +1,91 @@
+import { Redirect } from "expo-router";
+import { useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { focusOn } from "@/lib/device/focus";
+import { useAppDispatch } from "@/lib/hooks/use-store";
+import { phrase } from "@/lib/i18n";
+import { takesBallots, unnamedLabel } from "@/lib/methods/ballots";
+import { isTakenByTablet } from "@/lib/methods/paper-entry";
+import { paperRows } from "@/lib/methods/paper-rows";
+import type { StudyRecord } from "@/lib/methods/table";
+import { clearBallot, enterBallot } from "@/lib/state/paper-thunks";
+import { ownTrays } from "@/lib/study/trays";
+import { Page } from "../basics/page";
+import { Prompt } from "../basics/prompt";
+import type { StudyScreenProps } from "../shell/study-route";
+import { BallotPrompt } from "./ballot-prompt";
+import { EntryList } from "./entry-list";
+import { choiceId, type RowActions } from "./entry-row";
+import { MissingTrays } from "./missing-trays";
+
+type Dialog = { kind: "edit" | "clear"; tray: number } | null;
+
+function hasTypedText(record: StudyRecord, tray: number): boolean {
+  const { mark, label, comment } = paperRows(record)(tray);
+  const isNamed = label !== "" && label !== phrase(unnamedLabel(record.study, tray));
+  return mark !== null && (isNamed || comment !== "");
+}
+
+/** The same functions for every record, so that a tap redraws its own row alone. */
+function useRowActions(record: StudyRecord, open: (dialog: Dialog) => void): RowActions {
+  const dispatch = useAppDispatch();
+  const latest = useRef(record);
+  useLayoutEffect(() => {
+    latest.current = record;
+  });
+  const { id } = record.study;
+  return useMemo(
+    () => ({
+      mark: (tray, mark) => void dispatch(enterBallot(id, { tray, mark })),
+      edit: (tray) => open({ kind: "edit", tray }),
+      clear(tray) {
+        if (hasTypedText(latest.current, tray)) open({ kind: "clear", tray });
+        else void dispatch(clearBallot(id, tray));
+      },
+      move(tray, step) {
+        const { study, responses } = latest.current;
+        const next = ownTrays(study)
+          .map(({ number }) => number)
+          .filter((number) => (number - tray) * step > 0 && !isTakenByTablet(responses, number))
+          .at(step > 0 ? 0 : -1);
+        if (next !== undefined) focusOn(choiceId(next, paperRows(latest.current)(next).mark ?? 0));
+      },
+    }),
+    [dispatch, id, open],
+  );
+}
+
+export function EntryScreen({ record }: StudyScreenProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [dialog, setDialog] = useState<Dialog>(null);
+  const actions = useRowActions(record, setDialog);
+  const { study } = record;
+  if (!takesBallots(study)) return <Redirect href={`/study/${study.id}`} />;
+
+  const close = () => setDialog(null);
+  async function clear(tray: number) {
+    if (await dispatch(clearBallot(study.id, tray))) close();
+  }
+
+  return (
+    <Page unscrolled title={t("entry.title")} footer={<MissingTrays record={record} />}>
+      <EntryList record={record} actions={actions} />
+      {dialog?.kind === "edit" && (
+        <BallotPrompt record={record} tray={dialog.tray} onClose={close} />
+      )}
+      {dialog?.kind === "clear" && (
+        <Prompt
+          title={t("entry.clearTitle", { n: dialog.tray })}
+          body={t("entry.clearBody")}
+          onClose={close}
+          action={{
+            label: t("entry.confirmClear"),
+            danger: true,
+            onPress: () => clear(dialog.tray),
+          }}
+        />
+      )}
+    </Page>
+  );
+}

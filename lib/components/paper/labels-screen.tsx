@@ -1,0 +1,20 @@
+import { Redirect } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { labelPage, labelSheets } from "@/lib/export/print/label-page";
+import { hasCups } from "@/lib/methods/ballots";
+import type { Tray } from "@/lib/study/shapes";
+import { cupsInOrder } from "@/lib/study/trays";
+import type { StudyScreenProps } from "../shell/study-route";
+import { PrintScreen } from "./print-screen";
+
+export function LabelsScreen({ record }: StudyScreenProps) {
+  const { t } = useTranslation();
+  const { study } = record;
+  if (!hasCups(study)) return <Redirect href={`/study/${study.id}`} />;
+  const amount = (trays: Tray[]) =>
+    t("labels.count", {
+      n: trays.flatMap(cupsInOrder).length,
+      pages: labelSheets(study, trays).length,
+    });
+  return <PrintScreen record={record} kind="labels" amount={amount} compose={labelPage} />;
+}

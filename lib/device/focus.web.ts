@@ -1,0 +1,3 @@
+export function focusOn(id: string) {
+  document.getElementById(id)?.focus();
+}
