@@ -57,13 +57,12 @@ export interface PanelAnova {
   p: number;
 }
 
-/** One-way and two-way ANOVA of scores[panelist][sample]. */
-export function panelAnova(scores: Matrix): PanelAnova {
+/** One-way and two-way ANOVA of scores[panelist][sample], or of the k columns from `first` on. */
+export function panelAnova(scores: Matrix, first = 0, k = scores[0].length): PanelAnova {
   const n = scores.length;
-  const k = scores[0].length;
   // Shifting by one score guards against cancellation, and keeps whole numbers whole.
-  const origin = scores[0][0];
-  const { sampleSums, sampleSquares, panelistSquares } = tallies(scores, origin);
+  const origin = scores[0][first];
+  const { sampleSums, sampleSquares, panelistSquares } = tallies(scores, first, k, origin);
 
   const cells = n * k;
   const squares = sum(sampleSquares);
@@ -91,8 +90,7 @@ export function panelAnova(scores: Matrix): PanelAnova {
   };
 }
 
-function tallies(scores: Matrix, origin: number) {
-  const k = scores[0].length;
+function tallies(scores: Matrix, first: number, k: number, origin: number) {
   const sampleSums = zeros(k);
   const sampleSquares = zeros(k);
   let panelistSquares = 0;
@@ -100,7 +98,7 @@ function tallies(scores: Matrix, origin: number) {
     const row = scores[panelist];
     let rowSum = 0;
     for (let sample = 0; sample < k; sample++) {
-      const value = row[sample] - origin;
+      const value = row[first + sample] - origin;
       rowSum += value;
       sampleSums[sample] += value;
       sampleSquares[sample] += value * value;

@@ -1,7 +1,9 @@
 export type Matrix = readonly (readonly number[])[];
 
 export function range(length: number): number[] {
-  return Array.from({ length }, (_, index) => index);
+  const indexes: number[] = [];
+  for (let index = 0; index < length; index++) indexes.push(index);
+  return indexes;
 }
 
 export function zeros(length: number): number[] {
@@ -22,7 +24,8 @@ export function sumOfSquares(values: readonly number[]): number {
 
 export function columnSums(rows: Matrix): number[] {
   const totals = zeros(rows[0].length);
-  for (const row of rows) {
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index];
     for (let column = 0; column < row.length; column++) totals[column] += row[column];
   }
   return totals;
@@ -43,7 +46,9 @@ export function descendingOrder(values: readonly number[]): number[] {
 
 /** Every [i, j] with i < j < count. */
 export function indexPairs(count: number): [number, number][] {
-  return range(count).flatMap((i) =>
-    range(count - i - 1).map((step): [number, number] => [i, i + step + 1]),
-  );
+  const pairs: [number, number][] = [];
+  for (let i = 0; i < count; i++) {
+    for (let j = i + 1; j < count; j++) pairs.push([i, j]);
+  }
+  return pairs;
 }

@@ -1,15 +1,20 @@
-import { NEGLIGIBLE } from "./anova";
-import { columnMeans, sum, zeros, type Matrix } from "./arrays";
+import { NEGLIGIBLE, panelAnova } from "./anova";
+import { columnMeans, range, sum, type Matrix } from "./arrays";
 
-/** Each person's mean rating of the profiles that have each level. */
-function levelMeans(levelOf: readonly number[], levels: number, ratings: Matrix): number[][] {
-  const counts = zeros(levels);
-  for (const level of levelOf) counts[level]++;
-  const blank = zeros(levels);
+/** Each person's mean rating of the profiles that have each level, the factors' levels side by side from `starts`. */
+function levelMeans(starts: readonly number[], width: number, profiles: Matrix, ratings: Matrix) {
+  const having = range(width).map((): number[] => []);
+  profiles.forEach((levels, profile) =>
+    levels.forEach((level, factor) => having[starts[factor] + level].push(profile)),
+  );
   return ratings.map((own) => {
-    const means = blank.slice();
-    for (let profile = 0; profile < own.length; profile++) means[levelOf[profile]] += own[profile];
-    for (let level = 0; level < levels; level++) means[level] /= counts[level];
+    const means = new Array<number>(width);
+    for (let level = 0; level < width; level++) {
+      const rated = having[level];
+      let total = 0;
+      for (let index = 0; index < rated.length; index++) total += own[rated[index]];
+      means[level] = total / rated.length;
+    }
     return means;
   });
 }
@@ -26,24 +31,23 @@ export function conjointAnalysis(
   profiles: Matrix,
   ratings: Matrix,
 ) {
-  const ownWorths = levelCounts.map((levels, factor) =>
-    levelMeans(
-      profiles.map((profile) => profile[factor]),
-      levels,
-      ratings,
-    ),
-  );
-  const partWorths = ownWorths.map((people) => {
-    const worths = columnMeans(people);
+  const starts = levelCounts.map((_, factor) => sum(levelCounts.slice(0, factor)));
+  const people = levelMeans(starts, sum(levelCounts), profiles, ratings);
+  const means = columnMeans(people);
+  const partWorths = levelCounts.map((levels, factor) => {
+    const worths = means.slice(starts[factor], starts[factor] + levels);
     const centre = sum(worths) / worths.length;
     return worths.map((worth) => (Math.abs(worth - centre) < NEGLIGIBLE ? 0 : worth - centre));
   });
   const ranges = partWorths.map((worths) => Math.max(...worths) - Math.min(...worths));
   const allRanges = sum(ranges);
   return {
-    /** [factor][person][level], not centred. */
-    ownWorths,
     partWorths,
     importance: allRanges === 0 ? null : ranges.map((width) => (100 * width) / allRanges),
+    /** Of each factor's part-worths, level × person. One person leaves nothing to test. */
+    analyses:
+      people.length < 2
+        ? []
+        : levelCounts.map((levels, factor) => panelAnova(people, starts[factor], levels)),
   };
 }

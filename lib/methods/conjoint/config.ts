@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 import type { Bounds } from "@/lib/study/limits";
 import type { Served } from "@/lib/study/method";
 import { idShape, indexShape, listShape, numbersByCodeShape } from "@/lib/study/shapes";
-import { unblinder } from "../shared/marks-by-code";
+import { unblinded } from "../shared/marks-by-code";
 
 export const FACTORS: Bounds = { min: 2, max: 6 };
 export const LEVELS: Bounds = { min: 2, max: 5 };
@@ -31,4 +31,4 @@ export const levelCountsOf = ({ factors }: ConjointConfig) =>
   factors.map(({ levels }) => levels.length);
 
 export const ratingsOf = ({ response, tray }: Served<ConjointAnswers>) =>
-  unblinder(tray)(response.answers.ratings);
+  unblinded(tray, [response.answers.ratings]);

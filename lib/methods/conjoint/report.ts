@@ -1,4 +1,3 @@
-import { panelAnova } from "@/lib/stats/anova";
 import { descendingOrder } from "@/lib/stats/arrays";
 import { conjointAnalysis } from "@/lib/stats/part-worths";
 import { percent, signed } from "@/lib/study/figures";
@@ -26,9 +25,8 @@ export function analyseFactors(
   counted: readonly Served<ConjointAnswers>[],
 ) {
   const ratings = personMeans(counted, ratingsOf);
-  const { ownWorths, ...means } = conjointAnalysis(levelCountsOf(config), config.profiles, ratings);
-  const tests = ratings.length > 1 ? judgeTogether(ownWorths.map(panelAnova), alpha) : [];
-  return { ...means, tests };
+  const { analyses, ...means } = conjointAnalysis(levelCountsOf(config), config.profiles, ratings);
+  return { ...means, tests: judgeTogether(analyses, alpha) };
 }
 
 const namesOf = ({ factors }: ConjointConfig, positions: readonly number[]) =>

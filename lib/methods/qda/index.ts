@@ -1,4 +1,5 @@
 import * as z from "zod/mini";
+import { descendingOrder } from "@/lib/stats/arrays";
 import { decimal } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
@@ -17,7 +18,6 @@ import {
   type RatingView,
   type Scale,
 } from "../shared/ratings";
-import { gapsBeyond } from "../shared/verdicts";
 
 export const QDA_ATTRIBUTES: Bounds = { min: 3, max: 20 };
 const LINE: Bounds = { min: 0, max: 100 };
@@ -43,13 +43,11 @@ const scalesOf = ({ attributes }: QdaConfig): Scale[] =>
 
 /** `A > C, D / B > D`: short enough for the 45 pairs of ten samples. */
 function pairList(means: number[], hsd: number): string {
-  const gaps = gapsBeyond(means, hsd);
-  return [...new Set(gaps.map((gap) => gap.higher))]
-    .map((higher) => {
-      const lower = gaps
-        .filter((gap) => gap.higher === higher)
-        .map((gap) => sampleLetter(gap.lower));
-      return `${sampleLetter(higher)} > ${lower.sort().join(", ")}`;
+  const letters = means.map((_, sample) => sampleLetter(sample));
+  return descendingOrder(means)
+    .flatMap((higher) => {
+      const lower = letters.filter((_, sample) => means[higher] - means[sample] > hsd);
+      return lower.length > 0 ? [`${letters[higher]} > ${lower.join(", ")}`] : [];
     })
     .join(" / ");
 }

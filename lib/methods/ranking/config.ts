@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 import type { Served } from "@/lib/study/method";
 import { numbersByCodeShape } from "@/lib/study/shapes";
-import { unblinder } from "../shared/marks-by-code";
+import { unblinded } from "../shared/marks-by-code";
 
 export const configShape = z.object({ criterion: z.string() });
 export const answersShape = z.object({ rankByCode: numbersByCodeShape });
@@ -10,4 +10,4 @@ export type RankingConfig = z.infer<typeof configShape>;
 export type RankingAnswers = z.infer<typeof answersShape>;
 
 export const ranksOf = ({ response, tray }: Served<RankingAnswers>) =>
-  unblinder(tray)(response.answers.rankByCode);
+  unblinded(tray, [response.answers.rankByCode]);

@@ -16,15 +16,19 @@ export function marksFit(tray: Tray, marks: MarksByCode | undefined, bounds: Bou
   );
 }
 
-/** Undoes a tray's blinding: gives a function from its marks to the same in the order of the study's samples. */
-export function unblinder({ cups }: Tray): (marks: MarksByCode) => number[] {
-  // Engines keep keys like "873" as numbers, and find them several times faster when asked that way.
-  const codes = new Array<number>(cups.length);
-  for (const { code, sample } of cups) codes[sample] = Number(code);
-  return (marks) =>
-    codes.map((code) => {
-      const mark = marks[code];
+/** Undoes a tray's blinding: each set of its marks in the order of the study's samples, one set after another. */
+export function unblinded({ cups }: Tray, sets: readonly MarksByCode[]): number[] {
+  const k = cups.length;
+  const row = new Array<number>(sets.length * k);
+  for (let place = 0; place < k; place++) {
+    const { code, sample } = cups[place];
+    // Engines keep keys like "873" as numbers, and find them several times faster when asked that way.
+    const key = +code;
+    for (let set = 0; set < sets.length; set++) {
+      const mark = sets[set][key];
       if (!Number.isInteger(mark)) throw new Error("A stored response lacks a mark");
-      return mark;
-    });
+      row[set * k + sample] = mark;
+    }
+  }
+  return row;
 }

@@ -5,15 +5,21 @@ import type { Bounds } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
 import type { CsvLayout, Method, Served } from "@/lib/study/method";
 import { dealOneCupEach } from "@/lib/study/orders";
-import { numbersByCodeShape } from "@/lib/study/shapes";
 import { honestDifferences } from "./anova-report";
 import { judgeTogether, type JointTest } from "./many-tests";
-import { marksByCode, marksFit, unblinder } from "./marks-by-code";
+import { marksByCode, marksFit, unblinded } from "./marks-by-code";
 import { personMeans } from "./person-means";
 
 // What scoring, SD and QDA share: every sample is rated on each of a set of scales.
 
-const answersShape = z.object({ values: z.record(z.string(), numbersByCodeShape) });
+const isObject = (value: unknown) => typeof value === "object" && value !== null;
+
+/** Marks by code for each scale, checked in place: z.record would copy every one as a large study opens. */
+const answersShape = z.object({
+  values: z.custom<Record<string, Record<string, number>>>(
+    (values: unknown) => isObject(values) && Object.values(values).every(isObject),
+  ),
+});
 
 export type RatingAnswers = z.infer<typeof answersShape>;
 
@@ -95,7 +101,7 @@ export function ratingMethod<Config>(
     recap({ config, samples }, { response, tray }) {
       const figure = boundsOf(config).min < 0 ? signed : decimal;
       const rows = scalesOf(config).map(({ id, name }) =>
-        unblinder(tray)(response.answers.values[id]).map((mark) => `${name} ${figure(mark, 0)}`),
+        unblinded(tray, [response.answers.values[id]]).map((mark) => `${name} ${figure(mark, 0)}`),
       );
       return samples.map(({ label }, sample) =>
         say("recap.entry", { name: label, value: rows.map((row) => row[sample]).join(" / ") }),
@@ -110,16 +116,14 @@ export function analyseScales(
   counted: readonly Served<RatingAnswers>[],
 ): PanelAnova[] {
   // Each person's row holds the samples on the first scale, then on the second, and so on.
-  const people = personMeans(counted, ({ response, tray }) => {
-    const bySample = unblinder(tray);
-    return ([] as number[]).concat(
-      ...scales.map(({ id }) => bySample(response.answers.values[id])),
-    );
-  });
-  const k = people[0].length / scales.length;
-  return scales.map((_, scale) =>
-    panelAnova(people.map((own) => own.slice(scale * k, (scale + 1) * k))),
+  const people = personMeans(counted, ({ response: { answers }, tray }) =>
+    unblinded(
+      tray,
+      scales.map(({ id }) => answers.values[id]),
+    ),
   );
+  const k = people[0].length / scales.length;
+  return scales.map((_, scale) => panelAnova(people, scale * k, k));
 }
 
 export interface ScaleResult extends JointTest {
