@@ -1,3 +1,4 @@
+import { joinNames } from "@/lib/study/bidi";
 import { withDealtCodes } from "@/lib/study/codes";
 import { say } from "@/lib/study/message";
 import type { Method } from "@/lib/study/method";
@@ -70,7 +71,7 @@ export const conjoint: Method<ConjointConfig, ConjointAnswers, ConjointView> = {
   describe: ({ config }) =>
     config.factors.map(({ name, levels }) => ({
       label: say("design.factor", { name }),
-      value: levels.map(({ text }) => text).join(" / "),
+      value: joinNames(levels.map(({ text }) => text)),
     })),
   deal: dealOneCupEach,
 

@@ -1,5 +1,6 @@
 import { descendingOrder } from "@/lib/stats/arrays";
 import { conjointAnalysis } from "@/lib/stats/part-worths";
+import { joinNames } from "@/lib/study/bidi";
 import { percent, signed } from "@/lib/study/figures";
 import { say, type Message } from "@/lib/study/message";
 import type { Served } from "@/lib/study/method";
@@ -30,7 +31,7 @@ export function analyseFactors(
 }
 
 const namesOf = ({ factors }: ConjointConfig, positions: readonly number[]) =>
-  positions.map((factor) => factors[factor].name).join(" / ");
+  joinNames(positions.map((factor) => factors[factor].name));
 
 const leading = (config: ConjointConfig, importance: readonly number[]) => ({
   factor: namesOf(config, nearTop(importance)),

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 import { sum } from "@/lib/stats/arrays";
 import { matchProbabilities, matchTest } from "@/lib/stats/matches";
+import { joinNames } from "@/lib/study/bidi";
 import { decimal, percent, pStatement } from "@/lib/study/figures";
 import { say } from "@/lib/study/message";
 import type { Method, Served } from "@/lib/study/method";
@@ -135,8 +136,8 @@ export const matching: Method<z.infer<typeof configShape>, MatchingAnswers, Matc
   report,
   recap: ({ samples }, served) => [
     say("recap.matches", { n: matchesOf(served), m: samples.length }),
-    ...pairingsOf(served).map(
-      ({ reference, cup }) => `${samples[reference.sample].label} → ${samples[cup.sample].label}`,
+    ...pairingsOf(served).map(({ reference, cup }) =>
+      joinNames([samples[reference.sample].label, samples[cup.sample].label], " → "),
     ),
   ],
   columns: ["tray", "reference", "reference_sample", "chosen_code", "chosen_sample", "correct"],

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import { descendingOrder } from "@/lib/stats/arrays";
+import { joinNames } from "@/lib/study/bidi";
 import { decimal } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
@@ -99,7 +100,7 @@ export const qda: Method<QdaConfig, RatingAnswers, RatingView> = {
   describe: ({ config }) => [
     {
       label: say("field.attributes"),
-      value: config.attributes.map(({ name }) => name).join(" / "),
+      value: joinNames(config.attributes.map(({ name }) => name)),
     },
   ],
   report,

@@ -1,4 +1,5 @@
 import * as z from "zod/mini";
+import { joinNames } from "@/lib/study/bidi";
 import type { Bounds } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
 import type { Method, Served } from "@/lib/study/method";
@@ -73,9 +74,7 @@ export const sd: Method<SdConfig, RatingAnswers, RatingView> = {
   describe: ({ config }) => [
     {
       label: say("field.adjectives"),
-      value: scalesOf(config)
-        .map(({ name }) => name)
-        .join(" / "),
+      value: joinNames(scalesOf(config).map(({ name }) => name)),
     },
   ],
   report,

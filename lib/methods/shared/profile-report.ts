@@ -1,4 +1,5 @@
 import type { Effect, PanelAnova } from "@/lib/stats/anova";
+import { joinNames } from "@/lib/study/bidi";
 import { decimal, percent } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
 import { say, type Message, type Wording } from "@/lib/study/message";
@@ -49,7 +50,7 @@ function conclusionOf(
     n: named.length,
     all: results.length,
     alpha: percent(study.alpha),
-    names: named.map(({ scale }) => scale.name).join(" / "),
+    names: joinNames(named.map(({ scale }) => scale.name)),
   };
   const textbookFinds = (effect: Effect) => exceedsError(effect, study.alpha);
   const why = results.some(({ analysis, found }) => textbookFinds(analysis[model].sample) !== found)

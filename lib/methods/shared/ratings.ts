@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 import { panelAnova, type PanelAnova } from "@/lib/stats/anova";
+import { isolated } from "@/lib/study/bidi";
 import { decimal, signed } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
@@ -101,7 +102,9 @@ export function ratingMethod<Config>(
     recap({ config, samples }, { response, tray }) {
       const figure = boundsOf(config).min < 0 ? signed : decimal;
       const rows = scalesOf(config).map(({ id, name }) =>
-        unblinded(tray, [response.answers.values[id]]).map((mark) => `${name} ${figure(mark, 0)}`),
+        unblinded(tray, [response.answers.values[id]]).map(
+          (mark) => `${isolated(name)} ${figure(mark, 0)}`,
+        ),
       );
       return samples.map(({ label }, sample) =>
         say("recap.entry", { name: label, value: rows.map((row) => row[sample]).join(" / ") }),

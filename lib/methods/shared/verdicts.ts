@@ -1,5 +1,6 @@
 import { NEGLIGIBLE } from "@/lib/stats/anova";
 import { descendingOrder, indexPairs, range } from "@/lib/stats/arrays";
+import { joinNames } from "@/lib/study/bidi";
 import { decimal } from "@/lib/study/figures";
 import { say, type Message } from "@/lib/study/message";
 import type { BarChart, Report, Table } from "@/lib/study/report";
@@ -33,7 +34,7 @@ export function nearTop(values: readonly number[], reach = NEGLIGIBLE): number[]
 }
 
 export function labelsOf(samples: readonly Sample[], positions: readonly number[]): string {
-  return positions.map((sample) => samples[sample].label).join(" / ");
+  return joinNames(positions.map((sample) => samples[sample].label));
 }
 
 /** A bar for each value, the longest first. */
