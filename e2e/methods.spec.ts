@@ -97,7 +97,7 @@ for (const [method, fields, options, columns, rowsEach] of METHODS) {
     await app.endSession();
 
     await app.row("結果").click();
-    await expect(app.figure("回答数")).toContainText("集計 3人");
+    await app.sees("集計 3人（予定 3人、除外 0件）");
     const headline = await page.getByRole("heading", { level: 2 }).first().innerText();
     await app.tap("書き出し");
     const csv = await app.downloadCsv();
