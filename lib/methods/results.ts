@@ -3,7 +3,8 @@ import { say, type Message } from "@/lib/study/message";
 import type { Served, DesignFact } from "@/lib/study/method";
 import { groupByPerson } from "@/lib/study/people";
 import type { Figure, Report } from "@/lib/study/report";
-import { plannedTrays, trayOf } from "@/lib/study/trays";
+import { HOME_TABLET, isPart } from "@/lib/study/shares";
+import { expectedAnswers, plannedTrays, trayOf } from "@/lib/study/trays";
 import { methodOf, type Answers, type PanelResponse, type Study } from "./table";
 
 export function servedOf(study: Study, response: PanelResponse): Served<Answers> {
@@ -28,14 +29,17 @@ export function designOf(study: Study): DesignFact[] {
 }
 
 /** Who has answered, against the plan. Answers are named beside people wherever the two can differ. */
-function turnoutOf({ rounds, targetPanelists }: Study, responses: readonly PanelResponse[]) {
+function turnoutOf(study: Study, responses: readonly PanelResponse[]) {
+  const { rounds, targetPanelists } = study;
   const counted = responses.filter((response) => !response.excluded);
   const people = groupByPerson(counted, (response) => response.panelistLabel).length;
   const size = (n: number, answers: number) =>
     say(rounds > 1 || answers > n ? "result.peopleAndAnswers" : "unit.people", { n, answers });
   const words = {
     actual: size(people, counted.length),
-    planned: size(targetPanelists, targetPanelists * rounds),
+    planned: isPart(study)
+      ? say("result.ownTrays", { n: expectedAnswers(study) })
+      : size(targetPanelists, plannedTrays(study)),
     excluded: responses.length - counted.length,
   };
   return { counted, people, words };
@@ -62,16 +66,30 @@ function planCautions(study: Study, { counted, words }: Turnout): Message[] {
   ];
 }
 
-function notEnough(n: number, minimum: number, inAnswers: boolean): Report {
-  const needed = inAnswers ? "result.neededAnswers" : "result.needed";
-  return {
-    verdict: { found: false, label: say("verdict.notEnough") },
-    conclusion: [say("result.notEnough"), say(needed, { n, minimum, more: minimum - n })],
-    cautions: [],
-    charts: [],
-    figures: [],
-    tables: [],
-  };
+function withoutVerdict(label: Message, conclusion: Message[]): Report {
+  const verdict = { found: false, label };
+  return { verdict, conclusion, cautions: [], charts: [], figures: [], tables: [] };
+}
+
+/** A verdict on one tablet's share would be mistaken for the study's. */
+function partReport(study: Study, { counted }: Turnout): Report {
+  return withoutVerdict(say("verdict.partOnly"), [
+    say("result.partOnly"),
+    say("result.partProgress", { n: counted.length, expected: expectedAnswers(study) }),
+    say("result.readAtHome", { home: HOME_TABLET }),
+  ]);
+}
+
+/** The report on too few people or answers, or null where there are enough. */
+function shortfallReport(study: Study, { counted, people }: Turnout): Report | null {
+  const { minimumResponses: minimum, poolsSheets } = methodOf(study.method);
+  const n = poolsSheets ? counted.length : people;
+  if (n >= minimum) return null;
+  const needed = poolsSheets && study.rounds > 1 ? "result.neededAnswers" : "result.needed";
+  return withoutVerdict(say("verdict.notEnough"), [
+    say("result.notEnough"),
+    say(needed, { n, minimum, more: minimum - n }),
+  ]);
 }
 
 /** The report on a study's counted responses, or on why there is none yet. */
@@ -79,24 +97,19 @@ export function reportOf(
   study: Study,
   responses: readonly PanelResponse[],
 ): Report & { interim: boolean } {
-  const method = methodOf(study.method);
   const turnout = turnoutOf(study, responses);
-  const { counted, people, words } = turnout;
-  const pools = method.poolsSheets === true;
-  const n = pools ? counted.length : people;
-  const isEnough = n >= method.minimumResponses;
-  const report = isEnough
-    ? method.report(
-        study,
-        counted.map((response) => servedOf(study, response)),
-      )
-    : notEnough(n, method.minimumResponses, pools && study.rounds > 1);
-  const interim = isEnough && study.state !== "closed" && counted.length < plannedTrays(study);
+  const { counted, words } = turnout;
   const size: Figure = {
     label: say("result.responses"),
     value: say("result.turnout", words),
     hint: "result-responses",
   };
+  if (isPart(study)) return { ...partReport(study, turnout), interim: false, figures: [size] };
+
+  const shortfall = shortfallReport(study, turnout);
+  const served = counted.map((response) => servedOf(study, response));
+  const report = shortfall ?? methodOf(study.method).report(study, served);
+  const interim = !shortfall && study.state !== "closed" && counted.length < plannedTrays(study);
   return {
     ...report,
     interim,

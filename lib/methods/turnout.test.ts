@@ -9,6 +9,8 @@ import {
   tastingRecord,
 } from "@/test/support/studies";
 import { withSetup } from "./lifecycle";
+import { reportOf } from "./results";
+import { partFor, withShares } from "./sharing";
 
 const OFF_PLAN = "途中の結果を見て決めた場合";
 const ofThirtySix = (correct, n) =>
@@ -60,6 +62,23 @@ test("someone whose every answer is excluded is not counted", () => {
   expect(reading({ ...record, responses })).toContain(
     "集計 2人・延べ4回答（予定 3人・延べ6回答、除外 2件）",
   );
+});
+
+test.each(["running", "closed"])("a %s tablet that holds a part gives no verdict", (state) => {
+  const part = partFor(withShares(ofThirtySix(0, 0), 3), 2);
+  const study = { ...part.study, state };
+  const responses = ofThirtySix(36, 36).responses.slice(12, 22);
+  expect(reportOf(study, responses)).toMatchObject({
+    verdict: { found: false },
+    interim: false,
+    cautions: [],
+    charts: [],
+    tables: [],
+  });
+  const text = reading({ ...part, study, responses });
+  for (const words of ["判定：分担中", "12件のうち、10件", "端末1で", "予定 この端末で12件"])
+    expect(text).toContain(words);
+  expect(text).not.toMatch(/p値|正答/);
 });
 
 test("two sheets each are not twice the people", () => {
