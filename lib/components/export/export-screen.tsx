@@ -1,16 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { methodOf } from "@/lib/methods/table";
 import { shareResponses, shareResponsesWithSamples, shareSummary } from "@/lib/state/export-thunks";
-import { TOUCH_SIZE } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
-import { Icon } from "../basics/icon";
-import { layout, Section, Surface } from "../basics/layout";
+import { Section, Surface } from "../basics/layout";
 import { Page } from "../basics/page";
-import { Tappable } from "../basics/tappable";
+import { Toggle } from "../basics/toggle";
 import type { StudyScreenProps } from "../shell/study-route";
 
 export function ExportScreen({ record }: StudyScreenProps) {
@@ -22,19 +19,7 @@ export function ExportScreen({ record }: StudyScreenProps) {
       <Section title={t("export.csvTitle")}>
         <Surface>
           <AppText>{t("export.csvBody")}</AppText>
-          <Tappable
-            role="switch"
-            aria-checked={withExcluded}
-            onPress={() => setWithExcluded(!withExcluded)}
-            style={[layout.row, styles.toggle]}
-          >
-            <Icon
-              name={withExcluded ? "toggle-switch" : "toggle-switch-off-outline"}
-              size={48}
-              colour={withExcluded ? "accentInk" : "softInk"}
-            />
-            <AppText style={layout.shrink}>{t("export.withExcluded")}</AppText>
-          </Tappable>
+          <Toggle label={t("export.withExcluded")} on={withExcluded} onChange={setWithExcluded} />
           <Button
             icon="export-variant"
             label={t("export.csv")}
@@ -66,7 +51,3 @@ export function ExportScreen({ record }: StudyScreenProps) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  toggle: { minHeight: TOUCH_SIZE },
-});
