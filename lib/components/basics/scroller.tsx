@@ -13,16 +13,22 @@ export function useReveal() {
 
 export function Scroller({ children, ...rest }: ScrollViewProps) {
   const scroll = useRef<ScrollView & { getInnerViewRef(): View }>(null);
-  const tops = useRef<number[]>([]);
+  const asking = useRef<View[]>([]);
 
   const reveal = useCallback((target: View | null) => {
-    if (!scroll.current) return;
-    target?.measureLayout(scroll.current.getInnerViewRef(), (_, top) => {
-      if (tops.current.push(top) > 1) return;
-      requestAnimationFrame(() => {
-        const y = Math.max(0, Math.min(...tops.current.splice(0)) - ROOM_ABOVE);
-        scroll.current?.scrollTo({ y, animated: false });
-      });
+    if (!target || asking.current.push(target) > 1) return;
+    requestAnimationFrame(() => {
+      const views = asking.current.splice(0);
+      const content = scroll.current?.getInnerViewRef();
+      if (!content) return;
+      // In a browser the measures arrive one by one, and a frame can pass between two of them.
+      let topmost = Infinity;
+      for (const view of views) {
+        view.measureLayout(content, (_, top) => {
+          topmost = Math.min(topmost, top);
+          scroll.current?.scrollTo({ y: Math.max(0, topmost - ROOM_ABOVE), animated: false });
+        });
+      }
     });
   }, []);
 
