@@ -1,4 +1,7 @@
 const MOST_LINES = 200;
+const MOST_FRAMES = 6;
+/** A frame as V8 and Hermes write it, "at name (address)", or as Safari and Firefox do, "name@address". */
+const FRAME = /^\s*(?:at (?:async |new )?(?:([\w$.<>]+) .*)?|([\w$.<>/*]*)@).*?(:\d+:\d+)\)?$/;
 
 /** Where the log outlives a restart. */
 export interface LogKeeper {
@@ -27,18 +30,25 @@ export function keepLogWith(next: LogKeeper) {
   }
 }
 
-/** Records what failed, and never with what data. Parse errors quote their input, so only their name is kept. */
+/** Only functions and positions: the stack repeats the message, and its addresses name the user's host. */
+function framesOf({ stack = "", message }: Error): string[] {
+  return stack
+    .replace(message, "")
+    .split("\n")
+    .flatMap((line) => FRAME.exec(line)?.slice(1).join("") ?? [])
+    .slice(0, MOST_FRAMES);
+}
+
+function describe(error: Error): string {
+  // Parse errors quote their input, so only their name is kept.
+  const what = error instanceof SyntaxError ? error.name : `${error.name}: ${error.message}`;
+  return [what.replace(/\s+/g, " ").slice(0, 300), ...framesOf(error)].join(" < ");
+}
+
+/** Records what failed and where, on one line, and never with what data. */
 export function noteError(activity: string, error: unknown) {
-  const isSafe = error instanceof Error && !(error instanceof SyntaxError);
-  const detail = isSafe
-    ? `${error.name}: ${error.message}`
-    : error instanceof Error
-      ? error.name
-      : "Unknown error";
-  replaceLines([
-    ...lines,
-    `${new Date().toISOString()} ${activity} ${detail.replace(/\s+/g, " ").slice(0, 300)}`,
-  ]);
+  const detail = error instanceof Error ? describe(error) : "Unknown error";
+  replaceLines([...lines, `${new Date().toISOString()} ${activity} ${detail}`]);
 }
 
 export function readLog(): string {

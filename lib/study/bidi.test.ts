@@ -1,8 +1,9 @@
-import fc from "fast-check";
+import { array, constantFrom } from "fast-check";
+import { forAll } from "@/test/support/properties";
 import { isolated, joinNames } from "./bidi";
 
 const pieces = [..."aあ1 \nاא\u202e\u202c\u200f\u2066\u2067\u2068\u2069", "\u{1e900}"];
-const texts = fc.array(fc.constantFrom(...pieces), { maxLength: 12 }).map((some) => some.join(""));
+const texts = array(constantFrom(...pieces), { maxLength: 12 }).map((some) => some.join(""));
 
 /** What the bidirectional algorithm sees outside every isolate. A line's end closes them all. */
 function outsideIsolates(text) {
@@ -19,14 +20,11 @@ function outsideIsolates(text) {
 }
 
 test("nothing that reorders gets out of the isolate, and nothing after it is drawn in", () => {
-  fc.assert(
-    fc.property(texts, (text) => {
-      expect(outsideIsolates(`「${isolated(text)}」`)).toMatch(/^「[aあ1 \n]*」$/);
-      const letters = (some) => some.replace(/[\u2066-\u2069]/g, "");
-      expect(letters(isolated(text))).toBe(letters(text));
-    }),
-    { seed: 1, numRuns: 500 },
-  );
+  forAll(texts, (text) => {
+    expect(outsideIsolates(`「${isolated(text)}」`)).toMatch(/^「[aあ1 \n]*」$/);
+    const letters = (some) => some.replace(/[\u2066-\u2069]/g, "");
+    expect(letters(isolated(text))).toBe(letters(text));
+  });
 });
 
 test("ordinary text stays as it is", () => {
