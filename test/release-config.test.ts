@@ -2,6 +2,9 @@ import { execFileSync } from "node:child_process";
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { FONTS } from "@/lib/theme";
+
+jest.mock("react-native", () => ({ StyleSheet: { create: (styles) => styles } }));
 
 const root = join(__dirname, "..");
 
@@ -9,7 +12,7 @@ const root = join(__dirname, "..");
 function prebuild(variant) {
   const folder = mkdtempSync(join(tmpdir(), "prebuild-"));
   try {
-    for (const name of ["package.json", "app.config.ts", "assets/images"])
+    for (const name of ["package.json", "app.config.ts", "assets/images", "plugins"])
       cpSync(join(root, name), join(folder, name), { recursive: true });
     symlinkSync(join(root, "node_modules"), join(folder, "node_modules"), "junction");
     execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "prebuild", "--no-install"], {
@@ -28,7 +31,19 @@ function prebuild(variant) {
       name.endsWith(".xcodeproj"),
     );
     const target = xcodeProject.replace(".xcodeproj", "");
+    const main = "android/app/src/main";
+    const source = (name) =>
+      read(main, "java/org/sensoryevaluation/app", variant ? "dev" : "", name);
+    const fontFolder = join(folder, main, "res/font");
     return {
+      activity: source("MainActivity.kt"),
+      application: source("MainApplication.kt"),
+      gradle: read("android/app/build.gradle"),
+      nightColours: read(main, "res/values-night/colors.xml"),
+      fonts: Object.fromEntries(
+        readdirSync(fontFolder).map((name) => [name, readFileSync(join(fontFolder, name))]),
+      ),
+      delegate: read("ios", target, "AppDelegate.swift"),
       manifest: read("android/app/src/main/AndroidManifest.xml"),
       project: read("ios", xcodeProject, "project.pbxproj"),
       info: read("ios", target, "Info.plist"),
@@ -46,8 +61,13 @@ function permissions(manifest, removed) {
   return tags.map((tag) => tag.match(/android\.permission\.(\w+)/)[1]).sort();
 }
 
+let release;
+beforeAll(() => {
+  release = prebuild(undefined);
+});
+
 test("by default the build is the release: no network, storage, overlay, cloud backup or updates", () => {
-  const { manifest, project, info, expo } = prebuild(undefined);
+  const { manifest, project, info, expo } = release;
   expect(permissions(manifest, false)).toEqual(["VIBRATE"]);
   expect(permissions(manifest, true)).toEqual([
     "ACCESS_NETWORK_STATE",
@@ -63,6 +83,40 @@ test("by default the build is the release: no network, storage, overlay, cloud b
   expect(expo).toMatch(/EXUpdatesEnabled<\/key>\s*<false\/>/);
   expect(project).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
   expect(info).toMatch(/UIInterfaceOrientationPortrait[^]*UIInterfaceOrientationLandscapeLeft/);
+});
+
+test("the iPad's app has scenes, and marks the database's folder before React starts", () => {
+  expect(release.info).toMatch(/UIApplicationSceneManifest[^]*ExpoAppSceneDelegate/);
+  expect(release.delegate).toMatch(
+    /\.documentDirectory[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*ReactNativeDelegate\(\)/,
+  );
+  const sqlite = readFileSync(
+    join(root, "node_modules/expo-sqlite/ios/SQLiteModule.swift"),
+    "utf8",
+  );
+  expect(sqlite).toContain('documentDirectory?.appendingPathComponent("SQLite")');
+});
+
+test.each(Object.values(FONTS))("%s is embedded, and both tablets find it by that name", (name) => {
+  const [, family] = release.application.match(`addCustomFont\\(this, "${name}", R.font.(\\w+)`);
+  const [, resource] = String(release.fonts[`${family}.xml`]).match(/@font\/(\w+)/);
+  // A font's table of names is in UTF-16, and iOS goes by the PostScript name there.
+  expect(release.fonts[`${resource}.ttf`].includes(Buffer.from(name, "utf16le").swap16())).toBe(
+    true,
+  );
+
+  const file = release.info.match(new RegExp(`\\w+${resource.split("_").at(-1)}\\.ttf`, "i"))[0];
+  expect(release.project).toContain(`${file} in Resources`);
+});
+
+test("the icons' font is declared to iOS", () => {
+  expect(release.info).toContain("<string>MaterialDesignIcons.ttf</string>");
+});
+
+test("Android gets a keyboard that does not learn, a dark splash, and its key from the environment", () => {
+  expect(release.activity).toMatch(/super\.onCreate[^]*IME_FLAG_NO_PERSONALIZED_LEARNING/);
+  expect(release.nightColours).toContain('"splashscreen_background">#09090b<');
+  expect(release.gradle).toMatch(/release\.signingConfig = [^]*getenv\("ANDROID_KEYSTORE"\)/);
 });
 
 test("the development variant can reach Metro", () => {

@@ -1,6 +1,4 @@
-import { loadAsync } from "expo-font";
-import { FONT_FILES } from "./font-files";
-
+/** The tablet builds embed their fonts; see app.config.ts. */
 export function loadFonts(): Promise<unknown> {
-  return loadAsync(FONT_FILES);
+  return Promise.resolve();
 }
