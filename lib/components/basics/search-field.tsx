@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
+import { useKeptText } from "@/lib/hooks/use-kept-text";
 import { FONTS, TOUCH_SIZE, usePalette } from "@/lib/theme";
 import { Icon } from "./icon";
 
 export function SearchField({ onChange }: { onChange: (text: string) => void }) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const text = useKeptText("", [palette.ink, palette.surface], onChange);
   return (
     <View style={styles.frame}>
       <TextInput
@@ -15,7 +17,7 @@ export function SearchField({ onChange }: { onChange: (text: string) => void }) 
         placeholderTextColor={palette.placeholder}
         clearButtonMode="always"
         enterKeyHint="search"
-        onChangeText={onChange}
+        {...text}
         style={[styles.pill, { color: palette.ink, backgroundColor: palette.surface }]}
       />
       <View style={styles.icon}>

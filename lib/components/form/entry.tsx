@@ -1,5 +1,13 @@
-import { useContext, useState } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps, type ViewProps } from "react-native";
+import { useContext } from "react";
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+  type ViewProps,
+} from "react-native";
+import { useKeptText } from "@/lib/hooks/use-kept-text";
 import { parseWholeNumber } from "@/lib/study/typed-text";
 import { CORNER, FONTS, usePalette } from "@/lib/theme";
 import { Field, FieldError, type FieldProps } from "./field";
@@ -10,7 +18,7 @@ export interface EntryProps extends Pick<
   "placeholder" | "multiline" | "inputMode" | "autoFocus" | "onSubmitEditing"
 > {
   label: string;
-  /** Read once. A controlled value, like maxLength, breaks Japanese composition on iOS. */
+  /** Read once. There is no maxLength either, which would break Japanese composition on iOS. */
   initial: string;
   onChange: (text: string) => void;
   /** The name under which the form reports this entry's problems. */
@@ -23,7 +31,8 @@ export function Entry({ label, initial, onChange, field, error, style, ...rest }
   const palette = usePalette();
   const readOnly = useContext(ReadOnlyContext);
   const problem = useProblem(field) ?? error;
-  const [defaultValue] = useState(initial);
+  const ground = readOnly ? palette.page : palette.surface;
+  const text = useKeptText(initial, [palette.ink, ground], onChange);
   const edge =
     problem !== undefined ? palette.danger : readOnly ? palette.hairline : palette.outline;
   return (
@@ -31,11 +40,12 @@ export function Entry({ label, initial, onChange, field, error, style, ...rest }
       <TextInput
         aria-label={label}
         aria-invalid={problem !== undefined}
-        defaultValue={defaultValue}
-        onChangeText={onChange}
+        {...text}
         readOnly={readOnly}
         // Off, so that a browser or keyboard never offers one person's words to the next.
         autoComplete="off"
+        // Android would drop Japanese conversion with it, and has plugins/private-keyboard.js instead.
+        autoCorrect={Platform.OS === "android" ? undefined : false}
         autoCapitalize="none"
         placeholderTextColor={palette.placeholder}
         style={[
@@ -44,7 +54,7 @@ export function Entry({ label, initial, onChange, field, error, style, ...rest }
           {
             color: palette.ink,
             borderColor: edge,
-            backgroundColor: readOnly ? palette.page : palette.surface,
+            backgroundColor: ground,
           },
         ]}
         {...rest}
