@@ -1,3 +1,4 @@
+import { StorageFull } from "@/lib/device/storage-full";
 import { phrase } from "@/lib/i18n";
 import { noteError } from "@/lib/error-log";
 import { say } from "@/lib/study/message";
@@ -8,7 +9,8 @@ export type Failure = "read" | "save" | "delete" | "export" | "print" | "restore
 
 export function reportFailure({ device }: Services, failure: Failure, error: unknown) {
   noteError(failure, error);
-  device.toast(phrase(say(`failure.${failure}`)));
+  const isFull = error instanceof StorageFull && failure !== "read" && failure !== "print";
+  device.toast(phrase(say(isFull ? `storageFull.${failure}` : `failure.${failure}`)));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { StorageFull } from "@/lib/device/storage-full";
 import { memoryRepositories, sqlRepositories } from "@/test/support/repositories";
 import { testStore } from "@/test/support/store";
 import { endLockout, setPin, tryPin } from "./pin-thunks";
@@ -74,4 +75,36 @@ test("a try that cannot be recorded is not judged", async () => {
 test("no store opens while the lock cannot be read", async () => {
   stored.pin.load = () => Promise.reject(new Error("Keychain unavailable"));
   await expect(testStore(stored)).rejects.toThrow("Keychain unavailable");
+});
+
+describe("with no room to store a try", () => {
+  beforeEach(() => {
+    stored.pin.update = () => Promise.reject(new StorageFull());
+  });
+
+  async function restartAndWait(uptime) {
+    app = await testStore(stored);
+    app.clock.uptime = uptime;
+  }
+
+  test("the right PIN opens, and the leader is told why it was not stored", async () => {
+    await restartAndWait(30_000);
+    expect(await tryEach("2580")).toEqual(["right"]);
+    expect(app.device.toast.mock.calls).toEqual([[expect.stringContaining("空き容量")]]);
+  });
+
+  test("five wrong tries still shut input, and a restart gains nothing", async () => {
+    await restartAndWait(30_000);
+    expect((await tryEach(...FIVE_WRONG, "2580")).slice(-2)).toEqual(["wrong", "blocked"]);
+    await restartAndWait(29_999);
+    expect(await tryEach("2580")).toEqual(["blocked"]);
+    app.clock.uptime = 30_000;
+    expect(await tryEach("2580")).toEqual(["right"]);
+  });
+
+  test("no new PIN is pretended to be set", async () => {
+    await restartAndWait(30_000);
+    expect(await app.dispatch(setPin("1111"))).toBe(false);
+    expect(await tryEach("1111", "2580")).toEqual(["wrong", "right"]);
+  });
 });

@@ -1,8 +1,11 @@
+import { StorageFull } from "@/lib/device/storage-full";
 import { noteError } from "@/lib/error-log";
+import { phrase } from "@/lib/i18n";
 import type { PinRecord } from "@/lib/storage/repositories";
 import { serialQueue } from "@/lib/storage/serial-queue";
+import { say } from "@/lib/study/message";
 import { attempt, reportFailure } from "./attempt";
-import { MAX_FAILURES, pinStatus, pinStatusChanged } from "./pin-slice";
+import { LOCKOUT_MS, MAX_FAILURES, pinStatusChanged, triesStatus } from "./pin-slice";
 import type { Services } from "./services";
 import type { State, Thunk } from "./store";
 
@@ -18,21 +21,39 @@ export function amendPin({ pin }: Services, changes: (record: PinRecord) => Part
   });
 }
 
+/** For a change that the leader must not be kept waiting on. Gives false where full storage left it unwritten. */
+export async function easePin(services: Services, changes: { failures: number } | { lock: null }) {
+  try {
+    await amendPin(services, () => changes);
+    return true;
+  } catch (error) {
+    if (!(error instanceof StorageFull)) throw error;
+    noteError("PIN", error);
+    services.device.toast(phrase(say("storageFull.notice")));
+    return false;
+  }
+}
+
 function isBlocked({ pin }: State, { device }: Services): boolean {
   return pin.blockedUntil !== null && device.uptime() < pin.blockedUntil;
+}
+
+async function matches({ pin, device }: Services, digits: string): Promise<boolean> {
+  const record = await pin.load();
+  return record !== null && (await device.sha256(record.salt + digits)) === record.hash;
 }
 
 export const setPin = (digits: string) =>
   attempt("save", async (dispatch, _, { pin, device }) => {
     const salt = device.newId();
     const hash = await device.sha256(salt + digits);
-    const record = await pin.update((current) => ({
+    await pin.update((current) => ({
       salt,
       hash,
       failures: 0,
       lock: current?.lock ?? null,
     }));
-    dispatch(pinStatusChanged(pinStatus(record, device.uptime())));
+    dispatch(pinStatusChanged({ exists: true, failures: 0, blockedUntil: null }));
   });
 
 export const tryPin =
@@ -41,20 +62,28 @@ export const tryPin =
     inTurn(async () => {
       const { device } = services;
       if (isBlocked(getState(), services)) return "blocked";
-      let record: PinRecord | undefined;
+      const { failures: earlier, countedSince } = getState().pin;
+      const failures = (earlier % MAX_FAILURES) + 1;
+      let counted: number | undefined;
       try {
         // Counted before it is judged, so that killing the app cannot take a wrong try back.
-        record = await amendPin(services, ({ failures }) => ({
-          failures: (failures % MAX_FAILURES) + 1,
-        }));
-        if ((await device.sha256(record.salt + digits)) !== record.hash) return "wrong";
-        record = await amendPin(services, () => ({ failures: 0 }));
+        const isStored = await easePin(services, { failures });
+        // A restart forgets a count that could not be stored, so then a restart costs a lockout.
+        if (!isStored && device.uptime() < countedSince + LOCKOUT_MS) {
+          dispatch(pinStatusChanged({ blockedUntil: countedSince + LOCKOUT_MS }));
+          return "blocked";
+        }
+        counted = failures;
+        if (!(await matches(services, digits))) return "wrong";
+        if (isStored) await easePin(services, { failures: 0 });
+        counted = 0;
         return "right";
       } catch (error) {
         reportFailure(services, "save", error);
         return "failed";
       } finally {
-        if (record) dispatch(pinStatusChanged(pinStatus(record, device.uptime())));
+        if (counted !== undefined)
+          dispatch(pinStatusChanged(triesStatus(counted, device.uptime())));
       }
     });
 

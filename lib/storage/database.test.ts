@@ -104,3 +104,46 @@ test("opening a sheet writes its session and nothing else", async () => {
   await studies.save(withSheetOpened(record, record.sessions[0], 4), record);
   expect(tables).toEqual(["sessions"]);
 });
+
+describe("a rescue", () => {
+  const insert = (bytes) => (sql) =>
+    sql.runAsync("INSERT INTO preferences VALUES (hex(randomblob(8)), zeroblob(?))", [bytes]);
+
+  test("reopens a broken connection, with its pragmas, and runs the job again", async () => {
+    const connection = await openSqlJs();
+    let isBroken = false;
+    const { read, write } = await prepareDatabase(connection, MIGRATIONS, {
+      isBroken: () => isBroken,
+      async reopen() {
+        isBroken = false;
+        connection.beforeStatement = () => undefined;
+        await connection.execAsync("ROLLBACK; PRAGMA foreign_keys = OFF");
+      },
+      withReserve: (job) => job(false),
+    });
+    connection.beforeStatement = (sql) => {
+      isBroken ||= sql === "COMMIT";
+      if (isBroken) throw new Error("The file was already closed");
+    };
+    await write(insert(1));
+    const rows = await read((sql) =>
+      sql.getAllAsync("SELECT foreign_keys FROM preferences, pragma_foreign_keys"),
+    );
+    expect(rows).toEqual([{ foreign_keys: 1 }]);
+  });
+
+  test("lends its space to a deletion and to what fits in its place, but not to growth", async () => {
+    let isFull = false;
+    const { write } = await prepareDatabase(await openSqlJs(), MIGRATIONS, {
+      isBroken: () => false,
+      withReserve: (job) => job(isFull),
+    });
+    await write(insert(50_000));
+    isFull = true;
+    await expect(write(insert(40_000))).rejects.toThrow("full");
+    await write((sql) => sql.execAsync("DELETE FROM preferences"));
+    await write(insert(40_000));
+    isFull = false;
+    await write(insert(40_000));
+  });
+});

@@ -2,6 +2,7 @@ import { MIGRATIONS } from "./migrations";
 import { serialQueue } from "./serial-queue";
 import type { SqlConnection } from "./sql-connection";
 
+/** A job may be run again after a failure, so it must have no effect that its transaction cannot undo. */
 type Work = <Result>(job: (sql: SqlConnection) => Promise<Result>) => Promise<Result>;
 
 export interface Database {
@@ -10,8 +11,58 @@ export interface Database {
   write: Work;
 }
 
+/** What the platform can do about a failure. */
+export interface Rescue {
+  /** Whether the connection is of no use until it is reopened. */
+  isBroken(): boolean;
+  reopen(): Promise<void>;
+  /** Runs a write, and again on borrowed space if there was none. */
+  withReserve<Result>(write: (isBorrowing: boolean) => Promise<Result>): Promise<Result>;
+}
+
+const NO_RESCUE: Rescue = {
+  isBroken: () => false,
+  reopen: () => Promise.resolve(),
+  withReserve: (write) => write(false),
+};
+
 export class NewerDatabase extends Error {
   override name = "NewerDatabase";
+}
+
+// A rollback journal is gone after each commit; a write-ahead log would keep deleted text.
+const PRAGMAS = `
+  PRAGMA journal_mode = DELETE;
+  PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA foreign_keys = ON;`;
+
+/** SQLite raises a limit below the file's size to that size. */
+const NO_GROWTH = "PRAGMA max_page_count = 1";
+const ANY_GROWTH = "PRAGMA max_page_count = 1073741823";
+
+async function inTransaction<Result>(sql: SqlConnection, job: () => Promise<Result>) {
+  await sql.execAsync("BEGIN IMMEDIATE");
+  try {
+    const result = await job();
+    await sql.execAsync("COMMIT");
+    return result;
+  } catch (error) {
+    // After some errors SQLite has rolled back already, and says so with another error.
+    await sql.execAsync("ROLLBACK").catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Borrowed space is for the journal alone, so that it is all there to be borrowed again. */
+async function withoutGrowing<Result>(sql: SqlConnection, job: () => Promise<Result>) {
+  await sql.execAsync(NO_GROWTH);
+  try {
+    return await job();
+  } finally {
+    await sql.execAsync(ANY_GROWTH).catch(() => undefined);
+  }
 }
 
 /**
@@ -21,22 +72,37 @@ export class NewerDatabase extends Error {
 export async function prepareDatabase(
   sql: SqlConnection,
   migrations = MIGRATIONS,
+  rescue = NO_RESCUE,
 ): Promise<Database> {
   const enqueue = serialQueue();
-  const read: Work = (job) => enqueue(() => job(sql));
-  const write: Work = (job) =>
-    enqueue(async () => {
-      await sql.execAsync("BEGIN IMMEDIATE");
-      try {
-        const result = await job(sql);
-        await sql.execAsync("COMMIT");
-        return result;
-      } catch (error) {
-        // After some errors SQLite has rolled back already, and says so with another error.
-        await sql.execAsync("ROLLBACK").catch(() => undefined);
-        throw error;
-      }
+  let hasPragmas = false;
+
+  async function onceConnected<Result>(job: () => Promise<Result>) {
+    if (rescue.isBroken()) {
+      hasPragmas = false;
+      await rescue.reopen();
+    }
+    if (!hasPragmas) await sql.execAsync(PRAGMAS);
+    hasPragmas = true;
+    return job();
+  }
+
+  /** A connection is only found to be broken by using it, so the job that found it gets a second go. */
+  const connected = <Result>(job: () => Promise<Result>) =>
+    onceConnected(job).catch((error: unknown) => {
+      if (rescue.isBroken()) return onceConnected(job);
+      throw error;
     });
+
+  const read: Work = (job) => enqueue(() => connected(() => job(sql)));
+  const write: Work = (job) => {
+    const transaction = () => inTransaction(sql, () => job(sql));
+    return enqueue(() =>
+      rescue.withReserve((isBorrowing) =>
+        connected(isBorrowing ? () => withoutGrowing(sql, transaction) : transaction),
+      ),
+    );
+  };
 
   const [{ user_version: version }] = await sql.getAllAsync<{ user_version: number }>(
     "PRAGMA user_version",
@@ -44,12 +110,6 @@ export async function prepareDatabase(
   );
   if (version > migrations.length) throw new NewerDatabase(`The database has version ${version}`);
 
-  // A rollback journal is gone after each commit; a write-ahead log would keep deleted text.
-  await sql.execAsync(`
-    PRAGMA journal_mode = DELETE;
-    PRAGMA synchronous = FULL;
-    PRAGMA secure_delete = ON;
-    PRAGMA foreign_keys = ON;`);
   if (version < migrations.length) {
     // One transaction for all steps, so that a kill or a full disk leaves the old version whole.
     await write(async () => {

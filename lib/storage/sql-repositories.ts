@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 import { noteError } from "@/lib/error-log";
-import { prepareDatabase } from "./database";
+import { prepareDatabase, type Rescue } from "./database";
+import { MIGRATIONS } from "./migrations";
 import { DEFAULT_SETTINGS, pinRecordShape, settingsShape, type Repositories } from "./repositories";
 import { serialQueue } from "./serial-queue";
 import type { SqlConnection } from "./sql-connection";
@@ -33,8 +34,9 @@ export async function openRepositories(
   connection: SqlConnection,
   vault: Vault,
   newId: () => string,
+  rescue?: Rescue,
 ): Promise<Repositories> {
-  const database = await prepareDatabase(connection);
+  const database = await prepareDatabase(connection, MIGRATIONS, rescue);
   const { read, write } = database;
   const inVault = serialQueue();
 

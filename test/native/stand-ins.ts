@@ -1,7 +1,9 @@
-// Stand-ins for the native modules, written from their type declarations. They show that the
+// Stand-ins for the native modules, written from their Swift and Kotlin source. They show that the
 // app's tablet branches run, not that a real tablet answers the same way.
 
 const mockTablet = () => jest.requireActual("./tablet").tablet;
+const mockIsAndroid = () => jest.requireActual("react-native").Platform.OS === "android";
+const mockCoded = (code) => Object.assign(new Error(code), { code });
 
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
@@ -11,10 +13,29 @@ jest.mock("react-native-simple-toast", () => ({
   __esModule: true,
   default: { show: jest.fn(), LONG: 1 },
 }));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
-jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => undefined) }));
-jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-font", () => ({ loadAsync: async () => undefined }));
+
+// It resolves in the same way whether or not the user cancels.
+jest.mock("expo-sharing", () => ({
+  shareAsync: jest.fn(async (uri) => {
+    if (!mockTablet().files.has(uri)) throw mockCoded("ERR_FILE_PERMISSION");
+  }),
+}));
+
+jest.mock("expo-print", () => ({
+  printAsync: jest.fn(async () => {
+    if (mockTablet().cancels && !mockIsAndroid()) throw mockCoded("ERR_PRINT_INCOMPLETE");
+  }),
+}));
+
+jest.mock("expo-document-picker", () => ({
+  getDocumentAsync: jest.fn(async () => {
+    const { cancels, files, fileToPick } = mockTablet();
+    if (cancels) return { canceled: true, assets: null };
+    files.set("cache/DocumentPicker/picked", fileToPick);
+    return { canceled: false, assets: [{ uri: "cache/DocumentPicker/picked" }] };
+  }),
+}));
+
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn(async () => mockTablet().database) }));
 
 // The app keeps one launcher for its process, which here ends when a test clears `tablet.process`.
@@ -50,7 +71,12 @@ jest.mock("expo-secure-store", () => ({
     if (mockTablet().keychainFails) throw new Error("Keychain unavailable");
     return mockTablet().keychain.get(key) ?? null;
   },
-  setItemAsync: async (key, text) => void mockTablet().keychain.set(key, text),
+  async setItemAsync(key, text) {
+    if (mockTablet().keychainFails) throw new Error("Keychain unavailable");
+    if (mockTablet().freeBytes() >= 4096) mockTablet().keychain.set(key, text);
+    // Android does not look at whether its commit succeeded.
+    else if (!mockIsAndroid()) throw mockCoded("ERR_KEY_CHAIN");
+  },
   deleteItemAsync: async (key) => void mockTablet().keychain.delete(key),
 }));
 
@@ -68,18 +94,35 @@ jest.mock("expo-file-system", () => {
     get size() {
       return Buffer.byteLength(this.textSync());
     }
+    static async pickDirectoryAsync() {
+      if (mockTablet().cancels) throw mockCoded("ERR_PICKER_CANCELLED");
+      return new Entry("content://Documents");
+    }
     create() {}
+    createFile(name) {
+      const file = new Entry(this, name);
+      files().set(file.uri, "");
+      return file;
+    }
     delete() {
       for (const uri of files().keys()) if (uri.startsWith(this.uri)) files().delete(uri);
     }
-    write(text) {
-      if (mockTablet().diskIsFull) throw new Error("No space left on device");
-      files().set(this.uri, text);
+    write(contents) {
+      if (Buffer.byteLength(contents) > mockTablet().freeBytes())
+        throw new Error(mockIsAndroid() ? "write failed: ENOSPC" : "ボリュームに空きがありません");
+      files().set(this.uri, contents);
     }
-    textSync = () => files().get(this.uri) ?? readFileSync(this.uri, "utf8");
+    textSync = () => Buffer.from(files().get(this.uri) ?? readFileSync(this.uri)).toString();
     text = async () => this.textSync();
     bytes = async () => new TextEncoder().encode(this.textSync());
   }
 
-  return { File: Entry, Directory: Entry, Paths: { cache: "cache", document: "documents" } };
+  const Paths = {
+    cache: "cache",
+    document: "documents",
+    get availableDiskSpace() {
+      return mockTablet().freeBytes();
+    },
+  };
+  return { File: Entry, Directory: Entry, Paths };
 });

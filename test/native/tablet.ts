@@ -10,6 +10,13 @@ export async function wipeTablet() {
     keychain: new Map(),
     files: new Map(),
     keychainFails: false,
-    diskIsFull: false,
+    /** Whether the user backs out of the system's pickers and print dialog. */
+    cancels: false,
+    fileToPick: "",
+    capacity: Infinity,
+    freeBytes: () => Math.max(0, tablet.capacity - usedBytes()),
   });
 }
+
+export const usedBytes = () =>
+  [...tablet.files.values()].reduce((sum, contents) => sum + Buffer.byteLength(contents), 0);
