@@ -7,7 +7,7 @@ export const FILE_TYPES = {
 export interface OutgoingFile {
   name: string;
   type: keyof typeof FILE_TYPES;
-  text: string;
+  contents: string | Uint8Array<ArrayBuffer>;
 }
 
 export interface IncomingFile {

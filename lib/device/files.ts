@@ -1,32 +1,17 @@
 import { Asset } from "expo-asset";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
-import { Dimensions } from "react-native";
 import type { LogKeeper } from "@/lib/error-log";
-import { FILE_TYPES, type IncomingFile, type OutgoingFile } from "./file-types";
+import type { IncomingFile } from "./file-types";
+import { eraseSharedFiles } from "./share";
 
-const exportFolder = () => new Directory(Paths.cache, "exports");
 /** Where expo-document-picker leaves its copy of a picked file. */
 const pickedFolder = () => new Directory(Paths.cache, "DocumentPicker");
 const logFile = () => new File(Paths.document, "errors.log");
 
-export async function shareFile({ name, type, text }: OutgoingFile): Promise<void> {
-  exportFolder().create({ idempotent: true });
-  const file = new File(exportFolder(), name);
-  file.write(text);
-  const { width, height } = Dimensions.get("window");
-  // An iPad shows the share sheet as a popover, which needs somewhere to point.
-  await shareAsync(file.uri, {
-    ...FILE_TYPES[type],
-    anchor: { x: width / 2, y: height / 2, width: 1, height: 1 },
-  });
-}
-
 export function eraseCachedFiles() {
-  for (const folder of [exportFolder(), pickedFolder()]) {
-    if (folder.exists) folder.delete();
-  }
+  eraseSharedFiles();
+  if (pickedFolder().exists) pickedFolder().delete();
 }
 
 export async function pickFile(): Promise<IncomingFile | null> {

@@ -1,22 +1,11 @@
 import { Asset } from "expo-asset";
 import { getDocumentAsync } from "expo-document-picker";
 import type { LogKeeper } from "@/lib/error-log";
-import { FILE_TYPES, type IncomingFile, type OutgoingFile } from "./file-types";
+import type { IncomingFile } from "./file-types";
+
+export { eraseSharedFiles as eraseCachedFiles } from "./share";
 
 const LOG_KEY = "errors";
-
-let offeredUrl = "";
-
-export function shareFile({ name, type, text }: OutgoingFile): Promise<void> {
-  eraseCachedFiles();
-  offeredUrl = URL.createObjectURL(new Blob([text], { type: FILE_TYPES[type].mimeType }));
-  Object.assign(document.createElement("a"), { href: offeredUrl, download: name }).click();
-  return Promise.resolve();
-}
-
-export function eraseCachedFiles() {
-  URL.revokeObjectURL(offeredUrl);
-}
 
 export async function pickFile(): Promise<IncomingFile | null> {
   const file = (await getDocumentAsync({ base64: false })).assets?.at(0)?.file;

@@ -1,8 +1,8 @@
 // What a browser needs before and around the app. An installed app has its
 // storage to itself and no tab to close, so here there is nothing to do.
 
-export function isSupportedHost(): boolean {
-  return true;
+export function hostObstacle(): Promise<"insecureHost" | "privateBrowsing" | null> {
+  return Promise.resolve(null);
 }
 
 export function claimStorage(_onWaiting: () => void): Promise<void> {

@@ -4,9 +4,18 @@ const LOCK = "database";
 /** After a reload the old page can hold the lock a moment longer. */
 const PATIENCE_MS = 700;
 
-/** Storage, locks and the service worker all need HTTPS or localhost. */
-export function isSupportedHost(): boolean {
-  return window.isSecureContext;
+export async function hostObstacle(): Promise<"insecureHost" | "privateBrowsing" | null> {
+  // Storage, locks and the service worker all need HTTPS or localhost.
+  if (!window.isSecureContext) return "insecureHost";
+  try {
+    await navigator.storage.getDirectory();
+    return null;
+  } catch (error) {
+    // A private window has no file system: Safari says UnknownError, and Firefox SecurityError.
+    if (error instanceof Error && /^(Unknown|Security)Error$/.test(error.name))
+      return "privateBrowsing";
+    throw error;
+  }
 }
 
 /** Resolves once no other tab has the database, and holds it for as long as this page lives. */
@@ -15,7 +24,6 @@ export function claimStorage(onWaiting: () => void): Promise<void> {
     navigator.serviceWorker
       .register("/sw.js")
       .catch((error: unknown) => noteError("offline cache", error));
-  navigator.storage.persist().catch((error: unknown) => noteError("persist", error));
 
   const timer = setTimeout(onWaiting, PATIENCE_MS);
   return new Promise((resolve, reject) => {

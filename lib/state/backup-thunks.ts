@@ -22,7 +22,7 @@ export const shareBackup =
       const now = device.now();
       const { text, unreadable } = await createBackup(studies, now, onProgress);
       const name = fileName(phrase(say("file.backup")), localTime(now).slice(0, 10), "json");
-      await device.shareFile({ name, type: "json", text });
+      await device.shareFile({ name, type: "json", contents: text });
       if (unreadable.length === 0) return null;
       return {
         title: say("backup.partialTitle"),

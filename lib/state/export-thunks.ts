@@ -17,7 +17,7 @@ const share = (
 ) =>
   attempt("export", async (_, __, { device }) => {
     const name = fileName(title, phrase(say(kind)), type);
-    await device.shareFile({ name, type, text: write(device.now()) });
+    await device.shareFile({ name, type, contents: write(device.now()) });
   });
 
 export const shareResponses = ({ study, responses }: StudyRecord, withExcluded: boolean) =>

@@ -1,19 +1,22 @@
-import { openDatabaseAsync } from "expo-sqlite";
 import { newId, newSeed, sha256 } from "@/lib/device/crypto";
-import { eraseCachedFiles, logKeeper, pickFile, shareFile } from "@/lib/device/files";
+import { eraseCachedFiles, logKeeper, pickFile } from "@/lib/device/files";
 import { loadFonts } from "@/lib/device/fonts";
-import { claimStorage, isSupportedHost, restartHost } from "@/lib/device/host";
+import { claimStorage, hostObstacle, restartHost } from "@/lib/device/host";
+import { installation } from "@/lib/device/install";
 import { discardPrintedPage, printPage } from "@/lib/device/print";
+import { fillReserve, withReserve } from "@/lib/device/reserve";
+import { shareFile } from "@/lib/device/share";
+import { openSqlite } from "@/lib/device/sqlite";
 import { showToast } from "@/lib/device/toast";
 import { vault } from "@/lib/device/vault";
 import { keepLogWith, noteError } from "@/lib/error-log";
 import { NewerDatabase } from "@/lib/storage/database";
-import type { SqlConnection } from "@/lib/storage/sql-connection";
 import { openRepositories } from "@/lib/storage/sql-repositories";
 import type { Services } from "./services";
 import { openStore, type Store } from "./store";
 
-export type Obstacle = "insecureHost" | "otherTab" | "newerDatabase" | "database" | "lock";
+export type Obstacle =
+  "insecureHost" | "privateBrowsing" | "otherTab" | "newerDatabase" | "database" | "lock";
 
 const device: Services["device"] = {
   toast: showToast,
@@ -36,18 +39,24 @@ const device: Services["device"] = {
 export function createLauncher() {
   let outcome: Store | Obstacle | null = null;
   let started = false;
-  let connection: SqlConnection | undefined;
+  let sqlite: Awaited<ReturnType<typeof openSqlite>> | undefined;
   const listeners = new Set<() => void>();
 
   /** Whatever goes wrong, nothing is wiped and nothing is unlocked. */
   async function open(onWaiting: () => void): Promise<Store | Obstacle> {
-    if (!isSupportedHost()) return "insecureHost";
     let stage: Obstacle = "database";
     try {
-      await claimStorage(onWaiting);
+      const obstacle = await hostObstacle();
+      if (obstacle) return obstacle;
+      await Promise.all([claimStorage(onWaiting), installation.secureStorage()]);
       keepLogWith(logKeeper);
-      connection ??= await openDatabaseAsync("sensory.db");
-      const repositories = await openRepositories(connection, vault, newId);
+      sqlite ??= await openSqlite("sensory.db");
+      const { connection, ...rescue } = sqlite;
+      const repositories = await openRepositories(connection, vault, newId, {
+        ...rescue,
+        withReserve,
+      });
+      fillReserve();
       stage = "lock";
       return await openStore({ ...repositories, device });
     } catch (error) {

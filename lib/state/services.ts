@@ -6,7 +6,8 @@ import type { Repositories } from "@/lib/storage/repositories";
 export interface Services extends Repositories {
   device: {
     toast(text: string): void;
-    shareFile(file: OutgoingFile): Promise<void>;
+    /** False where the user is known to have cancelled. True does not mean that the file was saved. */
+    shareFile(file: OutgoingFile): Promise<boolean>;
     pickFile(): Promise<IncomingFile | null>;
     eraseCachedFiles(): void;
     printPage(printout: Printout): Promise<void>;

@@ -6,7 +6,7 @@ import { Page } from "../basics/page";
 
 export function ObstaclePage({ obstacle, onRetry }: { obstacle: Obstacle; onRetry: () => void }) {
   const { t } = useTranslation();
-  const mayPass = obstacle === "database" || obstacle === "lock";
+  const mayPass = ["privateBrowsing", "database", "lock"].includes(obstacle);
   return (
     <Page title={t("app.name")} onBack={null}>
       <Explanation

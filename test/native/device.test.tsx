@@ -1,0 +1,194 @@
+// The real store on the real device layer, with no screens: files, printing and secure storage.
+import { getDocumentAsync } from "expo-document-picker";
+import { Directory } from "expo-file-system";
+import { printAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { Alert, Platform } from "react-native";
+import Toast from "react-native-simple-toast";
+import { pickFile } from "@/lib/device/files";
+import { shareFile } from "@/lib/device/share";
+import { servingPage } from "@/lib/export/print/serving-page";
+import { restoreFromFile } from "@/lib/state/backup-thunks";
+import { shareResponses } from "@/lib/state/export-thunks";
+import { admitLeader, endSession, startSession } from "@/lib/state/panel-thunks";
+import { setPin } from "@/lib/state/pin-thunks";
+import { print } from "@/lib/state/print-thunks";
+import { createStudy, deleteStudy, openStudy } from "@/lib/state/study-thunks";
+import { readyStudy, tastingRecord } from "../support/studies";
+import { tablet, usedBytes, wipeTablet } from "./tablet";
+
+const record = tastingRecord(readyStudy("triangle", { id: "t", name: "a/[1]" }), 3);
+const FILE = { name: "backup.json", type: "json", contents: new TextEncoder().encode("{}") };
+const isAndroid = Platform.OS === "android";
+
+let store;
+const run = (thunk) => store.dispatch(thunk);
+const toasts = () => Toast.show.mock.calls.map(([text]) => text);
+const filesIn = (folder) => [...tablet.files.keys()].filter((uri) => uri.startsWith(folder));
+
+async function launch() {
+  const launcher = jest.requireActual("@/lib/state/launch").createLauncher();
+  await new Promise(launcher.subscribe);
+  await new Promise(setImmediate);
+  store = launcher.outcome();
+}
+
+function answerAlerts(label) {
+  jest
+    .spyOn(Alert, "alert")
+    .mockImplementation((_, __, buttons, { onDismiss }) =>
+      (buttons.find(({ text }) => text === label)?.onPress ?? onDismiss)(),
+    );
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  answerAlerts("ほかのアプリに送る");
+  await wipeTablet();
+  await launch();
+  await run(createStudy(record.study));
+});
+
+describe("sharing", () => {
+  test("a file goes to the share sheet, and leaves the cache with its study", async () => {
+    await run(shareResponses(record, false));
+    expect(shareAsync).toHaveBeenCalledWith(
+      "cache/exports/a_1_回答.csv",
+      expect.objectContaining({ mimeType: "text/csv", anchor: expect.anything() }),
+    );
+    expect(tablet.files.get("cache/exports/a_1_回答.csv")).toMatch(/^\uFEFFstudy,/);
+    expect(Alert.alert).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
+    // The sheet does not say whether it was cancelled.
+    expect(toasts()).toEqual([]);
+    await run(deleteStudy("t"));
+    expect(filesIn("cache")).toEqual([]);
+  });
+
+  test("a sheet that will not open is reported", async () => {
+    shareAsync.mockRejectedValueOnce(new Error("No activity"));
+    await run(shareResponses(record, false));
+    expect(toasts()).toEqual(["書き出しに失敗しました"]);
+  });
+
+  test("a full disk still lets a file out, and says so once not even the reserve helps", async () => {
+    tablet.capacity = usedBytes();
+    expect(await run(shareResponses(record, false))).toBe(true);
+    tablet.capacity = 0;
+    expect(await run(shareResponses(record, false))).toBe(false);
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+    expect(toasts()).toEqual([expect.stringContaining("空き容量が足りず、書き出せません")]);
+  });
+});
+
+if (isAndroid) {
+  describe("saving to a folder", () => {
+    beforeEach(() => answerAlerts("フォルダに保存"));
+
+    test("the file is written there, and the next picker starts there", async () => {
+      const picker = jest.spyOn(Directory, "pickDirectoryAsync");
+      expect(await shareFile(FILE)).toBe(true);
+      expect(tablet.files.get("content://Documents/backup.json")).toEqual(FILE.contents);
+      expect([toasts(), filesIn("cache")]).toEqual([["フォルダに保存しました"], []]);
+      await shareFile(FILE);
+      expect(picker).toHaveBeenLastCalledWith("content://Documents");
+    });
+
+    test.each(["キャンセル", "a tap outside", "フォルダに保存"])(
+      "backing out after %s writes nothing",
+      async (answer) => {
+        answerAlerts(answer);
+        tablet.cancels = true;
+        expect(await shareFile(FILE)).toBe(false);
+        expect([toasts(), filesIn("c")]).toEqual([[], []]);
+      },
+    );
+
+    test("a failed write leaves no file", async () => {
+      tablet.capacity = 0;
+      await run(shareResponses(record, false));
+      expect(filesIn("content")).toEqual([]);
+      expect(toasts()).toEqual([expect.stringContaining("空き容量")]);
+    });
+  });
+}
+
+describe("picking", () => {
+  test("a picked file is read, and its copy goes with the next deletion", async () => {
+    tablet.fileToPick = "あ";
+    const file = await pickFile();
+    expect([file.size, [...(await file.bytes())]]).toEqual([3, [0xe3, 0x81, 0x82]]);
+    await run(deleteStudy("t"));
+    expect(filesIn("cache")).toEqual([]);
+  });
+
+  test("cancelling says nothing, and a failure says that nothing changed", async () => {
+    tablet.cancels = true;
+    expect([await run(restoreFromFile(jest.fn())), toasts()]).toEqual([null, []]);
+    getDocumentAsync.mockRejectedValueOnce(new Error("Failed to read the document"));
+    await run(restoreFromFile(jest.fn()));
+    expect(toasts()).toEqual(["復元に失敗しました。データは変更されていません"]);
+  });
+});
+
+describe("printing", () => {
+  const printServing = () => run(print(() => servingPage(record)));
+
+  test("a page goes to the printer as A4", async () => {
+    await printServing();
+    const [{ html, width, height }] = printAsync.mock.calls[0];
+    expect(html).toContain("a/[1]");
+    expect([width, height].map(Math.round)).toEqual([595, 842]);
+  });
+
+  test("cancelling says nothing, and a failure is reported", async () => {
+    tablet.cancels = true;
+    await printServing();
+    expect(toasts()).toEqual([]);
+    printAsync.mockRejectedValueOnce(new Error("No print service"));
+    await printServing();
+    expect(toasts()).toEqual(["印刷に失敗しました"]);
+  });
+});
+
+describe("secure storage", () => {
+  const lock = () => store.getState().panel.lock;
+
+  beforeEach(async () => {
+    await run(setPin("2580"));
+    await run(openStudy("t"));
+  });
+
+  test("the lock and the wrong tries outlive a restart", async () => {
+    await run(startSession("t"));
+    expect(await run(admitLeader("0000"))).toBe("wrong");
+    await launch();
+    expect([lock().studyId, store.getState().pin.failures]).toEqual(["t", 1]);
+    expect(await run(admitLeader("2580"))).toBe("right");
+  });
+
+  test("a store that fails judges no PIN", async () => {
+    await run(startSession("t"));
+    tablet.keychainFails = true;
+    expect(await run(admitLeader("2580"))).toBe("failed");
+    expect(toasts()).toEqual([expect.stringContaining("保存に失敗しました")]);
+  });
+
+  test("no session starts on a lock that a restart would lose", async () => {
+    tablet.capacity = 0;
+    expect([await run(startSession("t")), lock()]).toEqual([false, null]);
+    expect(toasts()).toEqual([expect.stringContaining("空き容量")]);
+  });
+
+  test("on a full disk, tries are still stored and the session ends for good", async () => {
+    await run(startSession("t"));
+    tablet.capacity = usedBytes();
+    await run(admitLeader("0000"));
+    await launch();
+    expect(store.getState().pin.failures).toBe(1);
+    tablet.capacity = usedBytes();
+    expect(await run(admitLeader("2580"))).toBe("right");
+    await run(endSession());
+    await launch();
+    expect(lock()).toBeNull();
+  });
+});
