@@ -97,3 +97,17 @@ test("the licences include the font's", async ({ app }) => {
   await app.row("@expo-google-fonts/biz-udpgothic").click();
   await expect(app.page.getByRole("dialog")).toContainText("SIL OPEN FONT LICENSE");
 });
+
+test("the list says when answers are in no backup, and one tap writes it", async ({ app }) => {
+  await app.show(SHOWCASE.at(-1), "responses");
+  await app.tap("P01の回答を除外");
+  await app.fill({ 理由: "かぜ" });
+  await app.tap("除外する");
+  await app.sees("除外の理由：かぜ");
+  await app.tap("戻る");
+  await app.sees("書き出していない回答が1件");
+  expect((await app.download(app.button("バックアップを書き出す"))).text).toContain("かぜ");
+  await expect(app.button("バックアップを書き出す")).toBeHidden();
+  await app.tap("設定");
+  await expect(app.figure("前回の書き出し")).toHaveText(/^\d{4}-\d\d-\d\d \d\d:\d\d$/);
+});

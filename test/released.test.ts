@@ -5,7 +5,7 @@ import { responsesCsv } from "@/lib/export/csv";
 import { recordFault } from "@/lib/methods/integrity";
 import { reportOf } from "@/lib/methods/results";
 import { methodOf } from "@/lib/methods/table";
-import { restoreBackup } from "@/lib/storage/backup";
+import { restoreBackup } from "@/lib/storage/restore";
 import { prepareDatabase } from "@/lib/storage/database";
 import { MIGRATIONS } from "@/lib/storage/migrations";
 import { openRepositories } from "@/lib/storage/sql-repositories";

@@ -1,8 +1,11 @@
 import equal from "fast-deep-equal";
-import { isWholeWithin } from "@/lib/study/limits";
+import { isWholeWithin, LABEL_LENGTH } from "@/lib/study/limits";
+import type { MessageKey } from "@/lib/study/message";
+import { lengthFault } from "@/lib/study/problems";
 import type { Cup, Tray } from "@/lib/study/shapes";
 import { HOME_TABLET, isPart, sharesInForce } from "@/lib/study/shares";
 import { codesInOrder, findTray, plannedTrays } from "@/lib/study/trays";
+import { studyProblems } from "./readiness";
 import { responseFits } from "./responses";
 import { methodOf, type Study, type StudyRecord } from "./table";
 
@@ -21,10 +24,34 @@ function makeUp({ references, cups, pairs }: Tray) {
   };
 }
 
+/** Whether every list of things with ids, at any depth, has each id once. */
+function idsAreDistinct(value: unknown): boolean {
+  if (typeof value !== "object" || value === null) return true;
+  const items: unknown[] = Object.values(value);
+  const ids = items.flatMap((item) => (item as { id?: string } | null)?.id ?? []);
+  return (!Array.isArray(value) || allDistinct(ids)) && items.every(idsAreDistinct);
+}
+
+/** What counts as an empty or repeated name has grown stricter since the first release, and must hide no old study. */
+const LENIENT: MessageKey[] = ["problem.required", "problem.repeated"];
+/** A conjoint profile is labelled with all six of its levels. */
+const LONGEST_SAMPLE_LABEL = 7 * LABEL_LENGTH;
+
+function couldBeSaved(study: Study): boolean {
+  return (
+    isWholeWithin(study.samples.length, methodOf(study.method).sampleCount) &&
+    idsAreDistinct([study.samples, study.config]) &&
+    study.samples.every(({ label }) => !lengthFault(label, LONGEST_SAMPLE_LABEL)) &&
+    studyProblems(study, false).every(
+      ({ refused, message }) =>
+        !refused && (study.state === "draft" || LENIENT.includes(message.key)),
+    )
+  );
+}
+
 function traysAreSound(study: Study): boolean {
   const { samples, trays } = study;
   const method = methodOf(study.method);
-  if (!isWholeWithin(samples.length, method.sampleCount)) return false;
   if (samples.some(({ codes }) => codes.length !== method.codesPerSample)) return false;
   if (study.state === "draft") return trays.length === 0;
 
@@ -60,7 +87,7 @@ function sharesAreSound(study: Study): boolean {
 /** What is wrong with a well-shaped record from outside, if anything. */
 export function recordFault(record: StudyRecord): "design" | "answers" | null {
   const { study, sessions, responses } = record;
-  if (!traysAreSound(study) || !sharesAreSound(study)) return "design";
+  if (!couldBeSaved(study) || !traysAreSound(study) || !sharesAreSound(study)) return "design";
   const sessionIds = new Set(sessions.map(({ id }) => id));
   const fits =
     sessionIds.size === sessions.length &&

@@ -60,14 +60,20 @@ export function asStudy(study: StudyWith<ConfigOf> & { method: MethodId }): Stud
   return study as Study;
 }
 
-export function studyShapeOf(id: MethodId) {
+/** Building a shape costs more than using it, so each is built once. */
+function oncePerMethod<Shape>(build: (id: MethodId) => Shape): (id: MethodId) => Shape {
+  const built: Partial<Record<MethodId, Shape>> = {};
+  return (id) => (built[id] ??= build(id));
+}
+
+export const studyShapeOf = oncePerMethod((id) => {
   const shape = z.extend(commonStudyShape, {
     method: z.literal(id),
     config: methodOf(id).configShape,
   });
   return z.pipe(shape, z.transform(asStudy));
-}
+});
 
-export function responseShapeOf(id: MethodId) {
-  return z.extend(commonResponseShape, { answers: methodOf(id).answersShape });
-}
+export const responseShapeOf = oncePerMethod((id) =>
+  z.extend(commonResponseShape, { answers: methodOf(id).answersShape }),
+);

@@ -58,6 +58,6 @@ test("an oversized backup is refused without being read", async () => {
   const { dispatch, device } = await opened();
   const bytes = jest.fn();
   device.pickFile.mockResolvedValue({ size: 50 * 1024 * 1024 + 1, bytes });
-  expect((await dispatch(restoreFromFile(ignore))).body.values.reason.key).toBe("backup.tooLarge");
+  expect((await dispatch(restoreFromFile(ignore))).lines[0].key).toBe("backup.tooLarge");
   expect(bytes).not.toHaveBeenCalled();
 });

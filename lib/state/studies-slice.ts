@@ -1,7 +1,7 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import equal from "fast-deep-equal";
 import type { StudyRecord } from "@/lib/methods/table";
-import type { StudySummary } from "@/lib/storage/repositories";
+import type { BackupStatus, StudySummary } from "@/lib/storage/repositories";
 import { allErased } from "./settings-slice";
 
 export type OpenFault = "missing" | "unreadable" | "failed";
@@ -11,9 +11,14 @@ interface StudiesState {
   list: StudySummary[] | null;
   /** The one study held in memory. */
   current: StudyRecord | null;
+  backup: BackupStatus;
 }
 
-const initialState: StudiesState = { list: null, current: null };
+const initialState: StudiesState = {
+  list: null,
+  current: null,
+  backup: { answersLeftOut: 0, writtenAt: null },
+};
 
 function hold(state: StudiesState, record: StudyRecord) {
   // Freezing each response here spares Immer a walk through up to 40,000 answers.
@@ -35,6 +40,9 @@ export const studiesSlice = createSlice({
         return before && equal(before, summary) ? before : summary;
       });
     },
+    backupStatusRead(state, { payload }: PayloadAction<BackupStatus>) {
+      if (!equal(state.backup, payload)) state.backup = payload;
+    },
     studyOpened: (state, { payload }: PayloadAction<StudyRecord>) => hold(state, payload),
     studyChanged(state, { payload }: PayloadAction<StudyRecord>) {
       if (state.current?.study.id === payload.study.id) hold(state, payload);
@@ -44,7 +52,8 @@ export const studiesSlice = createSlice({
       if (state.current?.study.id === id) state.current = null;
     },
   },
-  extraReducers: (builder) => builder.addCase(allErased, () => ({ list: [], current: null })),
+  extraReducers: (builder) => builder.addCase(allErased, () => ({ ...initialState, list: [] })),
 });
 
-export const { listRead, studyOpened, studyChanged, studyRemoved } = studiesSlice.actions;
+export const { listRead, backupStatusRead, studyOpened, studyChanged, studyRemoved } =
+  studiesSlice.actions;

@@ -15,6 +15,7 @@ import { NAME_LENGTH } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
 import { withSuffix } from "@/lib/study/typed-text";
 import { attempt, eraseExports, reportFailure, type Failure } from "./attempt";
+import { readBackupStatus } from "./backup-thunks";
 import type { Thunk } from "./store";
 import { listRead, studyChanged, studyOpened, studyRemoved, type OpenFault } from "./studies-slice";
 
@@ -108,6 +109,7 @@ export const deleteStudy = (id: string) =>
       await services.studies.remove(id);
       eraseExports(services);
       dispatch(studyRemoved(id));
+      await dispatch(readBackupStatus());
     }),
   );
 

@@ -6,12 +6,17 @@ import {
   studyShapeOf,
   type StudyRecord,
 } from "@/lib/methods/table";
+import { NAME_LENGTH } from "@/lib/study/limits";
 import { say, type Message } from "@/lib/study/message";
 import { sessionShape } from "@/lib/study/shapes";
+import { innerObjects } from "./json-slices";
 import { DATA_VERSION, upgraded, type RawRecord } from "./upgrades";
+
+// The one format of backups, of a single study's file, and of what tablets that share a study exchange.
 
 const FORMAT = "sensory-evaluation-backup";
 const MAX_MEGABYTES = 50;
+export const MAX_FILE_BYTES = MAX_MEGABYTES * 1024 * 1024;
 
 /** A file that is turned down, with the reason for the user. */
 export class BackupRefused extends Error {
@@ -24,82 +29,93 @@ export class BackupRefused extends Error {
   }
 }
 
+export function checkBackupSize(bytes: number) {
+  if (bytes > MAX_FILE_BYTES)
+    throw new BackupRefused(say("backup.tooLarge", { max: MAX_MEGABYTES }));
+}
+
+export function backupText(records: readonly StudyRecord[], exportedAt: string): string {
+  return JSON.stringify({ format: FORMAT, version: DATA_VERSION, exportedAt, studies: records });
+}
+
 const headShape = z.object({ format: z.literal(FORMAT), version: z.unknown() });
 const bodyShape = z.object({ version: z.int().check(z.gte(1)), studies: z.array(z.unknown()) });
 const entryHeadShape = z.object({ study: z.object({ method: methodIdShape, name: z.string() }) });
 
-export function checkBackupSize(bytes: number) {
-  if (bytes > MAX_MEGABYTES * 1024 * 1024)
-    throw new BackupRefused(say("backup.tooLarge", { max: MAX_MEGABYTES }));
-}
-
-/** Refuses to write a file that could not be restored. */
-export function backupText(records: readonly StudyRecord[], exportedAt: string): string {
-  const text = JSON.stringify({
-    format: FORMAT,
-    version: DATA_VERSION,
-    exportedAt,
-    studies: records,
-  });
-  checkBackupSize(new TextEncoder().encode(text).length);
-  return text;
-}
-
-function decode(bytes: Uint8Array): string {
+/** Refuses a file whose bytes or JSON cannot be read, by its likeliest cause. */
+function parsed(file: Uint8Array, textOf: (decoder: TextDecoder) => string): unknown {
   try {
-    // Streaming lets a file that ends mid-character go on to be called cut off.
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes, { stream: true });
-  } catch {
-    throw new BackupRefused(say("backup.notUtf8"));
+    return JSON.parse(textOf(new TextDecoder("utf-8", { fatal: true })));
+  } catch (error) {
+    // The format's name is ASCII, which other encodings keep or, as UTF-16 does, pad with zeros.
+    const isOurs = new TextDecoder().decode(file).replaceAll("\0", "").includes(FORMAT);
+    const cause = error instanceof SyntaxError ? "backup.cutOff" : "backup.notUtf8";
+    throw new BackupRefused(say(isOurs ? cause : "backup.notBackup"));
   }
 }
 
-function parseJson(text: string): unknown {
+/** Stops at the first fault, where a plain parse would go on to list a million. */
+function shaped<Value>(shape: z.ZodMiniType<Value>, value: unknown): Value | undefined {
+  return z.validate(shape, value) ? shape.parse(value) : undefined;
+}
+
+function upgradedIfWhole(entry: unknown, version: number): RawRecord | undefined {
   try {
-    return JSON.parse(text);
+    return upgraded(entry as RawRecord, version);
   } catch {
-    throw new BackupRefused(say(text.includes(FORMAT) ? "backup.cutOff" : "backup.notBackup"));
+    return undefined;
   }
 }
 
-/** The file's studies, each still to go through `checkedRecord`. */
-export function backupEntries(bytes: Uint8Array): z.infer<typeof bodyShape> {
-  const file = parseJson(decode(bytes));
-  const head = headShape.safeParse(file).data;
-  if (!head) throw new BackupRefused(say("backup.notBackup"));
-  if (typeof head.version === "number" && head.version > DATA_VERSION)
-    throw new BackupRefused(say("backup.newer"));
-  const body = bodyShape.safeParse(file).data;
-  if (!body) throw new BackupRefused(say("backup.cutOff"));
-  return body;
-}
-
-export function checkedRecord(entry: unknown, version: number, position: number): StudyRecord {
-  const head = entryHeadShape.safeParse(entry).data;
+function checkedRecord(entry: unknown, version: number, position: number): StudyRecord {
+  const head = shaped(entryHeadShape, entry)?.study;
   if (!head) throw new BackupRefused(say("backup.unknownStudy", { position }));
-  const { method, name } = head.study;
+  const name = head.name.slice(0, 2 * NAME_LENGTH);
   const refusal = (fault: "design" | "answers") =>
     new BackupRefused(say(`backup.${fault}Fault`, { position, name }));
 
-  function refusing<Value>(fault: "design" | "answers", read: () => Value): Value {
-    try {
-      return read();
-    } catch {
-      throw refusal(fault);
-    }
-  }
-
-  const raw = refusing("answers", () => upgraded(entry as RawRecord, version));
-  const responseShape = responseShapeOf(method);
-  const record = {
-    study: refusing("design", () => studyShapeOf(method).parse(raw.study)),
-    // One at a time, to stop at the first that is wrong: a shape for the list would go through all.
-    ...refusing("answers", () => ({
-      sessions: raw.sessions.map((session) => sessionShape.parse(session)),
-      responses: raw.responses.map((response) => responseShape.parse(response)),
-    })),
-  };
-  const fault = recordFault(record);
+  const raw = upgradedIfWhole(entry, version);
+  if (!raw) throw refusal("answers");
+  const study = shaped(studyShapeOf(head.method), raw.study);
+  if (!study) throw refusal("design");
+  const sessions = shaped(z.array(sessionShape), raw.sessions);
+  const responses = shaped(z.array(responseShapeOf(head.method)), raw.responses);
+  if (!sessions || !responses) throw refusal("answers");
+  const fault = recordFault({ study, sessions, responses });
   if (fault) throw refusal(fault);
-  return record;
+  return { study, sessions, responses };
+}
+
+/** The file's studies, each parsed, upgraded and checked as it is reached. */
+export function* readBackup(
+  file: Uint8Array,
+): Generator<{ record: StudyRecord; position: number; total: number }> {
+  const slices = innerObjects(file);
+  const first = slices.at(0)?.[0] ?? file.length;
+  const last = slices.at(-1)?.[1] ?? file.length;
+  const envelope = parsed(
+    file,
+    // Streaming lets a file that ends mid-character go on to be called cut off.
+    (decoder) =>
+      decoder.decode(file.subarray(0, first), { stream: true }) +
+      decoder.decode(file.subarray(last), { stream: true }),
+  );
+  const head = shaped(headShape, envelope);
+  if (!head) throw new BackupRefused(say("backup.notBackup"));
+  if (typeof head.version === "number" && head.version > DATA_VERSION)
+    throw new BackupRefused(say("backup.newer"));
+  const body = shaped(bodyShape, envelope);
+  if (!body || body.studies.length > 0) throw new BackupRefused(say("backup.cutOff"));
+
+  for (const [index, [start, end]] of slices.entries()) {
+    const gap =
+      index === 0 ? "," : new TextDecoder().decode(file.subarray(slices[index - 1][1], start));
+    if (gap.trim() !== ",") throw new BackupRefused(say("backup.cutOff"));
+    const entry = parsed(file, (decoder) => decoder.decode(file.subarray(start, end)));
+    yield {
+      record: checkedRecord(entry, body.version, index + 1),
+      position: index + 1,
+      total: slices.length,
+    };
+  }
 }

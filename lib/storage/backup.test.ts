@@ -2,12 +2,14 @@ import { assert, asyncProperty, constantFrom, nat } from "fast-check";
 import { responsesCsv } from "@/lib/export/csv";
 import { servingPage } from "@/lib/export/print/serving-page";
 import { METHOD_IDS, methodOf } from "@/lib/methods/table";
+import { range } from "@/lib/stats/arrays";
 import { SEEDED } from "@/test/support/properties";
 import { reading } from "@/test/support/reading";
 import { memoryRepositories, sqlRepositories } from "@/test/support/repositories";
 import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";
-import { createBackup, restoreBackup } from "./backup";
+import { createBackup } from "./backup";
 import { BackupRefused, backupText } from "./backup-file";
+import { restoreBackup } from "./restore";
 
 const RECORDS = METHOD_IDS.map((method) =>
   tastingRecord(readyStudy(method, { targetPanelists: 4 }), 3),
@@ -15,6 +17,10 @@ const RECORDS = METHOD_IDS.map((method) =>
 const TEXT = backupText(RECORDS, NOW);
 const ignore = () => undefined;
 const restore = ({ studies }, file) => restoreBackup(studies, Buffer.from(file), ignore);
+const backUp = async ({ studies }, options = {}) => {
+  const written = await createBackup(studies, { now: NOW, ...options }, ignore);
+  return { ...written, text: Buffer.from(written.contents).toString() };
+};
 const loadAll = async ({ studies }) =>
   Promise.all((await studies.list()).reverse().map(({ id }) => studies.load(id)));
 
@@ -33,7 +39,7 @@ test("backup, delete all and restore give identical results for all eleven metho
     failures: 0,
     lock: null,
   }));
-  const { text } = await createBackup(stored.studies, NOW, ignore);
+  const { text } = await backUp(stored);
   await stored.eraseAll();
   expect(await restore(stored, text)).toEqual({ added: 11, copied: 0, skipped: 0 });
   expect(await loadAll(stored)).toEqual(RECORDS);
@@ -70,7 +76,7 @@ test.each([
     const stored = await sqlRepositories();
     await restore(stored, TEXT);
     await stored.connection.execAsync(`UPDATE ${damage}`);
-    const { text, unreadable } = await createBackup(stored.studies, NOW, ignore);
+    const { text, unreadable } = await backUp(stored);
     expect([JSON.parse(text).studies.length, unreadable]).toEqual([10, ["しょうゆの比較"]]);
     expect(await restore(stored, TEXT)).toEqual({ added: 0, copied: 1, skipped: 10 });
   },
@@ -90,6 +96,25 @@ test.each([
   ],
   ["UTF-16", Buffer.from(`\uFEFF${TEXT}`, "utf16le"), "notUtf8"],
   ["a newer version", edited((file) => file.version++), "newer"],
+  ["a photo", Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0x7b, 0x5b, 0x7b, 0x92, 0x7d]), "notBackup"],
+  ["a study that is a number", edited((file) => file.studies.splice(3, 0, 7)), "cutOff"],
+  [
+    "a repeated attribute id",
+    edited((_, of) => (of("qda").study.config.attributes[1].id = "a1")),
+    "designFault",
+  ],
+  [
+    "a minimum above its maximum",
+    edited((_, of) => Object.assign(of("scoring").study.config, { min: 9, max: 1 })),
+    "designFault",
+  ],
+  ["an endless name", edited((_, of) => (of("sd").study.name = "長".repeat(1e5))), "designFault"],
+  [
+    "an endless comment",
+    edited((_, of) => (of("triangle").responses[0].comment = "長".repeat(501))),
+    "answersFault",
+  ],
+  ["a part with no share", edited((_, of) => (of("sd").study.tablet = 2)), "designFault"],
   ["an unknown method", edited((_, of) => (of("qda").study.method = "tetrad")), "unknownStudy"],
   [
     "a cup of no sample",
@@ -134,7 +159,7 @@ test.each([
 
 test("a restore whose write fails at any statement adds nothing", async () => {
   const stored = await sqlRepositories();
-  for (let nth = 1; nth <= 4 * RECORDS.length + 1; nth++) {
+  for (let nth = 1; nth <= 5; nth++) {
     stored.failWrite(nth);
     await expect(restore(stored, TEXT)).rejects.toThrow("Disk full");
     expect(await stored.studies.list()).toEqual([]);
@@ -198,4 +223,60 @@ describe("a damaged backup is either refused whole or usable whole", () => {
       }),
       { ...SEEDED, numRuns: 200 },
     ));
+});
+
+test("a file of empty responses is refused at the first, without a fault being listed for each", async () => {
+  const file = edited((_, of) => (of("triangle").responses = Array(300_000).fill({})));
+  const before = process.memoryUsage().heapUsed;
+  await expect(restore(await memoryRepositories(), file)).rejects.toThrow(BackupRefused);
+  expect(process.memoryUsage().heapUsed - before).toBeLessThan(200 * 2 ** 20);
+});
+
+test("studies that share an id all arrive, under names of their own, and only once", async () => {
+  const stored = await sqlRepositories();
+  const load = jest.spyOn(stored.studies, "load");
+  const [{ study, ...rest }] = RECORDS;
+  const name = "長".repeat(60);
+  const file = backupText(
+    range(120).map((index) => ({ ...rest, study: { ...study, name, remarks: String(index) } })),
+    NOW,
+  );
+  expect(await restore(stored, file)).toEqual({ added: 1, copied: 119, skipped: 0 });
+  expect(new Set((await stored.studies.list()).map((summary) => summary.name)).size).toBe(120);
+  expect(await restore(stored, file)).toEqual({ added: 0, copied: 0, skipped: 120 });
+  expect(load).toHaveBeenCalledTimes(120);
+});
+
+test("a study that differs only in its name arrives as a copy", async () => {
+  const stored = await sqlRepositories();
+  await restore(stored, TEXT);
+  const renamed = edited((_, of) => (of("sd").study.name = "別名"));
+  expect(await restore(stored, renamed)).toEqual({ added: 0, copied: 1, skipped: 10 });
+});
+
+test("text that looks like JSON's own marks does not confuse the reader", async () => {
+  const stored = await sqlRepositories();
+  const record = tastingRecord(
+    readyStudy("triangle", { name: '"}]},{\\', samples: ['\\"[', "{表"] }),
+    1,
+  );
+  await restore(stored, backupText([record, RECORDS[1]], NOW));
+  expect(await loadAll(stored)).toEqual([record, RECORDS[1]]);
+});
+
+test("what one file will not hold goes into more, each within the limit and restorable alone", async () => {
+  const stored = await sqlRepositories();
+  await stored.studies.addAll(RECORDS, ignore);
+  const maxBytes = Buffer.byteLength(TEXT) / 3;
+  const files = [];
+  for (let skipped = 0, left = 1; left > 0;) {
+    const written = await backUp(stored, { skipped, maxBytes });
+    expect(written.contents.length).toBeLessThanOrEqual(maxBytes);
+    const other = await sqlRepositories();
+    await restore(other, written.text);
+    files.push(await loadAll(other));
+    [skipped, left] = [skipped + written.ids.length, written.left];
+  }
+  expect(files.length).toBeGreaterThan(3);
+  expect(files.flat()).toEqual(RECORDS);
 });

@@ -1,80 +1,67 @@
-import equal from "fast-deep-equal";
-import { phrase } from "@/lib/i18n";
 import { noteError } from "@/lib/error-log";
 import { recordFault } from "@/lib/methods/integrity";
 import type { StudyRecord } from "@/lib/methods/table";
-import { NAME_LENGTH } from "@/lib/study/limits";
-import { say } from "@/lib/study/message";
-import { withSuffix } from "@/lib/study/typed-text";
-import { backupEntries, backupText, checkedRecord } from "./backup-file";
+import { backupText, checkBackupSize, MAX_FILE_BYTES } from "./backup-file";
 import type { Progress, Repositories } from "./repositories";
 import { UnreadableData } from "./stored-json";
 
-type Studies = Repositories["studies"];
+export type Studies = Repositories["studies"];
 
-async function loadIfReadable(studies: Studies, id: string) {
+/** Null where the study is gone or damaged. */
+export async function loadIfReadable(studies: Studies, id: string): Promise<StudyRecord | null> {
   try {
     return await studies.load(id);
   } catch (error) {
     if (!(error instanceof UnreadableData)) throw error;
     noteError("backup", error);
-    return "unreadable";
+    return null;
   }
 }
 
-/** Every study, oldest first. A damaged one is named rather than allowed to block the others. */
-export async function createBackup(studies: Studies, now: string, onProgress: Progress) {
+function joined(chunks: readonly Uint8Array[], size: number) {
+  const bytes = new Uint8Array(size);
+  chunks.reduce((at, chunk) => (bytes.set(chunk, at), at + chunk.length), 0);
+  return bytes;
+}
+
+/**
+ * As many studies as one file holds, oldest first, after the `skipped` that earlier files took.
+ * A damaged study is named rather than allowed to block the others.
+ */
+export async function createBackup(
+  studies: Studies,
+  {
+    now,
+    skipped = 0,
+    maxBytes = MAX_FILE_BYTES,
+  }: { now: string; skipped?: number; maxBytes?: number },
+  onProgress: Progress,
+) {
   const summaries = (await studies.list()).reverse();
-  const records: StudyRecord[] = [];
+  const encoder = new TextEncoder();
+  // Each study becomes bytes as soon as it is read: as objects, it takes twenty times the room.
+  const empty = encoder.encode(backupText([], now));
+  const [opening, closing] = [empty.subarray(0, -2), empty.subarray(-2)];
+  const chunks: Uint8Array[] = [];
+  let size = empty.length;
+  const ids: string[] = [];
   const unreadable: string[] = [];
-  for (const [index, { id, name }] of summaries.entries()) {
+
+  for (const { id, name } of summaries.slice(skipped)) {
     const record = await loadIfReadable(studies, id);
     // One study that a restore would refuse would make the whole file useless.
-    if (record === "unreadable" || (record && recordFault(record))) unreadable.push(name);
-    else if (record) records.push(record);
-    onProgress(index + 1, summaries.length);
-  }
-  return { text: backupText(records, now), unreadable };
-}
-
-/** The id follows from the original's, so restoring a file twice finds the copy that the first time made. */
-function numberedCopy({ study, sessions, responses }: StudyRecord, number: number): StudyRecord {
-  const studyId = `${study.id.split("~")[0].slice(0, 90)}~${number}`;
-  const name = withSuffix(study.name, phrase(say("backup.copySuffix")), NAME_LENGTH);
-  return {
-    study: { ...study, id: studyId, name },
-    sessions: sessions.map((session) => ({ ...session, studyId })),
-    responses: responses.map((response) => ({ ...response, studyId })),
-  };
-}
-
-/** Checks the whole file, then adds its studies in one transaction. Nothing is ever overwritten. */
-export async function restoreBackup(studies: Studies, bytes: Uint8Array, onProgress: Progress) {
-  const { version, studies: entries } = backupEntries(bytes);
-  const arriving = new Map<string, StudyRecord>();
-  const tally = { added: 0, copied: 0, skipped: 0 };
-
-  for (const [index, entry] of entries.entries()) {
-    const original = checkedRecord(entry, version, index + 1);
-    for (let copies = 0; ; copies++) {
-      const candidate = copies === 0 ? original : numberedCopy(original, copies);
-      const { id } = candidate.study;
-      const present = arriving.get(id) ?? (await loadIfReadable(studies, id));
-      if (present === null) {
-        arriving.set(id, candidate);
-        tally[copies === 0 ? "added" : "copied"]++;
-        break;
-      }
-      if (equal(present, candidate)) {
-        tally.skipped++;
-        break;
-      }
+    if (!record || recordFault(record)) {
+      unreadable.push(name);
+    } else {
+      const chunk = encoder.encode((chunks.length > 0 ? "," : "") + JSON.stringify(record));
+      if (chunks.length > 0 && size + chunk.length > maxBytes) break;
+      chunks.push(chunk);
+      size += chunk.length;
     }
-    onProgress(index + 1, 2 * entries.length);
+    ids.push(id);
+    onProgress(skipped + ids.length, summaries.length);
   }
-
-  await studies.addAll([...arriving.values()], (done, total) =>
-    onProgress(total + done, 2 * total),
-  );
-  return tally;
+  checkBackupSize(size);
+  const left = summaries.length - skipped - ids.length;
+  return { contents: joined([opening, ...chunks, closing], size), ids, unreadable, left };
 }

@@ -40,7 +40,10 @@ const VERSION_2 = `CREATE TABLE trays (
      body TEXT NOT NULL
    );
    ALTER TABLE studies RENAME COLUMN target_panelists TO planned_trays;
-   ALTER TABLE studies ADD COLUMN sample_labels TEXT NOT NULL DEFAULT ''`;
+   ALTER TABLE studies ADD COLUMN sample_labels TEXT NOT NULL DEFAULT '';
+   CREATE INDEX studies_newest ON studies (created_at);
+   ALTER TABLE responses ADD COLUMN backed_up INTEGER NOT NULL DEFAULT 0;
+   CREATE INDEX responses_in_no_backup ON responses (study_id) WHERE backed_up = 0`;
 
 const parse = (body: string) => JSON.parse(body) as RawRecord["study"];
 

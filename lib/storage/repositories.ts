@@ -49,7 +49,14 @@ export interface StudySummary {
   counted: number;
 }
 
-export type Progress = (done: number, total: number) => void;
+export interface BackupStatus {
+  /** Answers given or changed since their study was last written to a backup. */
+  answersLeftOut: number;
+  writtenAt: string | null;
+}
+
+/** Work that never waits for anything else awaits this, which lets the screen draw. */
+export type Progress = (done: number, total: number) => unknown;
 
 /** Every write is all or nothing. */
 export interface Repositories {
@@ -60,7 +67,10 @@ export interface Repositories {
     load(id: string): Promise<StudyRecord | null>;
     /** `before` is what is stored now, and is left out for a new study. */
     save(record: StudyRecord, before?: StudyRecord): Promise<void>;
-    addAll(records: readonly StudyRecord[], onProgress: Progress): Promise<void>;
+    /** Studies from a backup. They are taken one at a time, so that they need not all be in memory. */
+    addAll(records: Iterable<StudyRecord>, onAdded: (count: number) => void): Promise<void>;
+    backupStatus(): Promise<BackupStatus>;
+    markBackedUp(ids: readonly string[], time: string): Promise<void>;
     remove(id: string): Promise<void>;
   };
   settings: {

@@ -1,104 +1,20 @@
-import equal from "fast-deep-equal";
 import {
   methodIdShape,
   responseShapeOf,
   studyShapeOf,
   type MethodId,
   type PanelResponse,
-  type Study,
   type StudyRecord,
 } from "@/lib/methods/table";
 import { sessionShape } from "@/lib/study/shapes";
-import { expectedAnswers } from "@/lib/study/trays";
 import type { Database } from "./database";
-import type { Repositories, StudySummary } from "./repositories";
-import { bodiesOf, insertRows, type SqlConnection } from "./sql-connection";
+import type { BackupStatus, Repositories, StudySummary } from "./repositories";
+import { bodiesOf, type SqlConnection } from "./sql-connection";
+import { addRows, noRows, putRows } from "./sql-rows";
 import { parseStored, readStored, UnreadableData } from "./stored-json";
 
-// A row's JSON body is the truth. The other columns repeat what the list and the keys need.
-
-const withoutTrays = ({ trays: _, ...rest }: Study) => rest;
-
-function putStudy(sql: SqlConnection, study: Study) {
-  return sql.runAsync(
-    `INSERT INTO studies (id, name, method, state, planned_trays, sample_labels, created_at, body)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET
-       name = excluded.name, method = excluded.method, state = excluded.state,
-       planned_trays = excluded.planned_trays, sample_labels = excluded.sample_labels, body = excluded.body`,
-    [
-      study.id,
-      study.name,
-      study.method,
-      study.state,
-      expectedAnswers(study),
-      study.samples.map(({ label }) => label).join("\n"),
-      study.createdAt,
-      JSON.stringify(withoutTrays(study)),
-    ],
-  );
-}
-
-function changedRows<Row extends { id: string }>(rows: Row[], earlier: Row[] = []): Row[] {
-  const stored = new Map(earlier.map((row) => [row.id, row]));
-  return rows.filter((row) => !equal(row, stored.get(row.id)));
-}
-
-async function putResponses(
-  sql: SqlConnection,
-  studyId: string,
-  responses: PanelResponse[],
-  earlier: PanelResponse[] = [],
-) {
-  // Rows are read back in the order of their insertion, so any that is out of place is inserted anew.
-  const [inPlace, gone]: PanelResponse[][] = [[], []];
-  for (const row of earlier)
-    (row.id === responses.at(inPlace.length)?.id ? inPlace : gone).push(row);
-  if (gone.length > 0) {
-    await sql.runAsync(
-      "DELETE FROM responses WHERE study_id = ? AND id IN (SELECT value FROM json_each(?))",
-      [studyId, JSON.stringify(gone.map(({ id }) => id))],
-    );
-  }
-  await insertRows(
-    sql,
-    changedRows(responses, inPlace).map((row) => [
-      studyId,
-      row.id,
-      row.sessionId,
-      Number(row.excluded),
-      JSON.stringify(row),
-    ]),
-    (values) =>
-      `INSERT INTO responses (study_id, id, session_id, excluded, body) VALUES ${values}
-       ON CONFLICT (study_id, id) DO UPDATE SET excluded = excluded.excluded, body = excluded.body`,
-  );
-}
-
-/** Writes only the rows that differ from `before`. Sessions are never removed. */
-async function putRecord(sql: SqlConnection, record: StudyRecord, before?: StudyRecord) {
-  const { study } = record;
-  if (!before || !equal(withoutTrays(study), withoutTrays(before.study)))
-    await putStudy(sql, study);
-  if (!equal(study.trays, before?.study.trays)) {
-    await sql.runAsync("INSERT OR REPLACE INTO trays (study_id, body) VALUES (?, ?)", [
-      study.id,
-      JSON.stringify(study.trays),
-    ]);
-  }
-  await insertRows(
-    sql,
-    changedRows(record.sessions, before?.sessions).map((session) => [
-      study.id,
-      session.id,
-      JSON.stringify(session),
-    ]),
-    (values) =>
-      `INSERT INTO sessions (study_id, id, body) VALUES ${values}
-       ON CONFLICT (study_id, id) DO UPDATE SET body = excluded.body`,
-  );
-  await putResponses(sql, study.id, record.responses, before?.responses);
-}
+const STUDIES_PER_BATCH = 50;
+const RESPONSES_PER_BATCH = 1000;
 
 export function parseResponses(method: MethodId, bodies: readonly string[]): PanelResponse[] {
   const shape = responseShapeOf(method);
@@ -142,13 +58,44 @@ export function sqlStudies({ read, write }: Database): Repositories["studies"] {
         ),
       ),
     load: (id) => read((sql) => getRecord(sql, id)),
-    save: (record, before) => write((sql) => putRecord(sql, record, before)),
-    addAll: (records, onProgress) =>
+    save: (record, before) =>
+      write((sql) => putRows(sql, addRows(noRows(), record, { before, backedUp: false }))),
+    addAll: (records, onAdded) =>
       write(async (sql) => {
-        for (const [index, record] of records.entries()) {
-          await putRecord(sql, record);
-          onProgress(index + 1, records.length);
+        let [rows, added] = [noRows(), 0];
+        for (const record of records) {
+          addRows(rows, record, { backedUp: true });
+          added++;
+          if (
+            rows.studies.length < STUDIES_PER_BATCH &&
+            rows.responses.length < RESPONSES_PER_BATCH
+          )
+            continue;
+          await putRows(sql, rows);
+          rows = noRows();
+          onAdded(added);
         }
+        await putRows(sql, rows);
+      }),
+    backupStatus: () =>
+      read(async (sql) => {
+        const [status] = await sql.getAllAsync<BackupStatus>(
+          `SELECT (SELECT count(*) FROM responses WHERE backed_up = 0) AS answersLeftOut,
+             (SELECT value FROM preferences WHERE key = 'backedUpAt') AS writtenAt`,
+          [],
+        );
+        return status;
+      }),
+    markBackedUp: (ids, time) =>
+      write(async (sql) => {
+        await sql.runAsync(
+          "UPDATE responses SET backed_up = 1 WHERE backed_up = 0 AND study_id IN (SELECT value FROM json_each(?))",
+          [JSON.stringify(ids)],
+        );
+        await sql.runAsync(
+          "INSERT OR REPLACE INTO preferences (key, value) VALUES ('backedUpAt', ?)",
+          [time],
+        );
       }),
     async remove(id) {
       await write((sql) => sql.runAsync("DELETE FROM studies WHERE id = ?", [id]));

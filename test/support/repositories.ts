@@ -53,12 +53,12 @@ export async function memoryRepositories() {
           })),
       load: async (id) => copy(records.get(id) ?? null),
       save: writing((record) => void records.set(record.study.id, copy(record))),
-      addAll: writing((added, onProgress) =>
-        added.forEach((record, index) => {
-          records.set(record.study.id, copy(record));
-          onProgress(index + 1, added.length);
-        }),
-      ),
+      addAll: writing((added) => {
+        for (const record of added) records.set(record.study.id, copy(record));
+      }),
+      // Which answers are in no backup is tested on real SQL.
+      backupStatus: async () => ({ answersLeftOut: 0, writtenAt: null }),
+      markBackedUp: writing(() => undefined),
       remove: writing((id) => void records.delete(id)),
     },
     settings: { load: async () => settings, save: writing((next) => void (settings = copy(next))) },

@@ -13,6 +13,7 @@ import { Page, pageStyles } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 import { SearchField } from "../basics/search-field";
 import { OpenFailure } from "../shell/open-failure";
+import { BackupReminder } from "./backup-reminder";
 import { DeleteStudyPrompt } from "./delete-study-prompt";
 import { StudyRow, type RowAction } from "./study-row";
 
@@ -57,6 +58,7 @@ function Studies({ studies }: { studies: StudySummary[] }) {
           <Explanation icon="magnify" title={t("list.noMatchTitle")} body={t("list.noMatchBody")} />
         }
       />
+      <BackupReminder />
       {open?.action === "menu" && (
         <Drawer title={open.study.name || t("list.untitled")} onClose={close}>
           <ActionRow

@@ -1,23 +1,18 @@
-import { useState } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { useAppDispatch } from "@/lib/hooks/use-store";
-import { phrase } from "@/lib/i18n";
-import { restoreFromFile, shareBackup, type Notice } from "@/lib/state/backup-thunks";
+import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
+import { readBackupStatus, restoreFromFile, shareBackup } from "@/lib/state/backup-thunks";
+import { localTime } from "@/lib/study/figures";
 import { Divided, Section } from "../basics/layout";
-import { Meter } from "../basics/meter";
-import { Prompt } from "../basics/prompt";
-import { ActionRow } from "../basics/rows";
+import { ActionRow, FactRow } from "../basics/rows";
+import { useFileJob } from "../files/use-file-job";
 
 export function BackupSection() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
-  const [notice, setNotice] = useState<Notice | null>(null);
-
-  async function run(work: typeof shareBackup) {
-    setNotice(await dispatch(work((done, total) => setProgress({ done, total }))));
-    setProgress(null);
-  }
+  const { run, dialog } = useFileJob();
+  const { writtenAt } = useAppSelector((state) => state.studies.backup);
+  useEffect(() => void dispatch(readBackupStatus()), [dispatch]);
 
   return (
     <Section title={t("settings.backup")}>
@@ -32,19 +27,12 @@ export function BackupSection() {
           detail={t("settings.restoreDetail")}
           onPress={() => run(restoreFromFile)}
         />
-      </Divided>
-      {progress && (
-        <Prompt title={t("backup.working")}>
-          <Meter label={t("backup.working")} {...progress} />
-        </Prompt>
-      )}
-      {notice && (
-        <Prompt
-          title={phrase(notice.title)}
-          body={phrase(notice.body)}
-          onClose={() => setNotice(null)}
+        <FactRow
+          label={t("backup.lastWritten")}
+          value={writtenAt === null ? t("backup.never") : localTime(writtenAt).slice(0, 16)}
         />
-      )}
+      </Divided>
+      {dialog}
     </Section>
   );
 }

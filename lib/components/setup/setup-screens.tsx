@@ -1,5 +1,4 @@
-import { router } from "expo-router";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { newId, newSeed } from "@/lib/device/crypto";
 import { useAppSelector } from "@/lib/hooks/use-store";
 import { blankStudy, duplicateOf } from "@/lib/methods/drafts";
@@ -9,14 +8,6 @@ import type { StudyScreenProps } from "../shell/study-route";
 import { StudyForm } from "./study-form";
 
 const newOrigin = () => ({ id: newId(), seed: newSeed(), now: new Date().toISOString() });
-
-/** Saving lands on the study's own screen, with only the list behind it. */
-function useShowStudy(id: string) {
-  return useCallback(() => {
-    router.dismissTo("/");
-    router.push(`/study/${id}`);
-  }, [id]);
-}
 
 export function NewStudyScreen({ method, preset }: { method: MethodId; preset?: object }) {
   const { defaultAlpha, defaultPanelists } = useAppSelector((state) => state.settings);
@@ -28,7 +19,7 @@ export function NewStudyScreen({ method, preset }: { method: MethodId; preset?: 
       preset,
     ),
   );
-  return <StudyForm original={study} onSaved={useShowStudy(study.id)} />;
+  return <StudyForm original={study} />;
 }
 
 export function EditStudyScreen({ record }: StudyScreenProps) {
@@ -36,7 +27,6 @@ export function EditStudyScreen({ record }: StudyScreenProps) {
   // The copy is stored only when it is saved, so backing out leaves nothing behind.
   const [copy, setCopy] = useState<{ original: Study; typed: Study } | null>(null);
   const { id } = copy?.original ?? study;
-  const showStudy = useShowStudy(id);
 
   function duplicate(form: Study) {
     const origin = newOrigin();
@@ -45,13 +35,13 @@ export function EditStudyScreen({ record }: StudyScreenProps) {
     setCopy({ original, typed: duplicateOf(form, name, origin) });
   }
 
-  if (copy) return <StudyForm key={id} {...copy} onSaved={showStudy} />;
+  if (copy) return <StudyForm key={id} {...copy} />;
   return (
     <StudyForm
       key={id}
       original={study}
       stored={record}
-      onSaved={showStudy}
+
       onDuplicate={duplicate}
     />
   );

@@ -14,6 +14,7 @@ import { Page } from "../basics/page";
 import { Prompt } from "../basics/prompt";
 import { FieldError } from "../form/field";
 import { ProblemsContext, RefusalsContext } from "../form/form-context";
+import { showStudy } from "../shell/show-study";
 import { StudyFields } from "./study-fields";
 
 interface Props {
@@ -22,12 +23,11 @@ interface Props {
   typed?: Study;
   /** Left out for a study that is not stored yet. */
   stored?: StudyRecord;
-  onSaved: () => void;
   /** Offered where responses have locked the study. */
   onDuplicate?: (form: Study) => void;
 }
 
-export function StudyForm({ original, typed = original, stored, onSaved, onDuplicate }: Props) {
+export function StudyForm({ original, typed = original, stored, onDuplicate }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [study, setStudy] = useState(typed);
@@ -39,8 +39,8 @@ export function StudyForm({ original, typed = original, stored, onSaved, onDupli
 
   // Leaving waits for a render, by which time the guard has stood down.
   useEffect(() => {
-    if (saved) onSaved();
-  }, [saved, onSaved]);
+    if (saved) showStudy(study.id);
+  }, [saved, study.id]);
 
   const locked = stored !== undefined && isDesignLocked(stored);
   const problems = studyProblems(study, locked);
@@ -75,7 +75,10 @@ export function StudyForm({ original, typed = original, stored, onSaved, onDupli
       }
     >
       {locked && (
-        <Callout tone="accent" text={t("setup.locked")}>
+        <Callout
+          tone="accent"
+          text={t(stored.responses.length > 0 ? "setup.locked" : "setup.lockedByShares")}
+        >
           <Button
             look="outlined"
             icon="content-copy"
