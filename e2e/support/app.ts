@@ -144,12 +144,12 @@ export class App {
     return { name, text, rows: data, columns: meta.fields };
   }
 
-  /** From the settings screen. `file` is the file's text or its path. */
-  async chooseBackup(file) {
-    const [chooser] = await Promise.all([
-      this.page.waitForEvent("filechooser"),
-      this.row("バックアップから復元").click(),
-    ]);
+  /** From the settings screen. */
+  chooseBackup = (file) => this.chooseFile(this.row("バックアップから復元"), file);
+
+  /** `file` is the file's text or its path. */
+  async chooseFile(control, file) {
+    const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), control.click()]);
     await chooser.setFiles(
       file.path ?? { name: "backup.json", mimeType: "application/json", buffer: Buffer.from(file) },
     );

@@ -121,7 +121,7 @@ export function withMerged(ours: StudyRecord, theirs: StudyRecord): StudyRecord 
 
 /** What a merge would do, for the leader to see first. */
 export function mergePreview(ours: StudyRecord, copies: readonly StudyRecord[]) {
-  const { responses } = copies.reduce(withMerged, ours);
+  const { study, responses } = copies.reduce(withMerged, ours);
   const [before, after] = [byId(ours.responses), byId(responses)];
   const offered = byId(copies.flatMap((copy) => copy.responses));
   const added = responses.filter(({ id }) => !before.has(id));
@@ -134,6 +134,9 @@ export function mergePreview(ours: StudyRecord, copies: readonly StudyRecord[]) 
   );
   const newPeople = groupByPerson(added, labelOf).map(([first]) => first);
   return {
+    changesAnything:
+      responses !== ours.responses ||
+      study.deletedResponses.length > ours.study.deletedResponses.length,
     added: added.length,
     addedExcluded: added.filter(({ excluded }) => excluded).length,
     changed: responses.filter(

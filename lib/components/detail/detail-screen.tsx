@@ -9,7 +9,8 @@ import { designOf } from "@/lib/methods/results";
 import { countedIn } from "@/lib/state/selectors";
 import { duplicateStudy, setStudyClosed } from "@/lib/state/study-thunks";
 import { sampleLetter } from "@/lib/study/samples";
-import { plannedTrays } from "@/lib/study/trays";
+import { isPart, sharesInForce } from "@/lib/study/shares";
+import { expectedAnswers } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button, IconAction } from "../basics/button";
 import { Callout } from "../basics/callout";
@@ -21,6 +22,7 @@ import { FactRow } from "../basics/rows";
 import { DeleteStudyPrompt } from "../list/delete-study-prompt";
 import { StateTag } from "../list/state-tag";
 import type { StudyScreenProps } from "../shell/study-route";
+import { MergeButton, PartCallout } from "../tablets/exchange-buttons";
 import { StudyLinks } from "./study-links";
 
 export function DetailScreen({ record }: StudyScreenProps) {
@@ -29,7 +31,7 @@ export function DetailScreen({ record }: StudyScreenProps) {
   const [asking, setAsking] = useState<"delete" | "closeEarly" | null>(null);
   const { study } = record;
   const { state } = study;
-  const target = plannedTrays(study);
+  const target = expectedAnswers(study);
   const counted = countedIn(record);
   const dismiss = () => setAsking(null);
   const toggleClosed = () => dispatch(setStudyClosed(study.id, state !== "closed"));
@@ -73,7 +75,8 @@ export function DetailScreen({ record }: StudyScreenProps) {
         </View>
         <Meter label={t("result.responses")} done={counted} total={target} />
         {state === "draft" && <Callout text={t("detail.draft")} />}
-        {state === "running" && counted >= target && (
+        {isPart(study) && <PartCallout record={record} />}
+        {!isPart(study) && state === "running" && counted >= target && (
           <Callout tone="accent" text={t("detail.targetReached")} />
         )}
         <Button
@@ -82,7 +85,10 @@ export function DetailScreen({ record }: StudyScreenProps) {
           disabled={!takesAnswers(study)}
           onPress={() => router.navigate(`/study/${study.id}/start`)}
         />
-        {(state === "running" || state === "closed") && (
+        {!isPart(study) && takesAnswers(study) && sharesInForce(study).length > 0 && (
+          <MergeButton record={record} />
+        )}
+        {!isPart(study) && (state === "running" || state === "closed") && (
           <Button
             look="outlined"
             label={t(state === "closed" ? "detail.reopen" : "detail.close")}

@@ -9,8 +9,10 @@ import { deleteResponse, excludeResponse, includeResponse } from "@/lib/state/st
 import { REMARK_LENGTH } from "@/lib/study/limits";
 import { shownLabel } from "@/lib/study/panelist-labels";
 import { checkText } from "@/lib/study/problems";
+import { doubledTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
+import { Callout } from "../basics/callout";
 import { Explanation } from "../basics/explanation";
 import { layout } from "../basics/layout";
 import { Page, pageStyles } from "../basics/page";
@@ -27,6 +29,7 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
     null,
   );
   const { study, responses } = record;
+  const doubled = doubledTrays(responses);
   const close = () => setAsking(null);
 
   // The response as it was before it was last included, for as long as that is the last thing done.
@@ -66,6 +69,12 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
       <FlatList
         data={responses}
         renderItem={({ item }) => <ResponseRow study={study} response={item} onAction={act} />}
+        ListHeaderComponent={
+          doubled.length > 0 ? (
+            <Callout text={t("responses.doubled", { trays: doubled.join(", ") })} />
+          ) : null
+        }
+        ListHeaderComponentStyle={doubled.length > 0 && styles.counts}
         initialNumToRender={20}
         windowSize={5}
         contentContainerStyle={[pageStyles.list, styles.table]}
