@@ -45,6 +45,13 @@ export async function tour(app, visit) {
   await at("detail", "/study/triangle");
   await at("locked", "/study/triangle/edit");
   await at("serving", "/study/triangle/serving");
+  await at("ballots", "/study/paired_difference/ballots");
+  await at("labels", "/study/triangle/labels");
+  await at("entry", "/study/paired_difference/entry");
+  await at("split", "/study/paired_difference/tablets");
+  await app.tap("分担する");
+  await app.sees("ファイルを書き出す");
+  await visit("shares");
   await at("export", "/study/triangle/export");
   await at("responses", "/study/triangle/responses");
   await over("exclude", app.button("P01の回答を除外"));
