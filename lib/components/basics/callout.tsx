@@ -33,11 +33,11 @@ export function Callout({
   );
 }
 
-export function Tag({ tone, text, large }: { tone: Tone; text: string; large?: boolean }) {
+export function Tag({ tone, text }: { tone: Tone; text: string }) {
   const { ink, wash } = TONES[tone];
   return (
-    <View style={[styles.tag, large && styles.largeTag, { backgroundColor: usePalette()[wash] }]}>
-      <AppText bold size={large ? "large" : "small"} colour={ink}>
+    <View style={[styles.tag, { backgroundColor: usePalette()[wash] }]}>
+      <AppText bold size="small" colour={ink}>
         {text}
       </AppText>
     </View>
@@ -47,5 +47,4 @@ export function Tag({ tone, text, large }: { tone: Tone; text: string; large?: b
 const styles = StyleSheet.create({
   callout: { gap: 12, padding: 12, borderRadius: CORNER },
   tag: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: 2, borderRadius: CORNER },
-  largeTag: { paddingHorizontal: 16, paddingVertical: 6 },
 });
