@@ -2,6 +2,7 @@ import { MAX_TRAYS } from "@/lib/study/limits";
 import type { CommonResponse, Desk, Session, StudyState } from "@/lib/study/shapes";
 import { servesTray } from "@/lib/study/shares";
 import { plannedTrays } from "@/lib/study/trays";
+import { trimmed } from "@/lib/study/typed-text";
 import { editedHere } from "./edits";
 import { studyProblems } from "./readiness";
 import { buildResponse, responseFits, type SheetEntry } from "./responses";
@@ -48,8 +49,8 @@ export function isDesignLocked({ study, responses }: StudyRecord): boolean {
   return responses.length > 0 || study.shares.length > 0;
 }
 
-function trimmed(study: Study): Study {
-  const trim = (_: string, value: unknown) => (typeof value === "string" ? value.trim() : value);
+function tidied(study: Study): Study {
+  const trim = (_: string, value: unknown) => (typeof value === "string" ? trimmed(value) : value);
   return JSON.parse(JSON.stringify({ ...study, trays: [] }, trim)) as Study;
 }
 
@@ -81,7 +82,7 @@ function redesigned({ id, createdAt, closedAt, deletedResponses }: Study, form: 
 export function withSetup(record: StudyRecord, form: Study, now: string): StudyRecord {
   const locked = isDesignLocked(record);
   insist(!studyProblems(form, locked).some(({ refused }) => refused), "a setup past a limit");
-  const typed = trimmed(form);
+  const typed = tidied(form);
   const study = locked ? withOpenFields(record, typed) : redesigned(record.study, typed);
   // Trays that were dealt anew have never been opened.
   const sessions = changesTrays(record.study, study)

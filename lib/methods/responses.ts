@@ -3,6 +3,7 @@ import { LABEL_LENGTH, REMARK_LENGTH } from "@/lib/study/limits";
 import { lengthFault } from "@/lib/study/problems";
 import type { CommonResponse } from "@/lib/study/shapes";
 import { codesInOrder, findTray, trayOf } from "@/lib/study/trays";
+import { trimmed } from "@/lib/study/typed-text";
 import { methodOf, type PanelResponse, type Study } from "./table";
 
 /** A finished sheet or ballot. */
@@ -35,10 +36,10 @@ export function buildResponse(study: Study, { marks, ...entry }: SheetEntry): Pa
   const response = {
     ...entry,
     studyId: study.id,
-    panelistLabel: entry.panelistLabel.trim(),
+    panelistLabel: trimmed(entry.panelistLabel),
     presentation: codesInOrder(tray),
     answers: method.collect(study.config, tray, marks),
-    comment: entry.comment.trim(),
+    comment: trimmed(entry.comment),
     excluded: false,
     excludeReason: "",
     edits: {},

@@ -13,7 +13,7 @@ import { serialQueue } from "@/lib/storage/serial-queue";
 import { UnreadableData } from "@/lib/storage/stored-json";
 import { NAME_LENGTH } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
-import { withSuffix } from "@/lib/study/typed-text";
+import { trimmed, withSuffix } from "@/lib/study/typed-text";
 import { attempt, eraseExports, reportFailure, type Failure } from "./attempt";
 import { readBackupStatus } from "./backup-thunks";
 import type { Thunk } from "./store";
@@ -115,7 +115,7 @@ export const deleteStudy = (id: string) =>
 
 export const excludeResponse = ({ studyId, id }: PanelResponse, reason: string) =>
   changeStudy(studyId, (record) =>
-    withResponseChanged(record, id, { excluded: true, excludeReason: reason.trim() }),
+    withResponseChanged(record, id, { excluded: true, excludeReason: trimmed(reason) }),
   );
 
 /** The reason is kept, so that excluding it again takes no retyping. */
@@ -127,5 +127,5 @@ export const deleteResponse = ({ studyId, id }: PanelResponse) =>
 
 export const relabelResponse = ({ studyId, id }: PanelResponse, label: string) =>
   changeStudy(studyId, (record) =>
-    withResponseChanged(record, id, { panelistLabel: label.trim() }),
+    withResponseChanged(record, id, { panelistLabel: trimmed(label) }),
   );

@@ -12,6 +12,7 @@ import { Explanation } from "../basics/explanation";
 import { Page, pageStyles } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 import { SearchField } from "../basics/search-field";
+import { InstallNotice } from "../shell/install-notice";
 import { OpenFailure } from "../shell/open-failure";
 import { BackupReminder } from "./backup-reminder";
 import { DeleteStudyPrompt } from "./delete-study-prompt";
@@ -45,6 +46,7 @@ function Studies({ studies }: { studies: StudySummary[] }) {
   return (
     <>
       <View style={[pageStyles.column, styles.tools]}>
+        <InstallNotice />
         <Button icon="plus" label={t("list.create")} onPress={() => router.navigate("/methods")} />
         <SearchField onChange={setQuery} />
       </View>
@@ -107,6 +109,7 @@ export function StudyListScreen() {
       }
     >
       {hasStudies && <Studies studies={studies} />}
+      {studies?.length === 0 && <InstallNotice />}
       {studies?.length === 0 && (
         <Explanation icon="tea-outline" title={t("list.emptyTitle")} body={t("list.emptyBody")}>
           <Button label={t("list.createFirst")} onPress={() => router.navigate("/methods")} />
