@@ -4,6 +4,7 @@ import { markup, type Markup } from "./markup";
 
 const USUAL_MARGINS: Margins = { vertical: 14, horizontal: 14 };
 
+// A table of the full width would lose its right-hand rule in the margin.
 const COMMON_STYLE = `
   * { box-sizing: border-box; }
   html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
@@ -11,7 +12,7 @@ const COMMON_STYLE = `
   h1 { margin: 0 0 1mm; font-size: 15pt; }
   h2 { margin: 5mm 0 1.5mm; font-size: 11pt; break-after: avoid; }
   p { margin: 0; }
-  table { width: 100%; border-collapse: collapse; }
+  table { width: calc(100% - 0.5mm); border-collapse: collapse; }
   th, td { padding: 1.1mm 2mm; border: 0.2mm solid #555; text-align: left; }
   tr { break-inside: avoid; }`;
 
