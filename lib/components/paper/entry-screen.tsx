@@ -10,13 +10,11 @@ import { paperRows } from "@/lib/methods/paper-rows";
 import type { StudyRecord } from "@/lib/methods/table";
 import { clearBallot, enterBallot } from "@/lib/state/paper-thunks";
 import { ownTrays } from "@/lib/study/trays";
-import { Page } from "../basics/page";
 import { Prompt } from "../basics/prompt";
 import type { StudyScreenProps } from "../shell/study-route";
 import { BallotPrompt } from "./ballot-prompt";
-import { EntryList } from "./entry-list";
+import { EntryPage } from "./entry-page";
 import { choiceId, type RowActions } from "./entry-row";
-import { MissingTrays } from "./missing-trays";
 
 type Dialog = { kind: "edit" | "clear"; tray: number } | null;
 
@@ -69,8 +67,8 @@ export function EntryScreen({ record }: StudyScreenProps) {
   }
 
   return (
-    <Page unscrolled title={t("entry.title")} footer={<MissingTrays record={record} />}>
-      <EntryList record={record} actions={actions} />
+    <>
+      <EntryPage record={record} actions={actions} />
       {dialog?.kind === "edit" && (
         <BallotPrompt record={record} tray={dialog.tray} onClose={close} />
       )}
@@ -86,6 +84,6 @@ export function EntryScreen({ record }: StudyScreenProps) {
           }}
         />
       )}
-    </Page>
+    </>
   );
 }

@@ -6,29 +6,29 @@ import { phrase } from "@/lib/i18n";
 import { ballotView, turnOf, unnamedLabel } from "@/lib/methods/ballots";
 import { takesAnswers } from "@/lib/methods/lifecycle";
 import { paperRows, type PaperRow } from "@/lib/methods/paper-rows";
-import type { MethodId, Study, StudyRecord } from "@/lib/methods/table";
+import type { MethodId, StudyRecord } from "@/lib/methods/table";
 import { ownTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Callout } from "../basics/callout";
-import { pageStyles } from "../basics/page";
+import { Page, pageStyles } from "../basics/page";
 import { EntryRow, type RowActions } from "./entry-row";
+import { MissingTrays } from "./missing-trays";
 
 const NARROWEST_ONE_LINE_ROW = 600;
 
-interface RowSource {
-  study: Study;
-  rowOf: (tray: number) => PaperRow;
+interface Props {
+  record: StudyRecord;
   actions: RowActions;
-  narrow: boolean;
 }
 
-/** The record reaches the rows past the list, which is too slow to redraw at every tap. */
-const RowContext = createContext<RowSource | null>(null);
+/** The record reaches the rows and the footer past the page and its list, which a tap need not redraw. */
+const LiveContext = createContext<(Props & { rowOf: (tray: number) => PaperRow }) | null>(null);
 
-function TrayRow({ tray }: { tray: number }) {
-  const context = useContext(RowContext);
-  if (!context) return null;
-  const { study, rowOf, actions, narrow } = context;
+function TrayRow({ tray, narrow }: { tray: number; narrow: boolean }) {
+  const live = useContext(LiveContext);
+  if (!live) return null;
+  const { record, rowOf, actions } = live;
+  const { study } = record;
   return (
     <EntryRow
       row={rowOf(tray)}
@@ -66,35 +66,43 @@ function Introduction({ method, offersNoPreference, closed }: IntroductionProps)
   );
 }
 
-const TrayList = memo(function TrayList({
+function Footer() {
+  const record = useContext(LiveContext)?.record;
+  return record && <MissingTrays record={record} />;
+}
+
+const Frame = memo(function Frame({
   trays,
   ...introduction
 }: IntroductionProps & { trays: number[] }) {
+  const { t } = useTranslation();
+  const narrow = useWindowDimensions().width < NARROWEST_ONE_LINE_ROW;
   return (
-    <FlatList
-      data={trays}
-      keyExtractor={String}
-      initialNumToRender={15}
-      windowSize={3}
-      contentContainerStyle={[pageStyles.list, styles.list]}
-      ListHeaderComponent={<Introduction {...introduction} />}
-      renderItem={({ item }) => <TrayRow tray={item} />}
-    />
+    <Page unscrolled title={t("entry.title")} footer={<Footer />}>
+      <FlatList
+        data={trays}
+        keyExtractor={String}
+        initialNumToRender={15}
+        windowSize={3}
+        contentContainerStyle={[pageStyles.list, styles.list]}
+        ListHeaderComponent={<Introduction {...introduction} />}
+        renderItem={({ item }) => <TrayRow tray={item} narrow={narrow} />}
+      />
+    </Page>
   );
 }, equal);
 
-export function EntryList({ record, actions }: { record: StudyRecord; actions: RowActions }) {
-  const narrow = useWindowDimensions().width < NARROWEST_ONE_LINE_ROW;
+export function EntryPage({ record, actions }: Props) {
   const { study } = record;
   return (
-    <RowContext value={{ study, rowOf: paperRows(record), actions, narrow }}>
-      <TrayList
+    <LiveContext value={{ record, actions, rowOf: paperRows(record) }}>
+      <Frame
         trays={ownTrays(study).map(({ number }) => number)}
         method={study.method}
         offersNoPreference={ballotView(study, study.trays[0]).offersNoPreference}
         closed={!takesAnswers(study)}
       />
-    </RowContext>
+    </LiveContext>
   );
 }
 
