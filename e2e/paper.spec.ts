@@ -77,6 +77,22 @@ test("a keyboard enters, corrects and clears ballots, and passes over the tablet
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 });
 
+test("typing on past a long stretch of the tablet's trays never overwrites the last ballot", async ({
+  app,
+  page,
+}) => {
+  const answered = correctRecord(readyStudy("paired_preference", { targetPanelists: 90 }), 1, 80);
+  const [first, second] = answered.study.trays[0].cups.map(({ code }) => code);
+  await app.show({ ...answered, responses: answered.responses.slice(1) }, "entry");
+  await rowOf(page, 1).getByRole("radio").first().focus();
+  await page.keyboard.type(first + second);
+  await expect(async () => {
+    await page.keyboard.press("ArrowDown");
+    await expect(rowOf(page, 81).locator(":focus")).toHaveCount(1, { timeout: 100 });
+  }).toPass({ intervals: [100] });
+  expect(await storedBallots(page)).toEqual([`1 ${first}`]);
+});
+
 test("a name typed before the answer is kept, and covers that person's ballots", async ({
   app,
   page,

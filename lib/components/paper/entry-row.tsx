@@ -42,9 +42,10 @@ function Row({ row, unnamed, startsRun, closed, narrow, actions }: Props) {
   const remark = joinNames([besides ? t(`entry.${besides}`) : "", ...own].filter(Boolean), "　");
 
   function onKey(event: KeyPress, place: number) {
-    const effect = locked ? null : keyEffect(view, { place, typed }, event);
+    const effect = keyEffect(view, { place, typed }, event);
     if (!effect) return;
     event.preventDefault();
+    if (locked && (!effect.move || effect.mark !== undefined)) return;
     setKeyed(effect);
     if (effect.mark !== undefined) actions.mark(tray, effect.mark);
     if (effect.clear) actions.clear(tray);

@@ -5,7 +5,6 @@ import { focusOn } from "@/lib/device/focus";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
 import { takesBallots, unnamedLabel } from "@/lib/methods/ballots";
-import { isTakenByTablet } from "@/lib/methods/paper-entry";
 import { paperRows } from "@/lib/methods/paper-rows";
 import type { StudyRecord } from "@/lib/methods/table";
 import { clearBallot, enterBallot } from "@/lib/state/paper-thunks";
@@ -41,12 +40,16 @@ function useRowActions(record: StudyRecord, open: (dialog: Dialog) => void): Row
         else void dispatch(clearBallot(id, tray));
       },
       move(tray, step) {
-        const { study, responses } = latest.current;
-        const next = ownTrays(study)
-          .map(({ number }) => number)
-          .filter((number) => (number - tray) * step > 0 && !isTakenByTablet(responses, number))
-          .at(step > 0 ? 0 : -1);
-        if (next !== undefined) focusOn(choiceId(next, paperRows(latest.current)(next).mark ?? 0));
+        const rowOf = paperRows(latest.current);
+        const ahead = ownTrays(latest.current.study).filter(
+          ({ number }) => (number - tray) * step > 0,
+        );
+        // Row by row: past many of the tablet's trays, the next free row may not be drawn yet.
+        for (const { number } of step > 0 ? ahead : ahead.reverse()) {
+          const { mark, besides } = rowOf(number);
+          focusOn(choiceId(number, mark ?? 0));
+          if (besides !== "tablet") return;
+        }
       },
     }),
     [dispatch, id, open],
