@@ -21,6 +21,7 @@ export function ServingScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { study } = record;
+  const trays = traysToPour(study);
   const statuses = selectTrayStatuses(record);
 
   return (
@@ -39,14 +40,14 @@ export function ServingScreen({ record }: StudyScreenProps) {
             look="outlined"
             icon="export-variant"
             label={t("serving.share")}
-            onPress={() => dispatch(shareServingSheet(study))}
+            onPress={() => dispatch(shareServingSheet({ ...study, trays }))}
             style={layout.fill}
           />
         </View>
       }
     >
       <FlatList
-        data={traysToPour(study)}
+        data={trays}
         keyExtractor={(tray) => String(tray.number)}
         initialNumToRender={12}
         contentContainerStyle={pageStyles.list}
