@@ -66,6 +66,17 @@ test.each([
   expect(rows.map((row) => `${row.容量} / ${row.価格}`)).toEqual(rows.map((row) => row.profile));
 });
 
+test.each([
+  [false, ["comment", "submitted_at", "source"]],
+  [true, ["excluded", "exclude_reason", "source"]],
+])("a discrimination row ends with its source (exclusions: %s)", (withExcluded, last) => {
+  const record = correctRecord(readyStudy("triangle"), 1, 2);
+  record.responses[1].source = "paper";
+  const rows = rowsOf(csvOf(record, withExcluded));
+  expect(Object.keys(rows[0]).slice(-3)).toEqual(last);
+  expect(rows.map(({ source }) => source)).toEqual(["tablet", "paper"]);
+});
+
 test("the serving CSV has a row for each cup", () => {
   const rows = rowsOf(servingCsv(readyStudy("duo_trio", HOSTILE)));
   expect(rows).toHaveLength(36);

@@ -1,7 +1,13 @@
 import { constantFrom, integer } from "fast-check";
 import { anySeed, forAll } from "@/test/support/properties";
 import { reading } from "@/test/support/reading";
-import { answeredRecord, factorsWith, readyStudy, tastingRecord } from "@/test/support/studies";
+import {
+  answeredRecord,
+  factorsWith,
+  labelledRecord,
+  readyStudy,
+  tastingRecord,
+} from "@/test/support/studies";
 import { recordFault } from "./integrity";
 import { reportOf } from "./results";
 import { METHOD_IDS, methodOf } from "./table";
@@ -96,12 +102,12 @@ test.each(METHOD_IDS)("any %s panel gives a sound record and a readable report",
     integer({ min: 0, max: 6 }),
     constantFrom(0, 0.1, 2),
     constantFrom(undefined, () => 0.5),
-    (seed, samples, n, noise, taste) => {
-      const record = tastingRecord(readyStudy(method, { seed, samples }), n, {
-        seed,
-        noise,
-        taste,
-      });
+    constantFrom(1, 2, 6),
+    (seed, samples, n, noise, taste, people) => {
+      const record = labelledRecord(
+        tastingRecord(readyStudy(method, { seed, samples }), n, { seed, noise, taste }),
+        (sheet) => `P${sheet % people}`,
+      );
       expect(recordFault(record)).toBeNull();
       expect(reading(record)).not.toMatch(/NaN|Infinity|undefined|null|\{\{|[a-z]\.[a-z]/);
     },

@@ -228,7 +228,8 @@ test.each(["scoring", "paired_comparison", "sd", "qda", "conjoint"])(
 
 test("ten people who do QDA twice are ten people", () => {
   const record = labelledRecord(tastingRecord(readyStudy("qda"), 20), (sheet) => `P${sheet % 10}`);
-  expect(reading(record)).toContain("自由度 3, 27");
+  for (const words of ["集計 10人・延べ20回答", "自由度 3, 27"])
+    expect(reading(record)).toContain(words);
 });
 
 test("matching pools a person's sheets", () => {
