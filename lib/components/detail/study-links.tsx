@@ -9,7 +9,16 @@ import { ActionRow } from "../basics/rows";
 
 interface Link {
   /** Also names the row's strings: its `title` and `summary`. */
-  path: "edit" | "serving" | "labels" | "ballots" | "entry" | "responses" | "results" | "export";
+  path:
+    | "edit"
+    | "serving"
+    | "labels"
+    | "ballots"
+    | "entry"
+    | "tablets"
+    | "responses"
+    | "results"
+    | "export";
   icon: IconName;
   appliesTo?: (study: Study) => boolean;
 }
@@ -23,6 +32,7 @@ const STAGES = {
   ],
   running: [
     { path: "entry", icon: "playlist-edit", appliesTo: takesBallots },
+    { path: "tablets", icon: "tablet-cellphone" },
     { path: "responses", icon: "format-list-checks" },
   ],
   reporting: [
