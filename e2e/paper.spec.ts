@@ -41,7 +41,7 @@ test("forty ballots take forty quick taps, blind, and a failed write shows nothi
     await choice(response).click();
   }
   await app.sees("回答 39/40件");
-  await expect(app.exactText("回答のないトレイ：23")).toBeVisible();
+  await app.sees(/未回答：トレイ ?23（/);
   await choice(responses[22]).click();
   await app.sees("すべてのトレイに回答があります");
   expect(await page.getByRole("main").ariaSnapshot()).not.toMatch(/現行品|減塩品|正答|正解|誤答/);
@@ -72,7 +72,7 @@ test("a keyboard enters, corrects and clears ballots, and passes over the tablet
     await page.keyboard.press(key);
   await expect(chosenIn(page, 6)).toHaveCount(1);
   await page.keyboard.press("Delete");
-  await app.sees("回答のないトレイ：4、6〜12");
+  await app.sees(/未回答：トレイ ?4, 6〜12（/);
   expect(await storedBallots(page)).toEqual([`1 ${code(1, 1)}`, "3 none", `5 ${code(5, 1)}`]);
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 });
@@ -128,7 +128,7 @@ test("a name typed before the answer is kept, and covers that person's ballots",
 
   await app.tap("トレイ 1 の入力を取り消す");
   await app.tap("取り消す");
-  await app.sees("回答のないトレイ：1、6");
+  await app.sees(/未回答：トレイ ?1, 6（/);
 });
 
 test("a reprint leaves out answered trays, and its frame stays until the leader is back", async ({

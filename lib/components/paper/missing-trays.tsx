@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { unansweredTrays } from "@/lib/methods/ballots";
-import { runsOf } from "@/lib/study/shares";
 import { ownTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Prompt } from "../basics/prompt";
 import { Tappable } from "../basics/tappable";
 import type { StudyScreenProps } from "../shell/study-route";
+import { trayRuns } from "../tablets/tray-runs";
 
 /** The count so far and the trays still missing, in two lines that a tap opens in full. */
 export function MissingTrays({ record }: StudyScreenProps) {
@@ -14,9 +14,7 @@ export function MissingTrays({ record }: StudyScreenProps) {
   const [open, setOpen] = useState(false);
   const total = ownTrays(record.study).length;
   const missing = unansweredTrays(record).map(({ number }) => number);
-  const trays = runsOf(missing)
-    .map(([first, last]) => (first === last ? first : t("entry.run", { first, last })))
-    .join(t("entry.separator"));
+  const trays = trayRuns(missing);
   return (
     <>
       <Tappable disabled={missing.length === 0} onPress={() => setOpen(true)}>
