@@ -3,7 +3,7 @@ import { readyStudy, tastingRecord } from "@/test/support/studies";
 import { expect, test } from "./support/test";
 
 const note = range(12)
-  .map((line) => `注意${line + 1}：水で口をすすぎます。`)
+  .map((line) => `注意${line + 1}：試料ごとに水で口をすすぎます。`)
   .join("\n");
 
 async function allInView(...controls) {
