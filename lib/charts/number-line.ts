@@ -91,7 +91,7 @@ export function drawNumberLine(chart: NumberLineChart, canvas: Canvas): Band {
 
   const foot = axisBand(axis, ruler, y, canvas);
   const stick = yardstick && yardstickBand(yardstick, points[0].value, ruler, foot.bottom, canvas);
-  const unnamed = named ? [] : points.map(({ label, figure }) => `\u2068${label}\u2069  ${figure}`);
+  const unnamed = named ? [] : points.map(({ label, figure }) => `${figure}\u3000${label}`);
   const key = keyBand(numberedEntries(unnamed, canvas), (stick ?? foot).bottom, canvas);
   const dots = places.map((x) => markAt([x, y], 1.2 * size));
   return {

@@ -22,7 +22,7 @@ export function ReportChart({ chart, width }: { chart: Chart; width: number }) {
   const height = Math.min(TALLEST, windowHeight - HEIGHT_AROUND);
   const hasLines = chart.kind === "radar" || chart.kind === "profile";
   // SVG text does not follow the system's text size by itself.
-  const size = fontScale * (width < TABLET_WIDTH ? 14 : hasLines ? 16 : 20);
+  const size = fontScale * (width < TABLET_WIDTH ? 14 : chart.kind === "bars" ? 20 : 16);
   const drawing = useMemo(
     () => drawChart(chart, { width: width - 2 * PADDING, height, size, words: phrase }),
     [chart, width, height, size],

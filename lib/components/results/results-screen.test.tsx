@@ -3,6 +3,7 @@ import { Provider } from "react-redux";
 import { chartFigures } from "@/lib/export/chart-figures";
 import { phrase } from "@/lib/i18n";
 import { reportOf } from "@/lib/methods/results";
+import { partFor, withShares } from "@/lib/methods/sharing";
 import { METHOD_IDS } from "@/lib/methods/table";
 import { reading } from "@/test/support/reading";
 import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";
@@ -81,4 +82,10 @@ test("answers and names reach paper only by their switches", async () => {
   expect(await printed()).toEqual(["山田", "後味が軽い"]);
   fireEvent.press(screen.getByText("回答とコメントも載せる"));
   expect(await printed()).toEqual([]);
+});
+
+test("a tablet that holds only part of the answers has no report to print", () => {
+  const record = tastingRecord(readyStudy("triangle"), 0);
+  show(partFor(withShares(record, 2), 2));
+  expect(screen.queryByLabelText("報告書")).toBeNull();
 });

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { phrase } from "@/lib/i18n";
 import { selectReport } from "@/lib/state/selectors";
-import type { Figure, Table } from "@/lib/study/report";
+import type { Figure, Report } from "@/lib/study/report";
+import { isPart } from "@/lib/study/shares";
 import { WIDE_WIDTH } from "@/lib/theme";
 import { IconAction } from "../basics/button";
 import { DataTable } from "../basics/data-table";
@@ -20,7 +21,6 @@ import { ReportBar } from "./report-bar";
 const TWO_COLUMN_WIDTH = 1000;
 const PAGE_PADDING = 16;
 const COLUMN_GAP = 16;
-const NO_TABLES: Table[] = [];
 
 function Figures({ figures }: { figures: Figure[] }) {
   const { t } = useTranslation();
@@ -45,8 +45,8 @@ export function ResultsScreen({ record }: StudyScreenProps) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { study } = record;
   const report = selectReport(record);
-  // The details are below the fold, so they are drawn after the conclusion has appeared.
-  const laterTables = useDeferredValue(report.tables, NO_TABLES);
+  // The details are drawn after the conclusion and the chart have appeared.
+  const details = useDeferredValue<Report | null>(report, null);
 
   const whole = Math.min(windowWidth, WIDE_WIDTH) - 2 * PAGE_PADDING;
   const twoColumns = windowWidth / fontScale >= TWO_COLUMN_WIDTH && report.charts.length > 0;
@@ -59,7 +59,7 @@ export function ResultsScreen({ record }: StudyScreenProps) {
   const charts = report.charts.map((chart, index) => (
     <ReportChart key={index} chart={chart} width={column} />
   ));
-  const figures = <Figures figures={report.figures} />;
+  const figures = details && <Figures figures={details.figures} />;
   const half = [layout.stack, twoColumns && layout.fill];
 
   return (
@@ -80,7 +80,7 @@ export function ResultsScreen({ record }: StudyScreenProps) {
           />
         </>
       }
-      footer={<ReportBar record={record} />}
+      footer={isPart(study) ? undefined : <ReportBar record={record} />}
     >
       {!chartBesideVerdict && conclusion}
       <View style={twoColumns ? styles.columns : layout.stack}>
@@ -90,7 +90,7 @@ export function ResultsScreen({ record }: StudyScreenProps) {
         </View>
         <View style={half}>{chartBesideVerdict ? charts : figures}</View>
       </View>
-      {laterTables.map((table, index) => (
+      {details?.tables.map((table, index) => (
         <DataTable key={index} table={table} />
       ))}
     </Page>
