@@ -9,7 +9,7 @@ import { framed } from "./frame";
 import { markup, type Markup } from "./markup";
 import { designSection, exclusionsSection, remarksSection, samplesSection } from "./report-facts";
 import { findingsSections } from "./report-findings";
-import { REPORT_STYLE } from "./report-style";
+import { reportStyle } from "./report-style";
 import { handoutTables, tableSection } from "./report-tables";
 
 /**
@@ -19,6 +19,20 @@ import { handoutTables, tableSection } from "./report-tables";
 export type Edition = "record" | "handout" | "namedHandout";
 
 const SEALS = ["prepared", "checked", "approved"] as const;
+
+const USUAL_POINTS = 9;
+/** So many characters of text fit one page in type of so many points, with room for any typeface. */
+const PAGE_CAPACITY = [
+  { characters: 1150, points: USUAL_POINTS },
+  { characters: 1650, points: 8 },
+];
+const SMALLEST_POINTS = 7;
+
+/** Long names, notes and remarks take smaller type, and not a second page. */
+function pointsForOnePage({ html }: Markup): number {
+  const { length } = html.replace(/<[^>]*>|\s/g, "");
+  return PAGE_CAPACITY.find(({ characters }) => length <= characters)?.points ?? SMALLEST_POINTS;
+}
 
 function heading(name: string, isRecord: boolean, interim: boolean, now: string): Markup {
   const made = { time: toTheMinute(now), app: say("app.name"), version };
@@ -55,9 +69,11 @@ export function reportPage(record: StudyRecord, edition: Edition, now: string): 
     findingsSections(report),
     !isRecord && handoutTables(record, report.tables, edition === "namedHandout").map(tableSection),
   ];
+  const body = markup`${parts}`;
+  const mustBeOnePage = isRecord && report.lead !== undefined;
   return framed({
     title: say("report.documentTitle", { name: study.name }),
-    style: REPORT_STYLE,
-    body: markup`${parts}`,
+    style: reportStyle(mustBeOnePage ? pointsForOnePage(body) : USUAL_POINTS),
+    body,
   });
 }
