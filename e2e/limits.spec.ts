@@ -15,34 +15,44 @@ const clippedText = (page) =>
       .map((element) => element.textContent),
   );
 
-for (const [width, height] of [
-  [820, 1180],
-  [390, 844],
-]) {
-  test(`at the limits, no text runs off a screen ${width} wide`, async ({ app, page }) => {
-    await page.setViewportSize({ width, height });
-    await app.restore(AT_THE_LIMITS);
-    for (const [index, { study }] of AT_THE_LIMITS.entries()) {
-      for (const [screen, words] of [
-        ["results", "統計量"],
-        ["serving", "トレイ 1"],
-        ["responses", "P01"],
-        ["edit", "複製して変更"],
-        ["", "試験の条件"],
-      ]) {
-        await app.open(`/study/${study.id}/${screen}`);
-        await app.sees(words);
-        expect(await clippedText(page), `${study.method} ${screen}`).toEqual([]);
+const SIZES = [
+  { width: 390, height: 844 },
+  { width: 820, height: 1180 },
+];
+
+for (const record of AT_THE_LIMITS) {
+  const { method } = record.study;
+  test(`${method} at the limits: no text runs off a phone or a tablet`, async ({ app, page }) => {
+    async function expectUnclipped(screen) {
+      for (const size of SIZES) {
+        await page.setViewportSize(size);
+        // The app lays itself out again a moment after the window has changed.
+        await page.evaluate(
+          () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))),
+        );
+        await expect.poll(() => clippedText(page), `${screen}, ${size.width} wide`).toEqual([]);
       }
-      await app.startSession({ pinIsSet: index > 0 });
-      await app.revealTray();
-      expect(await clippedText(page), `${study.method} tray`).toEqual([]);
-      await app.tap("回答を始める");
-      await expect(app.button("回答を中断（実施者用）")).toBeVisible();
-      expect(await clippedText(page), `${study.method} sheet`).toEqual([]);
-      await app.tap("回答を中断（実施者用）");
-      await app.unlock();
-      await app.endSession();
     }
+
+    await app.show(record);
+    for (const [row, words] of [
+      ["結果", "統計量"],
+      ["提示表", "トレイ 1"],
+      ["回答一覧", "P01"],
+      ["試験の設定", "複製して変更"],
+    ]) {
+      await app.row(row).click();
+      await app.sees(words);
+      await expectUnclipped(row);
+      await app.tap("戻る");
+    }
+    await app.sees("試験の条件");
+    await expectUnclipped("study");
+    await app.startSession();
+    await app.revealTray();
+    await expectUnclipped("tray");
+    await app.tap("回答を始める");
+    await expect(app.button("回答を中断（実施者用）")).toBeVisible();
+    await expectUnclipped("sheet");
   });
 }
