@@ -75,33 +75,56 @@ test("with the quota used up, the leader is told, gets out, backs up, and delete
   await app.sees("空き容量が足りず、復元できません");
 });
 
-/** Closes every file of the database as the `nth` is next used, as Safari may do to a page in the background. */
-function closeFilesAt(page, nth) {
+test("with no room at all, a restart costs a lockout, and then the PIN still leads to a backup", async ({
+  startFull,
+}) => {
+  const app = await startFull(() => 1);
+  await app.page.clock.install();
+  await app.open();
+  await app.typePin();
+  await app.sees("入力を停止しています");
+  await app.sees("空き容量が足りません");
+  await app.page.clock.fastForward(30_000);
+  await app.unlock();
+  await app.endSession();
+  expect(await backUp(app)).toEqual(["large", "t"]);
+});
+
+/** Closes every file of the database from the `nth` call of `method` on, as Safari may do under a live page. */
+function closeFilesAt(page, moment) {
   return page
     .workers()
     .at(-1)
-    .evaluate((remaining) => {
+    .evaluate(([method, nth]) => {
       const { prototype } = globalThis.FileSystemSyncAccessHandle;
+      let calls = 0;
       for (const name of ["read", "write", "flush", "truncate", "getSize"]) {
         const original = prototype[name];
         prototype[name] = function (...args) {
-          if (--remaining <= 0) this.close();
+          if (name === method) calls++;
+          if (calls >= nth) this.close();
           return original.apply(this, args);
         };
       }
-    }, nth);
+    }, moment);
 }
 
 test("files that close before or during a submit lose no sheet", async ({ app, page, faults }) => {
-  const moments = [1, 8, 16, 24];
+  // Beforehand, as the journal opens, with the database written, and just after the commit.
+  const moments = [
+    ["getSize", 1],
+    ["write", 1],
+    ["flush", 4],
+    ["truncate", 1],
+  ];
   let workers = 0;
   await app.show(TRIANGLE);
   await app.startSession();
   page.on("worker", () => workers++);
-  for (const [index, nth] of moments.entries()) {
+  for (const [index, moment] of moments.entries()) {
     await app.tap("回答を始める");
     await page.getByRole("radio").first().click();
-    await closeFilesAt(page, nth);
+    await closeFilesAt(page, moment);
     await app.submit();
     expect(workers).toBeGreaterThan(index);
     await app.unlock();
@@ -109,6 +132,6 @@ test("files that close before or during a submit lose no sheet", async ({ app, p
   const { sql, responses } = await storedDatabase(page);
   expect(responses.map(({ tray }) => tray)).toEqual(moments.map((_, index) => index + 1));
   expect(await sql.getAllAsync("PRAGMA integrity_check")).toEqual([{ integrity_check: "ok" }]);
-  // The worker leaves some of its rejections unhandled.
+  // The worker prints some of these errors itself.
   faults.splice(0, Infinity, ...faults.filter((fault) => !fault.includes("already closed")));
 });

@@ -4,9 +4,9 @@ interface Reply {
   error?: Error | null;
 }
 
-/** A file handle throws, or writes too little, which expo-sqlite would go on to call "Error finalizing statement". */
+/** A file handle throws, writes too little, or fails as the journal is opened. */
 function isFileFault(error: Error): boolean {
-  return error instanceof DOMException || error.message.includes("disk I/O error");
+  return error instanceof DOMException || /disk I\/O error|unable to open/.test(error.message);
 }
 
 /**
