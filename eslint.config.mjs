@@ -2,6 +2,7 @@ import expo from "eslint-config-expo/flat.js";
 import { defineConfig } from "eslint/config";
 import globals from "globals";
 import { configs as typescript } from "typescript-eslint";
+import hermes from "./scripts/eslint-hermes.mjs";
 
 /** Top to bottom: a layer imports only from those after it. */
 const LAYERS = [
@@ -87,6 +88,7 @@ export default defineConfig(
     ignores: TESTS,
     rules: onlyImports("^(?!\\./)", "Statistics import nothing."),
   },
+  hermes,
   { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
-  { files: ["scripts/**", "*.config.*"], languageOptions: { globals: globals.node } },
+  { files: ["{scripts,plugins}/**", "*.config.*"], languageOptions: { globals: globals.node } },
 );

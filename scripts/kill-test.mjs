@@ -1,4 +1,4 @@
 // The long form of the kill test that `npm test` runs five times.
 import { run } from "./run.mjs";
 
-run("npm", ["run", "test:e2e", "--", "kill.spec"], { env: { KILLS: "50" } });
+run("npm", ["run", "test:e2e", "--", "kill-"], { env: { KILLS: "50" } });
