@@ -23,6 +23,8 @@ const test = base.extend({
   baseURL: ({ site }, provide) => provide(site.url),
 });
 
+test.use({ serviceWorkers: "allow" });
+
 const cached = (page) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 
 test("acceptance 10: after one visit, a whole test runs from a cold start with no network", async ({

@@ -18,7 +18,11 @@ const test = base.extend({
     let context;
     async function start() {
       await context?.close();
-      context = await chromium.launchPersistentContext(outputDir, { ...launchOptions(), baseURL });
+      context = await chromium.launchPersistentContext(outputDir, {
+        ...launchOptions(),
+        baseURL,
+        serviceWorkers: "allow",
+      });
       return new App(context.pages()[0]);
     }
     const first = await start();
