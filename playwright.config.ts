@@ -7,7 +7,14 @@ export default defineConfig({
   projects: [
     { name: "tests", testDir: "e2e" },
     { name: "screenshots", testDir: "e2e", testMatch: "screenshots.ts" },
-    { name: "bench", testDir: "bench", testMatch: "screens.ts", workers: 1, timeout: 900_000 },
+    {
+      name: "bench",
+      testDir: "bench",
+      testMatch: "screens.ts",
+      workers: 1,
+      timeout: 900_000,
+      use: { serviceWorkers: "allow" },
+    },
   ],
   fullyParallel: true,
   forbidOnly: true,
@@ -20,6 +27,8 @@ export default defineConfig({
     locale: "ja-JP",
     timezoneId: "Asia/Tokyo",
     actionTimeout: 30_000,
+    // Filling the offline cache costs more than most tests do. Those that need it ask for it.
+    serviceWorkers: "block",
     launchOptions: launchOptions(),
   },
   webServer: { command: "node scripts/serve.mjs", port: Number(port), env: { PORT: port } },

@@ -1,21 +1,26 @@
-import { AxeBuilder } from "@axe-core/playwright";
+import axe from "axe-core";
 import { PIN } from "./support/app";
 import { expect, test } from "./support/test";
-import { tour } from "./support/tour";
+import { TOUR } from "./support/tour";
 
-for (const colorScheme of ["light", "dark"]) {
-  test(`axe finds no violation on any screen in the ${colorScheme} theme`, async ({
-    app,
-    page,
-  }) => {
-    test.setTimeout(900_000);
-    await page.emulateMedia({ colorScheme });
+const PAGE_COLOURS = { dark: "rgb(9, 9, 11)", light: "rgb(238, 238, 242)" };
+
+for (const [name, leg] of Object.entries(TOUR)) {
+  test(`axe finds no violation in either theme: ${name}`, async ({ app, page }) => {
+    test.setTimeout(600_000);
+    await page.addInitScript({ content: axe.source });
     const found = [];
-    await tour(app, async (screen) => {
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      found.push(
-        ...violations.map(({ id, nodes }) => `${screen}: ${id} ${nodes[0].html.slice(0, 200)}`),
-      );
+    await leg(app, async (screen) => {
+      for (const [colorScheme, colour] of Object.entries(PAGE_COLOURS)) {
+        await page.emulateMedia({ colorScheme });
+        await expect(page.locator("main").last()).toHaveCSS("background-color", colour);
+        const violations = await page.evaluate(async () =>
+          (await window.axe.run({ resultTypes: ["violations"] })).violations.map(
+            ({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 200)}`,
+          ),
+        );
+        found.push(...violations.map((violation) => `${screen}, ${colorScheme}: ${violation}`));
+      }
     });
     expect(found).toEqual([]);
   });

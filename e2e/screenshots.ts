@@ -1,6 +1,6 @@
 // Regenerates the pictures that the README, the user guide and the store listing share.
 import { test } from "./support/test";
-import { tour } from "./support/tour";
+import { TOUR } from "./support/tour";
 
 const FOLDER = "fastlane/metadata/android/ja-JP/images/tenInchScreenshots";
 
@@ -8,20 +8,25 @@ const FOLDER = "fastlane/metadata/android/ja-JP/images/tenInchScreenshots";
 const SCREENS = [
   "list",
   "setup-filled",
-  "serving",
+  "detail",
   "leader",
   "sheet-triangle",
-  "hand-back",
+  "entry",
   "results-triangle",
   "results-qda",
 ];
 
-test("screenshots", async ({ app, page }) => {
-  test.setTimeout(600_000);
-  await tour(app, async (screen) => {
-    if (!SCREENS.includes(screen)) return;
-    await page.evaluate(() => document.activeElement.blur());
-    await page.waitForTimeout(500);
-    await page.screenshot({ path: `${FOLDER}/${SCREENS.indexOf(screen) + 1}.png` });
+for (const [name, leg] of Object.entries(TOUR)) {
+  test(`screenshots of ${name}`, async ({ app, page }) => {
+    // As the installed app looks, with no advice to install it.
+    await page.addInitScript(
+      () => (navigator.storage.persist = navigator.storage.persisted = async () => true),
+    );
+    await leg(app, async (screen) => {
+      if (!SCREENS.includes(screen)) return;
+      await page.evaluate(() => document.activeElement.blur());
+      await page.waitForTimeout(500);
+      await page.screenshot({ path: `${FOLDER}/${SCREENS.indexOf(screen) + 1}.png` });
+    });
   });
-});
+}

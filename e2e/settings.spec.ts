@@ -17,6 +17,7 @@ test("defaults and the theme outlive a restart and shape new studies", async ({ 
   await app.tap("保存");
   await app.sees("24人");
 
+  await app.open();
   await app.beginStudy("3点試験法");
   await app.tap("詳細設定");
   await expect(app.field("予定人数")).toHaveValue("24");
@@ -60,7 +61,7 @@ test("backup, delete all and restore bring back the same results for all eleven 
   async function allResults() {
     const texts = [];
     for (const { study } of SHOWCASE) {
-      await app.open(`/study/${study.id}/results`);
+      await app.visit(`/study/${study.id}/results`);
       await expect(page.getByRole("table").first()).toBeVisible();
       texts.push(
         await page.getByRole("heading", { level: 2 }).or(page.getByRole("table")).allInnerTexts(),
@@ -70,7 +71,7 @@ test("backup, delete all and restore bring back the same results for all eleven 
   }
   await app.restore(SHOWCASE);
   const before = await allResults();
-  await app.open("/settings");
+  await app.visit("/settings");
   const backup = await app.download(app.row("バックアップを書き出す"));
   expect(JSON.parse(backup.text).studies).toEqual(SHOWCASE);
   await app.tap("すべてのデータを削除");
@@ -83,6 +84,7 @@ test("backup, delete all and restore bring back the same results for all eleven 
   await app.tap("閉じる");
   await app.chooseBackup(`\uFEFF${backup.text}`);
   await app.sees("追加した試験：11件");
+  await app.open();
   expect(await allResults()).toEqual(before);
 });
 

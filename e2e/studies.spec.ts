@@ -12,7 +12,7 @@ test("the list shows method, state, date and count, and search finds samples and
   page,
 }) => {
   await app.restore(TWO_STUDIES);
-  await app.open();
+  await app.visit("/");
   await expect(app.row("プリンA")).toHaveText(/実施中.*3点試験法.*2027-01-06.*3\/12件/);
   await page.getByRole("searchbox").fill("ぷりんａ");
   await expect(app.row("緑茶")).toBeHidden();
@@ -34,7 +34,7 @@ test("a swipe offers duplicate and delete, without opening the study", async ({ 
     await page.getByText(action, { exact: true }).first().click();
   }
   await app.restore(TWO_STUDIES);
-  await app.open();
+  await app.visit("/");
   await swipeAndTap("緑茶", "複製");
   await expect(app.field("試験名")).toHaveValue("緑茶（コピー）");
   await app.tap("戻る");
@@ -122,7 +122,7 @@ test("results are interim until the study is closed, closing early asks first, a
 }) => {
   await app.show(TWO_STUDIES[0], "results");
   await expect(app.exactText("途中経過")).toBeVisible();
-  await app.open("/study/triangle-1");
+  await app.visit("/study/triangle-1");
   await app.tap("試験を終了");
   await app.sees("予定12件のうち、回答は3件です");
   await app.tap("終了する");

@@ -66,7 +66,7 @@ test("the study list scrolls under a finger", async ({ app, page }) => {
       tastingRecord(readyStudy("triangle", { seed, name: `試験${seed}` }), 0),
     ),
   );
-  await app.open();
+  await app.visit("/");
   await expect(app.row("試験15")).toBeAttached();
   await dragFinger(page, [300, 900], [0, -600]);
   await expect(app.row("試験29")).not.toBeInViewport();

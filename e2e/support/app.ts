@@ -47,12 +47,23 @@ export class App {
     await expect(this.page.getByRole("heading", { level: 1 })).toBeVisible();
   }
 
+  /** Goes to an address as the browser's history does, which spares a page load once the app is open. */
+  async visit(path) {
+    if (this.page.url() === "about:blank") return this.open(path);
+    await this.page.evaluate((address) => {
+      document.querySelectorAll("h1").forEach((title) => (title.dataset.left = ""));
+      history.pushState(null, "", address);
+      dispatchEvent(new PopStateEvent("popstate"));
+    }, path);
+    await expect(this.page.locator("h1:not([data-left])").filter({ visible: true })).toBeVisible();
+  }
+
   async fill(values) {
     for (const [name, value] of Object.entries(values)) await this.field(name).fill(String(value));
   }
 
   async beginStudy(methodName) {
-    await this.open("/methods");
+    await this.visit("/methods");
     await this.row(methodName).click();
   }
 
@@ -156,7 +167,7 @@ export class App {
   }
 
   async restore(records) {
-    await this.open("/settings");
+    await this.visit("/settings");
     await this.chooseBackup(backupText(records, NOW));
     await expect(this.text("復元が終わりました")).toBeVisible({ timeout: 60_000 });
     await this.tap("閉じる");
@@ -165,6 +176,6 @@ export class App {
   /** Puts a study into the app and opens one of its screens. */
   async show(record, screen = "") {
     await this.restore([record]);
-    await this.open(`/study/${record.study.id}/${screen}`);
+    await this.visit(`/study/${record.study.id}/${screen}`);
   }
 }
