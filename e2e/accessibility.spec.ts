@@ -1,5 +1,5 @@
-import axe from "axe-core";
 import { PIN } from "./support/app";
+import { violationsOn } from "./support/axe";
 import { expect, test } from "./support/test";
 import { TOUR } from "./support/tour";
 
@@ -8,17 +8,12 @@ const PAGE_COLOURS = { dark: "rgb(9, 9, 11)", light: "rgb(238, 238, 242)" };
 for (const [name, leg] of Object.entries(TOUR)) {
   test(`axe finds no violation in either theme: ${name}`, async ({ app, page }) => {
     test.setTimeout(600_000);
-    await page.addInitScript({ content: axe.source });
     const found = [];
     await leg(app, async (screen) => {
       for (const [colorScheme, colour] of Object.entries(PAGE_COLOURS)) {
         await page.emulateMedia({ colorScheme });
         await expect(page.locator("main").last()).toHaveCSS("background-color", colour);
-        const violations = await page.evaluate(async () =>
-          (await window.axe.run({ resultTypes: ["violations"] })).violations.map(
-            ({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 200)}`,
-          ),
-        );
+        const violations = await violationsOn(page);
         found.push(...violations.map((violation) => `${screen}, ${colorScheme}: ${violation}`));
       }
     });

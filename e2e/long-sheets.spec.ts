@@ -1,6 +1,6 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { range } from "@/lib/stats/arrays";
 import { adjectivePairs, readyStudy, tastingRecord } from "@/test/support/studies";
+import { violationsOn } from "./support/axe";
 import { expect, test } from "./support/test";
 
 async function openSheet(app, study) {
@@ -50,7 +50,7 @@ test("a score from −100 to 100 starts unmarked, and reaches any value by touch
   await expect(app.button("1点下げる")).toBeDisabled();
   await app.button("1点上げる").click({ clickCount: 3 });
   await app.sees("−97");
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
   await app.tap("次へ");
   for (const key of ["End", "PageDown", "ArrowLeft"]) await line.press(key);
   await app.submit();

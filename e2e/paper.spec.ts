@@ -1,7 +1,7 @@
-import { AxeBuilder } from "@axe-core/playwright";
 import { correctRecord, readyStudy } from "@/test/support/studies";
 import { App } from "./support/app";
 import { failNextStatement, storedDatabase } from "./support/database";
+import { violationsOn } from "./support/axe";
 import { expect, test } from "./support/test";
 
 const unanswered = (study) => ({ study, sessions: [], responses: [] });
@@ -74,7 +74,7 @@ test("a keyboard enters, corrects and clears ballots, and passes over the tablet
   await page.keyboard.press("Delete");
   await app.sees(/未回答：トレイ ?4, 6〜12（/);
   expect(await storedBallots(page)).toEqual([`1 ${code(1, 1)}`, "3 none", `5 ${code(5, 1)}`]);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
 });
 
 test("typing on past a long stretch of the tablet's trays never overwrites the last ballot", async ({
