@@ -5,6 +5,7 @@ import { ROOT, run } from "./run.mjs";
 
 const dist = join(ROOT, "dist");
 
+run("npx", ["tsx", "scripts/web-fonts.ts"]);
 run("npx", ["expo", "export", "--platform", "web", "--output-dir", "dist"]);
 
 // Many static hosts answer an unknown address with this page, which lets a deep link open the app.

@@ -15,4 +15,7 @@ if (!existsSync(stamp) || readFileSync(stamp, "utf8") !== lock) {
   writeFileSync(stamp, lock);
 }
 
-if (!existsSync(join(ROOT, "assets", "licences.json"))) await import("./licences.mjs");
+const isGenerated = ["licences.json", "web-fonts"].every((name) =>
+  existsSync(join(ROOT, "assets", name)),
+);
+if (!isGenerated) run("npm", ["run", "postinstall"], { stdio: ["inherit", 2, 2] });

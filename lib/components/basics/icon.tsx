@@ -1,10 +1,8 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from "@react-native-vector-icons/material-design-icons/static";
+import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons/static";
+import type { ICON_NAMES } from "@/assets/icons";
 import { usePalette, type Colour } from "@/lib/theme";
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = (typeof ICON_NAMES)[number];
 
 /** Always decoration: the control around it carries the label. */
 export function Icon({
