@@ -7,14 +7,6 @@ export default defineConfig({
   projects: [
     { name: "tests", testDir: "e2e" },
     { name: "screenshots", testDir: "e2e", testMatch: "screenshots.ts" },
-    {
-      name: "bench",
-      testDir: "bench",
-      testMatch: "screens.ts",
-      workers: 1,
-      timeout: 900_000,
-      use: { serviceWorkers: "allow" },
-    },
   ],
   fullyParallel: true,
   forbidOnly: true,
