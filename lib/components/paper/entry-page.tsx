@@ -80,6 +80,7 @@ const Frame = memo(function Frame({
   return (
     <Page unscrolled title={t("entry.title")} footer={<Footer />}>
       <FlatList
+        tabIndex={0}
         data={trays}
         keyExtractor={String}
         initialNumToRender={15}
