@@ -74,6 +74,7 @@ export const studyShapeOf = oncePerMethod((id) => {
   return z.pipe(shape, z.transform(asStudy));
 });
 
+/** Compiled, since a study has hundreds of them and a backup tens of thousands. */
 export const responseShapeOf = oncePerMethod((id) =>
-  z.extend(commonResponseShape, { answers: methodOf(id).answersShape }),
+  z.compile(z.extend(commonResponseShape, { answers: methodOf(id).answersShape })),
 );

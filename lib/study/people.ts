@@ -2,6 +2,8 @@ import { searchKey } from "./typed-text";
 
 /** Labels with the same key are one person. An empty key is nobody in particular. */
 export function personKey(label: string): string {
+  // Most labels are like P07, and need none of the costly folding.
+  if (/^\w*$/.test(label)) return label.toLowerCase();
   return searchKey(label).replace(/\s+/g, "");
 }
 
