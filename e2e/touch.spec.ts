@@ -72,3 +72,21 @@ test("the study list scrolls under a finger", async ({ app, page }) => {
   await expect(app.row("試験29")).not.toBeInViewport();
   await expect(app.button("新しい試験")).toBeVisible();
 });
+
+test("a finger slides a study aside and back, and opens it only by a tap", async ({
+  app,
+  page,
+}) => {
+  await app.restore([tastingRecord(readyStudy("triangle", { name: "緑茶" }), 0)]);
+  await app.open();
+  const { x, y } = await app.row("緑茶").boundingBox();
+  const left = async () => (await app.row("緑茶").boundingBox()).x;
+  await dragFinger(page, [x + 400, y + 30], [-150, 8]);
+  await expect.poll(left).toBe(x - 176);
+  await expect(app.exactText("削除")).toBeVisible();
+  await dragFinger(page, [x + 200, y + 30], [150, 0]);
+  await expect(app.exactText("削除")).toBeHidden();
+  expect(await left()).toBe(x);
+  await app.row("緑茶").tap();
+  await expect(app.button("セッションを開始")).toBeVisible();
+});

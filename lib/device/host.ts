@@ -10,3 +10,7 @@ export function claimStorage(_onWaiting: () => void): Promise<void> {
 }
 
 export function restartHost() {}
+
+export function keepOffline(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,5 +1,3 @@
-import { noteError } from "@/lib/error-log";
-
 const LOCK = "database";
 /** After a reload the old page can hold the lock a moment longer. */
 const PATIENCE_MS = 700;
@@ -20,11 +18,6 @@ export async function hostObstacle(): Promise<"insecureHost" | "privateBrowsing"
 
 /** Resolves once no other tab has the database, and holds it for as long as this page lives. */
 export function claimStorage(onWaiting: () => void): Promise<void> {
-  if (!__DEV__)
-    navigator.serviceWorker
-      .register("/sw.js")
-      .catch((error: unknown) => noteError("offline cache", error));
-
   const timer = setTimeout(onWaiting, PATIENCE_MS);
   return new Promise((resolve, reject) => {
     navigator.locks
@@ -35,6 +28,11 @@ export function claimStorage(onWaiting: () => void): Promise<void> {
       })
       .catch(reject);
   });
+}
+
+/** Has the browser keep the whole app, which is several times what the first screen needs. */
+export async function keepOffline(): Promise<void> {
+  if (!__DEV__ && window.isSecureContext) await navigator.serviceWorker.register("/sw.js");
 }
 
 /** expo-sqlite's worker cannot recover from a failed start, so a retry needs a new page. */

@@ -14,6 +14,7 @@ import { NewerDatabase } from "@/lib/storage/database";
 import { openRepositories } from "@/lib/storage/sql-repositories";
 import type { Services } from "./services";
 import { openStore, type Store } from "./store";
+import { readNewestStudies } from "./study-thunks";
 
 export type Obstacle =
   "insecureHost" | "privateBrowsing" | "otherTab" | "newerDatabase" | "database" | "lock";
@@ -58,15 +59,16 @@ export function createLauncher() {
       });
       fillReserve();
       stage = "lock";
-      return await openStore({ ...repositories, device });
+      const store = await openStore({ ...repositories, device });
+      await store.dispatch(readNewestStudies());
+      return store;
     } catch (error) {
       noteError("launch", error);
       return error instanceof NewerDatabase ? "newerDatabase" : stage;
     }
   }
 
-  function start() {
-    started = true;
+  function launch() {
     const fonts = loadFonts().catch((error: unknown) => noteError("fonts", error));
     const show = (next: Store | Obstacle) =>
       void fonts.then(() => {
@@ -76,18 +78,24 @@ export function createLauncher() {
     void open(() => show("otherTab")).then(show);
   }
 
+  function start() {
+    if (!started) launch();
+    started = true;
+  }
+
   return {
+    start,
     /** Null until the fonts are in and the storage has either opened or refused. */
     outcome: () => outcome,
-    /** The first subscriber starts the launch. */
+    /** Starts the launch, if nothing has yet. */
     subscribe: (listener: () => void) => {
       listeners.add(listener);
-      if (!started) start();
+      start();
       return () => void listeners.delete(listener);
     },
     retry: () => {
       restartHost();
-      start();
+      launch();
     },
   };
 }

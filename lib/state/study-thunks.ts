@@ -19,6 +19,8 @@ import { readBackupStatus } from "./backup-thunks";
 import type { Thunk } from "./store";
 import { listRead, studyChanged, studyOpened, studyRemoved, type OpenFault } from "./studies-slice";
 
+const FIRST_SCREENFUL = 20;
+
 /** Each change must build on the one before it, however quickly it follows. */
 const inTurn = serialQueue();
 
@@ -26,6 +28,15 @@ export const readList = () =>
   attempt("read", async (dispatch, _, { studies }) => {
     dispatch(listRead(await studies.list()));
   });
+
+/** Enough to fill the first screen, however many there are. The list reads the rest, and tells of a failure. */
+export const readNewestStudies =
+  (): Thunk<void> =>
+  async (dispatch, getState, { studies }) => {
+    if (getState().panel.lock) return;
+    const newest = await studies.list(FIRST_SCREENFUL).catch(() => null);
+    if (newest) dispatch(listRead(newest));
+  };
 
 /** Makes a study the current one, and gives the reason where it cannot. */
 export const openStudy =

@@ -61,6 +61,7 @@ describe.each([
         counted: 2,
       },
     ]);
+    expect(await stored.studies.list(1)).toMatchObject([{ id: "later" }]);
   });
 
   test("keep a study's responses, in order, when it or one of them is saved again", async () => {

@@ -62,7 +62,7 @@ export type Progress = (done: number, total: number) => unknown;
 export interface Repositories {
   studies: {
     /** Newest first. */
-    list(): Promise<StudySummary[]>;
+    list(limit?: number): Promise<StudySummary[]>;
     /** Null where there is no such study; throws UnreadableData where it is damaged. */
     load(id: string): Promise<StudyRecord | null>;
     /** `before` is what is stored now, and is left out for a new study. */

@@ -13,6 +13,7 @@ import { bodiesOf, type SqlConnection } from "./sql-connection";
 import { addRows, noRows, putRows } from "./sql-rows";
 import { parseStored, readStored, UnreadableData } from "./stored-json";
 
+const NO_LIMIT = -1;
 const STUDIES_PER_BATCH = 50;
 const RESPONSES_PER_BATCH = 1000;
 
@@ -47,14 +48,14 @@ async function getRecord(sql: SqlConnection, id: string): Promise<StudyRecord | 
 
 export function sqlStudies({ read, write }: Database): Repositories["studies"] {
   return {
-    list: () =>
+    list: (limit = NO_LIMIT) =>
       read((sql) =>
         sql.getAllAsync<StudySummary>(
           `SELECT id, name, method, state, planned_trays AS planned, sample_labels AS sampleLabels,
              created_at AS createdAt,
              (SELECT count(*) FROM responses WHERE study_id = studies.id AND excluded = 0) AS counted
-           FROM studies ORDER BY created_at DESC, rowid DESC`,
-          [],
+           FROM studies ORDER BY created_at DESC, rowid DESC LIMIT ?`,
+          [limit],
         ),
       ),
     load: (id) => read((sql) => getRecord(sql, id)),

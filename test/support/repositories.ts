@@ -37,10 +37,11 @@ export async function memoryRepositories() {
   return {
     ...controls,
     studies: {
-      list: async () =>
+      list: async (limit) =>
         [...records.values()]
           .reverse()
           .sort((a, b) => b.study.createdAt.localeCompare(a.study.createdAt))
+          .slice(0, limit)
           .map(({ study, responses }) => ({
             id: study.id,
             name: study.name,

@@ -1,9 +1,11 @@
-import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
 import { createContext, useContext, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { GestureRoot } from "@/lib/device/late-loading";
+import { showToast } from "@/lib/device/toast";
+import { noteError } from "@/lib/error-log";
+import { useLateParts } from "@/lib/hooks/use-late-parts";
 import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "./app-text";
 import { IconAction } from "./button";
@@ -38,12 +40,22 @@ function Heading() {
 
 /** A bottom sheet, shown for as long as it is rendered. Its heading drags it down; its content only scrolls. */
 export function Drawer({ title, onClose, children }: PropsWithChildren<Props>) {
+  const { t } = useTranslation();
   const palette = usePalette();
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  // The screen beneath may hold a half-filled form, which a crash would lose.
+  const parts = useLateParts((error) => {
+    noteError("drawer", error);
+    showToast(t("failure.read"));
+    onClose();
+  });
+  if (!parts) return null;
+
+  const { default: BottomSheet, BottomSheetView } = parts.sheets;
   return (
     <Overlay title={title} onDismiss={onClose}>
-      <GestureHandlerRootView style={[layout.fill, { backgroundColor: palette.scrim }]}>
+      <GestureRoot style={[layout.fill, { backgroundColor: palette.scrim }]}>
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -74,7 +86,7 @@ export function Drawer({ title, onClose, children }: PropsWithChildren<Props>) {
             </BottomSheetView>
           </BottomSheet>
         </HeadingContext>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Overlay>
   );
 }

@@ -1,9 +1,11 @@
 import { View } from "react-native";
-import Markdown from "react-native-markdown-display";
+import { useLateParts } from "@/lib/hooks/use-late-parts";
 import { FONTS, usePalette } from "@/lib/theme";
 
 export function HintText({ markdown }: { markdown: string }) {
   const palette = usePalette();
+  const Markdown = useLateParts()?.Markdown;
+  if (!Markdown) return null;
   // The bold face is a font of its own, so a bold weight on top would be faked or fall back.
   const bold = { fontFamily: FONTS.bold, fontWeight: "normal" } as const;
   return (

@@ -3,7 +3,7 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
-import { duplicateStudy, readList } from "@/lib/state/study-thunks";
+import { duplicateStudy, openStudy, readList } from "@/lib/state/study-thunks";
 import type { StudySummary } from "@/lib/storage/repositories";
 import { searchKey } from "@/lib/study/typed-text";
 import { Button, IconAction } from "../basics/button";
@@ -27,6 +27,11 @@ function Studies({ studies }: { studies: StudySummary[] }) {
 
   const act = useCallback(
     async (action: RowAction, study: StudySummary) => {
+      if (action === "open") {
+        // Read first, so that its screen is drawn once. That screen explains a failure.
+        await dispatch(openStudy(study.id));
+        return router.navigate(`/study/${study.id}`);
+      }
       setOpen(action === "duplicate" ? null : { action, study });
       const copyId = action === "duplicate" ? await dispatch(duplicateStudy(study.id)) : null;
       if (copyId !== null) router.navigate(`/study/${copyId}/edit`);

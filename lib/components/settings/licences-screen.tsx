@@ -1,22 +1,24 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
-import licences from "@/assets/licences.json";
+import type { LateParts } from "@/lib/device/late-loading";
+import { useLateParts } from "@/lib/hooks/use-late-parts";
 import { AppText } from "../basics/app-text";
 import { Drawer } from "../basics/drawer";
 import { Surface } from "../basics/layout";
 import { Page, pageStyles } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 
-type Package = (typeof licences.packages)[number];
+type Package = LateParts["licences"]["packages"][number];
 
 export function LicencesScreen() {
   const { t } = useTranslation();
   const [open, setOpen] = useState<Package | null>(null);
+  const { packages, texts } = useLateParts()?.licences ?? { packages: [], texts: [] };
   return (
     <Page unscrolled title={t("licences.title")}>
       <FlatList
-        data={licences.packages}
+        data={packages}
         keyExtractor={({ name }) => name}
         initialNumToRender={16}
         contentContainerStyle={pageStyles.list}
@@ -29,7 +31,7 @@ export function LicencesScreen() {
       {open && (
         <Drawer title={open.name} onClose={() => setOpen(null)}>
           <AppText size="small" style={styles.text}>
-            {open.texts.map((index) => licences.texts[index]).join("\n\n") ||
+            {open.texts.map((index) => texts[index]).join("\n\n") ||
               t("licences.noText", { licence: open.licence })}
           </AppText>
         </Drawer>

@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import type { PropsWithChildren } from "react";
 import { useColorScheme } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { GestureRoot } from "@/lib/device/late-loading";
 import type { Settings } from "@/lib/storage/repositories";
 import { PaletteContext, PALETTES } from "@/lib/theme";
 
@@ -11,9 +11,9 @@ export function Themed({ choice, children }: PropsWithChildren<{ choice: Setting
   return (
     <PaletteContext value={PALETTES[scheme]}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: PALETTES[scheme].page }}>
+      <GestureRoot style={{ flex: 1, backgroundColor: PALETTES[scheme].page }}>
         {children}
-      </GestureHandlerRootView>
+      </GestureRoot>
     </PaletteContext>
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useLateParts } from "@/lib/hooks/use-late-parts";
 import { useWidth } from "@/lib/hooks/use-width";
 import { decimal } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
@@ -33,6 +33,10 @@ export function LineScale({ label, bounds: { min, max }, mark, onMark }: Props) 
   const { t } = useTranslation();
   const palette = usePalette();
   const [width, onLayout] = useWidth();
+  const parts = useLateParts();
+  if (!parts) return <View style={styles.touchArea} />;
+
+  const { Gesture, GestureDetector } = parts.gestures;
   const span = max - min;
   const position = mark ?? min + Math.round(span / 2);
   const set = (value: number) => onMark(min + Math.round(Math.min(span, Math.max(0, value - min))));
