@@ -1,4 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
+import { violationsOn } from "./support/axe";
 import { readyStudy, tastingRecord } from "@/test/support/studies";
 import { expect, test } from "./support/test";
 
@@ -19,7 +19,7 @@ test("a tab whose data may be erased offers installing, beside an unhindered fir
   await app.open();
   await expect(notice(page)).toContainText("試験を作る前に");
   await expect(app.button("最初の試験を作成")).toBeInViewport({ ratio: 1 });
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await violationsOn(page)).toEqual([]);
   await app.tap("インストールする");
   await app.sees("ブラウザのメニューから");
   await app.tap("閉じる");
