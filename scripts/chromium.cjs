@@ -1,7 +1,8 @@
 const { existsSync } = require("node:fs");
 const { delimiter, join } = require("node:path");
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell first: it runs the tests a third faster.
+const NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 /** CHROMIUM_PATH, else the system's Chromium, else Playwright's own; undefined where there is none. */
 function findChromium() {

@@ -49,7 +49,7 @@ export class App {
 
   /** Goes to an address as the browser's history does, which spares a page load once the app is open. */
   async visit(path) {
-    if (this.page.url() === "about:blank") return this.open(path);
+    if (["blank", path].includes(new URL(this.page.url()).pathname)) return this.open(path);
     await this.page.evaluate((address) => {
       document.querySelectorAll("h1").forEach((title) => (title.dataset.left = ""));
       history.pushState(null, "", address);

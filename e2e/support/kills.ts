@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { setTimeout as sleep } from "node:timers/promises";
 import { chromium } from "@playwright/test";
 import { seededDraw } from "@/lib/study/random";
@@ -23,6 +24,9 @@ export const test = base.extend({
       const { processInfo } = await (
         await context.browser().newBrowserCDPSession()
       ).send("SystemInfo.getProcessInfo");
+      // The browser has a process group of its own, so its renderers die in the same instant.
+      const { id } = processInfo.find(({ type }) => type === "browser");
+      const group = Number(execFileSync("ps", ["-o", "pgid=", "-p", String(id)]));
       const app = new App(context.pages()[0]);
       return {
         app,
@@ -31,8 +35,7 @@ export const test = base.extend({
         async kill(withinMs) {
           const closed = context.waitForEvent("close");
           await sleep(draw(withinMs));
-          // The browser leads its own process group, so its renderers die in the same instant.
-          process.kill(-processInfo.find(({ type }) => type === "browser").id, "SIGKILL");
+          process.kill(-group, "SIGKILL");
           await closed;
           expect(faults).toEqual([]);
         },
