@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
+import { expectedRounds } from "@/lib/methods/desk";
 import type { PanelResponse, StudyRecord } from "@/lib/methods/table";
 import { relabelResponse } from "@/lib/state/study-thunks";
 import { countedFor, shownLabel } from "@/lib/study/panelist-labels";
@@ -15,7 +16,8 @@ interface Props {
   onClose: () => void;
 }
 
-export function RelabelPrompt({ record: { study, responses }, response, onClose }: Props) {
+export function RelabelPrompt({ record, response, onClose }: Props) {
+  const { study, responses } = record;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [doubted, setDoubted] = useState<string | null>(null);
@@ -23,7 +25,7 @@ export function RelabelPrompt({ record: { study, responses }, response, onClose 
 
   async function accept(label: string) {
     const isNew = personKey(label) !== personKey(response.panelistLabel);
-    if (!isNew || countedFor(label, responses) < study.rounds) return store(label);
+    if (!isNew || countedFor(label, responses) < expectedRounds(record)) return store(label);
     setDoubted(label);
     return false;
   }
