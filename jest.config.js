@@ -6,7 +6,9 @@ const plainNode = (displayName, testMatch) => ({
   displayName,
   testMatch,
   moduleNameMapper,
-  transform: { "\\.[jt]sx?$": "babel-jest" },
+  transform: { "\\.ts$": "<rootDir>/test/support/esbuild-transform.js" },
+  // Jest's sandbox makes each use of a global slow, and the statistics use these in every loop.
+  sandboxInjectedGlobals: ["Math", "Number", "Object", "Array", "JSON"],
 });
 
 const SHIPPED_AS_MODULES = "react-redux|immer|@reduxjs|@gorhom|@rn-primitives";

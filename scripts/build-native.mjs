@@ -9,6 +9,7 @@ run("npx", [
   "--platform",
   "ios",
   "--no-bytecode",
+  "--no-minify",
   "--output-dir",
   ".expo/native-bundles",
 ]);

@@ -2,9 +2,9 @@ import { execFileSync } from "node:child_process";
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { FONTS } from "@/lib/theme";
 
 jest.mock("react-native", () => ({ StyleSheet: { create: (styles) => styles } }));
+const { FONTS } = jest.requireActual("@/lib/theme");
 
 const root = join(__dirname, "..");
 
