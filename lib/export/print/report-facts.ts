@@ -17,14 +17,11 @@ const MOST_REMARK_LINES = 4;
 
 /** The method and its settings, and when and how the answers were given. */
 export function designSection({ study, responses }: StudyRecord): Markup {
-  const [method, ...settings] = designOf(study);
-  const summary = say(`method.${study.method}.summary`);
-  const explained = { ...method, value: say("report.method", { name: method.value, summary }) };
   const entry = ({ label, value }: DesignFact) => {
     const isLong = textWidth(phrase(value), 1) > LONGEST_PAIRED_VALUE;
     return markup`<div class="${isLong ? "long" : ""}"><dt>${label}</dt><dd>${value}</dd></div>`;
   };
-  const facts = [explained, ...settings, ...conductOf(study, responses)];
+  const facts = [...designOf(study), ...conductOf(study, responses)];
   return markup`<section><h2>${say("detail.design")}</h2><dl class="facts">${facts.map(entry)}</dl></section>`;
 }
 
