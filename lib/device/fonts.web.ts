@@ -1,9 +1,11 @@
 import { BIZUDPGothic_400Regular } from "@expo-google-fonts/biz-udpgothic/400Regular";
 import { BIZUDPGothic_700Bold } from "@expo-google-fonts/biz-udpgothic/700Bold";
 import { Asset } from "expo-asset";
-import interfaceBold from "@/assets/web-fonts/bold.ttf";
+import commonBold from "@/assets/web-fonts/common-bold.ttf";
+import commonRegular from "@/assets/web-fonts/common-regular.ttf";
 import icons from "@/assets/web-fonts/icons.ttf";
-import interfaceRegular from "@/assets/web-fonts/regular.ttf";
+import interfaceBold from "@/assets/web-fonts/interface-bold.ttf";
+import interfaceRegular from "@/assets/web-fonts/interface-regular.ttf";
 import { FONTS } from "@/lib/theme";
 
 /** Not expo-font's @font-face rules: Chromium decodes those again whenever a screen adds a style rule. */
@@ -13,16 +15,23 @@ function addFace(family: string, file: number): FontFace {
   return face;
 }
 
+const addWeights = (regular: number, bold: number) => [
+  addFace(FONTS.regular, regular),
+  addFace(FONTS.bold, bold),
+];
+
 /**
- * Waits only for the small fonts that scripts/web-fonts.ts cuts. A browser tries a family's last face
- * first, and loads the full one when users' text has a character that the small one lacks.
+ * Waits only for the interface's own characters; see scripts/web-fonts.ts. A browser tries a family's
+ * last face first, and loads an earlier one by itself when users' text has a character that needs it.
  */
 export function loadFonts(): Promise<unknown> {
-  addFace(FONTS.regular, BIZUDPGothic_400Regular);
-  addFace(FONTS.bold, BIZUDPGothic_700Bold);
-  return Promise.all([
-    addFace(FONTS.regular, interfaceRegular).load(),
-    addFace(FONTS.bold, interfaceBold).load(),
-    addFace("MaterialDesignIcons", icons).load(),
-  ]);
+  addWeights(BIZUDPGothic_400Regular, BIZUDPGothic_700Bold);
+  const common = addWeights(commonRegular, commonBold);
+  const needed = [
+    ...addWeights(interfaceRegular, interfaceBold),
+    addFace("MaterialDesignIcons", icons),
+  ];
+  // After a first visit they come from the disk, in time for the names in the list.
+  if (window.isSecureContext && navigator.serviceWorker.controller) needed.push(...common);
+  return Promise.all(needed.map((face) => face.load()));
 }
