@@ -7,7 +7,12 @@ import { LeaderDesk } from "./leader-desk";
 import { SheetPage } from "./sheet-page";
 
 export function PanelScreen() {
-  const { lock, phase } = useAppSelector((state) => state.panel);
+  const lock = useAppSelector(({ panel }) => panel.lock);
+  // The sheet's parts follow its marks by themselves.
+  const phase = useAppSelector(
+    ({ panel }) => panel.phase,
+    (before, after) => before === after || (before.name === "sheet" && after.name === "sheet"),
+  );
   useStayAwake();
 
   useEffect(() => {
@@ -18,6 +23,6 @@ export function PanelScreen() {
   }, []);
 
   if (!lock) return null;
-  if (phase.name === "sheet") return <SheetPage sheet={phase.sheet} />;
+  if (phase.name === "sheet") return <SheetPage />;
   return phase.name === "leader" ? <LeaderDesk lock={lock} /> : <HandBack thanks={phase.thanks} />;
 }

@@ -1,16 +1,16 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSheet } from "@/lib/hooks/use-sheet";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
-import { commentTyped, itemMarked, pageTurned, type OpenSheet } from "@/lib/state/panel-slice";
-import { admitLeader, isSendable, submitSheet } from "@/lib/state/panel-thunks";
+import { commentTyped, itemMarked } from "@/lib/state/panel-slice";
+import { admitLeader } from "@/lib/state/panel-thunks";
 import { REMARK_LENGTH } from "@/lib/study/limits";
 import { lengthFault } from "@/lib/study/problems";
-import { pageGaps } from "@/lib/study/sheet";
 import { AppText } from "../basics/app-text";
 import { Button, IconAction } from "../basics/button";
-import { Hairline, layout } from "../basics/layout";
+import { Hairline } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { Page } from "../basics/page";
 import { TextField } from "../form/entry";
@@ -20,67 +20,37 @@ import { componentsOf } from "../methods/table";
 import { PinCheck } from "../pin/pin-check";
 import { PinLayout } from "../pin/pin-layout";
 import { NoteLayout } from "./note-layout";
+import { SheetFooter } from "./sheet-footer";
 
-function SheetFooter({ sheet, onSeek }: { sheet: OpenSheet; onSeek: (item: number) => void }) {
+function Questions() {
+  const dispatch = useAppDispatch();
+  const { method, view, page, marks } = useSheet(({ method, blind, page, marks }) => ({
+    method,
+    view: blind.view,
+    page,
+    marks: marks[page],
+  }));
+  const onMark = useCallback(
+    (item: number, mark: number) => dispatch(itemMarked({ item, mark })),
+    [dispatch],
+  );
+  const { Sheet } = componentsOf(method);
+  return <Sheet view={view} page={page} marks={marks} onMark={onMark} />;
+}
+
+function Comment() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { blind, page, marks } = sheet;
-  const { missing, repeated, finished } = pageGaps(blind, marks[page]);
-  const hasMany = marks[page].length > 1;
-  const unanswered = hasMany ? t("sheet.missing", { n: missing }) : t("sheet.chooseOne");
-  // The comment's own error may be below the fold, and it alone would keep Submit disabled.
-  const tooLong = lengthFault(sheet.comment, REMARK_LENGTH);
-  const error = repeated
-    ? t("sheet.repeated")
-    : tooLong && t("panel.commentTooLong", { max: REMARK_LENGTH });
-
+  const comment = useSheet((sheet) => sheet.comment);
+  const tooLong = lengthFault(comment, REMARK_LENGTH);
   return (
-    <>
-      <View style={[layout.row, styles.status, hasMany && styles.roomToSeek]}>
-        <AppText
-          centred
-          aria-live="polite"
-          colour={error ? "danger" : "softInk"}
-          style={layout.shrink}
-        >
-          {error ?? (missing > 0 ? unanswered : "\u00a0")}
-        </AppText>
-        {hasMany && missing > 0 && !error && (
-          <Button
-            look="plain"
-            label={t("sheet.seek")}
-            onPress={() => onSeek(marks[page].indexOf(null))}
-          />
-        )}
-      </View>
-      <View style={layout.row}>
-        {page > 0 && (
-          <Button
-            large
-            look="outlined"
-            label={t("sheet.previous")}
-            onPress={() => dispatch(pageTurned(page - 1))}
-          />
-        )}
-        {page < marks.length - 1 ? (
-          <Button
-            large
-            label={t("sheet.next")}
-            disabled={!finished}
-            onPress={() => dispatch(pageTurned(page + 1))}
-            style={layout.fill}
-          />
-        ) : (
-          <Button
-            large
-            label={t("sheet.submit")}
-            disabled={!isSendable(sheet)}
-            onPress={() => dispatch(submitSheet())}
-            style={layout.fill}
-          />
-        )}
-      </View>
-    </>
+    <TextField
+      multiline
+      label={t("sheet.comment")}
+      initial={comment}
+      error={tooLong && phrase(tooLong)}
+      onChange={(text) => dispatch(commentTyped(text))}
+    />
   );
 }
 
@@ -105,32 +75,33 @@ function AbandonPage({ onResume }: { onResume: () => void }) {
   );
 }
 
-export function SheetPage({ sheet }: { sheet: OpenSheet }) {
+export function SheetPage() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { method, tray, blind, page, note } = useSheet(({ method, tray, blind, page, note }) => ({
+    method,
+    tray,
+    blind,
+    page,
+    note,
+  }));
   const [abandoning, setAbandoning] = useState(false);
   const [sought, setSought] = useState<{ page: number; item: number } | null>(null);
-  const onMark = useCallback(
-    (item: number, mark: number) => dispatch(itemMarked({ item, mark })),
-    [dispatch],
-  );
-  if (sought && sought.page !== sheet.page) setSought(null);
+  if (sought && sought.page !== page) setSought(null);
   if (abandoning) return <AbandonPage onResume={() => setAbandoning(false)} />;
 
-  const { blind, page, marks, note, comment } = sheet;
-  const { Sheet, pinnedCode } = componentsOf(sheet.method);
-  const tooLong = lengthFault(comment, REMARK_LENGTH);
-  const progress = t("sheet.page", { n: page + 1, pages: marks.length });
+  const pages = blind.pageSizes.length;
+  const { pinnedCode } = componentsOf(method);
+  const progress = t("sheet.page", { n: page + 1, pages });
 
   return (
     <Page
       wide
-      title={t("panel.tray", { n: sheet.tray })}
+      title={t("panel.tray", { n: tray })}
       onBack={null}
       contentKey={page}
       actions={
         <>
-          {marks.length > 1 && <AppText colour="softInk">{progress}</AppText>}
+          {pages > 1 && <AppText colour="softInk">{progress}</AppText>}
           <IconAction
             icon="lock-outline"
             size={22}
@@ -147,32 +118,21 @@ export function SheetPage({ sheet }: { sheet: OpenSheet }) {
           </>
         )
       }
-      footer={<SheetFooter sheet={sheet} onSeek={(item) => setSought({ page, item })} />}
+      footer={<SheetFooter onSeek={(item) => setSought({ page, item })} />}
     >
-      {marks.length > 1 && <Meter label={progress} done={page + 1} total={marks.length} />}
+      {pages > 1 && <Meter label={progress} done={page + 1} total={pages} />}
       <NoteLayout note={page === 0 ? note : ""}>
         <View style={styles.questions}>
           <SoughtItemContext value={sought}>
-            <Sheet view={blind.view} page={page} marks={marks[page]} onMark={onMark} />
+            <Questions />
           </SoughtItemContext>
         </View>
-        {blind.takesComment && (
-          <TextField
-            multiline
-            label={t("sheet.comment")}
-            initial={comment}
-            error={tooLong && phrase(tooLong)}
-            onChange={(text) => dispatch(commentTyped(text))}
-          />
-        )}
+        {blind.takesComment && <Comment />}
       </NoteLayout>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { justifyContent: "center" },
-  // As tall as its button, so that the footer does not move when the last answer is given.
-  roomToSeek: { minHeight: 52, marginVertical: -8 },
   questions: { flexGrow: 1, justifyContent: "center", gap: 12 },
 });
