@@ -1,12 +1,10 @@
 // What a browser needs before and around the app. An installed app has its
 // storage to itself and no tab to close, so here there is nothing to do.
 
-export function hostObstacle(): Promise<"insecureHost" | "privateBrowsing" | null> {
-  return Promise.resolve(null);
-}
+export type HostObstacle = "insecureHost" | "privateBrowsing";
 
-export function claimStorage(_onWaiting: () => void): Promise<void> {
-  return Promise.resolve();
+export function claimStorage(_onWaiting: () => void): Promise<HostObstacle | null> {
+  return Promise.resolve(null);
 }
 
 export function restartHost() {}

@@ -1,10 +1,10 @@
+import type { HostObstacle } from "./host";
+
 const LOCK = "database";
 /** After a reload the old page can hold the lock a moment longer. */
 const PATIENCE_MS = 700;
 
-export async function hostObstacle(): Promise<"insecureHost" | "privateBrowsing" | null> {
-  // Storage, locks and the service worker all need HTTPS or localhost.
-  if (!window.isSecureContext) return "insecureHost";
+async function fileSystemObstacle(): Promise<HostObstacle | null> {
   try {
     await navigator.storage.getDirectory();
     return null;
@@ -17,14 +17,17 @@ export async function hostObstacle(): Promise<"insecureHost" | "privateBrowsing"
 }
 
 /** Resolves once no other tab has the database, and holds it for as long as this page lives. */
-export function claimStorage(onWaiting: () => void): Promise<void> {
+export function claimStorage(onWaiting: () => void): Promise<HostObstacle | null> {
+  // Storage, locks and the service worker all need HTTPS or localhost.
+  if (!window.isSecureContext) return Promise.resolve("insecureHost");
+  const obstacle = fileSystemObstacle();
   const timer = setTimeout(onWaiting, PATIENCE_MS);
   return new Promise((resolve, reject) => {
     navigator.locks
-      .request(LOCK, () => {
+      .request(LOCK, async () => {
         clearTimeout(timer);
-        resolve();
-        return new Promise(() => undefined);
+        resolve(obstacle);
+        if (!(await obstacle)) await new Promise(() => undefined);
       })
       .catch(reject);
   });

@@ -1,7 +1,7 @@
 import { newId, newSeed, sha256 } from "@/lib/device/crypto";
 import { eraseCachedFiles, logKeeper, pickFile } from "@/lib/device/files";
 import { loadFonts } from "@/lib/device/fonts";
-import { claimStorage, hostObstacle, restartHost } from "@/lib/device/host";
+import { claimStorage, restartHost, type HostObstacle } from "@/lib/device/host";
 import { installation } from "@/lib/device/install";
 import { discardPrintedPage, printPage } from "@/lib/device/print";
 import { fillReserve, withReserve } from "@/lib/device/reserve";
@@ -16,8 +16,7 @@ import type { Services } from "./services";
 import { openStore, type Store } from "./store";
 import { readNewestStudies } from "./study-thunks";
 
-export type Obstacle =
-  "insecureHost" | "privateBrowsing" | "otherTab" | "newerDatabase" | "database" | "lock";
+export type Obstacle = HostObstacle | "otherTab" | "newerDatabase" | "database" | "lock";
 
 const device: Services["device"] = {
   toast: showToast,
@@ -47,11 +46,13 @@ export function createLauncher() {
   async function open(onWaiting: () => void): Promise<Store | Obstacle> {
     let stage: Obstacle = "database";
     try {
-      const obstacle = await hostObstacle();
+      const obstacle = await claimStorage(onWaiting);
       if (obstacle) return obstacle;
-      await Promise.all([claimStorage(onWaiting), installation.secureStorage()]);
       keepLogWith(logKeeper);
-      sqlite ??= await openSqlite("sensory.db");
+      [sqlite] = await Promise.all([
+        sqlite ?? openSqlite("sensory.db"),
+        installation.secureStorage(),
+      ]);
       const { connection, ...rescue } = sqlite;
       const repositories = await openRepositories(connection, vault, newId, {
         ...rescue,
@@ -68,7 +69,8 @@ export function createLauncher() {
     }
   }
 
-  function launch() {
+  function start() {
+    started = true;
     const fonts = loadFonts().catch((error: unknown) => noteError("fonts", error));
     const show = (next: Store | Obstacle) =>
       void fonts.then(() => {
@@ -78,24 +80,18 @@ export function createLauncher() {
     void open(() => show("otherTab")).then(show);
   }
 
-  function start() {
-    if (!started) launch();
-    started = true;
-  }
-
   return {
-    start,
     /** Null until the fonts are in and the storage has either opened or refused. */
     outcome: () => outcome,
-    /** Starts the launch, if nothing has yet. */
+    /** The first subscriber starts the launch. */
     subscribe: (listener: () => void) => {
       listeners.add(listener);
-      start();
+      if (!started) start();
       return () => void listeners.delete(listener);
     },
     retry: () => {
       restartHost();
-      launch();
+      start();
     },
   };
 }

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { usePreparedReport } from "@/lib/hooks/use-prepared-report";
 import { hasCups, takesBallots } from "@/lib/methods/ballots";
 import type { Study } from "@/lib/methods/table";
 import type { IconName } from "../basics/icon";
@@ -45,6 +46,7 @@ const COLUMNS = [["preparing"], ["running", "reporting"]] as const;
 
 export function StudyLinks({ study }: { study: Study }) {
   const { t } = useTranslation();
+  usePreparedReport();
   const row = ({ path, icon, appliesTo }: Link) =>
     (appliesTo?.(study) ?? true) && (
       <ActionRow

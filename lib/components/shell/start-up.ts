@@ -1,0 +1,22 @@
+// Runs ahead of the router, so that the storage opens while the router is being set up.
+import { keepOffline } from "@/lib/device/host";
+import { loadLateParts } from "@/lib/device/late-loading";
+import { noteError } from "@/lib/error-log";
+import { launcher } from "@/lib/hooks/use-launch";
+import { warmUpList, warmUpStudy } from "./warm-up";
+
+/** Leaves the first screen time to be painted. */
+const FIRST_PAINT_MS = 200;
+
+function prepareTheRest() {
+  for (const prepare of [keepOffline, loadLateParts, warmUpStudy])
+    prepare().catch((error: unknown) => noteError("start-up", error));
+}
+
+const stopListening = launcher.subscribe(() => {
+  stopListening();
+  // The first timer waits out the render, which may take longer than the second.
+  setTimeout(() => setTimeout(prepareTheRest, FIRST_PAINT_MS));
+});
+
+void warmUpList();
