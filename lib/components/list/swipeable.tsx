@@ -57,6 +57,7 @@ function slider(reach: number, setOut: (isOut: boolean) => void) {
 
 const styles = StyleSheet.create({
   frame: {
+    marginBottom: 8,
     borderRadius: CORNER,
     overflow: "hidden",
     // Or a browser would take a sideways drag for scrolling, selecting or going back.

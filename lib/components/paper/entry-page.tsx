@@ -85,7 +85,8 @@ const Frame = memo(function Frame({
         keyExtractor={String}
         initialNumToRender={15}
         windowSize={3}
-        contentContainerStyle={[pageStyles.list, styles.list]}
+        contentContainerStyle={pageStyles.longList}
+        ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={<Introduction {...introduction} />}
         renderItem={({ item }) => <TrayRow tray={item} narrow={narrow} />}
       />
@@ -108,6 +109,6 @@ export function EntryPage({ record, actions }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 4 },
+  header: { marginBottom: 4 },
   introduction: { gap: 4, paddingHorizontal: 4, paddingBottom: 8 },
 });

@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     columnGap: 8,
+    marginBottom: 4,
     paddingVertical: 6,
     paddingLeft: 16,
     paddingRight: 4,
