@@ -47,11 +47,13 @@ describe("a split", () => {
 
   test("goes by whole blocks and whole people where it can", () => {
     expect(sizes(ready(), 3)).toEqual([12, 12, 12]);
-    expect(sizes(ready(), 4)).toEqual([12, 6, 12, 6]);
+    expect(sizes(ready(), 4)).toEqual([6, 12, 6, 12]);
+    expect(sizes(ready({ targetPanelists: 20 }), 3)).toEqual([6, 6, 8]);
+    expect(sizes(ready({ targetPanelists: 12, rounds: 4 }), 3)).toEqual([16, 16, 16]);
     expect(sizes(answered(answered(ready())), 3)).toEqual([10, 12, 12]);
     expect(sizes(ready({ targetPanelists: 12, rounds: 3 }), 3)).toEqual([12, 12, 12]);
     expect(sizes(ready({ targetPanelists: 4, rounds: 4 }), 4)).toEqual([4, 4, 4, 4]);
-    expect(sizes(ready({ targetPanelists: 7 }), 3)).toEqual([3, 2, 2]);
+    expect(sizes(ready({ targetPanelists: 7 }), 3)).toEqual([2, 3, 2]);
   });
 
   test.each(METHOD_IDS)(

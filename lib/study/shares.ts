@@ -31,29 +31,40 @@ function blockSize({ orderMode, trays }: CommonStudy): number {
   return new Set(orders).size;
 }
 
+/** Runs as even as they can be with every cut between two units of `size` trays. */
+function cutBetween(size: number, numbers: readonly number[], tablets: number): number[][] {
+  const runs = range(tablets).map((): number[] => []);
+  let dealt = 0;
+  for (const unit of new Set(numbers.map((number) => Math.ceil(number / size)))) {
+    const trays = numbers.filter((number) => Math.ceil(number / size) === unit);
+    runs[Math.floor(((dealt + trays.length / 2) * tablets) / numbers.length)].push(...trays);
+    dealt += trays.length;
+  }
+  return runs;
+}
+
 /**
- * Cuts ascending tray numbers into a run for each tablet: between blocks and between people's
- * rounds where there are enough of those to go round, and otherwise as evenly as can be.
+ * Cuts ascending tray numbers into a run for each tablet: between blocks, or with rounds between
+ * people, where there are enough of those to go round. Blocks never leave one booth with more people than it need have.
  */
 export function splitTrays(
   study: CommonStudy,
   numbers: readonly number[],
   tablets: number,
 ): number[][] {
+  const { rounds } = study;
   const block = blockSize(study);
   const both =
     range(block)
-      .map((index) => (index + 1) * study.rounds)
+      .map((index) => (index + 1) * rounds)
       .find((size) => size % block === 0) ?? 1;
-  const unitsOf = (size: number) => [...new Set(numbers.map((number) => Math.ceil(number / size)))];
-  const size = [both, study.rounds].find((candidate) => unitsOf(candidate).length >= tablets) ?? 1;
-  const units = unitsOf(size);
-  return range(tablets).map((tablet) =>
-    numbers.filter(
-      (number) =>
-        Math.floor((units.indexOf(Math.ceil(number / size)) * tablets) / units.length) === tablet,
-    ),
+  const [byBlocks, byPeople, byTrays] = [both, rounds, 1].map((size) =>
+    cutBetween(size, numbers, tablets),
   );
+  const longest = (runs: number[][]) => Math.max(...runs.map((run) => run.length));
+  const wanted =
+    rounds === 1 || longest(byBlocks) <= longest(byPeople) ? [byBlocks, byPeople] : [byPeople];
+  return wanted.find((runs) => runs.every((run) => run.length > 0)) ?? byTrays;
 }
 
 /** `1〜6, 9`: ascending numbers with their runs drawn together, as [first, last]. */
