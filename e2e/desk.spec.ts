@@ -1,4 +1,4 @@
-import { correctRecord, labelledRecord, readyStudy } from "@/test/support/studies";
+import { correctRecord, labelledRecord, readyStudy, tastingRecord } from "@/test/support/studies";
 import { storedDatabase } from "./support/database";
 import { expect, test } from "./support/test";
 
@@ -119,4 +119,18 @@ test("the tray picker opens at the current tray", async ({ app }) => {
   await app.tap("別のトレイを選ぶ");
   await expect(app.radio("トレイ 181")).toBeInViewport({ ratio: 1 });
   await expect(app.radio("トレイ 1")).not.toBeInViewport();
+});
+
+test("in a method without rounds, a second pass takes one tap a name once somebody has come back", async ({
+  app,
+}) => {
+  const begun = tastingRecord(readyStudy("qda", { targetPanelists: 4 }), 3);
+  await atDesk(
+    app,
+    labelledRecord(begun, (index) => ["佐藤", "鈴木", "佐藤"][index]),
+  );
+  await expect(app.button("回答を始める")).toBeDisabled();
+  await app.radio("鈴木（2/2回目）").click();
+  await app.tap("回答を始める");
+  await expect(app.button("次へ")).toBeVisible();
 });

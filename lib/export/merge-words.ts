@@ -20,5 +20,5 @@ export function mergeWords(preview: MergePreview): Message[] {
   const lists = (["samePeople", "relabelled", "doubledTrays"] as const)
     .filter((kind) => preview[kind].length > 0)
     .map((kind) => say(`merge.${kind}`, { names: someOf(preview[kind].map(String)) }));
-  return [say("merge.added", { n: preview.added }), ...counts, ...lists];
+  return [say("merge.added", { n: preview.added }), ...counts, ...lists, ...preview.cautions];
 }

@@ -1,6 +1,6 @@
 import { labelledRecord, readyStudy, tastingRecord } from "@/test/support/studies";
 import { nextPeople } from "./desk";
-import { withShares } from "./sharing";
+import { partFor, withShares } from "./sharing";
 
 const answeredBy = (study, names) =>
   labelledRecord(tastingRecord(study, names.length), (index) => names[index]);
@@ -19,16 +19,17 @@ test("a new label is suggested until everyone has begun, and names while they ha
   ]);
 });
 
-test("on one of several tablets, everyone means the people that its own trays are for", () => {
-  const record = answeredBy(readyStudy("triangle", { targetPanelists: 6, rounds: 2 }), "abc");
-  expect([record, withShares(record, 2)].map(offer)).toEqual([
-    ["abc", "P04"],
-    ["abc", ""],
+test("with rounds on several tablets no label is suggested, since the person may have been at another", () => {
+  const split = (rounds) => withShares(answeredBy(readyStudy("triangle", { rounds }), ""), 2);
+  expect([split(1), split(2), partFor(split(2), 2)].map(offer)).toEqual([
+    ["", "P01"],
+    ["", ""],
+    ["", ""],
   ]);
 });
 
 test("a method without rounds offers names only once somebody has answered twice", () => {
-  const study = readyStudy("qda", { targetPanelists: 3 });
+  const study = readyStudy("qda", { targetPanelists: 6 });
   expect(["abc", "abca"].map((names) => offer(answeredBy(study, names)))).toEqual([
     ["", "P04"],
     ["bc", ""],

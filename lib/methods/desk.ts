@@ -1,7 +1,6 @@
 import { peopleIn, unusedLabel } from "@/lib/study/panelist-labels";
 import { personKey } from "@/lib/study/people";
-import { servesTray } from "@/lib/study/shares";
-import { ownTrays, plannedTrays } from "@/lib/study/trays";
+import { plannedTrays } from "@/lib/study/trays";
 import { methodOf, type StudyRecord } from "./table";
 
 /** The sheets that a person is expected to give. A method that plans no rounds goes by whoever has given the most. */
@@ -10,11 +9,11 @@ export function expectedRounds({ study, responses }: StudyRecord): number {
   return Math.max(1, ...peopleIn(responses).map(({ counted }) => counted));
 }
 
-/** Whether as many people have begun on this tablet as its trays were planned for. */
-function everyoneHasBegun({ study, responses }: StudyRecord): boolean {
-  const planned = ownTrays(study).filter(({ number }) => number <= plannedTrays(study));
-  const here = responses.filter(({ tray, excluded }) => !excluded && servesTray(study, tray));
-  return peopleIn(here).length >= planned.length / study.rounds;
+/** Whether as many people have begun as the trays were planned for. */
+function everyoneHasBegun({ study, responses }: StudyRecord, rounds: number): boolean {
+  return (
+    peopleIn(responses).filter(({ counted }) => counted > 0).length >= plannedTrays(study) / rounds
+  );
 }
 
 /** Who the next sheet may be for. */
@@ -28,7 +27,11 @@ export function nextPeople(record: StudyRecord) {
         )
       : [];
   const newcomer = unusedLabel(responses, study.tablet);
-  // A new label taken in a hurry would then turn somebody's later round into another person.
-  const suggested = returning.length > 0 && everyoneHasBegun(record) ? "" : newcomer;
+  // A new label taken in a hurry would turn somebody's later round into another person. With
+  // several tablets that can be so from the first sheet, since none knows who has been at the others.
+  const mayBeReturning =
+    (returning.length > 0 && everyoneHasBegun(record, rounds)) ||
+    (study.rounds > 1 && study.shares.length > 0);
+  const suggested = mayBeReturning ? "" : newcomer;
   return { rounds, returning, newcomer, suggested };
 }

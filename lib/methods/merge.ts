@@ -6,6 +6,7 @@ import { HOME_TABLET, isPart } from "@/lib/study/shares";
 import { doubledTrays } from "@/lib/study/trays";
 import { editedElsewhere, reconciled, wasEditedHere } from "./edits";
 import { insist, isDesignLocked, restated, takesAnswers } from "./lifecycle";
+import { crowdCautions } from "./results";
 import type { PanelResponse, Study, StudyRecord } from "./table";
 import { withTrays } from "./tray-plan";
 
@@ -151,6 +152,7 @@ export function mergePreview(ours: StudyRecord, copies: readonly StudyRecord[]) 
       .filter(({ id, panelistLabel }) => offered.get(id)?.panelistLabel !== panelistLabel)
       .map(labelOf),
     doubledTrays: doubledTrays(responses),
+    cautions: crowdCautions(study, responses),
   };
 }
 

@@ -35,11 +35,14 @@ function turnoutOf(study: Study, responses: readonly PanelResponse[]) {
   const people = groupByPerson(counted, (response) => response.panelistLabel).length;
   const size = (n: number, answers: number) =>
     say(rounds > 1 || answers > n ? "result.peopleAndAnswers" : "unit.people", { n, answers });
+  // A method without rounds plans its repeats through the target, which then counts answers.
+  const plan =
+    !methodOf(study.method).takesRounds && people < Math.min(counted.length, targetPanelists)
+      ? say("result.answersInAll", { answers: targetPanelists })
+      : size(targetPanelists, plannedTrays(study));
   const words = {
     actual: size(people, counted.length),
-    planned: isPart(study)
-      ? say("result.ownTrays", { n: expectedAnswers(study) })
-      : size(targetPanelists, plannedTrays(study)),
+    planned: isPart(study) ? say("result.ownTrays", { n: expectedAnswers(study) }) : plan,
     excluded: responses.length - counted.length,
   };
   return { counted, people, words };
@@ -64,6 +67,14 @@ function planCautions(study: Study, { counted, words }: Turnout): Message[] {
       endedShort: endedShort ? say("result.endedShort", words) : "",
     }),
   ];
+}
+
+/** With rounds, more people than planned most likely means one person under several labels, which flatters the verdict. */
+export function crowdCautions(study: Study, responses: readonly PanelResponse[]): Message[] {
+  if (study.rounds === 1) return [];
+  const { people } = turnoutOf(study, responses);
+  const planned = study.targetPanelists;
+  return people > planned ? [say("result.morePeople", { people, planned })] : [];
 }
 
 function withoutVerdict(label: Message, conclusion: Message[]): Report {
@@ -116,6 +127,7 @@ export function reportOf(
     cautions: [
       ...(interim ? [say("result.interim", words)] : []),
       ...planCautions(study, turnout),
+      ...crowdCautions(study, responses),
       ...report.cautions,
     ],
     figures: [size, ...report.figures],

@@ -99,3 +99,17 @@ test.each([
   const text = reading(labelledRecord(tastingRecord(readyStudy(method), 3), () => "田中"));
   expect(text.includes("現在は1人で、あと1人です")).toBe(!isEnough);
 });
+
+test("with rounds, more people than planned is pointed out beside the conclusion", () => {
+  const record = correctRecord(readyStudy("triangle", { rounds: 4 }), 19, 48);
+  const among = (people) => reading(labelledRecord(record, (index) => `名前${index % people}`));
+  expect(among(20)).toContain("予定は12人ですが、番号や名前から20人として数えています");
+  expect(among(12)).not.toContain("予定は12人ですが");
+});
+
+test("ten people who each give two of twenty planned sheets are not half a panel", () => {
+  const record = tastingRecord(readyStudy("qda", { targetPanelists: 20 }), 20);
+  expect(reading(labelledRecord(record, (index) => `名前${index % 10}`))).toContain(
+    "集計 10人・延べ20回答（予定 延べ20回答、",
+  );
+});

@@ -49,7 +49,7 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
   const [label, setLabel] = useState(desk.label ?? people.suggested);
   const [asking, setAsking] = useState(false);
   const tooLong = lengthFault(label, LABEL_LENGTH);
-  const unnamed = study.rounds > 1 && personKey(label) === "";
+  const unnamed = people.rounds > 1 && personKey(label) === "";
   const counted = countedIn(record);
   const reached = counted >= planned;
   const done = reached || tray === null;
@@ -62,7 +62,7 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
 
   const open = (who: string) => tray !== null && dispatch(openSheet(tray, who));
   const begin = () =>
-    countedFor(label, responses) >= study.rounds ? setAsking(true) : open(label);
+    countedFor(label, responses) >= people.rounds ? setAsking(true) : open(label);
 
   return (
     <Page
@@ -113,8 +113,8 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
         <View style={landscape && layout.fill}>
           <PanelistField
             label={label}
-            rounds={study.rounds}
             people={people}
+            isShared={study.shares.length > 0}
             error={tooLong && phrase(tooLong)}
             onChange={changeLabel}
           />

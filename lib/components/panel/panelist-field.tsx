@@ -8,15 +8,16 @@ import { Options } from "../form/option-field";
 
 interface Props {
   label: string;
-  rounds: number;
   people: ReturnType<typeof nextPeople>;
+  isShared: boolean;
   error?: string;
   onChange: (label: string) => void;
 }
 
 /** The next panelist's label, with one tap for anyone who has rounds left. */
-export function PanelistField({ label, rounds, people, error, onChange }: Props) {
+export function PanelistField({ label, people, isShared, error, onChange }: Props) {
   const { t } = useTranslation();
+  const { rounds } = people;
   // The field reads its text once, so a tapped name has to start it afresh.
   const [taps, setTaps] = useState(0);
   const options = [
@@ -32,11 +33,12 @@ export function PanelistField({ label, rounds, people, error, onChange }: Props)
         key={taps}
         label={t(rounds > 1 ? "panel.labelRequired" : "panel.label")}
         placeholder={rounds > 1 ? t("panel.labelPlaceholder") : undefined}
+        help={isShared && rounds > 1 ? t("panel.sameNameEverywhere") : undefined}
         initial={label}
         error={error}
         onChange={onChange}
       />
-      {people.returning.length > 0 && (
+      {(people.returning.length > 0 || people.suggested === "") && (
         <Options
           label={t("panel.whoIsNext")}
           options={options}
