@@ -15,6 +15,7 @@ import {
   withSetup,
 } from "./lifecycle";
 import { mergePreview, withMerged } from "./merge";
+import { withBallot } from "./paper-entry";
 import { partFor, plannedShares, withShares, withShareTakenBack } from "./sharing";
 import { METHOD_IDS } from "./table";
 
@@ -115,6 +116,28 @@ describe("people", () => {
     const later = answered(there, "P02");
     const merged = [there, later].reduce(withMerged, answered(common));
     expect([labels(merged).length, people(merged)]).toEqual([5, 3]);
+  });
+
+  test("a number that was given a name here takes it in later rounds too, and a mended name does not spread", () => {
+    const home = withShares(ready({ rounds: 2 }), 2);
+    const early = answered(answered(partFor(home, 2)), "鈴木");
+    const named = ["佐藤", "高橋"].reduce(
+      (record, panelistLabel, index) =>
+        withResponseChanged(record, early.responses[index].id, { panelistLabel }),
+      withMerged(home, early),
+    );
+    const late = answered(answered(early, "2-P01"), "鈴木");
+    expect(labels(withMerged(named, late))).toEqual(["佐藤", "高橋", "佐藤", "鈴木"]);
+  });
+
+  test("the first run of ballots in each of two classes is two people", () => {
+    const keyedIn = () =>
+      withBallot(
+        ready({ rounds: 2 }),
+        { tray: 1, mark: 0 },
+        { id: `ballot-${++serial}`, unnamed: "紙01", now: NOW },
+      );
+    expect(people(withMerged(keyedIn(), keyedIn()))).toBe(2);
   });
 
   test("a label that one tablet suggested and another typed is one person, unless two opened the same file", () => {

@@ -1,16 +1,13 @@
 import equal from "fast-deep-equal";
-import { isSuggestedOn } from "@/lib/study/panelist-labels";
 import { groupByPerson, personKey } from "@/lib/study/people";
-import { seededDraw } from "@/lib/study/random";
-import { HOME_TABLET, isPart } from "@/lib/study/shares";
+import { isPart } from "@/lib/study/shares";
 import { doubledTrays } from "@/lib/study/trays";
-import { editedElsewhere, reconciled, wasEditedHere } from "./edits";
+import { arriving, byId, labelOf } from "./arrivals";
+import { reconciled, wasEditedHere } from "./edits";
 import { insist, isDesignLocked, restated, takesAnswers } from "./lifecycle";
 import { crowdCautions } from "./results";
 import type { PanelResponse, Study, StudyRecord } from "./table";
 import { withTrays } from "./tray-plan";
-
-const TAG_LENGTH = 4;
 
 /** The id that a study shares with its restored copies. */
 export function familyOf(id: string): string {
@@ -31,46 +28,6 @@ export function sameDesign(ours: Study, theirs: Study): boolean {
     trays.slice(0, shared),
   ];
   return shared > 0 && equal(designOf(ours), designOf(theirs));
-}
-
-const byId = (responses: readonly PanelResponse[]) =>
-  new Map(responses.map((response) => [response.id, response]));
-const labelOf = ({ panelistLabel }: PanelResponse) => panelistLabel;
-
-/** Whether a label that the file's tablet suggested may be somebody else's here. */
-function mayBeAnother(label: string, ours: StudyRecord, { tablet }: Study): boolean {
-  if (!isSuggestedOn(tablet, label)) return false;
-  // Every whole copy of a study suggests P01. A share's labels repeat only if two tablets opened its file.
-  if (tablet === HOME_TABLET) return true;
-  const trays = ours.study.shares.find((share) => share.tablet === tablet)?.trays ?? [];
-  return ours.responses.some(
-    ({ tray, panelistLabel }) =>
-      trays.includes(tray) && personKey(panelistLabel) === personKey(label),
-  );
-}
-
-/** The file's responses as this tablet would hold them, each person under the label that they have or get here. */
-function arriving(ours: StudyRecord, theirs: StudyRecord): PanelResponse[] {
-  const known = byId(ours.responses);
-  return groupByPerson(theirs.responses, labelOf).flatMap((own) => {
-    const [{ id, panelistLabel: label }] = own;
-    const labelHere = own
-      .map((response) => (response.edits.label ? undefined : known.get(response.id)))
-      .find((present) => present && !present.edits.label)?.panelistLabel;
-    const tag = seededDraw(
-      0,
-      id,
-    )(36 ** TAG_LENGTH)
-      .toString(36)
-      .padStart(TAG_LENGTH, "0");
-    const apart = mayBeAnother(label, ours, theirs.study) ? `${label}-${tag}` : label;
-    const chosen = labelHere ?? apart;
-    return own.map((response) => ({
-      ...editedElsewhere(response),
-      studyId: ours.study.id,
-      ...(personKey(chosen) !== personKey(label) && { panelistLabel: chosen }),
-    }));
-  });
 }
 
 const inOrderGiven = (a: PanelResponse, b: PanelResponse) =>
