@@ -1,6 +1,6 @@
 import { MAX_TRAYS } from "@/lib/study/limits";
 import type { CommonResponse, Desk, Session, StudyState } from "@/lib/study/shapes";
-import { servesTray } from "@/lib/study/shares";
+import { servesTray, withTrayHome } from "@/lib/study/shares";
 import { plannedTrays } from "@/lib/study/trays";
 import { trimmed } from "@/lib/study/typed-text";
 import { editedHere } from "./edits";
@@ -56,7 +56,8 @@ function tidied(study: Study): Study {
 
 function withOpenFields({ study, responses }: StudyRecord, form: Study): Study {
   const { name, targetPanelists, note, remarks } = form;
-  const edited = { ...study, name, targetPanelists, note, remarks };
+  const firstTarget = responses.length > 0 ? study.firstTarget : targetPanelists;
+  const edited = { ...study, name, targetPanelists, firstTarget, note, remarks };
   const count = Math.max(
     plannedTrays(edited),
     ...responses.map(({ tray }) => tray),
@@ -160,7 +161,7 @@ export function withAnswer(
   const built = buildResponse(study, { ...entry, sessionId: start.id });
   const before = responses.find(({ id }) => id === entry.id);
   const response = before ? editedHere(before, built) : built;
-  const firstTarget = isDesignLocked(record) ? study.firstTarget : study.targetPanelists;
+  const firstTarget = responses.length > 0 ? study.firstTarget : study.targetPanelists;
   return inSession(
     { ...record, study: { ...study, firstTarget }, responses: upserted(responses, response) },
     start,
@@ -177,14 +178,17 @@ export function withResponseChanged(
   insist(before !== undefined, "no such response");
   const response = editedHere(before, { ...before, ...changes });
   insist(responseFits(record.study, response), "a response past a limit");
-  return { ...record, responses: upserted(record.responses, response) };
+  const study = changes.excluded ? withTrayHome(record.study, response.tray) : record.study;
+  return { ...record, study, responses: upserted(record.responses, response) };
 }
 
 export function withoutResponse(record: StudyRecord, id: string): StudyRecord {
   const { study, responses } = record;
+  const tray = responses.find((response) => response.id === id)?.tray;
+  insist(tray !== undefined, "no such response");
   return {
     ...record,
-    study: { ...study, deletedResponses: [...study.deletedResponses, id] },
+    study: { ...withTrayHome(study, tray), deletedResponses: [...study.deletedResponses, id] },
     responses: responses.filter((response) => response.id !== id),
   };
 }

@@ -87,6 +87,32 @@ describe("a split", () => {
     }
   });
 
+  test("gives a tray back to the first tablet when its answer is excluded or deleted there", () => {
+    const home = answered(answered(withShares(ready({ targetPanelists: 4 }), 2)));
+    const merged = withMerged(home, answered(answered(partFor(home, 2))));
+    const { id } = merged.responses.at(-1);
+    const afterwards = [
+      merged,
+      withResponseChanged(merged, id, { excluded: true }),
+      withoutResponse(merged, id),
+    ];
+    expect(afterwards.map(nextTray)).toEqual([5, 4, 4]);
+  });
+
+  test("takes no answer for another tablet's tray, and hands on nothing of this tablet's answers", () => {
+    const begun = answered(answered(ready()));
+    const home = withShares(withoutResponse(begun, begun.responses[0].id), 2);
+    expect(() =>
+      withBallot(home, { tray: 36, mark: 0 }, { id: "b", unnamed: "", now: NOW }),
+    ).toThrow("another tablet");
+    expect(JSON.stringify(partFor(home, 2))).not.toContain("answer-");
+  });
+
+  test("leaves the target free to change until an answer is in", () => {
+    const home = withShares(ready(), 2);
+    expect(withSetup(home, { ...home.study, targetPanelists: 42 }, NOW).study.firstTarget).toBe(42);
+  });
+
   test("that is taken back frees its trays, still takes late answers, and never lends its number again", () => {
     const home = withShares(ready({ targetPanelists: 2 }), 2);
     const back = withShareTakenBack(home, 2);

@@ -22,6 +22,16 @@ export function servesTray(study: Sharing, tray: number): boolean {
   return holderOf(study, tray) === study.tablet;
 }
 
+/** A tray whose answer is set aside on the first tablet is served again there, since its holder takes it as done. */
+export function withTrayHome<Study extends Sharing>(study: Study, tray: number): Study {
+  if (isPart(study)) return study;
+  const shares = study.shares.map((share) => {
+    const trays = share.trays.filter((number) => number !== tray);
+    return { ...share, trays, takenBack: share.takenBack || trays.length === 0 };
+  });
+  return { ...study, shares };
+}
+
 /** Trays after which the balanced orders begin again. */
 function blockSize({ orderMode, trays }: CommonStudy): number {
   if (orderMode === "random") return 1;
