@@ -1,7 +1,10 @@
 import { readFileSync } from "node:fs";
 import { phrase } from "@/lib/i18n";
+import { withSheetOpened } from "@/lib/methods/lifecycle";
+import { partFor, withShares } from "@/lib/methods/sharing";
 import { METHOD_IDS } from "@/lib/methods/table";
 import { backupText } from "@/lib/storage/backup-file";
+import { ownTrays } from "@/lib/study/trays";
 import { reading } from "@/test/support/reading";
 import { sqlRepositories } from "@/test/support/repositories";
 import { testStore } from "@/test/support/store";
@@ -108,4 +111,13 @@ test("restoring another tablet's copy adds it as a copy, and points to merging",
   const home = await tablet(withResponses(record, 3));
   const notice = await home.withFile(backupText([record], NOW), restoreFromFile);
   expect(words(notice)).toMatch(/コピーとして追加した試験：1件.*回答を取り込む/s);
+});
+
+test("a share that is opened again leads to the part already begun, and adds nothing", async () => {
+  const share = partFor(withShares(record, 2), 2);
+  const [{ number }] = ownTrays(share.study);
+  const booth = await tablet(withSheetOpened(share, { id: "today", startedAt: NOW }, number));
+  const notice = await booth.withFile(backupText([share], NOW), restoreFromFile);
+  expect(notice.studyId).toBe(share.study.id);
+  expect(await booth.stored.studies.list()).toHaveLength(1);
 });

@@ -1,16 +1,11 @@
-import { phrase } from "@/lib/i18n";
-import { familyOf } from "@/lib/methods/merge";
+import { familyOf, sameDesign } from "@/lib/methods/merge";
 import type { StudyRecord } from "@/lib/methods/table";
-import { NAME_LENGTH } from "@/lib/study/limits";
-import { say } from "@/lib/study/message";
-import { isPart } from "@/lib/study/shares";
-import { withSuffix } from "@/lib/study/typed-text";
+import { isPart, servesTray } from "@/lib/study/shares";
+import { ownTrays } from "@/lib/study/trays";
 import { loadIfReadable, type Studies } from "./backup";
 import { readBackup } from "./backup-file";
+import { aliasesOf, copyId, copyName, freshOnes, stemOf } from "./copy-names";
 import type { Progress } from "./repositories";
-
-const LONGEST_FAMILY = 90;
-const LONGEST_SUFFIX = 10;
 
 function renamed(
   { study, sessions, responses }: StudyRecord,
@@ -34,28 +29,14 @@ const keysSorted = (_: string, value: unknown) =>
 const fingerprintOf = (record: StudyRecord) =>
   JSON.stringify(renamed(record, familyOf(record.study.id), ""), keysSorted);
 
-const suffixOf = (number: number) =>
-  phrase(say("backup.copySuffix", { number: number > 1 ? number : "" }));
-const copyName = (name: string, number: number) => withSuffix(name, suffixOf(number), NAME_LENGTH);
-
-/** The start of a name, which its copies keep however long their suffix. */
-const stemOf = (name: string) => `~${[...name].slice(0, NAME_LENGTH - LONGEST_SUFFIX).join("")}`;
-
-/** The names under which a study counts as being here: its own, and its original's if it is a copy. */
-function aliasesOf(name: string): string[] {
-  const suffix = suffixOf(Number(/(\d*)\D$/.exec(name)?.[1]));
-  return name.endsWith(suffix) ? [name, stemOf(name.slice(0, -suffix.length))] : [name];
-}
-
-/** Gives ids or names that are not taken. It counts on from the last that it gave, so a thousand alike take no longer each. */
-function freshOnes(taken: Set<string>, make: (stem: string, number: number) => string) {
-  const last = new Map<string, number>();
-  return (stem: string) => {
-    let number = (last.get(stem) ?? 0) + 1;
-    while (taken.has(make(stem, number))) number++;
-    last.set(stem, number);
-    return make(stem, number);
-  };
+/** The id of the study here that already holds that tablet's share. */
+async function begunPart(studies: Studies, ids: Set<string>, { study }: StudyRecord) {
+  for (const id of ids) {
+    const here = familyOf(id) === familyOf(study.id) ? await loadIfReadable(studies, id) : null;
+    const holds = here?.study.tablet === study.tablet && sameDesign(here.study, study);
+    if (holds && ownTrays(study).every(({ number }) => servesTray(here.study, number))) return id;
+  }
+  return undefined;
 }
 
 /** Checks the whole file, then adds its studies in one transaction. Nothing is ever overwritten. */
@@ -63,10 +44,7 @@ export async function restoreBackup(studies: Studies, file: Uint8Array, onProgre
   const present = await studies.list();
   const ids = new Set(present.map(({ id }) => id));
   const names = new Set(present.map(({ name }) => name));
-  const freshId = freshOnes(
-    ids,
-    (family, number) => `${family.slice(0, LONGEST_FAMILY)}~${number}`,
-  );
+  const freshId = freshOnes(ids, copyId);
   const freshName = freshOnes(names, copyName);
 
   // Studies are compared only where an id is taken, and each is read for that at most once.
@@ -95,12 +73,16 @@ export async function restoreBackup(studies: Studies, file: Uint8Array, onProgre
   const arriving: string[] = [];
   const revived = (text: string) => JSON.parse(text) as StudyRecord;
   const tally = { added: 0, copied: 0, skipped: 0 };
-  const partIds: string[] = [];
+  let partId: string | undefined;
 
   for (const { record: original, position, total } of readBackup(file)) {
     await onProgress(position, 2 * total);
     const { id, name } = original.study;
     const isTaken = ids.has(id);
+    const isShare = total === 1 && isPart(original.study) && original.responses.length === 0;
+    // A share that is opened again must lead to the answers so far, or its trays would be served twice.
+    const begun = isShare ? await begunPart(studies, ids, original) : undefined;
+    if (begun !== undefined) return { ...tally, skipped: 1, partId: begun };
     if (isTaken && (await isHere(original))) {
       tally.skipped++;
       continue;
@@ -112,7 +94,7 @@ export async function restoreBackup(studies: Studies, file: Uint8Array, onProgre
     ids.add(record.study.id);
     names.add(record.study.name);
     tally[isTaken ? "copied" : "added"]++;
-    if (isPart(record.study) && record.responses.length === 0) partIds.push(record.study.id);
+    if (isShare) partId = record.study.id;
   }
 
   const records = {
@@ -123,5 +105,5 @@ export async function restoreBackup(studies: Studies, file: Uint8Array, onProgre
   await studies.addAll(records, (added) =>
     onProgress(arriving.length + added, 2 * arriving.length),
   );
-  return { ...tally, partId: arriving.length === 1 ? partIds.at(0) : undefined };
+  return { ...tally, partId };
 }

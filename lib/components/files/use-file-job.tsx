@@ -49,6 +49,7 @@ export function useFileJob() {
       <Prompt
         title={phrase(notice.title)}
         action={actionOf(notice)}
+        closeLabel={t(notice.next ? "common.cancel" : "common.close")}
         onClose={() => setNotice(null)}
       >
         {notice.lines.map((line) => (
