@@ -7,7 +7,7 @@ import { phrase } from "@/lib/i18n";
 import { takesAnswers } from "@/lib/methods/lifecycle";
 import { designOf } from "@/lib/methods/results";
 import { countedIn } from "@/lib/state/selectors";
-import { duplicateStudy, setStudyClosed } from "@/lib/state/study-thunks";
+import { duplicateStudy } from "@/lib/state/study-thunks";
 import { sampleLetter } from "@/lib/study/samples";
 import { isPart, sharesInForce } from "@/lib/study/shares";
 import { expectedAnswers } from "@/lib/study/trays";
@@ -17,24 +17,22 @@ import { Callout } from "../basics/callout";
 import { Divided, layout, Section, Surface } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { goBack, Page } from "../basics/page";
-import { Prompt } from "../basics/prompt";
 import { FactRow } from "../basics/rows";
 import { DeleteStudyPrompt } from "../list/delete-study-prompt";
 import { StateTag } from "../list/state-tag";
 import type { StudyScreenProps } from "../shell/study-route";
 import { MergeButton, PartCallout } from "../tablets/exchange-buttons";
+import { CloseButton } from "./close-button";
 import { StudyLinks } from "./study-links";
 
 export function DetailScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [asking, setAsking] = useState<"delete" | "closeEarly" | null>(null);
+  const [deleting, setDeleting] = useState(false);
   const { study } = record;
   const { state } = study;
   const target = expectedAnswers(study);
   const counted = countedIn(record);
-  const dismiss = () => setAsking(null);
-  const toggleClosed = () => dispatch(setStudyClosed(study.id, state !== "closed"));
 
   async function duplicate() {
     const id = await dispatch(duplicateStudy(study.id));
@@ -55,7 +53,7 @@ export function DetailScreen({ record }: StudyScreenProps) {
           <IconAction
             icon="trash-can-outline"
             label={t("common.delete")}
-            onPress={() => setAsking("delete")}
+            onPress={() => setDeleting(true)}
           />
         </>
       }
@@ -89,13 +87,7 @@ export function DetailScreen({ record }: StudyScreenProps) {
           <MergeButton record={record} />
         )}
         {!isPart(study) && (state === "running" || state === "closed") && (
-          <Button
-            look="outlined"
-            label={t(state === "closed" ? "detail.reopen" : "detail.close")}
-            onPress={
-              state === "running" && counted < target ? () => setAsking("closeEarly") : toggleClosed
-            }
-          />
+          <CloseButton record={record} />
         )}
       </Surface>
       <StudyLinks study={study} />
@@ -115,25 +107,8 @@ export function DetailScreen({ record }: StudyScreenProps) {
           </Divided>
         </Section>
       )}
-      {asking === "delete" && (
-        <DeleteStudyPrompt study={study} onClose={dismiss} onDeleted={goBack} />
-      )}
-      {asking === "closeEarly" && (
-        <Prompt
-          title={t("detail.closeEarly.title")}
-          body={t("detail.closeEarly.body", {
-            n: counted,
-            planned: target,
-            missing: target - counted,
-          })}
-          closeLabel={t("detail.closeEarly.goOn")}
-          onClose={dismiss}
-          action={{
-            label: t("detail.closeEarly.confirm"),
-            danger: true,
-            onPress: () => toggleClosed().then(dismiss),
-          }}
-        />
+      {deleting && (
+        <DeleteStudyPrompt study={study} onClose={() => setDeleting(false)} onDeleted={goBack} />
       )}
     </Page>
   );

@@ -2,11 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { textWidth } from "@/lib/charts/text";
 import { phrase } from "@/lib/i18n";
-import type { Study } from "@/lib/methods/table";
+import type { StudyRecord } from "@/lib/methods/table";
 import type { Report } from "@/lib/study/report";
 import { AppText } from "../basics/app-text";
 import { Callout } from "../basics/callout";
 import { layout, Surface } from "../basics/layout";
+import { CloseButton } from "../detail/close-button";
 
 const PADDING = 20;
 /** The verdict's size at its largest, for a screen shown on a projector. The other sizes follow it. */
@@ -19,13 +20,14 @@ const LONGEST_LARGE_HEADLINE = 60;
 const sized = (fontSize: number, leading = 1.2) => ({ fontSize, lineHeight: leading * fontSize });
 
 interface Props {
-  study: Study;
+  record: StudyRecord;
   report: Report & { interim: boolean };
   width: number;
 }
 
 /** The count, the verdict and what they mean, as large as the width allows. */
-export function Conclusion({ study, report, width }: Props) {
+export function Conclusion({ record, report, width }: Props) {
+  const { study } = record;
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { lead, interim, cautions } = report;
@@ -79,7 +81,13 @@ export function Conclusion({ study, report, width }: Props) {
       </AppText>
       <AppText>{explanation.join("\n")}</AppText>
       {cautions.map((caution, index) => (
-        <Callout key={index} text={phrase(caution)} />
+        <Callout key={index} text={phrase(caution)}>
+          {caution.key === "result.interim" && (
+            <View style={layout.row}>
+              <CloseButton record={record} />
+            </View>
+          )}
+        </Callout>
       ))}
     </Surface>
   );

@@ -54,7 +54,7 @@ export function ResultsScreen({ record }: StudyScreenProps) {
   // A count leads across the whole width. Without one the chart is the news, and moves up beside the verdict.
   const chartBesideVerdict = twoColumns && !report.lead;
   const conclusion = (
-    <Conclusion study={study} report={report} width={chartBesideVerdict ? column : whole} />
+    <Conclusion record={record} report={report} width={chartBesideVerdict ? column : whole} />
   );
   const charts = report.charts.map((chart, index) => (
     <ReportChart key={index} chart={chart} width={column} />
