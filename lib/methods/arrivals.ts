@@ -27,7 +27,7 @@ function hasAutomaticLabel({ panelistLabel, source, tray }: PanelResponse, study
 function mayBeAnother(label: string, ours: StudyRecord, { tablet }: Study): boolean {
   // Every whole copy of a study suggests P01. A share's labels repeat only if two tablets opened its file.
   if (tablet === HOME_TABLET) return true;
-  const trays = ours.study.shares.find((share) => share.tablet === tablet)?.trays ?? [];
+  const trays = ours.study.shares.flatMap((share) => (share.tablet === tablet ? share.trays : []));
   return ours.responses.some(
     ({ tray, panelistLabel }) =>
       trays.includes(tray) && personKey(panelistLabel) === personKey(label),

@@ -24,10 +24,11 @@ export function servesTray(study: Sharing, tray: number): boolean {
 
 /** A tray whose answer is set aside on the first tablet is served again there, since its holder takes it as done. */
 export function withTrayHome<Study extends Sharing>(study: Study, tray: number): Study {
-  if (isPart(study)) return study;
-  const shares = study.shares.map((share) => {
-    const trays = share.trays.filter((number) => number !== tray);
-    return { ...share, trays, takenBack: share.takenBack || trays.length === 0 };
+  const shares = study.shares.flatMap((share) => {
+    if (isPart(study) || share.takenBack || !share.trays.includes(tray)) return [share];
+    const rest = share.trays.filter((number) => number !== tray);
+    const back = { ...share, trays: [tray], takenBack: true };
+    return rest.length > 0 ? [{ ...share, trays: rest }, back] : [back];
   });
   return { ...study, shares };
 }
