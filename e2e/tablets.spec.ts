@@ -90,11 +90,15 @@ test("three tablets with a drop-out and a file taken in twice give the result of
   await Promise.all(contexts.map((context) => context.close()));
 });
 
-test("a share that is taken back is free to be split again, and a study goes out alone", async ({
+test("the first tablet labels every cup, a share that is taken back is free to be split again, and a study goes out alone", async ({
   app,
 }) => {
   await app.show(correctRecord(readyStudy("triangle"), 3, 6), "tablets");
   await app.tap("分担する");
+  await app.sees("ファイルを書き出す");
+  await app.visit("/study/triangle-1/labels");
+  await app.sees("ラベル 18枚");
+  await app.visit("/study/triangle-1/tablets");
   await app.tap("端末2の分担をやめる");
   await app.tap("この端末に戻す");
   await expect(app.figure("端末3")).toHaveText("トレイ 10〜12（3個）");

@@ -39,8 +39,8 @@ export function unnamedLabel(study: Rounds, tray: number): Wording {
   return study.rounds > 1 ? personMark(study, tray) : "";
 }
 
-/** This tablet's trays with no counted answer. */
-export function unansweredTrays(record: StudyRecord): Tray[] {
+/** The trays with no counted answer, of this tablet's unless others are given. */
+export function unansweredTrays(record: StudyRecord, among = ownTrays(record.study)): Tray[] {
   const statuses = trayStatuses(record);
-  return ownTrays(record.study).filter(({ number }) => statuses[number - 1] !== "served");
+  return among.filter(({ number }) => statuses[number - 1] !== "served");
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ballotPage } from "@/lib/export/print/ballot-page";
 import { phrase } from "@/lib/i18n";
 import { personMark, takesBallots } from "@/lib/methods/ballots";
+import { ownTrays } from "@/lib/study/trays";
 import { Callout } from "../basics/callout";
 import type { StudyScreenProps } from "../shell/study-route";
 import { PrintScreen } from "./print-screen";
@@ -16,6 +17,7 @@ export function BallotsScreen({ record }: StudyScreenProps) {
     <PrintScreen
       record={record}
       kind="ballots"
+      all={ownTrays(study)}
       amount={(trays) => t("ballots.count", { n: trays.length })}
       compose={ballotPage}
     >

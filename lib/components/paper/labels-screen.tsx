@@ -1,5 +1,6 @@
 import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { traysToPour } from "@/lib/export/pour-table";
 import { labelPage, labelSheets } from "@/lib/export/print/label-page";
 import { hasCups } from "@/lib/methods/ballots";
 import type { Tray } from "@/lib/study/shapes";
@@ -16,5 +17,13 @@ export function LabelsScreen({ record }: StudyScreenProps) {
       n: trays.flatMap(cupsInOrder).length,
       pages: labelSheets(study, trays).length,
     });
-  return <PrintScreen record={record} kind="labels" amount={amount} compose={labelPage} />;
+  return (
+    <PrintScreen
+      record={record}
+      kind="labels"
+      all={traysToPour(study)}
+      amount={amount}
+      compose={labelPage}
+    />
+  );
 }

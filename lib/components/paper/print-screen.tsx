@@ -7,7 +7,6 @@ import { unansweredTrays } from "@/lib/methods/ballots";
 import type { Study, StudyRecord } from "@/lib/methods/table";
 import { print } from "@/lib/state/print-thunks";
 import type { Tray } from "@/lib/study/shapes";
-import { ownTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { layout, Section, Surface } from "../basics/layout";
@@ -19,21 +18,29 @@ const STEPS = [1, 2, 3] as const;
 interface Props {
   record: StudyRecord;
   kind: "ballots" | "labels";
+  /** The trays that it can print for. */
+  all: Tray[];
   /** How much will come out of the printer. */
   amount: (trays: Tray[]) => string;
   compose: (study: Study, trays: Tray[]) => Printout;
 }
 
 /** Prints something for each tray. A reprint leaves out the answered trays unless it is told otherwise. */
-export function PrintScreen({ record, kind, amount, compose, children }: PropsWithChildren<Props>) {
+export function PrintScreen({
+  record,
+  kind,
+  all,
+  amount,
+  compose,
+  children,
+}: PropsWithChildren<Props>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [wantsAll, setWantsAll] = useState(false);
   const { study } = record;
-  const own = ownTrays(study);
-  const unanswered = unansweredTrays(record);
-  const isPartlyAnswered = unanswered.length > 0 && unanswered.length < own.length;
-  const trays = isPartlyAnswered && !wantsAll ? unanswered : own;
+  const unanswered = unansweredTrays(record, all);
+  const isPartlyAnswered = unanswered.length > 0 && unanswered.length < all.length;
+  const trays = isPartlyAnswered && !wantsAll ? unanswered : all;
 
   return (
     <Page
@@ -56,7 +63,7 @@ export function PrintScreen({ record, kind, amount, compose, children }: PropsWi
             label={t("printing.trays")}
             options={[
               { value: false, label: t("printing.unanswered", { n: unanswered.length }) },
-              { value: true, label: t("printing.all", { n: own.length }) },
+              { value: true, label: t("printing.all", { n: all.length }) },
             ]}
             value={wantsAll}
             onChange={setWantsAll}
