@@ -1,6 +1,5 @@
 import { descendingOrder } from "@/lib/stats/arrays";
 import { conjointAnalysis } from "@/lib/stats/part-worths";
-import { joinNames } from "@/lib/study/bidi";
 import { percent, signed } from "@/lib/study/figures";
 import { say, type Message } from "@/lib/study/message";
 import type { Served } from "@/lib/study/method";
@@ -15,7 +14,7 @@ import {
   type JointTest,
 } from "../shared/many-tests";
 import { personMeans } from "../shared/person-means";
-import { nearTop, significanceVerdict, sortedBars } from "../shared/verdicts";
+import { nearTop, quotedNames, significanceVerdict, sortedBars } from "../shared/verdicts";
 import { levelCountsOf, ratingsOf, type ConjointAnswers, type ConjointConfig } from "./config";
 
 type Judgement = Pick<Report, "verdict" | "conclusion">;
@@ -31,7 +30,7 @@ export function analyseFactors(
 }
 
 const namesOf = ({ factors }: ConjointConfig, positions: readonly number[]) =>
-  joinNames(positions.map((factor) => factors[factor].name));
+  quotedNames(positions.map((factor) => factors[factor].name));
 
 const leading = (config: ConjointConfig, importance: readonly number[]) => ({
   factor: namesOf(config, nearTop(importance)),

@@ -1,5 +1,4 @@
 import type { Effect, PanelAnova } from "@/lib/stats/anova";
-import { joinNames } from "@/lib/study/bidi";
 import { decimal, percent } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
 import { say, type Message, type Wording } from "@/lib/study/message";
@@ -9,7 +8,7 @@ import type { CommonStudy } from "@/lib/study/shapes";
 import { exceedsError } from "./anova-report";
 import { VERDICT_COLUMNS, verdictCells, zeroErrorCautions } from "./many-tests";
 import type { ScaleResult } from "./ratings";
-import { nearTop, significanceVerdict } from "./verdicts";
+import { nearTop, quotedNames, significanceVerdict } from "./verdicts";
 
 // What SD and QDA report alike: each sample's profile across many scales.
 
@@ -50,7 +49,7 @@ function conclusionOf(
     n: named.length,
     all: results.length,
     alpha: percent(study.alpha),
-    names: joinNames(named.map(({ scale }) => scale.name)),
+    names: quotedNames(named.map(({ scale }) => scale.name)),
   };
   const textbookFinds = (effect: Effect) => exceedsError(effect, study.alpha);
   const why = results.some(({ analysis, found }) => textbookFinds(analysis[model].sample) !== found)

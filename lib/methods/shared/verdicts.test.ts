@@ -110,7 +110,7 @@ describe("scoring", () => {
   test.each([
     [[3, 8, 5], "「好ましさ」の程度は、「乙」がほかの試料より有意に高いといえます。"],
     [[3, 8, 7], "最も高かったのは「乙」ですが、「丙」との差は有意ではありません。"],
-    [[3, 8, 8], "同じ値で並んだ「乙 / 丙」です。"],
+    [[3, 8, 8], "同じ値で並んだ「乙」「丙」です。"],
   ])("means of %j name the top sample as far as the test goes", (means, sentence) =>
     expectReading(scored(around(means)), "有意", sentence),
   );

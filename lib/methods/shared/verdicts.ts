@@ -1,8 +1,7 @@
 import { NEGLIGIBLE } from "@/lib/stats/anova";
 import { descendingOrder, indexPairs, range } from "@/lib/stats/arrays";
-import { joinNames } from "@/lib/study/bidi";
 import { decimal } from "@/lib/study/figures";
-import { say, type Message } from "@/lib/study/message";
+import { say, type Message, type Wording } from "@/lib/study/message";
 import type { BarChart, Report, Table } from "@/lib/study/report";
 import type { Sample } from "@/lib/study/shapes";
 
@@ -33,8 +32,16 @@ export function nearTop(values: readonly number[], reach = NEGLIGIBLE): number[]
   return range(values.length).filter((index) => top - values[index] <= reach);
 }
 
-export function labelsOf(samples: readonly Sample[], positions: readonly number[]): string {
-  return joinNames(positions.map((sample) => samples[sample].label));
+/** Names for a place in quotation marks, each of which gets its own. */
+export function quotedNames(names: readonly string[]): Wording {
+  return names.reduce<Wording>(
+    (earlier, name, index) => (index === 0 ? name : say("comparison.nextName", { earlier, name })),
+    "",
+  );
+}
+
+export function labelsOf(samples: readonly Sample[], positions: readonly number[]): Wording {
+  return quotedNames(positions.map((sample) => samples[sample].label));
 }
 
 /** A bar for each value, the longest first. */
