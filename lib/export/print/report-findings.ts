@@ -2,7 +2,7 @@ import { widest } from "@/lib/charts/text";
 import { phrase } from "@/lib/i18n";
 import { sum } from "@/lib/stats/arrays";
 import { say } from "@/lib/study/message";
-import type { Figure, Report, Table } from "@/lib/study/report";
+import type { Chart, Figure, Report, Table } from "@/lib/study/report";
 import { markup, type Markup } from "./markup";
 import { chartSection } from "./report-chart";
 import { BODY_WIDTH, CHART_COLUMN } from "./report-style";
@@ -11,6 +11,7 @@ import { tableSection } from "./report-tables";
 // What fits in the column beside a chart, in characters and in rows.
 const COLUMN_WIDTH = 33;
 const COLUMN_ROWS = 15;
+const MOST_SPOKES_IN_COLUMN = 6;
 /** Tables of no more rows than this, headings included, can share one page. */
 const PAGE_ROWS = 44;
 const HEADING_ROWS = 3;
@@ -46,7 +47,10 @@ export function findingsSections({ charts, figures, tables }: Report): Markup {
   const drawn = (width: number) => markup`${charts.map((chart) => chartSection(chart, width))}`;
   const listed = figuresSection(figures);
 
-  if (charts.length > 0 && charts.every(({ kind }) => kind === "bars")) {
+  const isNarrow = (chart: Chart) =>
+    chart.kind === "bars" ||
+    (chart.kind === "radar" && small === true && chart.scales.length <= MOST_SPOKES_IN_COLUMN);
+  if (charts.length > 0 && charts.every(isNarrow)) {
     const column = markup`${listed}${small && tableSection(first)}`;
     return markup`${beside(drawn(CHART_COLUMN), column)}${tablesTogether(main.slice(small ? 1 : 0))}`;
   }
