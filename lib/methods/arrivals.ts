@@ -45,6 +45,8 @@ function knownLabel(own: PanelResponse[], known: Map<string, PanelResponse>, isA
 /** The file's responses as this tablet would hold them, each person under the label that they have or get here. */
 export function arriving(ours: StudyRecord, theirs: StudyRecord): PanelResponse[] {
   const known = byId(ours.responses);
+  const offered = byId(theirs.responses);
+  const others = { ...ours, responses: ours.responses.filter(({ id }) => !offered.has(id)) };
   return groupByPerson(theirs.responses, labelOf).flatMap((own) => {
     const [{ id, panelistLabel: label }] = own;
     const isAutomatic = hasAutomaticLabel(own[0], theirs.study);
@@ -55,7 +57,7 @@ export function arriving(ours: StudyRecord, theirs: StudyRecord): PanelResponse[
       .toString(36)
       .padStart(TAG_LENGTH, "0");
     const apart =
-      isAutomatic && mayBeAnother(label, ours, theirs.study)
+      isAutomatic && mayBeAnother(label, others, theirs.study)
         ? withSuffix(label, `-${tag}`, LABEL_LENGTH)
         : label;
     const chosen = knownLabel(own, known, isAutomatic) ?? apart;
