@@ -82,9 +82,8 @@ const column = {
 
 export const pageStyles = StyleSheet.create({
   column,
-  list: { ...column, flexGrow: 1, gap: 8, paddingBottom: 24 },
   /** Its rows bring their own margins: where a FlatList's window ends in a gap, it draws every row. */
-  longList: { ...column, flexGrow: 1, paddingBottom: 16 },
+  list: { ...column, flexGrow: 1, paddingBottom: 16 },
 });
 
 const styles = StyleSheet.create({

@@ -60,7 +60,7 @@ function Studies({ studies }: { studies: StudySummary[] }) {
         renderItem={({ item }) => <StudyRow study={item} onAction={act} />}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={pageStyles.longList}
+        contentContainerStyle={pageStyles.list}
         ListEmptyComponent={
           <Explanation icon="magnify" title={t("list.noMatchTitle")} body={t("list.noMatchBody")} />
         }

@@ -85,7 +85,7 @@ const Frame = memo(function Frame({
         keyExtractor={String}
         initialNumToRender={15}
         windowSize={3}
-        contentContainerStyle={pageStyles.longList}
+        contentContainerStyle={pageStyles.list}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={<Introduction {...introduction} />}
         renderItem={({ item }) => <TrayRow tray={item} narrow={narrow} />}

@@ -77,7 +77,7 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
         ListHeaderComponentStyle={doubled.length > 0 && styles.counts}
         initialNumToRender={20}
         windowSize={5}
-        contentContainerStyle={[pageStyles.list, styles.table]}
+        contentContainerStyle={pageStyles.list}
         ListEmptyComponent={
           <Explanation
             icon="format-list-checks"
@@ -120,5 +120,4 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
 
 const styles = StyleSheet.create({
   counts: { paddingBottom: 8 },
-  table: { gap: 0 },
 });

@@ -87,11 +87,12 @@ export function ServingScreen({ record }: StudyScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  trays: { marginTop: 12, marginBottom: -8 },
+  trays: { marginTop: 12 },
   tray: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    marginBottom: 8,
     paddingVertical: 10,
     rowGap: 4,
   },

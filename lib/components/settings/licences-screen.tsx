@@ -23,7 +23,7 @@ export function LicencesScreen() {
         initialNumToRender={16}
         contentContainerStyle={pageStyles.list}
         renderItem={({ item }) => (
-          <Surface flush>
+          <Surface flush style={styles.row}>
             <ActionRow label={item.name} detail={item.licence} onPress={() => setOpen(item)} />
           </Surface>
         )}
@@ -41,5 +41,6 @@ export function LicencesScreen() {
 }
 
 const styles = StyleSheet.create({
+  row: { marginBottom: 8 },
   text: { paddingHorizontal: 16 },
 });
