@@ -46,6 +46,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    versionCode: 2,
     allowBackup: false,
     // Predictive back would bypass the handler that keeps panelists in the app.
     predictiveBackGestureEnabled: false,
