@@ -33,7 +33,8 @@ const tablet = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 180_000,
+  // A first test waits for React Native to be transformed, while the other checks share the cores.
+  testTimeout: 600_000,
   projects: [
     plainNode("logic", ["<rootDir>/lib/**/*.test.ts", "<rootDir>/test/*.test.ts"]),
     plainNode("reference", ["<rootDir>/test/reference/*.test.ts"]),

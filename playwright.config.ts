@@ -9,6 +9,7 @@ export default defineConfig({
     { name: "screenshots", testDir: "e2e", testMatch: "screenshots.ts" },
   ],
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: true,
   timeout: 180_000,
   expect: { timeout: 15_000 },

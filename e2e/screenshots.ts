@@ -11,7 +11,7 @@ const SCREENS = [
   "detail",
   "leader",
   "sheet-triangle",
-  "entry",
+  "entry-begun",
   "results-triangle",
   "results-qda",
 ];

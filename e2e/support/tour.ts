@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { correctRecord, readyStudy } from "@/test/support/studies";
 import { SHOWCASE } from "./showcase";
 
 const DRAWER_SETTLES_MS = 500;
@@ -79,6 +80,17 @@ export const TOUR = {
     await app.tap("分担する");
     await app.sees("ファイルを書き出す");
     await visit("shares");
+
+    await app.show(
+      correctRecord(readyStudy("triangle", { id: "class", targetPanelists: 40 }), 0, 0),
+      "entry",
+    );
+    for (const [row, place] of [1, 0, 2, 2, 0].entries()) {
+      const choice = app.page.getByRole("radiogroup").nth(row).getByRole("radio").nth(place);
+      await choice.click();
+      await expect(choice).toBeChecked();
+    }
+    await visit("entry-begun");
   },
 
   async "sessions with every sheet"(app, visit) {
