@@ -21,6 +21,8 @@ export interface Ballot {
   comment?: string;
 }
 
+export type Answered = Pick<StudyRecord, "study" | "responses">;
+
 const isCountedBallot = ({ source, excluded }: PanelResponse) => source === "paper" && !excluded;
 
 /**
@@ -38,7 +40,7 @@ export function isTakenByTablet(responses: readonly PanelResponse[], tray: numbe
   );
 }
 
-function ballotsOfRun({ study, responses }: StudyRecord, tray: number): PanelResponse[] {
+function ballotsOfRun({ study, responses }: Answered, tray: number): PanelResponse[] {
   const { person } = turnOf(study, tray);
   return responses.filter(
     (response) => isCountedBallot(response) && turnOf(study, response.tray).person === person,
@@ -46,7 +48,7 @@ function ballotsOfRun({ study, responses }: StudyRecord, tray: number): PanelRes
 }
 
 /** The label that a tray's ballot has, or else would get: the commonest among its person's ballots. */
-export function ballotLabel(record: StudyRecord, tray: number, unnamed: string): string {
+export function ballotLabel(record: Answered, tray: number, unnamed: string): string {
   const run = ballotsOfRun(record, tray);
   const commonest = groupByPerson(run, ({ panelistLabel }) => panelistLabel)
     .sort((a, b) => b.length - a.length)

@@ -1,8 +1,8 @@
 import { trayOf } from "@/lib/study/trays";
-import { ballotView, turnOf } from "./ballots";
+import { ballotView } from "./ballots";
 import type { DiscriminationView } from "./discrimination";
-import { ballotLabel, isTakenByTablet, standingBallot } from "./paper-entry";
-import type { PanelResponse, StudyRecord } from "./table";
+import { ballotLabel, isTakenByTablet, standingBallot, type Answered } from "./paper-entry";
+import type { PanelResponse } from "./table";
 
 /** A tray as whoever keys in the ballots sees it: codes, and no sample or right answer. */
 export interface PaperRow {
@@ -28,23 +28,17 @@ function besidesBallot(responses: PanelResponse[], tray: number): PaperRow["besi
   return ofTray.some(({ excluded }) => excluded) ? "excluded" : null;
 }
 
-/** Gives each tray's row. Every row in view is wanted at every tap, so the responses are sorted out once. */
-export function paperRows(record: StudyRecord): (tray: number) => PaperRow {
-  const { study } = record;
-  const byPerson: (PanelResponse[] | undefined)[] = [];
-  for (const response of record.responses)
-    (byPerson[turnOf(study, response.tray).person] ??= []).push(response);
-  return (tray) => {
-    const responses = byPerson[turnOf(study, tray).person] ?? [];
-    const view = ballotView(study, trayOf(study, tray));
-    const ballot = standingBallot(responses, tray);
-    return {
-      tray,
-      view,
-      mark: ballot ? markOf(view, ballot) : null,
-      label: ballotLabel({ ...record, responses }, tray, ""),
-      comment: ballot?.comment ?? "",
-      besides: besidesBallot(responses, tray),
-    };
+/** Of the responses it needs only those of the tray's person. */
+export function paperRow(record: Answered, tray: number): PaperRow {
+  const { study, responses } = record;
+  const view = ballotView(study, trayOf(study, tray));
+  const ballot = standingBallot(responses, tray);
+  return {
+    tray,
+    view,
+    mark: ballot ? markOf(view, ballot) : null,
+    label: ballotLabel(record, tray, ""),
+    comment: ballot?.comment ?? "",
+    besides: besidesBallot(responses, tray),
   };
 }

@@ -12,7 +12,7 @@ import { ballotView, unansweredTrays } from "@/lib/methods/ballots";
 import { recordFault } from "@/lib/methods/integrity";
 import { withAnswer, withResponseChanged } from "@/lib/methods/lifecycle";
 import { isNameTaken } from "@/lib/methods/paper-entry";
-import { paperRows } from "@/lib/methods/paper-rows";
+import { paperRow } from "@/lib/methods/paper-rows";
 import { reportOf } from "@/lib/methods/results";
 import { range } from "@/lib/stats/arrays";
 import { groupByPerson } from "@/lib/study/people";
@@ -36,7 +36,7 @@ async function keying(study, repositories = memoryRepositories) {
     device,
     shown,
     labels: () => shown().responses.map(({ panelistLabel }) => panelistLabel),
-    row: (tray) => paperRows(shown())(tray),
+    row: (tray) => paperRow(shown(), tray),
     enter: (tray, mark, typed = {}) => dispatch(enterBallot(study.id, { tray, mark, ...typed })),
     clear: (tray) => dispatch(clearBallot(study.id, tray)),
     close: () => dispatch(setStudyClosed(study.id, true)),

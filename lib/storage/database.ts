@@ -9,6 +9,8 @@ export interface Database {
   read: Work;
   /** One transaction. */
   write: Work;
+  /** For a job of one statement, which is all or nothing by itself. It saves two round trips. */
+  writeOnce: Work;
 }
 
 /** What the platform can do about a failure. */
@@ -30,9 +32,9 @@ export class NewerDatabase extends Error {
   override name = "NewerDatabase";
 }
 
-// A rollback journal is gone after each commit; a write-ahead log would keep deleted text.
+// The journal is emptied at each commit, which is quicker than deleting it. A write-ahead log would keep deleted text.
 const PRAGMAS = `
-  PRAGMA journal_mode = DELETE;
+  PRAGMA journal_mode = TRUNCATE;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
@@ -95,14 +97,13 @@ export async function prepareDatabase(
     });
 
   const read: Work = (job) => enqueue(() => connected(() => job(sql)));
-  const write: Work = (job) => {
-    const transaction = () => inTransaction(sql, () => job(sql));
-    return enqueue(() =>
+  const writeOnce: Work = (job) =>
+    enqueue(() =>
       rescue.withReserve((isBorrowing) =>
-        connected(isBorrowing ? () => withoutGrowing(sql, transaction) : transaction),
+        connected(() => (isBorrowing ? withoutGrowing(sql, () => job(sql)) : job(sql))),
       ),
     );
-  };
+  const write: Work = (job) => writeOnce(() => inTransaction(sql, () => job(sql)));
 
   const [{ user_version: version }] = await sql.getAllAsync<{ user_version: number }>(
     "PRAGMA user_version",
@@ -117,5 +118,5 @@ export async function prepareDatabase(
       await sql.execAsync(`PRAGMA user_version = ${migrations.length}`);
     });
   }
-  return { read, write };
+  return { read, write, writeOnce };
 }

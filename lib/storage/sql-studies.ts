@@ -46,7 +46,7 @@ async function getRecord(sql: SqlConnection, id: string): Promise<StudyRecord | 
   };
 }
 
-export function sqlStudies({ read, write }: Database): Repositories["studies"] {
+export function sqlStudies({ read, write, writeOnce }: Database): Repositories["studies"] {
   return {
     list: (limit = NO_LIMIT) =>
       read((sql) =>
@@ -59,8 +59,11 @@ export function sqlStudies({ read, write }: Database): Repositories["studies"] {
         ),
       ),
     load: (id) => read((sql) => getRecord(sql, id)),
-    save: (record, before) =>
-      write((sql) => putRows(sql, addRows(noRows(), record, { before, backedUp: false }))),
+    save(record, before) {
+      const rows = addRows(noRows(), record, { before, backedUp: false });
+      const isOneRow = Object.values(rows).flat().length <= 1;
+      return (isOneRow ? writeOnce : write)((sql) => putRows(sql, rows));
+    },
     addAll: (records, onAdded) =>
       write(async (sql) => {
         let [rows, added] = [noRows(), 0];

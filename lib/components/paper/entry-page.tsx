@@ -2,11 +2,13 @@ import equal from "fast-deep-equal";
 import { createContext, memo, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import { shallowEqual } from "react-redux";
+import { useAppSelector } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
 import { ballotView, turnOf, unnamedLabel } from "@/lib/methods/ballots";
 import { takesAnswers } from "@/lib/methods/lifecycle";
-import { paperRows, type PaperRow } from "@/lib/methods/paper-rows";
-import type { MethodId, StudyRecord } from "@/lib/methods/table";
+import { paperRow } from "@/lib/methods/paper-rows";
+import type { Study, StudyRecord } from "@/lib/methods/table";
 import { ownTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Callout } from "../basics/callout";
@@ -21,19 +23,31 @@ interface Props {
   actions: RowActions;
 }
 
-/** The record reaches the rows and the footer past the page and its list, which a tap need not redraw. */
-const LiveContext = createContext<(Props & { rowOf: (tray: number) => PaperRow }) | null>(null);
+/** The record reaches the footer past the page and its list, which a tap need not redraw. */
+const RecordContext = createContext<StudyRecord | null>(null);
 
-function TrayRow({ tray, narrow }: { tray: number; narrow: boolean }) {
-  const live = useContext(LiveContext);
-  if (!live) return null;
-  const { record, rowOf, actions } = live;
-  const { study } = record;
+interface RowProps {
+  study: Study;
+  tray: number;
+  narrow: boolean;
+  actions: RowActions;
+}
+
+/** Follows its own person's responses in the store, so that a tap leaves the other rows alone. */
+function TrayRow({ study, tray, narrow, actions }: RowProps) {
+  const { person, round } = turnOf(study, tray);
+  const responses = useAppSelector(
+    ({ studies: { current } }) =>
+      current?.study.id === study.id
+        ? current.responses.filter((response) => turnOf(study, response.tray).person === person)
+        : [],
+    shallowEqual,
+  );
   return (
     <EntryRow
-      row={rowOf(tray)}
+      row={paperRow({ study, responses }, tray)}
       unnamed={phrase(unnamedLabel(study, tray))}
-      startsRun={study.rounds > 1 && tray > 1 && turnOf(study, tray).round === 1}
+      startsRun={study.rounds > 1 && tray > 1 && round === 1}
       closed={!takesAnswers(study)}
       narrow={narrow}
       actions={actions}
@@ -41,20 +55,15 @@ function TrayRow({ tray, narrow }: { tray: number; narrow: boolean }) {
   );
 }
 
-interface IntroductionProps {
-  method: MethodId;
-  offersNoPreference: boolean;
-  closed: boolean;
-}
-
 /** It names the method, not the study: a study's name often says what the samples are. */
-function Introduction({ method, offersNoPreference, closed }: IntroductionProps) {
+function Introduction({ study }: { study: Study }) {
   const { t } = useTranslation();
-  if (closed) return <Callout text={t("entry.closed")} />;
+  const { offersNoPreference } = ballotView(study, study.trays[0]);
+  if (!takesAnswers(study)) return <Callout text={t("entry.closed")} />;
   return (
     <View style={styles.introduction}>
       <AppText bold level={2} colour="accentInk">
-        {t(`method.${method}.name`)}
+        {t(`method.${study.method}.name`)}
       </AppText>
       <AppText>{t("entry.help")}</AppText>
       {Platform.OS === "web" && (
@@ -67,44 +76,37 @@ function Introduction({ method, offersNoPreference, closed }: IntroductionProps)
 }
 
 function Footer() {
-  const record = useContext(LiveContext)?.record;
+  const record = useContext(RecordContext);
   return record && <MissingTrays record={record} />;
 }
 
-const Frame = memo(function Frame({
-  trays,
-  ...introduction
-}: IntroductionProps & { trays: number[] }) {
+const Frame = memo(function Frame({ study, actions }: Pick<RowProps, "study" | "actions">) {
   const { t } = useTranslation();
   const narrow = useWindowDimensions().width < NARROWEST_ONE_LINE_ROW;
   return (
     <Page unscrolled title={t("entry.title")} footer={<Footer />}>
       <FlatList
         tabIndex={0}
-        data={trays}
+        data={ownTrays(study).map(({ number }) => number)}
         keyExtractor={String}
         initialNumToRender={15}
         windowSize={3}
         contentContainerStyle={pageStyles.list}
         ListHeaderComponentStyle={styles.header}
-        ListHeaderComponent={<Introduction {...introduction} />}
-        renderItem={({ item }) => <TrayRow tray={item} narrow={narrow} />}
+        ListHeaderComponent={<Introduction study={study} />}
+        renderItem={({ item }) => (
+          <TrayRow study={study} tray={item} narrow={narrow} actions={actions} />
+        )}
       />
     </Page>
   );
 }, equal);
 
 export function EntryPage({ record, actions }: Props) {
-  const { study } = record;
   return (
-    <LiveContext value={{ record, actions, rowOf: paperRows(record) }}>
-      <Frame
-        trays={ownTrays(study).map(({ number }) => number)}
-        method={study.method}
-        offersNoPreference={ballotView(study, study.trays[0]).offersNoPreference}
-        closed={!takesAnswers(study)}
-      />
-    </LiveContext>
+    <RecordContext value={record}>
+      <Frame study={record.study} actions={actions} />
+    </RecordContext>
   );
 }
 

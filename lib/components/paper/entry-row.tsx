@@ -30,11 +30,14 @@ interface Props {
   actions: RowActions;
 }
 
+/** One object, so that a tap with nothing typed does not redraw the row before its write. */
+const NOTHING_KEYED: KeyEffect = {};
+
 export const choiceId = (tray: number, place: number) => `tray-${tray}-choice-${place}`;
 
 function Row({ row, unnamed, startsRun, closed, narrow, actions }: Props) {
   const { t } = useTranslation();
-  const [{ typed = "", unknown }, setKeyed] = useState<KeyEffect>({});
+  const [{ typed = "", unknown }, setKeyed] = useState(NOTHING_KEYED);
   const { tray, view, mark, label, comment, besides } = row;
   const title = t("panel.tray", { n: tray });
   const locked = closed || besides === "tablet";
@@ -84,10 +87,10 @@ function Row({ row, unnamed, startsRun, closed, narrow, actions }: Props) {
         disabled={locked}
         keyboard={{ idOf: (place) => choiceId(tray, place), onKey }}
         onMark={(chosen) => {
-          setKeyed({});
+          setKeyed(NOTHING_KEYED);
           actions.mark(tray, chosen);
         }}
-        onBlur={() => typed !== "" && setKeyed({})}
+        onBlur={() => typed !== "" && setKeyed(NOTHING_KEYED)}
         style={layout.fill}
       />
       <View style={styles.actions}>

@@ -5,7 +5,7 @@ import { focusOn } from "@/lib/device/focus";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
 import { takesBallots, unnamedLabel } from "@/lib/methods/ballots";
-import { paperRows } from "@/lib/methods/paper-rows";
+import { paperRow } from "@/lib/methods/paper-rows";
 import type { StudyRecord } from "@/lib/methods/table";
 import { clearBallot, enterBallot } from "@/lib/state/paper-thunks";
 import { ownTrays } from "@/lib/study/trays";
@@ -18,7 +18,7 @@ import { choiceId, type RowActions } from "./entry-row";
 type Dialog = { kind: "edit" | "clear"; tray: number } | null;
 
 function hasTypedText(record: StudyRecord, tray: number): boolean {
-  const { mark, label, comment } = paperRows(record)(tray);
+  const { mark, label, comment } = paperRow(record, tray);
   const isNamed = label !== "" && label !== phrase(unnamedLabel(record.study, tray));
   return mark !== null && (isNamed || comment !== "");
 }
@@ -40,13 +40,12 @@ function useRowActions(record: StudyRecord, open: (dialog: Dialog) => void): Row
         else void dispatch(clearBallot(id, tray));
       },
       move(tray, step) {
-        const rowOf = paperRows(latest.current);
         const ahead = ownTrays(latest.current.study).filter(
           ({ number }) => (number - tray) * step > 0,
         );
         // Row by row: past many of the tablet's trays, the next free row may not be drawn yet.
         for (const { number } of step > 0 ? ahead : ahead.reverse()) {
-          const { mark, besides } = rowOf(number);
+          const { mark, besides } = paperRow(latest.current, number);
           focusOn(choiceId(number, mark ?? 0));
           if (besides !== "tablet") return;
         }
