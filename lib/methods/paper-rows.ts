@@ -42,3 +42,8 @@ export function paperRow(record: Answered, tray: number): PaperRow {
     besides: besidesBallot(responses, tray),
   };
 }
+
+/** A ballot without a name is stored under the `unnamed` label, which nobody typed. */
+export function typedName({ label }: PaperRow, unnamed: string): string {
+  return label === unnamed ? "" : label;
+}

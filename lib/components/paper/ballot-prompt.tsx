@@ -4,7 +4,7 @@ import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
 import { personMark, unnamedLabel } from "@/lib/methods/ballots";
 import { isNameTaken } from "@/lib/methods/paper-entry";
-import { paperRow } from "@/lib/methods/paper-rows";
+import { paperRow, typedName } from "@/lib/methods/paper-rows";
 import type { StudyRecord } from "@/lib/methods/table";
 import { enterBallot } from "@/lib/state/paper-thunks";
 import { LABEL_LENGTH, REMARK_LENGTH } from "@/lib/study/limits";
@@ -28,7 +28,7 @@ export function BallotPrompt({ record, tray, onClose }: Props) {
   const { study } = record;
   const row = paperRow(record, tray);
   const person = phrase(personMark(study, tray));
-  const storedName = row.label === phrase(unnamedLabel(study, tray)) ? "" : row.label;
+  const storedName = typedName(row, phrase(unnamedLabel(study, tray)));
   const [mark, setMark] = useState(row.mark);
   const [name, setName] = useState(storedName);
   const [comment, setComment] = useState(row.comment);

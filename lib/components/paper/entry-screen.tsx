@@ -5,7 +5,7 @@ import { focusOn } from "@/lib/device/focus";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
 import { takesBallots, unnamedLabel } from "@/lib/methods/ballots";
-import { paperRow } from "@/lib/methods/paper-rows";
+import { paperRow, typedName } from "@/lib/methods/paper-rows";
 import type { StudyRecord } from "@/lib/methods/table";
 import { clearBallot, enterBallot } from "@/lib/state/paper-thunks";
 import { ownTrays } from "@/lib/study/trays";
@@ -18,9 +18,9 @@ import { choiceId, type RowActions } from "./entry-row";
 type Dialog = { kind: "edit" | "clear"; tray: number } | null;
 
 function hasTypedText(record: StudyRecord, tray: number): boolean {
-  const { mark, label, comment } = paperRow(record, tray);
-  const isNamed = label !== "" && label !== phrase(unnamedLabel(record.study, tray));
-  return mark !== null && (isNamed || comment !== "");
+  const row = paperRow(record, tray);
+  const name = typedName(row, phrase(unnamedLabel(record.study, tray)));
+  return row.mark !== null && (name !== "" || row.comment !== "");
 }
 
 /** The same functions for every record, so that a tap redraws its own row alone. */
