@@ -14,6 +14,7 @@ import { Page } from "../basics/page";
 import { Prompt } from "../basics/prompt";
 import { ActionRow, FactRow } from "../basics/rows";
 import { EntryPrompt } from "../form/entry-prompt";
+import { namedOptions } from "../form/named-options";
 import { BackupSection } from "./backup-section";
 import { ChoiceRow } from "./choice-row";
 
@@ -51,10 +52,7 @@ export function SettingsScreen() {
         <Divided>
           <ChoiceRow
             label={t("settings.theme")}
-            options={(["system", "light", "dark"] as const).map((value) => ({
-              value,
-              label: t(`option.${value}`),
-            }))}
+            options={namedOptions("system", "light", "dark")}
             value={theme}
             onChange={(value) => dispatch(changeSettings({ theme: value }))}
           />

@@ -10,6 +10,7 @@ import { Button } from "../basics/button";
 import { layout, Surface } from "../basics/layout";
 import { NumberField, TextField } from "../form/entry";
 import { ProblemsContext, ReadOnlyContext } from "../form/form-context";
+import { namedOptions } from "../form/named-options";
 import { OptionField } from "../form/option-field";
 import { componentsOf } from "../methods/table";
 import { MethodCard } from "./method-card";
@@ -114,10 +115,7 @@ export function StudyFields({ study, locked, onChange }: Props) {
             <OptionField
               label={t("field.order")}
               hint="setup-order"
-              options={(["balanced", "random"] as const).map((value) => ({
-                value,
-                label: t(`option.${value}`),
-              }))}
+              options={namedOptions("balanced", "random")}
               value={study.orderMode}
               onChange={(orderMode) => change({ orderMode })}
             />

@@ -7,6 +7,7 @@ import { sampleLetter } from "@/lib/study/samples";
 import { trimmed } from "@/lib/study/typed-text";
 import { TextField } from "../../form/entry";
 import { ReadOnlyContext } from "../../form/form-context";
+import { namedOptions } from "../../form/named-options";
 import { OptionField } from "../../form/option-field";
 import type { FormProps } from "../parts";
 import { splitOf } from "./planner";
@@ -99,10 +100,7 @@ export function PurposeFields({ study: { config }, onChange }: Props) {
       <OptionField
         label={t("field.purpose")}
         hint="setup-purpose"
-        options={(["difference", "similarity"] as const).map((value) => ({
-          value,
-          label: t(`option.${value}`),
-        }))}
+        options={namedOptions("difference", "similarity")}
         value={config.purpose}
         onChange={(purpose) => onChange({ purpose })}
       />
@@ -144,10 +142,7 @@ export function CommonFields({ task, study, onChange }: Props & { task: Task }) 
           label={t("field.codes")}
           hint="setup-codes"
           help={inRounds ? t("planner.codesInRounds") : undefined}
-          options={(["shared", "perCup"] as const).map((value) => ({
-            value,
-            label: t(`option.${value}`),
-          }))}
+          options={namedOptions("shared", "perCup")}
           value={codingOf(study)}
           onChange={(codes) => onChange({ codes })}
         />

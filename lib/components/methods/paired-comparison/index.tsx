@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { PairedComparisonView } from "@/lib/methods/paired-comparison";
 import { PAIR_SCALES, type PairedComparisonConfig } from "@/lib/methods/paired-comparison/config";
 import { AppText } from "../../basics/app-text";
+import { namedOptions } from "../../form/named-options";
 import { OptionField } from "../../form/option-field";
 import type { FormProps, MethodComponents, SheetProps } from "../parts";
 import { bipolarSteps } from "../shared/bipolar-steps";
@@ -21,10 +22,7 @@ function PairedComparisonFields({ study, onChange }: FormProps<PairedComparisonC
         label={t("field.variant")}
         hint="setup-variant"
         help={t("setup.pairCount", { n: pairs })}
-        options={(["no_order", "order_effect"] as const).map((value) => ({
-          value,
-          label: t(`option.${value}`),
-        }))}
+        options={namedOptions("no_order", "order_effect")}
         value={config.variant}
         onChange={(variant) => onChange({ variant })}
       />
