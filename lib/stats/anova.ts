@@ -1,5 +1,6 @@
-import { factorial, sum, sumOfSquares, zeros, type Matrix } from "./arrays";
+import { factorial, range, sum, sumOfSquares, zeros, type Matrix } from "./arrays";
 import { fUpper } from "./distributions";
+import { dividedAnovaP } from "./divided-panels";
 
 export interface Variation {
   ss: number;
@@ -55,6 +56,8 @@ export interface PanelAnova {
   unanimous: boolean;
   /** What the samples are judged by: the two-way p, or the chance of a unanimous panel. */
   p: number;
+  /** Where people split into camps, the p that allows for it. */
+  pDivided: number | null;
 }
 
 /** One-way and two-way ANOVA of scores[panelist][sample], or of the k columns from `first` on. */
@@ -62,7 +65,9 @@ export function panelAnova(scores: Matrix, first = 0, k = scores[0].length): Pan
   const n = scores.length;
   // Shifting by one score guards against cancellation, and keeps whole numbers whole.
   const origin = scores[0][first];
-  const { sampleSums, sampleSquares, panelistSquares } = tallies(scores, first, k, origin);
+  const { sampleSums, products } = tallies(scores, first, k, origin);
+  const sampleSquares = products.map((row, sample) => row[sample]);
+  const panelistSquares = sum(products.map(sum));
 
   const cells = n * k;
   const squares = sum(sampleSquares);
@@ -87,23 +92,41 @@ export function panelAnova(scores: Matrix, first = 0, k = scores[0].length): Pan
     twoWay: { sample, panelist: testEffect(ss(byPanelist), n - 1, residual), error: residual },
     unanimous,
     p: unanimous ? orderingsOf(means) ** (1 - n) : (sample.p ?? 1),
+    pDivided: unanimous
+      ? null
+      : dividedAnovaP(sample.f ?? 0, residualProducts(products, sampleSums, n), n),
   };
 }
 
+/** Each sample's sum over people, and the sums of the products of each two samples' scores. */
 function tallies(scores: Matrix, first: number, k: number, origin: number) {
   const sampleSums = zeros(k);
-  const sampleSquares = zeros(k);
-  let panelistSquares = 0;
+  const products = range(k).map(() => zeros(k));
+  const own = zeros(k);
   for (let panelist = 0; panelist < scores.length; panelist++) {
     const row = scores[panelist];
-    let rowSum = 0;
     for (let sample = 0; sample < k; sample++) {
-      const value = row[first + sample] - origin;
-      rowSum += value;
+      const value = (own[sample] = row[first + sample] - origin);
+      const withSample = products[sample];
       sampleSums[sample] += value;
-      sampleSquares[sample] += value * value;
+      for (let other = 0; other <= sample; other++) withSample[other] += value * own[other];
     }
-    panelistSquares += rowSum * rowSum;
   }
-  return { sampleSums, sampleSquares, panelistSquares };
+  for (let sample = 0; sample < k; sample++) {
+    for (let other = 0; other < sample; other++) products[other][sample] = products[sample][other];
+  }
+  return { sampleSums, products };
+}
+
+/** The same products once each sample's and each person's mean is taken out. */
+function residualProducts(products: Matrix, sampleSums: readonly number[], n: number): Matrix {
+  const k = sampleSums.length;
+  const centred = products.map((row, sample) =>
+    row.map((product, other) => product - (sampleSums[sample] * sampleSums[other]) / n),
+  );
+  const means = centred.map((row) => sum(row) / k);
+  const grandMean = sum(means) / k;
+  return centred.map((row, sample) =>
+    row.map((product, other) => product - means[sample] - means[other] + grandMean),
+  );
 }

@@ -1,5 +1,5 @@
 import { sum, zeros } from "./arrays";
-import { binomialLower, firstCount, type Interval } from "./binomial";
+import { binomialChances, binomialLower, firstCount, type Interval } from "./binomial";
 import { solveIncreasing } from "./solve";
 
 // The total correct where people taste more than once. Each person either tells the samples apart,
@@ -21,14 +21,6 @@ export function panelOf(chance: number, trialsByPerson: readonly number[]): Pane
 
 export function totalTrials({ groups }: Panel): number {
   return sum(groups.map(({ people, trials }) => people * trials));
-}
-
-/** P(X = k) for every k, worked from the likelier end so that the first term cannot underflow. */
-function binomialChances(n: number, p: number): number[] {
-  if (p > 0.5) return binomialChances(n, 1 - p).reverse();
-  const chances = [(1 - p) ** n];
-  for (let k = 0; k < n; k++) chances.push((chances[k] * p * (n - k)) / ((1 - p) * (k + 1)));
-  return chances;
 }
 
 /** For every m, the chance that exactly m trials are guessed. */

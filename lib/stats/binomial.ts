@@ -3,6 +3,14 @@ import { betaLower } from "./special-functions";
 
 export type Interval = [low: number, high: number];
 
+/** P(X = k) for every k, worked from the likelier end so that the first term cannot underflow. */
+export function binomialChances(n: number, p: number): number[] {
+  if (p > 0.5) return binomialChances(n, 1 - p).reverse();
+  const chances = [(1 - p) ** n];
+  for (let k = 0; k < n; k++) chances.push((chances[k] * p * (n - k)) / ((1 - p) * (k + 1)));
+  return chances;
+}
+
 /** P(X ≥ x). */
 export function binomialUpper(x: number, n: number, p: number): number {
   if (x <= 0) return 1;

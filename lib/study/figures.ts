@@ -28,7 +28,6 @@ export function percentBeside(share: number, threshold: number, digits = 0): str
 /** Three decimals, and more where three would round a p-value down onto a significance level. */
 export function pFigure(p: number): string {
   if (p < 0.001) return "< 0.001";
-  if (p > 1 - 1e-12) return "1";
   let digits = 3;
   const misleads = (alpha: number) => p > alpha && Number(decimal(p, digits)) <= alpha;
   while (digits < 10 && ALPHAS.some(misleads)) digits++;
@@ -36,6 +35,7 @@ export function pFigure(p: number): string {
 }
 
 export function pStatement(p: number): string {
+  if (p > 1 - 1e-12) return "p = 1";
   return p < 0.001 ? `p ${pFigure(p)}` : `p = ${pFigure(p)}`;
 }
 

@@ -2,6 +2,7 @@ import { analyseFactors } from "@/lib/methods/conjoint/report";
 import { analyseComparisons } from "@/lib/methods/paired-comparison/analysis";
 import { analyseRanks } from "@/lib/methods/ranking/report";
 import { judgeScales } from "@/lib/methods/shared/ratings";
+import { findingOf } from "@/lib/methods/shared/verdicts";
 import { range } from "@/lib/stats/arrays";
 import { factorsWith } from "../support/studies";
 import { eachCase, expectClose, LOOSE } from "./cases";
@@ -11,6 +12,9 @@ const byCode = (marks) => Object.fromEntries(marks.map((mark, sample) => [codeOf
 const fOf = ({ unanimous, twoWay }) => (unanimous ? null : twoWay.sample.f);
 // R leaves rounding dust, such as 3e-17, where the true value is 0.
 const dusted = (values) => values.map((value) => (Math.abs(value) < 1e-12 ? 0 : value));
+
+const expectFound = (findings, ps) =>
+  expect(findings.map(({ found }) => found)).toEqual(ps.map((p) => p <= 0.05));
 
 /** A counted response for each sheet, labelled with its person. */
 function sheets(people, samples, answersOf, pairs = []) {
@@ -30,6 +34,7 @@ const CHECKS = {
     expectClose(result, { chiSquare, p, lsd: lsdAt5 });
     expectClose(result.firmGap, firmGapAt5, LOOSE);
     expect(result.pExact !== null).toBe(exact);
+    expect(result.finding.found).toBe(p <= 0.05);
   },
 
   ratings({ scales, people, f, p, pHolm }) {
@@ -44,6 +49,7 @@ const CHECKS = {
       results.map(({ analysis, pHolm }) => [fOf(analysis), analysis.p, pHolm]),
       scales.map((_, scale) => [f[scale], p[scale], pHolm[scale]]),
     );
+    expectFound(results, pHolm);
   },
 
   pairedComparison({ variant, pairsFirstSecond, scores, people, scaleValues, f, p }) {
@@ -54,6 +60,7 @@ const CHECKS = {
       sheets(people, scaleValues.length, answersOf, pairsFirstSecond),
     );
     expectClose([textbook.preferences, fOf(own), own.p], [dusted(scaleValues), f, p]);
+    expectFound([findingOf(own.p, own.pDivided, 0.05)], [p]);
   },
 
   conjoint({ profiles, ratings, people, p, pHolm }) {
@@ -68,6 +75,7 @@ const CHECKS = {
       tests.map(({ analysis, pHolm }) => [analysis.p, pHolm]),
       levelCounts.map((_, factor) => [p[factor], pHolm[factor]]),
     );
+    expectFound(tests, pHolm);
   },
 };
 

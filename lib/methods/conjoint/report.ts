@@ -1,7 +1,7 @@
 import { descendingOrder } from "@/lib/stats/arrays";
 import { conjointAnalysis } from "@/lib/stats/part-worths";
 import { percent, signed } from "@/lib/study/figures";
-import { say, type Message } from "@/lib/study/message";
+import { say } from "@/lib/study/message";
 import type { Served } from "@/lib/study/method";
 import type { Report, Table } from "@/lib/study/report";
 import type { StudyWith } from "@/lib/study/shapes";
@@ -10,6 +10,7 @@ import {
   judgeTogether,
   VERDICT_COLUMNS,
   verdictCells,
+  whyAnyOverturned,
   zeroErrorCautions,
   type JointTest,
 } from "../shared/many-tests";
@@ -51,9 +52,8 @@ function panelJudgement(
 ): Judgement {
   const named = descendingOrder(importance).filter((factor) => tests[factor].found);
   const values = { names: namesOf(config, named), alpha: percent(alpha) };
-  const why: Message[] = tests.some(({ analysis, found }) => analysis.p <= alpha && !found)
-    ? [say("conjoint.why")]
-    : [];
+  const passesAlone = tests.some(({ analysis, pHolm }) => analysis.p <= alpha && pHolm > alpha);
+  const why = [...(passesAlone ? [say("conjoint.why")] : []), ...whyAnyOverturned(tests)];
   const leaderNamed = nearTop(importance).every((factor) => tests[factor].found);
   return {
     verdict: significanceVerdict(named.length > 0),

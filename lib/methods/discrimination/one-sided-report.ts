@@ -1,10 +1,13 @@
+import { dividedChoiceP } from "@/lib/stats/divided-panels";
 import { decimal, percent, percentBeside, pFigure } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { Figure, Report } from "@/lib/study/report";
+import { findingOf } from "../shared/verdicts";
 import { analyseCorrect, personalP, type CorrectAnalysis, type Estimate } from "./analysis";
 import type { DiscriminationStudy } from "./config";
 import {
   differenceWords,
+  dividedWords,
   lowCountCautions,
   onePersonSimilarityWords,
   similarityWords,
@@ -49,6 +52,14 @@ function estimateFigures(analysis: CorrectAnalysis, { panel }: Tally, nullPd: nu
   ];
 }
 
+/** People can steadily disagree on which is the stronger, though not on which is the odd one or the match. */
+function dividedP(task: Task, { panel, people }: Tally): number | null {
+  if (task.name !== "stronger" || panel !== "repeats") return null;
+  return dividedChoiceP(
+    people.map((own) => ({ right: countCorrect(own), wrong: own.length - countCorrect(own) })),
+  );
+}
+
 /** For the tests that have a right answer: triangle, duo-trio and one-sided paired difference. */
 export function oneSidedReport(task: Task, study: DiscriminationStudy, tally: Tally): Report {
   const { alpha } = study;
@@ -63,10 +74,13 @@ export function oneSidedReport(task: Task, study: DiscriminationStudy, tally: Ta
   const trials = alone ? outcomes.map(() => 1) : people.map((own) => own.length);
   const analysis = analyseCorrect(task, config, alpha, correct, trials);
   const aim = task.tail(config) === "lower" ? "similarity" : "difference";
+  const { overturnedBy } = findingOf(analysis.p, dividedP(task, tally), alpha);
   const words =
     aim === "similarity"
       ? similarityWords(study, analysis)
-      : differenceWords(task, study, analysis, { alone, wrong: amount(unit, n - correct) });
+      : overturnedBy !== null
+        ? dividedWords(study, overturnedBy)
+        : differenceWords(task, study, analysis, { alone, wrong: amount(unit, n - correct) });
   const { verdict, headline, size } =
     alone && task.tail(study.config) === "lower" ? onePersonSimilarityWords(words) : words;
   const marker = criticalMarker(analysis, alpha, aim, unit);

@@ -1,4 +1,4 @@
-import { percent, percentBeside } from "@/lib/study/figures";
+import { percent, percentBeside, pStatement } from "@/lib/study/figures";
 import { say, type Message } from "@/lib/study/message";
 import type { Report } from "@/lib/study/report";
 import { significanceVerdict } from "../shared/verdicts";
@@ -70,6 +70,16 @@ export function differenceWords(
       ...(alone ? [say("discrimination.onePerson")] : []),
       ...(alone || wentOtherWay ? [] : sizeForPanel(analysis)),
     ],
+  };
+}
+
+/** For a paired test whose total is significant only because people's steady choices were counted again and again. */
+export function dividedWords(study: DiscriminationStudy, p: number): Words {
+  const values = { ...names(study), p: pStatement(p) };
+  return {
+    verdict: significanceVerdict(false),
+    headline: say("claim.panel.stronger.notShown", values),
+    size: [say("divided.choices", values), say("result.notProofOfSameness")],
   };
 }
 

@@ -109,7 +109,7 @@ describe("people who taste more than once", () => {
         "最大正答数（有意水準5%）：16回",
         "1人あたりの回数：4回",
         "P1 | 4 | 4 | 0.012\r",
-        "P12 | 4 | 0 | 1\r",
+        "P12 | 4 | 0 | 1.000\r",
       ],
       /48人|19人/,
     ],
@@ -134,6 +134,16 @@ describe("people who taste more than once", () => {
         "P6 | 5 | 1 | 4 | 減塩品\r",
       ],
       /40人|27人/,
+    ],
+    [
+      "eight who always choose the expected sample, and four who never do",
+      reading(
+        votedInRounds("paired_difference", [4, 4, 4, 4, 4, 4, 4, 4, 0, 0, 0, 0], 4, {
+          config: expecting(0),
+        }),
+      ),
+      ["判定：有意でない", "正答は32回でした（p = 0.015", "有意ではありません（p = 0.194）"],
+      /強いといえます/,
     ],
     [
       "people who choose each sample as often",

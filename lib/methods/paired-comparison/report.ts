@@ -4,6 +4,7 @@ import type { Served } from "@/lib/study/method";
 import type { Figure, Report } from "@/lib/study/report";
 import type { StudyWith } from "@/lib/study/shapes";
 import { anovaTable, exceedsError, sampleEffectReport } from "../shared/anova-report";
+import { findingOf } from "../shared/verdicts";
 import { analyseComparisons } from "./analysis";
 import type { PairedComparisonAnswers, PairedComparisonConfig } from "./config";
 
@@ -16,10 +17,10 @@ export function report(
   const { config, samples, alpha } = study;
   const { textbook, people } = analyseComparisons(study, counted);
   const { preferences, effects, error, total } = textbook;
-  const significant = people.p <= alpha;
-  const divided = !significant && exceedsError(effects.mainByPanelist, alpha);
+  const { found } = findingOf(people.p, people.pDivided, alpha);
+  const divided = people.p > alpha && exceedsError(effects.mainByPanelist, alpha);
   // Beside a zero error term the table has no F that could disagree with the verdict.
-  const disagrees = error.ss > 0 && exceedsError(effects.main, alpha) !== significant;
+  const disagrees = error.ss > 0 && exceedsError(effects.main, alpha) !== found;
   const { hsd, ...judged } = sampleEffectReport(study, {
     criterion: config.criterion,
     analysis: people,

@@ -1,3 +1,4 @@
+import { panelAnova } from "@/lib/stats/anova";
 import { friedmanTest } from "@/lib/stats/friedman";
 import { decimal, percent, pStatement } from "@/lib/study/figures";
 import { say } from "@/lib/study/message";
@@ -6,10 +7,12 @@ import type { Figure, Report, Table } from "@/lib/study/report";
 import type { Sample, StudyWith } from "@/lib/study/shapes";
 import { personMeans } from "../shared/person-means";
 import {
+  findingOf,
   gapsBeyond,
   pairsTable,
   samplesConclusion,
   sortedBars,
+  whyOverturned,
   type Gap,
 } from "../shared/verdicts";
 import { ranksOf, type RankingAnswers, type RankingConfig } from "./config";
@@ -18,7 +21,9 @@ export function analyseRanks(counted: readonly Served<RankingAnswers>[], alpha: 
   const ranks = personMeans(counted, ranksOf);
   const averaged = ranks.length < counted.length;
   const test = friedmanTest(ranks, averaged, alpha);
-  return { ...test, p: test.pExact ?? test.pChiSquare, people: ranks.length, averaged };
+  const p = test.pExact ?? test.pChiSquare;
+  const finding = findingOf(p, panelAnova(ranks).pDivided, alpha);
+  return { ...test, p, finding, people: ranks.length, averaged };
 }
 
 /** The pairs beyond the LSD, each marked firm or not. */
@@ -39,11 +44,11 @@ export function report(
   { alpha, samples, config }: StudyWith<RankingConfig>,
   counted: Served<RankingAnswers>[],
 ): Report {
-  const { rankSums, chiSquare, df, p, pExact, pChiSquare, lsd, firmGap, people, averaged } =
-    analyseRanks(counted, alpha);
+  const { finding, people, averaged, ...test } = analyseRanks(counted, alpha);
+  const { rankSums, chiSquare, df, p, pExact, pChiSquare, lsd, firmGap } = test;
   const k = samples.length;
   const digits = averaged ? 2 : 0;
-  const significant = p <= alpha;
+  const significant = finding.found;
   // Rank 1 is the most. Counted from the other end, the most has the highest sum and the longest bar.
   const points = rankSums.map((total) => people * (k + 1) - total);
   const gaps = significant ? gapsBeyond(points, lsd) : [];
@@ -55,7 +60,8 @@ export function report(
     significant,
     evidence: [
       say("ranking.evidence", { statistic, p: pStatement(p), alpha: percent(alpha) }),
-      ...(pChiSquare <= alpha !== significant ? [say("ranking.whyExact")] : []),
+      ...(pChiSquare <= alpha !== p <= alpha ? [say("ranking.whyExact")] : []),
+      ...whyOverturned(finding),
     ],
     values: points,
     threshold: firmGap,

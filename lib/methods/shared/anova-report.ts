@@ -4,7 +4,7 @@ import { decimal, percent, pFigure, pStatement } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { Figure, Report, Table } from "@/lib/study/report";
 import type { CommonStudy } from "@/lib/study/shapes";
-import { gapsBeyond, pairsTable, samplesConclusion } from "./verdicts";
+import { findingOf, gapsBeyond, pairsTable, samplesConclusion, whyOverturned } from "./verdicts";
 
 const NO_FIGURE = "—";
 
@@ -70,7 +70,8 @@ export function sampleEffectReport(
   { criterion, analysis, section, remarks = [] }: SampleEffect,
 ): Pick<Report, "verdict" | "conclusion" | "figures" | "tables"> & { hsd: number | null } {
   const { means, twoWay, unanimous } = analysis;
-  const significant = analysis.p <= alpha;
+  const finding = findingOf(analysis.p, analysis.pDivided, alpha);
+  const significant = finding.found;
   const hsd = unanimous ? null : honestDifferences([analysis], alpha)[0];
   const stated = { p: pStatement(analysis.p), alpha: percent(alpha) };
   const figures: Figure[] = [{ label: say(`${section}.p`), value: stated.p, hint: "result-p" }];
@@ -88,7 +89,7 @@ export function sampleEffectReport(
     ...samplesConclusion(samples, {
       criterion,
       significant,
-      evidence: [evidence, ...remarks],
+      evidence: [evidence, ...whyOverturned(finding), ...remarks],
       values: means,
       threshold: hsd,
     }),

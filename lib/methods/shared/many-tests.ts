@@ -2,29 +2,39 @@ import type { PanelAnova } from "@/lib/stats/anova";
 import { holmAdjusted } from "@/lib/stats/holm";
 import { pFigure } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
-import { significanceVerdict } from "./verdicts";
+import { findingOf, significanceVerdict, type Finding } from "./verdicts";
 
 // SD, QDA and conjoint test many scales or factors at once, and give one verdict.
 
-export interface JointTest {
+export interface JointTest extends Finding {
   analysis: PanelAnova;
   pHolm: number;
-  found: boolean;
 }
 
 export function judgeTogether(analyses: readonly PanelAnova[], alpha: number): JointTest[] {
+  const divided = holmAdjusted(analyses.map(({ p, pDivided }) => Math.max(p, pDivided ?? 0)));
   return holmAdjusted(analyses.map(({ p }) => p)).map((pHolm, index) => ({
+    ...findingOf(pHolm, divided[index], alpha),
     analysis: analyses[index],
     pHolm,
-    found: pHolm <= alpha,
   }));
 }
 
 /** The last two columns of a table with a row for each test. */
 export const VERDICT_COLUMNS = [say("manyTests.holm"), say("manyTests.verdict")];
 
-export function verdictCells({ pHolm, found }: JointTest): Wording[] {
-  return [pFigure(pHolm), significanceVerdict(found).label];
+export function verdictCells({ pHolm, found, overturnedBy }: JointTest): Wording[] {
+  return [
+    pFigure(pHolm),
+    overturnedBy === null
+      ? significanceVerdict(found).label
+      : say("divided.cell", { p: pFigure(overturnedBy) }),
+  ];
+}
+
+export function whyAnyOverturned(tests: readonly JointTest[]): Message[] {
+  const n = tests.filter(({ overturnedBy }) => overturnedBy !== null).length;
+  return n > 0 ? [say("divided.someOverturned", { n })] : [];
 }
 
 /** Explains the rows that have a p and no F, if there are any. */

@@ -1,4 +1,4 @@
-import type { Effect, PanelAnova } from "@/lib/stats/anova";
+import type { PanelAnova } from "@/lib/stats/anova";
 import { decimal, percent } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
 import { say, type Message, type Wording } from "@/lib/study/message";
@@ -6,7 +6,7 @@ import type { LineChart, Report, Table } from "@/lib/study/report";
 import { letteredLabel, sampleLetter } from "@/lib/study/samples";
 import type { CommonStudy } from "@/lib/study/shapes";
 import { exceedsError } from "./anova-report";
-import { VERDICT_COLUMNS, verdictCells, zeroErrorCautions } from "./many-tests";
+import { VERDICT_COLUMNS, verdictCells, whyAnyOverturned, zeroErrorCautions } from "./many-tests";
 import type { ScaleResult } from "./ratings";
 import { nearTop, quotedNames, significanceVerdict } from "./verdicts";
 
@@ -51,10 +51,12 @@ function conclusionOf(
     alpha: percent(study.alpha),
     names: quotedNames(named.map(({ scale }) => scale.name)),
   };
-  const textbookFinds = (effect: Effect) => exceedsError(effect, study.alpha);
-  const why = results.some(({ analysis, found }) => textbookFinds(analysis[model].sample) !== found)
-    ? [say(`${section}.why`)]
-    : [];
+  const disagrees = ({ analysis, pHolm }: ScaleResult) =>
+    exceedsError(analysis[model].sample, study.alpha) !== pHolm <= study.alpha;
+  const why = [
+    ...(results.some(disagrees) ? [say(`${section}.why`)] : []),
+    ...whyAnyOverturned(results),
+  ];
   if (named.length === 0)
     return [say("profile.notShown", values), ...why, say("result.notProofOfSameness")];
   const scales =

@@ -214,6 +214,52 @@ describe("conjoint", () => {
     ));
 });
 
+describe("two opposed camps", () => {
+  const rows = (one, other, marks = [2, 4, 6, 8]) =>
+    [...times(one, marks), ...times(other, marks.toReversed())].map((own, person) =>
+      own.map((mark, sample) => mark + Number(sample === person % 4)),
+    );
+  const OVERTURNED = "評価が分かれており、それを補正すると有意ではありません";
+
+  test("nine against three do not make a scoring test significant, and its F stays", () => {
+    const record = ratedRecord(readyStudy("scoring"), rows(9, 3));
+    expectReading(record, "有意でない", "F(3, 33) = 3.73、p = 0.021", `${OVERTURNED}（p = 0.076）`);
+    expect(reading(record)).not.toContain("差のある組み合わせ");
+  });
+
+  test("eleven against one still do", () =>
+    expectReading(ratedRecord(readyStudy("scoring"), rows(11, 1)), "有意"));
+
+  test("nine against three do not make a ranking significant", () => {
+    const ranks = [...times(9, [1, 2, 3, 4, 5]), ...times(3, [5, 4, 3, 2, 1])];
+    const record = rankedRecord(readyStudy("ranking", { samples: 5 }), ranks);
+    expectReading(record, "有意でない", "χ²(4) = 12.00、p = 0.017", `${OVERTURNED}（p = 0.082）`);
+  });
+
+  test("nor a paired comparison", () => {
+    const values = [...times(9, [0, 1, 2, 3]), ...times(3, [3, 2, 1, 0])];
+    const record = comparedRecord(readyStudy("paired_comparison"), values);
+    expectReading(record, "有意でない", `${OVERTURNED}（p = 0.082）`);
+  });
+
+  test("QDA names the attribute that people agree on, and not the one that splits them", () => {
+    const [split, agreed] = [rows(9, 2), rows(11, 0)];
+    const marks = split.map((own, person) =>
+      own.map((mark, sample) => [mark, agreed[person][sample], 0, 0, 0]),
+    );
+    const record = ratedRecord(readyStudy("qda"), marks);
+    expectReading(
+      record,
+      "有意",
+      "5項目のうち1項目で",
+      "1項目は有意でなくなります",
+      "塩味（参考）",
+    );
+    expect(reading(record)).toMatch(/塩味 \| .* \| 0\.00\d \| 有意でない（補正後 0\.\d+）/);
+    expect(conclusionOf(record)).not.toMatch(/塩味|項目の数に応じて/);
+  });
+});
+
 test.each(["scoring", "paired_comparison", "sd", "qda", "conjoint"])(
   "%s learns nothing from a person's sheet given again",
   (method) => {

@@ -1,6 +1,6 @@
 import { NEGLIGIBLE } from "@/lib/stats/anova";
 import { descendingOrder, indexPairs, range } from "@/lib/stats/arrays";
-import { decimal } from "@/lib/study/figures";
+import { decimal, pStatement } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { BarChart, Report, Table } from "@/lib/study/report";
 import type { Sample } from "@/lib/study/shapes";
@@ -9,6 +9,22 @@ const MOST_RIVALS_NAMED = 3;
 
 export function significanceVerdict(found: boolean): Report["verdict"] {
   return { found, label: say(found ? "verdict.significant" : "verdict.notSignificant") };
+}
+
+export interface Finding {
+  found: boolean;
+  /** The p that allows for a divided panel, where only it keeps the result from being significant. */
+  overturnedBy: number | null;
+}
+
+/** A result must be significant by its usual p and, if the panel is divided, by that p too. */
+export function findingOf(p: number, pDivided: number | null, alpha: number): Finding {
+  const overturnedBy = p <= alpha && pDivided !== null && pDivided > alpha ? pDivided : null;
+  return { found: p <= alpha && overturnedBy === null, overturnedBy };
+}
+
+export function whyOverturned({ overturnedBy }: Finding): Message[] {
+  return overturnedBy === null ? [] : [say("divided.overturned", { p: pStatement(overturnedBy) })];
 }
 
 export interface Gap {
