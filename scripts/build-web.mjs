@@ -1,4 +1,4 @@
-import { copyFileSync } from "node:fs";
+import { copyFileSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { generateSW } from "workbox-build";
 import { ROOT, run } from "./run.mjs";
@@ -7,6 +7,13 @@ const dist = join(ROOT, "dist");
 
 run("npx", ["tsx", "scripts/web-fonts.ts"]);
 run("npx", ["expo", "export", "--platform", "web", "--output-dir", "dist"]);
+
+// The minifier escapes all but a few characters. One of those makes a browser hold the whole script
+// in two bytes a character, which doubles the time that it takes to read.
+const scripts = join(dist, "_expo/static/js/web");
+const escaped = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`;
+for (const path of readdirSync(scripts).map((name) => join(scripts, name)))
+  writeFileSync(path, readFileSync(path, "utf8").replace(/[^\0-\x7f]/g, escaped));
 
 // Many static hosts answer an unknown address with this page, which lets a deep link open the app.
 copyFileSync(join(dist, "index.html"), join(dist, "404.html"));

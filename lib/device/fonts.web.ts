@@ -26,12 +26,12 @@ const addWeights = (regular: number, bold: number) => [
  */
 export function loadFonts(): Promise<unknown> {
   addWeights(BIZUDPGothic_400Regular, BIZUDPGothic_700Bold);
-  const common = addWeights(commonRegular, commonBold);
+  const [common] = addWeights(commonRegular, commonBold);
   const needed = [
     ...addWeights(interfaceRegular, interfaceBold),
     addFace("MaterialDesignIcons", icons),
   ];
-  // After a first visit they come from the disk, in time for the names in the list.
-  if (window.isSecureContext && navigator.serviceWorker.controller) needed.push(...common);
+  // After a first visit they come from the disk, in time for the names in the list, none of which is bold.
+  if (window.isSecureContext && navigator.serviceWorker.controller) needed.push(common);
   return Promise.all(needed.map((face) => face.load()));
 }
