@@ -1,4 +1,4 @@
-import { bodiesOf, type SqlConnection } from "./sql-connection";
+import type { SqlConnection } from "./sql-connection";
 import { toVersion2, type RawRecord } from "./upgrades";
 
 // A migration spells out its own SQL, because today's reading and writing will change after it.
@@ -67,6 +67,12 @@ function version2Bodies(study: string, sessions: string[], responses: string[]) 
   } catch {
     return null;
   }
+}
+
+/** The JSON of a study's rows in one table, oldest first. */
+async function bodiesOf(sql: SqlConnection, table: "sessions" | "responses", studyId: string) {
+  const query = `SELECT body FROM ${table} WHERE study_id = ? ORDER BY rowid`;
+  return (await sql.getAllAsync<{ body: string }>(query, [studyId])).map(({ body }) => body);
 }
 
 /** Gives a study's rows new bodies, in the order that `bodiesOf` read them, in one statement. */

@@ -9,7 +9,7 @@ import {
 import { sessionShape } from "@/lib/study/shapes";
 import type { Database } from "./database";
 import type { BackupStatus, Repositories, StudySummary } from "./repositories";
-import { bodiesOf, type SqlConnection } from "./sql-connection";
+import type { SqlConnection } from "./sql-connection";
 import { addRows, noRows, putRows } from "./sql-rows";
 import { parseStored, readStored, UnreadableData } from "./stored-json";
 
@@ -22,27 +22,32 @@ export function parseResponses(method: MethodId, bodies: readonly string[]): Pan
   return bodies.map((body) => parseStored(shape, body, "response"));
 }
 
+/** One statement, since each costs a browser five messages to SQLite's worker. */
+const RECORD_QUERY = `
+  SELECT 'method' AS part, method AS body, 0 AS place FROM studies WHERE id = ?1
+  UNION ALL SELECT 'study', body, 0 FROM studies WHERE id = ?1
+  UNION ALL SELECT 'trays', body, 0 FROM trays WHERE study_id = ?1
+  UNION ALL SELECT 'session', body, rowid FROM sessions WHERE study_id = ?1
+  UNION ALL SELECT 'response', body, rowid FROM responses WHERE study_id = ?1`;
+
 async function getRecord(sql: SqlConnection, id: string): Promise<StudyRecord | null> {
-  const rows = await sql.getAllAsync<{ method: string; body: string; trays: string | null }>(
-    `SELECT method, studies.body, trays.body AS trays
-     FROM studies LEFT JOIN trays ON study_id = id WHERE id = ?`,
-    [id],
-  );
+  const rows = await sql.getAllAsync<{ part: string; body: string; place: number }>(RECORD_QUERY, [
+    id,
+  ]);
   if (rows.length === 0) return null;
-  const { body, trays } = rows[0];
-  const method = methodIdShape.safeParse(rows[0].method).data;
+  rows.sort((a, b) => a.place - b.place);
+  const bodies = (name: string) => rows.filter(({ part }) => part === name).map(({ body }) => body);
+  const method = methodIdShape.safeParse(bodies("method")[0]).data;
   if (!method) throw new UnreadableData("A stored study has an unknown method");
   return {
     study: readStored("study", () =>
       studyShapeOf(method).parse({
-        ...JSON.parse(body),
-        trays: JSON.parse(trays ?? "") as unknown,
+        ...JSON.parse(bodies("study")[0]),
+        trays: JSON.parse(bodies("trays")[0]) as unknown,
       }),
     ),
-    sessions: (await bodiesOf(sql, "sessions", id)).map((text) =>
-      parseStored(sessionShape, text, "session"),
-    ),
-    responses: parseResponses(method, await bodiesOf(sql, "responses", id)),
+    sessions: bodies("session").map((body) => parseStored(sessionShape, body, "session")),
+    responses: parseResponses(method, bodies("response")),
   };
 }
 
