@@ -24,12 +24,14 @@ for (const [name, leg] of Object.entries(TOUR)) {
 test("a whole turn works by keyboard alone", async ({ app, page }) => {
   async function reach(control) {
     await expect(control).toBeVisible();
-    for (
-      let tabs = 0;
-      tabs < 40 && !(await control.evaluate((element) => element === document.activeElement));
-      tabs++
-    )
-      await page.keyboard.press("Tab");
+    // Never round the end of the page, where the browser takes the focus for a moment.
+    const keyTowards = (element) =>
+      element !== document.activeElement &&
+      (element.compareDocumentPosition(document.activeElement) & Node.DOCUMENT_POSITION_FOLLOWING
+        ? "Shift+Tab"
+        : "Tab");
+    for (let tabs = 0, key; tabs < 40 && (key = await control.evaluate(keyTowards)); tabs++)
+      await page.keyboard.press(key);
     await expect(control).toBeFocused();
   }
   const press = async (control, key = "Enter") => (await reach(control), page.keyboard.press(key));
