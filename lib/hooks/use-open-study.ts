@@ -8,11 +8,12 @@ import { useAppDispatch, useAppSelector } from "./use-store";
 export function useOpenStudy(id: string) {
   const dispatch = useAppDispatch();
   const inView = useIsFocused();
-  // A screen that another covers keeps what it had, so that no change pays for redrawing it.
-  const record = useAppSelector(
-    ({ studies: { current } }) => (current?.study.id === id ? current : null),
-    (before, after) => !inView || before === after,
+  // A screen out of view keeps what it had, so that no change pays for redrawing it.
+  const held = useAppSelector(
+    ({ studies }) => studies.current,
+    (before, after) => before === after || (!inView && after !== null),
   );
+  const record = held?.study.id === id ? held : null;
   const [fault, setFault] = useState<OpenFault | null>(null);
   const open = useCallback(() => void dispatch(openStudy(id)).then(setFault), [dispatch, id]);
   useFocusEffect(open);

@@ -1,27 +1,24 @@
-import { useEffect } from "react";
+import { useCallback } from "react";
+import { useStore } from "react-redux";
 import { noteError } from "@/lib/error-log";
 import { selectReport } from "@/lib/state/selectors";
-import { useAppSelector } from "./use-store";
+import type { State } from "@/lib/state/store";
+import { useScreenAhead } from "./use-screen-ahead";
 
-/** After the screen has been drawn, and before anyone has chosen where to go next. */
-const DELAY_MS = 250;
-
-/** Analyses the open study, as it stands now, so that its results have only to be drawn. */
+/** Analyses the open study while its own screen is read, so that its results have only to be shown. */
 export function usePreparedReport() {
-  // Later changes are made on other screens, whose taps must not wait for an analysis.
-  const record = useAppSelector(
-    ({ studies }) => studies.current,
-    () => true,
-  );
-  useEffect(() => {
-    if (!record?.responses.length) return;
-    const timer = setTimeout(() => {
+  const store = useStore<State>();
+  useScreenAhead(
+    useCallback(() => {
+      const record = store.getState().studies.current;
+      if (!record?.responses.length) return null;
       try {
         selectReport(record);
+        return `/study/${record.study.id}/results`;
       } catch (error) {
         noteError("report", error);
+        return null;
       }
-    }, DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [record]);
+    }, [store]),
+  );
 }

@@ -18,4 +18,4 @@ export const enterBallot =
     );
 
 export const clearBallot = (studyId: string, tray: number) =>
-  changeStudy(studyId, (record) => withoutBallot(record, tray), "delete");
+  changeStudy(studyId, (record) => withoutBallot(record, tray), { failure: "delete" });

@@ -49,7 +49,8 @@ export const studiesSlice = createSlice({
     },
     studyRemoved(state, { payload: id }: PayloadAction<string>) {
       state.list = state.list?.filter((summary) => summary.id !== id) ?? null;
-      if (state.current?.study.id === id) state.current = null;
+      // Whichever it is: screens out of view let go of what they hold only when there is none.
+      state.current = null;
     },
   },
   extraReducers: (builder) => builder.addCase(allErased, () => ({ ...initialState, list: [] })),

@@ -58,11 +58,29 @@ export const openStudy =
       }
     });
 
+/** Gives the id of the study in memory, after reading the newest if there is none. Nobody has asked, so it fails quietly. */
+export const holdLikelyStudy =
+  (): Thunk<string | null> =>
+  (dispatch, getState, { studies }) =>
+    inTurn(async () => {
+      const { current, list } = getState().studies;
+      if (current || !list?.length) return current?.study.id ?? null;
+      const record = await studies.load(list[0].id).catch(() => null);
+      if (record) dispatch(studyOpened(record));
+      return record?.study.id ?? null;
+    });
+
+interface ChangeOptions {
+  failure?: Failure;
+  /** Runs before any screen is redrawn, so that what it dispatches shows together with the change. */
+  onStored?: (record: StudyRecord) => void;
+}
+
 /** The one way in which a stored study changes. `change` is made of the steps in lifecycle.ts. */
 export const changeStudy = (
   id: string,
   change: (record: StudyRecord, now: string) => StudyRecord,
-  failure: Failure = "save",
+  { failure = "save", onStored }: ChangeOptions = {},
 ) =>
   attempt(failure, (dispatch, getState, services) =>
     inTurn(async () => {
@@ -74,6 +92,7 @@ export const changeStudy = (
       if (after.study.deletedResponses.length > before.study.deletedResponses.length)
         eraseExports(services);
       dispatch(studyChanged(after));
+      onStored?.(after);
     }),
   );
 
@@ -134,7 +153,7 @@ export const includeResponse = ({ studyId, id }: PanelResponse) =>
   changeStudy(studyId, (record) => withResponseChanged(record, id, { excluded: false }));
 
 export const deleteResponse = ({ studyId, id }: PanelResponse) =>
-  changeStudy(studyId, (record) => withoutResponse(record, id), "delete");
+  changeStudy(studyId, (record) => withoutResponse(record, id), { failure: "delete" });
 
 export const relabelResponse = ({ studyId, id }: PanelResponse, label: string) =>
   changeStudy(studyId, (record) =>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { FONTS, usePalette, type Colour } from "@/lib/theme";
 
@@ -10,7 +11,7 @@ interface Props extends TextProps {
   level?: 1 | 2 | 3;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   size = "body",
   colour = "ink",
   bold,
@@ -33,7 +34,7 @@ export function AppText({
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   regular: { fontFamily: FONTS.regular },

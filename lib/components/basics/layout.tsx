@@ -1,4 +1,4 @@
-import { Children, Fragment, type PropsWithChildren, type ReactNode } from "react";
+import { Children, Fragment, memo, type PropsWithChildren, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "./app-text";
@@ -23,9 +23,9 @@ export function Surface({ flush, style, ...rest }: ViewProps & { flush?: boolean
   );
 }
 
-export function Hairline() {
+export const Hairline = memo(function Hairline() {
   return <View style={[styles.hairline, { backgroundColor: usePalette().hairline }]} />;
-}
+});
 
 /** A surface with a hairline between its children. */
 export function Divided({ children }: PropsWithChildren) {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
@@ -60,7 +60,7 @@ interface FactRowProps {
   beside?: ReactNode;
 }
 
-export function FactRow({ label, value, prominent, beside }: FactRowProps) {
+export const FactRow = memo(function FactRow({ label, value, prominent, beside }: FactRowProps) {
   return (
     <View style={styles.outer}>
       <View style={[styles.fact, beside !== undefined && styles.tight]}>
@@ -74,7 +74,7 @@ export function FactRow({ label, value, prominent, beside }: FactRowProps) {
       {beside}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   outer: { flexDirection: "row", alignItems: "center" },

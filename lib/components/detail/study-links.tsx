@@ -1,6 +1,9 @@
 import { router } from "expo-router";
+import equal from "fast-deep-equal";
+import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useLatest } from "@/lib/hooks/use-latest";
 import { usePreparedReport } from "@/lib/hooks/use-prepared-report";
 import { hasCups, takesBallots } from "@/lib/methods/ballots";
 import type { Study } from "@/lib/methods/table";
@@ -44,18 +47,26 @@ const STAGES = {
 
 const COLUMNS = [["preparing"], ["running", "reporting"]] as const;
 
-export function StudyLinks({ study }: { study: Study }) {
+const LINKS: Link[] = Object.values(STAGES).flat();
+
+interface RowsProps {
+  paths: Link["path"][];
+  isDraft: boolean;
+  onOpen: (path: Link["path"]) => void;
+}
+
+/** Knows nothing of the study, so that rows drawn ahead for one serve the next. */
+const Rows = memo(function Rows({ paths, isDraft, onOpen }: RowsProps) {
   const { t } = useTranslation();
-  usePreparedReport();
-  const row = ({ path, icon, appliesTo }: Link) =>
-    (appliesTo?.(study) ?? true) && (
+  const row = ({ path, icon }: Link) =>
+    paths.includes(path) && (
       <ActionRow
         key={path}
         icon={icon}
         label={t(path === "edit" ? "setup.editTitle" : `${path}.title`)}
         detail={t(`${path}.summary`)}
-        disabled={study.state === "draft" && path !== "edit"}
-        onPress={() => router.navigate(`/study/${study.id}/${path}`)}
+        disabled={isDraft && path !== "edit"}
+        onPress={() => onOpen(path)}
       />
     );
   return (
@@ -71,6 +82,17 @@ export function StudyLinks({ study }: { study: Study }) {
       ))}
     </View>
   );
+}, equal);
+
+export function StudyLinks({ study }: { study: Study }) {
+  usePreparedReport();
+  const latest = useLatest(study);
+  const onOpen = useCallback<RowsProps["onOpen"]>(
+    (path) => router.navigate(`/study/${latest.current.id}/${path}`),
+    [latest],
+  );
+  const paths = LINKS.filter(({ appliesTo }) => appliesTo?.(study) ?? true).map(({ path }) => path);
+  return <Rows paths={paths} isDraft={study.state === "draft"} onOpen={onOpen} />;
 }
 
 const styles = StyleSheet.create({

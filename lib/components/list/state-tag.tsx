@@ -1,4 +1,5 @@
-import { useTranslation } from "react-i18next";
+import { phrase } from "@/lib/i18n";
+import { say } from "@/lib/study/message";
 import type { StudyState } from "@/lib/study/shapes";
 import { Tag, type Tone } from "../basics/callout";
 
@@ -10,6 +11,5 @@ const TONES: Record<StudyState, Tone> = {
 };
 
 export function StateTag({ state }: { state: StudyState }) {
-  const { t } = useTranslation();
-  return <Tag tone={TONES[state]} text={t(`state.${state}`)} />;
+  return <Tag tone={TONES[state]} text={phrase(say(`state.${state}`))} />;
 }

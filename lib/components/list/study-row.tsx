@@ -1,8 +1,9 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { phrase } from "@/lib/i18n";
 import type { StudySummary } from "@/lib/storage/repositories";
 import { localTime } from "@/lib/study/figures";
+import { say } from "@/lib/study/message";
 import { usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { IconAction } from "../basics/button";
@@ -25,9 +26,8 @@ interface Props {
 }
 
 export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
-  const { t } = useTranslation();
   const palette = usePalette();
-  const name = study.name || t("list.untitled");
+  const name = study.name || phrase(say("list.untitled"));
 
   // The menu offers the same actions to keyboards and screen readers.
   const swipeActions = (close: () => void) => (
@@ -44,7 +44,7 @@ export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
         >
           <Icon name={icon} colour={ink} />
           <AppText size="small" colour={ink}>
-            {t(`common.${action}`)}
+            {phrase(say(`common.${action}`))}
           </AppText>
         </Tappable>
       ))}
@@ -64,17 +64,17 @@ export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
             <View style={layout.wrap}>
               <StateTag state={study.state} />
               <AppText size="small" colour="softInk">
-                {`${t(`method.${study.method}.name`)}　${localTime(study.createdAt).slice(0, 10)}`}
+                {`${phrase(say(`method.${study.method}.name`))}　${localTime(study.createdAt).slice(0, 10)}`}
               </AppText>
               <AppText colour="softInk" style={styles.count}>
-                {t("list.progress", { n: study.counted, target: study.planned })}
+                {phrase(say("list.progress", { n: study.counted, target: study.planned }))}
               </AppText>
             </View>
           </Tappable>
           <IconAction
             icon="dots-vertical"
             size={26}
-            label={t("list.menu", { name })}
+            label={phrase(say("list.menu", { name }))}
             onPress={() => onAction("menu", study)}
           />
         </View>

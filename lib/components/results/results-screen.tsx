@@ -1,10 +1,10 @@
-import { router } from "expo-router";
-import { useDeferredValue } from "react";
+import { router, useIsFocused } from "expo-router";
+import { useDeferredValue, useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { phrase } from "@/lib/i18n";
 import { selectReport } from "@/lib/state/selectors";
-import type { Figure, Report } from "@/lib/study/report";
+import type { Figure } from "@/lib/study/report";
 import { isPart } from "@/lib/study/shares";
 import { WIDE_WIDTH } from "@/lib/theme";
 import { IconAction } from "../basics/button";
@@ -40,13 +40,18 @@ function Figures({ figures }: { figures: Figure[] }) {
   );
 }
 
+/** Draws its content once the screen has appeared, so that it does not hold up the conclusion. */
+function Afterwards({ children }: PropsWithChildren) {
+  const [shown, setShown] = useState(false);
+  if (useIsFocused() && !shown) setShown(true);
+  return useDeferredValue(shown ? children : null, null);
+}
+
 export function ResultsScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { study } = record;
   const report = selectReport(record);
-  // The details are drawn after the conclusion and the chart have appeared.
-  const details = useDeferredValue<Report | null>(report, null);
 
   const whole = Math.min(windowWidth, WIDE_WIDTH) - 2 * PAGE_PADDING;
   const twoColumns = windowWidth / fontScale >= TWO_COLUMN_WIDTH && report.charts.length > 0;
@@ -59,7 +64,11 @@ export function ResultsScreen({ record }: StudyScreenProps) {
   const charts = report.charts.map((chart, index) => (
     <ReportChart key={index} chart={chart} width={column} />
   ));
-  const figures = details && <Figures figures={details.figures} />;
+  const figures = (
+    <Afterwards>
+      <Figures figures={report.figures} />
+    </Afterwards>
+  );
   const half = [layout.stack, twoColumns && layout.fill];
 
   return (
@@ -90,9 +99,11 @@ export function ResultsScreen({ record }: StudyScreenProps) {
         </View>
         <View style={half}>{chartBesideVerdict ? charts : figures}</View>
       </View>
-      {details?.tables.map((table, index) => (
-        <DataTable key={index} table={table} />
-      ))}
+      <Afterwards>
+        {report.tables.map((table, index) => (
+          <DataTable key={index} table={table} />
+        ))}
+      </Afterwards>
     </Page>
   );
 }
