@@ -9,8 +9,8 @@ export interface PaperRow {
   tray: number;
   view: DiscriminationView;
   mark: number | null;
-  /** Empty where the ballot has no label and none of its person's has. */
-  label: string;
+  /** Empty where none was typed for the ballot or for its person's others. */
+  name: string;
   comment: string;
   /** What the tray has besides its ballot: the tablet's answer alone, a second answer, or an excluded one. */
   besides: "tablet" | "another" | "excluded" | null;
@@ -28,22 +28,21 @@ function besidesBallot(responses: PanelResponse[], tray: number): PaperRow["besi
   return ofTray.some(({ excluded }) => excluded) ? "excluded" : null;
 }
 
-/** Of the responses it needs only those of the tray's person. */
-export function paperRow(record: Answered, tray: number): PaperRow {
+/**
+ * Of the responses it needs only those of the tray's person. A ballot without a name is stored
+ * under the `unnamed` label, which nobody typed.
+ */
+export function paperRow(record: Answered, tray: number, unnamed = ""): PaperRow {
   const { study, responses } = record;
   const view = ballotView(study, trayOf(study, tray));
   const ballot = standingBallot(responses, tray);
+  const label = ballotLabel(record, tray, unnamed);
   return {
     tray,
     view,
     mark: ballot ? markOf(view, ballot) : null,
-    label: ballotLabel(record, tray, ""),
+    name: label === unnamed ? "" : label,
     comment: ballot?.comment ?? "",
     besides: besidesBallot(responses, tray),
   };
-}
-
-/** A ballot without a name is stored under the `unnamed` label, which nobody typed. */
-export function typedName({ label }: PaperRow, unnamed: string): string {
-  return label === unnamed ? "" : label;
 }

@@ -5,7 +5,7 @@ import {
   withSessionEnded,
   withSheetOpened,
 } from "@/lib/methods/lifecycle";
-import { methodOf } from "@/lib/methods/table";
+import { methodOf, type StudyRecord } from "@/lib/methods/table";
 import type { PanelLock } from "@/lib/storage/repositories";
 import { LABEL_LENGTH, REMARK_LENGTH } from "@/lib/study/limits";
 import { lengthFault } from "@/lib/study/problems";
@@ -67,22 +67,22 @@ export const openSheet =
   async (dispatch, getState, { device }) => {
     const lock = leadersLock(getState());
     if (!lock || lengthFault(panelistLabel, LABEL_LENGTH)) return false;
-    const stored = await dispatch(
-      changeStudy(lock.studyId, (record) => withSheetOpened(record, sessionOf(lock), tray)),
-    );
-    const study = getState().studies.current?.study;
-    if (!stored || study?.id !== lock.studyId) return false;
-    dispatch(
-      sheetOpened({
-        responseId: device.newId(),
-        method: study.method,
-        tray,
-        panelistLabel,
-        note: study.note,
-        blind: methodOf(study.method).sheet(study.config, trayOf(study, tray)),
+    const onStored = ({ study }: StudyRecord) =>
+      dispatch(
+        sheetOpened({
+          responseId: device.newId(),
+          method: study.method,
+          tray,
+          panelistLabel,
+          note: study.note,
+          blind: methodOf(study.method).sheet(study.config, trayOf(study, tray)),
+        }),
+      );
+    return dispatch(
+      changeStudy(lock.studyId, (record) => withSheetOpened(record, sessionOf(lock), tray), {
+        onStored,
       }),
     );
-    return true;
   };
 
 export function isSendable({ blind, marks, comment }: OpenSheet): boolean {

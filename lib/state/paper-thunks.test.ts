@@ -139,7 +139,7 @@ test("a closed study's ballots cannot be added, corrected or cleared", async () 
 test("a tray answered on the tablet takes a ballot only once that answer is excluded", async () => {
   const paper = await keying(readyStudy("triangle"));
   await paper.onTablet(1);
-  expect(paper.row(1)).toMatchObject({ mark: null, label: "", besides: "tablet" });
+  expect(paper.row(1)).toMatchObject({ mark: null, name: "", besides: "tablet" });
   expect(await paper.enter(1, 1)).toBe(false);
   await paper.setExcluded(0, true);
   await paper.enter(1, 1);
@@ -154,7 +154,7 @@ test("an excluded ballot stays on record when its tray is answered again", async
   await paper.enter(1, 0, { name: "佐藤" });
   await paper.setExcluded(0, true);
   const [excluded] = paper.shown().responses;
-  expect(paper.row(1)).toMatchObject({ mark: null, label: "", besides: "excluded" });
+  expect(paper.row(1)).toMatchObject({ mark: null, name: "", besides: "excluded" });
   await paper.enter(1, 2);
   expect(paper.shown().responses).toMatchObject([excluded, { excluded: false, panelistLabel: "" }]);
 });

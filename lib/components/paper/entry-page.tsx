@@ -43,10 +43,11 @@ function TrayRow({ study, tray, narrow, actions }: RowProps) {
         : [],
     shallowEqual,
   );
+  const unnamed = phrase(unnamedLabel(study, tray));
   return (
     <EntryRow
-      row={paperRow({ study, responses }, tray)}
-      unnamed={phrase(unnamedLabel(study, tray))}
+      row={paperRow({ study, responses }, tray, unnamed)}
+      unnamed={unnamed}
       startsRun={study.rounds > 1 && tray > 1 && round === 1}
       closed={!takesAnswers(study)}
       narrow={narrow}

@@ -3,7 +3,7 @@ import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { focusOn } from "@/lib/device/focus";
-import { typedName, type PaperRow } from "@/lib/methods/paper-rows";
+import type { PaperRow } from "@/lib/methods/paper-rows";
 import { joinNames } from "@/lib/study/bidi";
 import { TOUCH_SIZE } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
@@ -38,10 +38,10 @@ export const choiceId = (tray: number, place: number) => `tray-${tray}-choice-${
 function Row({ row, unnamed, startsRun, closed, narrow, actions }: Props) {
   const { t } = useTranslation();
   const [{ typed = "", unknown }, setKeyed] = useState(NOTHING_KEYED);
-  const { tray, view, mark, comment, besides } = row;
+  const { tray, view, mark, name, comment, besides } = row;
   const title = t("panel.tray", { n: tray });
   const locked = closed || besides === "tablet";
-  const own = besides === "tablet" ? [] : [unnamed, typedName(row, unnamed), typed, comment];
+  const own = besides === "tablet" ? [] : [unnamed, name, typed, comment];
   const remark = joinNames([besides ? t(`entry.${besides}`) : "", ...own].filter(Boolean), "　");
 
   function onKey(event: KeyPress, place: number) {

@@ -1,11 +1,12 @@
 import { Redirect } from "expo-router";
-import { useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { focusOn } from "@/lib/device/focus";
+import { useLatest } from "@/lib/hooks/use-latest";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
 import { takesBallots, unnamedLabel } from "@/lib/methods/ballots";
-import { paperRow, typedName } from "@/lib/methods/paper-rows";
+import { paperRow } from "@/lib/methods/paper-rows";
 import type { StudyRecord } from "@/lib/methods/table";
 import { clearBallot, enterBallot } from "@/lib/state/paper-thunks";
 import { ownTrays } from "@/lib/study/trays";
@@ -18,18 +19,14 @@ import { choiceId, type RowActions } from "./entry-row";
 type Dialog = { kind: "edit" | "clear"; tray: number } | null;
 
 function hasTypedText(record: StudyRecord, tray: number): boolean {
-  const row = paperRow(record, tray);
-  const name = typedName(row, phrase(unnamedLabel(record.study, tray)));
-  return row.mark !== null && (name !== "" || row.comment !== "");
+  const { mark, name, comment } = paperRow(record, tray, phrase(unnamedLabel(record.study, tray)));
+  return mark !== null && (name !== "" || comment !== "");
 }
 
 /** The same functions for every record, so that a tap redraws its own row alone. */
 function useRowActions(record: StudyRecord, open: (dialog: Dialog) => void): RowActions {
   const dispatch = useAppDispatch();
-  const latest = useRef(record);
-  useLayoutEffect(() => {
-    latest.current = record;
-  });
+  const latest = useLatest(record);
   const { id } = record.study;
   return useMemo(
     () => ({
@@ -51,7 +48,7 @@ function useRowActions(record: StudyRecord, open: (dialog: Dialog) => void): Row
         }
       },
     }),
-    [dispatch, id, open],
+    [dispatch, id, latest, open],
   );
 }
 

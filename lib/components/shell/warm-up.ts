@@ -24,10 +24,12 @@ const evaluations = (modules: __MetroModuleApi.RequireContext) =>
 export const warmUpList = () =>
   inSlices(evaluations(require.context("..", true, /^\.\/(basics|list)\/[^.]+\.tsx$/)));
 
-/** A study's screen and its results. */
+/** A study's screen, its results, and a first answer. */
 export const warmUpStudy = () =>
   inSlices([
-    ...evaluations(require.context("../..", true, /^\.\/(study|stats|methods|charts)\/[^.]+\.ts$/)),
+    ...evaluations(
+      require.context("../..", true, /^\.\/(study|stats|methods|charts|state)\/[^.]+\.ts$/),
+    ),
     ...evaluations(require.context("..", true, /^\.\/(detail|results|charts|hints)\/[^.]+\.tsx$/)),
     ...METHOD_IDS.map((id) => () => [studyShapeOf(id), responseShapeOf(id)]),
   ]);

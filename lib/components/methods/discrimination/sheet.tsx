@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { DiscriminationView } from "@/lib/methods/discrimination";
@@ -10,23 +11,66 @@ import { Instruction } from "../shared/instruction";
 
 const LARGEST_CODE = 76;
 
+interface CupProps {
+  code: string;
+  place: number;
+  chosen: boolean;
+  onMark: (item: number, mark: number) => void;
+}
+
+function useCardLook() {
+  const { width, height } = useWindowDimensions();
+  // Already as large as its card allows, so the code does not grow with the text size.
+  const fontSize = Math.min(LARGEST_CODE, width / 11);
+  return {
+    card: [styles.card, { minHeight: Math.min(width / 3, height / 4) }],
+    codeProps: {
+      bold: true,
+      allowFontScaling: false,
+      style: { fontSize, lineHeight: 1.3 * fontSize },
+    },
+  };
+}
+
+/** A tap redraws only the cups that it changes. */
+const Cup = memo(function Cup({ code, place, chosen, onMark }: CupProps) {
+  const { card, codeProps } = useCardLook();
+  return (
+    <Choice label={code} chosen={chosen} onPress={() => onMark(0, place)} style={card}>
+      <AppText {...codeProps} colour={choiceInk(chosen)}>
+        {code}
+      </AppText>
+      <Icon
+        name={chosen ? "check-circle" : "circle-outline"}
+        size={28}
+        colour={chosen ? "onAccent" : "outline"}
+      />
+    </Choice>
+  );
+});
+
+function ReferenceCup({ code }: { code: string }) {
+  const { t } = useTranslation();
+  const { card, codeProps } = useCardLook();
+  return (
+    <View style={[card, styles.reference, { borderColor: usePalette().outline }]}>
+      <AppText {...codeProps} colour="softInk">
+        {code}
+      </AppText>
+      <AppText centred colour="softInk">
+        {t("sheet.reference")}
+      </AppText>
+    </View>
+  );
+}
+
 export function DiscriminationSheet({
   view,
   marks: [mark],
   onMark,
 }: SheetProps<DiscriminationView>) {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const { width, height } = useWindowDimensions();
   const { task, attribute, reference, codes, offersNoPreference } = view;
-  // Already as large as its card allows, so the code does not grow with the text size.
-  const fontSize = Math.min(LARGEST_CODE, width / 11);
-  const codeProps = {
-    bold: true,
-    allowFontScaling: false,
-    style: { fontSize, lineHeight: 1.3 * fontSize },
-  };
-  const card = [styles.card, { minHeight: Math.min(width / 3, height / 4) }];
   const undecided = mark === codes.length;
 
   return (
@@ -37,33 +81,9 @@ export function DiscriminationSheet({
       />
       <View role="radiogroup" aria-label={t("sheet.answer")} style={styles.answers}>
         <View style={styles.cups}>
-          {reference !== null && (
-            <View style={[card, styles.reference, { borderColor: palette.outline }]}>
-              <AppText {...codeProps} colour="softInk">
-                {reference}
-              </AppText>
-              <AppText centred colour="softInk">
-                {t("sheet.reference")}
-              </AppText>
-            </View>
-          )}
+          {reference !== null && <ReferenceCup code={reference} />}
           {codes.map((code, place) => (
-            <Choice
-              key={code}
-              label={code}
-              chosen={mark === place}
-              onPress={() => onMark(0, place)}
-              style={card}
-            >
-              <AppText {...codeProps} colour={choiceInk(mark === place)}>
-                {code}
-              </AppText>
-              <Icon
-                name={mark === place ? "check-circle" : "circle-outline"}
-                size={28}
-                colour={mark === place ? "onAccent" : "outline"}
-              />
-            </Choice>
+            <Cup key={code} code={code} place={place} chosen={mark === place} onMark={onMark} />
           ))}
         </View>
         {offersNoPreference && (

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../basics/app-text";
 
@@ -16,7 +17,7 @@ export function SampleCode({ code }: { code: string }) {
   );
 }
 
-export function Instruction({ text, help, code }: Props) {
+export const Instruction = memo(function Instruction({ text, help, code }: Props) {
   return (
     <View style={styles.frame}>
       <AppText bold centred size="title" level={2}>
@@ -30,7 +31,7 @@ export function Instruction({ text, help, code }: Props) {
       {code !== undefined && <SampleCode code={code} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { gap: 8, paddingVertical: 12 },
