@@ -1,5 +1,5 @@
 import equal from "fast-deep-equal";
-import { createContext, memo, useContext } from "react";
+import { createContext, memo, useContext, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { shallowEqual } from "react-redux";
@@ -76,9 +76,10 @@ function Introduction({ study }: { study: Study }) {
   );
 }
 
+/** Follows a tap by a frame, so that the tap itself shows first. */
 function Footer() {
   const record = useContext(RecordContext);
-  return record && <MissingTrays record={record} />;
+  return useDeferredValue(record && <MissingTrays record={record} />);
 }
 
 const Frame = memo(function Frame({ study, actions }: Pick<RowProps, "study" | "actions">) {
