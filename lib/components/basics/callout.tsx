@@ -36,15 +36,24 @@ export function Callout({
 export function Tag({ tone, text }: { tone: Tone; text: string }) {
   const { ink, wash } = TONES[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: usePalette()[wash] }]}>
-      <AppText bold size="small" colour={ink}>
-        {text}
-      </AppText>
-    </View>
+    <AppText
+      bold
+      size="small"
+      colour={ink}
+      style={[styles.tag, { backgroundColor: usePalette()[wash] }]}
+    >
+      {text}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
   callout: { gap: 12, padding: 12, borderRadius: CORNER },
-  tag: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: 2, borderRadius: CORNER },
+  tag: {
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderRadius: CORNER,
+    overflow: "hidden",
+  },
 });

@@ -3,7 +3,7 @@ import { keepOffline } from "@/lib/device/host";
 import { loadLateParts } from "@/lib/device/late-loading";
 import { noteError } from "@/lib/error-log";
 import { launcher } from "@/lib/hooks/use-launch";
-import { warmUpList, warmUpStudy } from "./warm-up";
+import { warmUpStudy } from "./warm-up";
 
 /** Leaves the first screen time to be painted. */
 const FIRST_PAINT_MS = 200;
@@ -18,5 +18,3 @@ const stopListening = launcher.subscribe(() => {
   // The first timer waits out the render, which may take longer than the second.
   setTimeout(() => setTimeout(prepareTheRest, FIRST_PAINT_MS));
 });
-
-void warmUpList();

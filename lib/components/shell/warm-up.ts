@@ -21,9 +21,6 @@ async function inSlices(steps: (() => unknown)[]) {
 const evaluations = (modules: __MetroModuleApi.RequireContext) =>
   Array.from(modules.keys(), (key) => () => modules<unknown>(key));
 
-export const warmUpList = () =>
-  inSlices(evaluations(require.context("..", true, /^\.\/(basics|list)\/[^.]+\.tsx$/)));
-
 /** A study's screen, its results, and a first answer. */
 export const warmUpStudy = () =>
   inSlices([
