@@ -1,5 +1,5 @@
 import { range } from "@/lib/stats/arrays";
-import { readyStudy, tastingRecord } from "@/test/support/studies";
+import { correctRecord, readyStudy, tastingRecord } from "@/test/support/studies";
 import { expect, test } from "./support/test";
 
 const note = range(12)
@@ -62,3 +62,25 @@ test("a refused save brings the first error into view", async ({ app, page }) =>
   await app.tap("保存");
   await allInView(app.text("999999999の整数"));
 });
+
+for (const viewport of [
+  { width: 820, height: 1180 },
+  { width: 1180, height: 820 },
+]) {
+  test(`at ${viewport.width}×${viewport.height}, the planner's advice and thirty names need no scrolling`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await app.beginStudy("3点試験法");
+    await app.fill({ 予定人数: 12 });
+    await allInView(app.text("届きません"), app.button(/42人/));
+    await app.fill({ 予定人数: 36 });
+
+    await app.show(
+      correctRecord(readyStudy("triangle", { targetPanelists: 30, rounds: 3 }), 10, 30),
+    );
+    await app.startSession();
+    await allInView(app.heading("トレイ 31"), app.radio(/^P01/), app.radio(/^P30/));
+  });
+}

@@ -21,11 +21,12 @@ import { Callout } from "../basics/callout";
 import { layout, Surface } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { Page } from "../basics/page";
+import { TextField } from "../form/entry";
 import { HintButton } from "../hints/hint-button";
 import { EndButton } from "./end-button";
 import { NextTray } from "./next-tray";
-import { PanelistField } from "./panelist-field";
 import { SamePersonPrompt } from "./same-person-prompt";
+import { WhoIsNext } from "./who-is-next";
 
 interface Props {
   record: StudyRecord;
@@ -47,9 +48,12 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
     desk.tray ?? offeredTray(selectTrayStatuses(record), plannedTrays(study), lastOpened);
   // Held here as well as stored, so that a sheet opens with the last letter typed.
   const [label, setLabel] = useState(desk.label ?? people.suggested);
+  // The field reads its text once, so a tapped name has to start it afresh.
+  const [namesPicked, setNamesPicked] = useState(0);
   const [asking, setAsking] = useState(false);
   const tooLong = lengthFault(label, LABEL_LENGTH);
-  const unnamed = people.rounds > 1 && personKey(label) === "";
+  const hasRounds = people.rounds > 1;
+  const unnamed = hasRounds && personKey(label) === "";
   const counted = countedIn(record);
   const reached = counted >= planned;
   const done = reached || tray === null;
@@ -110,16 +114,26 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
             />
           )}
         </View>
-        <View style={landscape && layout.fill}>
-          <PanelistField
-            label={label}
-            people={people}
-            isShared={study.shares.length > 0}
+        <Surface style={landscape && layout.fill}>
+          <TextField
+            key={namesPicked}
+            label={t(hasRounds ? "panel.labelRequired" : "panel.label")}
+            placeholder={hasRounds ? t("panel.labelPlaceholder") : undefined}
+            help={hasRounds && study.shares.length > 0 ? t("panel.sameNameEverywhere") : undefined}
+            initial={label}
             error={tooLong && phrase(tooLong)}
             onChange={changeLabel}
           />
-        </View>
+        </Surface>
       </View>
+      <WhoIsNext
+        label={label}
+        people={people}
+        onPick={(name) => {
+          changeLabel(name);
+          setNamesPicked(namesPicked + 1);
+        }}
+      />
       {asking && (
         <SamePersonPrompt
           label={label}

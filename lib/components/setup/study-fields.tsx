@@ -1,6 +1,7 @@
 import { Fragment, useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useLandscape } from "@/lib/hooks/use-landscape";
 import { withMethod, withSeed } from "@/lib/methods/drafts";
 import { asStudy, methodOf, type ConfigOf, type Study } from "@/lib/methods/table";
 import { percent } from "@/lib/study/figures";
@@ -24,11 +25,18 @@ interface Props {
   onChange: (study: Study) => void;
 }
 
+/** In landscape, a planner below the samples would be out of sight. */
+export function usePlanBeside({ method }: Study): boolean {
+  return useLandscape() && componentsOf(method).Planner !== undefined;
+}
+
 export function StudyFields({ study, locked, onChange }: Props) {
   const { t } = useTranslation();
   const mustShow = useContext(ProblemsContext).some(({ field }) => FOLDED_FIELDS.includes(field));
   const [showsMore, setShowsMore] = useState(mustShow);
   const { Fields, MoreFields, Planner } = componentsOf(study.method);
+  const beside = usePlanBeside(study);
+  const half = [layout.stack, beside && layout.fill];
   const change = (changes: Partial<CommonStudy>) => onChange({ ...study, ...changes });
   // The field reads its text once, so a size taken from the planner has to start it afresh.
   const [timesPlanned, setTimesPlanned] = useState(0);
@@ -50,49 +58,53 @@ export function StudyFields({ study, locked, onChange }: Props) {
           onChange={(method) => onChange(withMethod(study, method))}
         />
       </ReadOnlyContext>
-      <Surface>
-        <TextField
-          field="name"
-          label={t("field.name")}
-          hint="setup-name"
-          placeholder={t("setup.namePlaceholder")}
-          initial={study.name}
-          onChange={(name) => change({ name })}
-        />
-        <ReadOnlyContext value={locked}>
-          <Fragment key={study.method}>
-            {!("deriveSamples" in methodOf(study.method)) && (
-              <SamplesField study={study} onChange={(samples) => change({ samples })} />
-            )}
-            {Fields && <Fields {...methodProps} />}
-          </Fragment>
-        </ReadOnlyContext>
-        <View style={[layout.wrap, styles.plan]}>
-          <View style={layout.column}>
-            <NumberField
-              key={timesPlanned}
-              field="targetPanelists"
-              label={t("field.target")}
-              hint="setup-target"
-              initial={study.targetPanelists}
-              onChange={(targetPanelists) => change({ targetPanelists })}
-            />
-          </View>
-          {methodOf(study.method).takesRounds && (
-            <View style={layout.column}>
-              <ReadOnlyContext value={locked}>
-                <NumberField
-                  field="rounds"
-                  label={t("field.rounds")}
-                  hint="setup-rounds"
-                  initial={study.rounds}
-                  onChange={(rounds) => change({ rounds })}
-                />
-              </ReadOnlyContext>
-            </View>
-          )}
+      <Surface style={beside && styles.beside}>
+        <View style={half}>
+          <TextField
+            field="name"
+            label={t("field.name")}
+            hint="setup-name"
+            placeholder={t("setup.namePlaceholder")}
+            initial={study.name}
+            onChange={(name) => change({ name })}
+          />
+          <ReadOnlyContext value={locked}>
+            <Fragment key={study.method}>
+              {!("deriveSamples" in methodOf(study.method)) && (
+                <SamplesField study={study} onChange={(samples) => change({ samples })} />
+              )}
+              {Fields && <Fields {...methodProps} />}
+            </Fragment>
+          </ReadOnlyContext>
         </View>
-        {Planner && <Planner study={study} onTarget={takeTarget} />}
+        <View style={half}>
+          <View style={[layout.wrap, styles.plan]}>
+            <View style={layout.column}>
+              <NumberField
+                key={timesPlanned}
+                field="targetPanelists"
+                label={t("field.target")}
+                hint="setup-target"
+                initial={study.targetPanelists}
+                onChange={(targetPanelists) => change({ targetPanelists })}
+              />
+            </View>
+            {methodOf(study.method).takesRounds && (
+              <View style={layout.column}>
+                <ReadOnlyContext value={locked}>
+                  <NumberField
+                    field="rounds"
+                    label={t("field.rounds")}
+                    hint="setup-rounds"
+                    initial={study.rounds}
+                    onChange={(rounds) => change({ rounds })}
+                  />
+                </ReadOnlyContext>
+              </View>
+            )}
+          </View>
+          {Planner && <Planner study={study} onTarget={takeTarget} />}
+        </View>
       </Surface>
       <Button
         look="plain"
@@ -154,5 +166,6 @@ export function StudyFields({ study, locked, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
+  beside: { flexDirection: "row", columnGap: 32 },
   plan: { alignItems: "flex-start", columnGap: 16 },
 });

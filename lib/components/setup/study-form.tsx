@@ -15,7 +15,7 @@ import { Prompt } from "../basics/prompt";
 import { FieldError } from "../form/field";
 import { ProblemsContext, RefusalsContext } from "../form/form-context";
 import { showStudy } from "../shell/show-study";
-import { StudyFields } from "./study-fields";
+import { StudyFields, usePlanBeside } from "./study-fields";
 
 interface Props {
   original: Study;
@@ -36,6 +36,7 @@ export function StudyForm({ original, typed = original, stored, onDuplicate }: P
   const [question, setQuestion] = useState<"draft" | "trays" | null>(null);
   const [saved, setSaved] = useState(false);
   const guard = useLeaveGuard(!saved && !equal(study, original));
+  const wide = usePlanBeside(study);
 
   // Leaving waits for a render, by which time the guard has stood down.
   useEffect(() => {
@@ -62,6 +63,7 @@ export function StudyForm({ original, typed = original, stored, onDuplicate }: P
 
   return (
     <Page
+      wide={wide}
       title={t(stored ? "setup.editTitle" : "setup.newTitle")}
       footer={
         <>
