@@ -54,6 +54,7 @@ function QdaFields({ study: { config }, onChange }: FormProps<QdaConfig>) {
 
 function QdaSheet({ view: { scales, bounds }, marks, onMark }: SheetProps<RatingView>) {
   const { t } = useTranslation();
+  const [weak, strong] = [t("sheet.qda.low"), t("sheet.qda.high")];
   return (
     <>
       <Instruction text={t("sheet.qda.instruction")} />
@@ -61,8 +62,8 @@ function QdaSheet({ view: { scales, bounds }, marks, onMark }: SheetProps<Rating
         <LineItem
           key={id}
           name={name}
-          low={low || t("sheet.qda.low")}
-          high={high || t("sheet.qda.high")}
+          low={low || weak}
+          high={high || strong}
           bounds={bounds}
           item={item}
           mark={marks[item]}
