@@ -27,6 +27,8 @@ export const warmUpStudy = () =>
     ...evaluations(
       require.context("../..", true, /^\.\/(study|stats|methods|charts|state)\/[^.]+\.ts$/),
     ),
-    ...evaluations(require.context("..", true, /^\.\/(detail|results|charts|hints)\/[^.]+\.tsx$/)),
+    ...evaluations(
+      require.context("..", true, /^\.\/(detail|results|charts|hints|methods)\/[^.]+\.tsx$/),
+    ),
     ...METHOD_IDS.map((id) => () => [studyShapeOf(id), responseShapeOf(id)]),
   ]);
