@@ -6,8 +6,8 @@ import { Platform } from "react-native";
 const DELAY_MS = 150;
 
 /**
- * While this screen is read, draws the likeliest next one out of sight. `prepare` must be stable.
- * Not on tablets, whose stacks can freeze when a screen drawn ahead is shown out of turn.
+ * While this screen is read, runs `prepare`, and in a browser draws the screen that it names out of
+ * sight. Not on tablets, where expo-router warns that reordering such screens can freeze the stack.
  */
 export function useScreenAhead(prepare: () => Promise<Href | null> | Href | null) {
   useFocusEffect(
