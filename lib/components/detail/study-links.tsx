@@ -86,10 +86,10 @@ const Rows = memo(function Rows({ paths, isDraft, onOpen }: RowsProps) {
 
 export function StudyLinks({ study }: { study: Study }) {
   usePreparedReport();
-  const latest = useLatest(study);
+  const studyRef = useLatest(study);
   const onOpen = useCallback<RowsProps["onOpen"]>(
-    (path) => router.navigate(`/study/${latest.current.id}/${path}`),
-    [latest],
+    (path) => router.navigate(`/study/${studyRef.current.id}/${path}`),
+    [studyRef],
   );
   const paths = LINKS.filter(({ appliesTo }) => appliesTo?.(study) ?? true).map(({ path }) => path);
   return <Rows paths={paths} isDraft={study.state === "draft"} onOpen={onOpen} />;

@@ -9,6 +9,8 @@ import { reading } from "@/test/support/reading";
 import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";
 import { ResultsScreen } from "./results-screen";
 
+jest.mock("expo-router", () => ({ useIsFocused: () => true }));
+
 /** The screen, on a store that only runs thunks. `print()` taps 報告書 and gives the document. */
 function show(record) {
   const device = { printPage: jest.fn(), now: () => NOW };
