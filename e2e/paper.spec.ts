@@ -93,6 +93,22 @@ test("typing on past a long stretch of the tablet's trays never overwrites the l
   expect(await storedBallots(page)).toEqual([`1 ${first}`]);
 });
 
+test("the keyboard keeps its row while the list moves on", async ({ app, page }) => {
+  const study = readyStudy("triangle", { targetPanelists: 200 });
+  const { code } = study.trays[19].cups[0];
+  await app.show(unanswered(study), "entry");
+  await rowOf(page, 19).getByRole("radio").first().focus();
+  await page.keyboard.press("ArrowDown");
+  await page.mouse.move(400, 600);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(rowOf(page, 120)).toBeAttached({ timeout: 300 });
+  }).toPass({ intervals: [100] });
+  await expect(rowOf(page, 60)).not.toBeAttached();
+  await page.keyboard.type(code);
+  await expect.poll(() => storedBallots(page)).toEqual([`20 ${code}`]);
+});
+
 test("a name typed before the answer is kept, and covers that person's ballots", async ({
   app,
   page,

@@ -1,8 +1,16 @@
 import equal from "fast-deep-equal";
 import { createContext, memo, useContext, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  FlatList,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type CellRendererProps,
+} from "react-native";
 import { shallowEqual } from "react-redux";
+import { isKeyboardInUse } from "@/lib/device/focus";
 import { useAppSelector } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
 import { ballotView, turnOf, unnamedLabel } from "@/lib/methods/ballots";
@@ -56,6 +64,16 @@ function TrayRow({ study, tray, narrow, actions }: RowProps) {
   );
 }
 
+/** A list keeps its focused row drawn, but hears of it by an event that react-native-web drops. */
+function Cell({ onFocusCapture, onLayout, style, children }: CellRendererProps<number>) {
+  const noteFocus = onFocusCapture as (() => void) | undefined;
+  return (
+    <View style={style} onLayout={onLayout} onFocus={() => isKeyboardInUse() && noteFocus?.()}>
+      {children}
+    </View>
+  );
+}
+
 /** It names the method, not the study: a study's name often says what the samples are. */
 function Introduction({ study }: { study: Study }) {
   const { t } = useTranslation();
@@ -91,6 +109,7 @@ const Frame = memo(function Frame({ study, actions }: Pick<RowProps, "study" | "
         tabIndex={0}
         data={ownTrays(study).map(({ number }) => number)}
         keyExtractor={String}
+        CellRendererComponent={Cell}
         initialNumToRender={15}
         windowSize={3}
         contentContainerStyle={pageStyles.list}
