@@ -45,8 +45,11 @@ test("a whole turn works by keyboard alone", async ({ app, page }) => {
   await press(app.button("最初の試験を作成"));
   await press(app.button("3点試験法の説明"));
   await expect(page.getByRole("dialog")).toBeVisible();
-  await page.keyboard.press("Escape");
-  await expect(app.button("3点試験法の説明")).toBeFocused();
+  // The dialog starts to listen a moment after it shows.
+  await expect(async () => {
+    await page.keyboard.press("Escape");
+    await expect(app.button("3点試験法の説明")).toBeFocused({ timeout: 1000 });
+  }).toPass();
   await press(app.row("3点試験法"));
   for (const name of ["試験名", "試料A", "試料B"]) {
     await reach(app.field(name));

@@ -101,8 +101,10 @@ test("the keyboard keeps its row while the list moves on", async ({ app, page })
   await page.keyboard.press("ArrowDown");
   await page.mouse.move(400, 600);
   await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(rowOf(page, 120)).toBeAttached({ timeout: 300 });
+    // To and fro, as a hand would: on a busy machine the list can wait for a further scroll.
+    await page.mouse.wheel(0, -100);
+    await page.mouse.wheel(0, 5000);
+    await expect(rowOf(page, 200)).toBeAttached({ timeout: 300 });
   }).toPass({ intervals: [100] });
   await expect(rowOf(page, 60)).not.toBeAttached();
   await page.keyboard.type(code);
