@@ -1,5 +1,6 @@
-import { sum, zeros } from "./arrays";
+import { sum } from "./arrays";
 import { binomialChances, binomialLower, firstCount, type Interval } from "./binomial";
+import { totalChances, type Outcome } from "./distributions";
 import { solveIncreasing } from "./solve";
 
 // The total correct where people taste more than once. Each person either tells the samples apart,
@@ -25,16 +26,14 @@ export function totalTrials({ groups }: Panel): number {
 
 /** For every m, the chance that exactly m trials are guessed. */
 function guessedChances({ groups }: Panel, pd: number): number[] {
-  let chances = [1];
-  for (const { people, trials } of groups) {
-    const guessers = binomialChances(people, 1 - pd);
-    const next = zeros(chances.length + people * trials);
-    for (let m = 0; m < chances.length; m++) {
-      for (let k = 0; k <= people; k++) next[m + k * trials] += chances[m] * guessers[k];
-    }
-    chances = next;
-  }
-  return chances;
+  return totalChances(
+    groups.map(({ people, trials }) =>
+      binomialChances(people, 1 - pd).map((chance, guessers): Outcome => [
+        guessers * trials,
+        chance,
+      ]),
+    ),
+  );
 }
 
 function lowerTail(guessed: readonly number[], chance: number, correct: number): number {

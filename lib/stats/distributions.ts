@@ -1,3 +1,4 @@
+import { zeros } from "./arrays";
 import { solveIncreasing } from "./solve";
 import { betaLower, gammaUpper } from "./special-functions";
 
@@ -22,4 +23,20 @@ export function chiSquareUpper(x: number, df: number): number {
 
 export function fUpper(f: number, df1: number, df2: number): number {
   return betaLower(df2 / (df2 + df1 * f), df2 / 2, df1 / 2);
+}
+
+export type Outcome = [score: number, chance: number];
+
+/** The chance of every total, from 0 up, of one whole-number score from each independent draw. */
+export function totalChances(draws: readonly Outcome[][]): number[] {
+  let chances = [1];
+  for (const outcomes of draws) {
+    const next = zeros(chances.length + Math.max(...outcomes.map(([score]) => score)));
+    for (const [score, chance] of outcomes) {
+      for (let total = 0; total < chances.length; total++)
+        next[total + score] += chances[total] * chance;
+    }
+    chances = next;
+  }
+  return chances;
 }

@@ -1,6 +1,6 @@
-import { sum, sumOfSquares, zeros, type Matrix } from "./arrays";
+import { sum, sumOfSquares, type Matrix } from "./arrays";
 import { binomialChances } from "./binomial";
-import { chiSquareUpper, fUpper } from "./distributions";
+import { chiSquareUpper, fUpper, totalChances, type Outcome } from "./distributions";
 
 // The usual tests assume a panel that is not split into camps, and find too much in one that is.
 // Each function here looks for such a split, and gives the p that allows for it, or null without one.
@@ -24,21 +24,9 @@ export function dividedAnovaP(f: number, products: Matrix, people: number): numb
   return fUpper(f, correctedDf, correctedDf * (people - 1));
 }
 
-type Outcome = [score: number, chance: number];
-
 /** The chance that people's scores, each drawn from that person's outcomes, total `observed` or more. */
-function totalReaches(observed: number, people: readonly Outcome[][]): number {
-  let chances = [1];
-  for (const outcomes of people) {
-    const next = zeros(chances.length + Math.max(...outcomes.map(([score]) => score)));
-    for (const [score, chance] of outcomes) {
-      for (let total = 0; total < chances.length; total++)
-        next[total + score] += chances[total] * chance;
-    }
-    chances = next;
-  }
-  return Math.min(1, sum(chances.slice(observed)));
-}
+const totalReaches = (observed: number, people: readonly Outcome[][]) =>
+  Math.min(1, sum(totalChances(people).slice(observed)));
 
 /**
  * For a choice between two with repeats: the p of each person's margin having fallen to either side
