@@ -15,6 +15,10 @@ const LAYERS = [
   "lib/storage",
   "lib/device",
   ["lib/theme.ts", "lib/colours.ts", "lib/i18n.ts", "lib/error-log.ts"],
+  "lib/overview",
+  "lib/tablets",
+  "lib/paper",
+  "lib/records",
   "lib/methods",
   "lib/study",
   "lib/stats",
@@ -68,11 +72,11 @@ export default defineConfig(
     },
   },
   {
-    files: ["lib/{methods,study}/**"],
+    files: ["lib/{overview,tablets,paper,records,methods,study}/**"],
     ignores: [...TESTS, "lib/study/message.ts"],
     rules: onlyImports(
       "^(?!\\.|@/lib/|@/assets/hints$|zod/mini$|fast-deep-equal$)",
-      "Methods and studies know nothing of React, Expo or Japanese.",
+      "These folders know nothing of React, Expo or Japanese.",
     ),
   },
   {

@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { NewStudyScreen } from "@/lib/components/setup/setup-screens";
 import { methodIdShape } from "@/lib/methods/table";
-import { PRESETS } from "@/lib/methods/wizard";
+import { PRESETS } from "@/lib/records/wizard";
 
 export default function Route() {
   const params = useLocalSearchParams();

@@ -1,5 +1,5 @@
 import { unparse } from "papaparse";
-import { servedOf } from "@/lib/methods/results";
+import { servedOf } from "@/lib/records/results";
 import {
   methodOf,
   type Answers,

@@ -1,4 +1,4 @@
-import type { MergePreview } from "@/lib/methods/merge";
+import type { MergePreview } from "@/lib/tablets/merge";
 import { joinNames } from "@/lib/study/bidi";
 import { say, type Message } from "@/lib/study/message";
 

@@ -1,5 +1,5 @@
 import { phrase } from "@/lib/i18n";
-import { designOf, reportOf } from "@/lib/methods/results";
+import { designOf, reportOf } from "@/lib/records/results";
 import type { PanelResponse, Study } from "@/lib/methods/table";
 import { localTime } from "@/lib/study/figures";
 import { say, type Wording } from "@/lib/study/message";

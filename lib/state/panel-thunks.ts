@@ -4,7 +4,7 @@ import {
   withDesk,
   withSessionEnded,
   withSheetOpened,
-} from "@/lib/methods/lifecycle";
+} from "@/lib/records/lifecycle";
 import { methodOf, type StudyRecord } from "@/lib/methods/table";
 import type { PanelLock } from "@/lib/storage/repositories";
 import { LABEL_LENGTH, REMARK_LENGTH } from "@/lib/study/limits";

@@ -8,12 +8,12 @@ import {
   assert,
   asyncProperty,
 } from "fast-check";
-import { ballotView, unansweredTrays } from "@/lib/methods/ballots";
-import { recordFault } from "@/lib/methods/integrity";
-import { withAnswer, withResponseChanged } from "@/lib/methods/lifecycle";
-import { isNameTaken } from "@/lib/methods/paper-entry";
-import { paperRow } from "@/lib/methods/paper-rows";
-import { reportOf } from "@/lib/methods/results";
+import { ballotView, unansweredTrays } from "@/lib/paper/ballots";
+import { recordFault } from "@/lib/records/integrity";
+import { withAnswer, withResponseChanged } from "@/lib/records/lifecycle";
+import { isNameTaken } from "@/lib/paper/keying";
+import { paperRow } from "@/lib/paper/rows";
+import { reportOf } from "@/lib/records/results";
 import { range } from "@/lib/stats/arrays";
 import { groupByPerson } from "@/lib/study/people";
 import { seededDraw } from "@/lib/study/random";

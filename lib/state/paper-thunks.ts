@@ -1,6 +1,6 @@
 import { phrase } from "@/lib/i18n";
-import { unnamedLabel } from "@/lib/methods/ballots";
-import { withBallot, withoutBallot, type Ballot } from "@/lib/methods/paper-entry";
+import { unnamedLabel } from "@/lib/paper/ballots";
+import { withBallot, withoutBallot, type Ballot } from "@/lib/paper/keying";
 import type { Thunk } from "./store";
 import { changeStudy } from "./study-thunks";
 

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
-import { reportOf } from "@/lib/methods/results";
+import { reportOf } from "@/lib/records/results";
 import type { StudyRecord } from "@/lib/methods/table";
 import { trayStatuses } from "@/lib/study/trays";
 

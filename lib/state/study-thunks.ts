@@ -1,13 +1,13 @@
 import { noteError } from "@/lib/error-log";
 import { phrase } from "@/lib/i18n";
-import { duplicateOf, type Origin } from "@/lib/methods/drafts";
+import { duplicateOf, type Origin } from "@/lib/records/drafts";
 import {
   newRecord,
   withClosed,
   withoutResponse,
   withResponseChanged,
   withSetup,
-} from "@/lib/methods/lifecycle";
+} from "@/lib/records/lifecycle";
 import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
 import { serialQueue } from "@/lib/storage/serial-queue";
 import { UnreadableData } from "@/lib/storage/stored-json";

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { phrase } from "@/lib/i18n";
-import { withSheetOpened } from "@/lib/methods/lifecycle";
-import { partFor, withShares } from "@/lib/methods/sharing";
+import { withSheetOpened } from "@/lib/records/lifecycle";
+import { partFor, withShares } from "@/lib/tablets/shares";
 import { METHOD_IDS } from "@/lib/methods/table";
 import { backupText } from "@/lib/storage/backup-file";
 import { ownTrays } from "@/lib/study/trays";

@@ -1,8 +1,8 @@
 import { fileName } from "@/lib/export/file-name";
 import { mergeWords } from "@/lib/export/merge-words";
 import { phrase } from "@/lib/i18n";
-import { familyOf, mergePreview, sameDesign, withMerged } from "@/lib/methods/merge";
-import { partFor, withShares, withShareTakenBack } from "@/lib/methods/sharing";
+import { familyOf, mergePreview, sameDesign, withMerged } from "@/lib/tablets/merge";
+import { partFor, withShares, withShareTakenBack } from "@/lib/tablets/shares";
 import type { StudyRecord } from "@/lib/methods/table";
 import { BackupRefused, backupText, readBackup } from "@/lib/storage/backup-file";
 import { say, type Message } from "@/lib/study/message";

@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { recordFault } from "@/lib/methods/integrity";
+import { recordFault } from "@/lib/records/integrity";
 import {
   methodIdShape,
   responseShapeOf,

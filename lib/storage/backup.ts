@@ -1,5 +1,5 @@
 import { noteError } from "@/lib/error-log";
-import { recordFault } from "@/lib/methods/integrity";
+import { recordFault } from "@/lib/records/integrity";
 import type { StudyRecord } from "@/lib/methods/table";
 import { backupText, checkBackupSize, MAX_FILE_BYTES } from "./backup-file";
 import type { Progress, Repositories } from "./repositories";

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { withoutResponse, withSheetOpened } from "@/lib/methods/lifecycle";
+import { withoutResponse, withSheetOpened } from "@/lib/records/lifecycle";
 import { sqlRepositories } from "@/test/support/repositories";
 import { openSqlJs } from "@/test/support/sql-js";
 import { readyStudy, tastingRecord } from "@/test/support/studies";

@@ -3,7 +3,7 @@ import {
   withoutResponse,
   withResponseChanged,
   withSetup,
-} from "@/lib/methods/lifecycle";
+} from "@/lib/records/lifecycle";
 import { METHOD_IDS } from "@/lib/methods/table";
 import { memoryRepositories, sqlRepositories } from "@/test/support/repositories";
 import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";

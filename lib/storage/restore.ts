@@ -1,4 +1,4 @@
-import { familyOf, sameDesign } from "@/lib/methods/merge";
+import { familyOf, sameDesign } from "@/lib/tablets/merge";
 import type { StudyRecord } from "@/lib/methods/table";
 import { isPart, servesTray } from "@/lib/study/shares";
 import { ownTrays } from "@/lib/study/trays";

@@ -6,7 +6,7 @@ import { labelPage } from "@/lib/export/print/label-page";
 import { reportPage } from "@/lib/export/print/report-page";
 import { servingPage } from "@/lib/export/print/serving-page";
 import { summaryText } from "@/lib/export/summary";
-import { takesBallots } from "@/lib/methods/ballots";
+import { takesBallots } from "@/lib/paper/ballots";
 import { METHOD_IDS, methodOf } from "@/lib/methods/table";
 import { createBackup } from "@/lib/storage/backup";
 import { restoreBackup } from "@/lib/storage/restore";

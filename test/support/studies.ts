@@ -1,8 +1,8 @@
-import { blankStudy } from "@/lib/methods/drafts";
-import { newRecord, withClosed } from "@/lib/methods/lifecycle";
-import { buildResponse } from "@/lib/methods/responses";
+import { blankStudy } from "@/lib/records/drafts";
+import { newRecord, withClosed } from "@/lib/records/lifecycle";
+import { buildResponse } from "@/lib/records/responses";
 import { methodOf } from "@/lib/methods/table";
-import { withTrays } from "@/lib/methods/tray-plan";
+import { withTrays } from "@/lib/records/tray-plan";
 import { range } from "@/lib/stats/arrays";
 import { withDealtCodes } from "@/lib/study/codes";
 import { seededDraw } from "@/lib/study/random";

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useLatest } from "@/lib/hooks/use-latest";
 import { usePreparedReport } from "@/lib/hooks/use-prepared-report";
-import { hasCups, takesBallots } from "@/lib/methods/ballots";
+import { hasCups, takesBallots } from "@/lib/paper/ballots";
 import type { Study } from "@/lib/methods/table";
 import type { IconName } from "../basics/icon";
 import { Divided, Section } from "../basics/layout";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { withTrays } from "@/lib/methods/tray-plan";
+import { withTrays } from "@/lib/records/tray-plan";
 import type { StudyRecord } from "@/lib/methods/table";
 import { selectTrayStatuses } from "@/lib/state/selectors";
 import { needsPouringAgain, plannedTrays, trayOf } from "@/lib/study/trays";

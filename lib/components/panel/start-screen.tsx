@@ -2,7 +2,7 @@ import { Redirect } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
-import { takesAnswers } from "@/lib/methods/lifecycle";
+import { takesAnswers } from "@/lib/records/lifecycle";
 import { startSession } from "@/lib/state/panel-thunks";
 import { AppText } from "../basics/app-text";
 import { Page } from "../basics/page";

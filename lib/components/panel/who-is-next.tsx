@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import type { nextPeople } from "@/lib/methods/desk";
+import type { nextPeople } from "@/lib/records/desk";
 import { personKey } from "@/lib/study/people";
 import { Options } from "../form/option-field";
 

@@ -2,7 +2,7 @@ import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ballotPage } from "@/lib/export/print/ballot-page";
 import { phrase } from "@/lib/i18n";
-import { personMark, takesBallots } from "@/lib/methods/ballots";
+import { personMark, takesBallots } from "@/lib/paper/ballots";
 import { ownTrays } from "@/lib/study/trays";
 import { Callout } from "../basics/callout";
 import type { StudyScreenProps } from "../shell/study-route";

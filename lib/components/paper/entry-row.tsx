@@ -3,7 +3,7 @@ import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { focusOn } from "@/lib/device/focus";
-import type { PaperRow } from "@/lib/methods/paper-rows";
+import type { PaperRow } from "@/lib/paper/rows";
 import { joinNames } from "@/lib/study/bidi";
 import { TOUCH_SIZE } from "@/lib/theme";
 import { AppText } from "../basics/app-text";

@@ -2,7 +2,7 @@ import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { traysToPour } from "@/lib/export/pour-table";
 import { labelPage, labelSheets } from "@/lib/export/print/label-page";
-import { hasCups } from "@/lib/methods/ballots";
+import { hasCups } from "@/lib/paper/ballots";
 import type { Tray } from "@/lib/study/shapes";
 import { cupsInOrder } from "@/lib/study/trays";
 import type { StudyScreenProps } from "../shell/study-route";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { unansweredTrays } from "@/lib/methods/ballots";
+import { unansweredTrays } from "@/lib/paper/ballots";
 import { ownTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Prompt } from "../basics/prompt";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { Printout } from "@/lib/device/printout";
 import { useAppDispatch } from "@/lib/hooks/use-store";
-import { unansweredTrays } from "@/lib/methods/ballots";
+import { unansweredTrays } from "@/lib/paper/ballots";
 import type { Study, StudyRecord } from "@/lib/methods/table";
 import { print } from "@/lib/state/print-thunks";
 import type { Tray } from "@/lib/study/shapes";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
-import { expectedRounds } from "@/lib/methods/desk";
+import { expectedRounds } from "@/lib/records/desk";
 import type { PanelResponse, StudyRecord } from "@/lib/methods/table";
 import { relabelResponse } from "@/lib/state/study-thunks";
 import { countedFor, shownLabel } from "@/lib/study/panelist-labels";

@@ -2,7 +2,7 @@ import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { phrase } from "@/lib/i18n";
-import { servedOf } from "@/lib/methods/results";
+import { servedOf } from "@/lib/records/results";
 import { methodOf, type PanelResponse, type Study } from "@/lib/methods/table";
 import { localTime } from "@/lib/study/figures";
 import { shownLabel } from "@/lib/study/panelist-labels";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
-import { turnoutLine } from "@/lib/methods/results";
+import { turnoutLine } from "@/lib/records/results";
 import type { PanelResponse } from "@/lib/methods/table";
 import { deleteResponse, excludeResponse, includeResponse } from "@/lib/state/study-thunks";
 import { REMARK_LENGTH } from "@/lib/study/limits";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { newId, newSeed } from "@/lib/device/crypto";
 import { useAppSelector } from "@/lib/hooks/use-store";
-import { blankStudy, duplicateOf } from "@/lib/methods/drafts";
+import { blankStudy, duplicateOf } from "@/lib/records/drafts";
 import type { MethodId, Study } from "@/lib/methods/table";
 import { namedCopy } from "@/lib/state/study-thunks";
 import type { StudyScreenProps } from "../shell/study-route";

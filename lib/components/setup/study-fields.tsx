@@ -2,7 +2,7 @@ import { Fragment, useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useLandscape } from "@/lib/hooks/use-landscape";
-import { withMethod, withSeed } from "@/lib/methods/drafts";
+import { withMethod, withSeed } from "@/lib/records/drafts";
 import { asStudy, methodOf, type ConfigOf, type Study } from "@/lib/methods/table";
 import { percent } from "@/lib/study/figures";
 import { ALPHAS } from "@/lib/study/limits";

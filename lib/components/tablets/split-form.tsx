@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
-import { takesAnswers } from "@/lib/methods/lifecycle";
-import { plannedShares, traysToSplit } from "@/lib/methods/sharing";
+import { takesAnswers } from "@/lib/records/lifecycle";
+import { plannedShares, traysToSplit } from "@/lib/tablets/shares";
 import type { StudyRecord } from "@/lib/methods/table";
 import { splitStudy } from "@/lib/state/tablet-thunks";
 import { range } from "@/lib/stats/arrays";

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { methodOf, type MethodId } from "@/lib/methods/table";
-import { stepAfter, type Choice, type Preset } from "@/lib/methods/wizard";
+import { stepAfter, type Choice, type Preset } from "@/lib/records/wizard";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";

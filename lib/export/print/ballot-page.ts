@@ -1,5 +1,5 @@
 import type { Printout } from "@/lib/device/printout";
-import { ballotView, personMark, turnOf } from "@/lib/methods/ballots";
+import { ballotView, personMark, turnOf } from "@/lib/paper/ballots";
 import type { DiscriminationView } from "@/lib/methods/discrimination";
 import type { Study } from "@/lib/methods/table";
 import { say } from "@/lib/study/message";

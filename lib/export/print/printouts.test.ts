@@ -1,6 +1,6 @@
-import { hasCups, takesBallots, unansweredTrays } from "@/lib/methods/ballots";
-import { withResponseChanged, withSheetOpened } from "@/lib/methods/lifecycle";
-import { partFor, withShares } from "@/lib/methods/sharing";
+import { hasCups, takesBallots, unansweredTrays } from "@/lib/paper/ballots";
+import { withResponseChanged, withSheetOpened } from "@/lib/records/lifecycle";
+import { partFor, withShares } from "@/lib/tablets/shares";
 import { METHOD_IDS } from "@/lib/methods/table";
 import { cupsInOrder } from "@/lib/study/trays";
 import { correctRecord, NOW, readyStudy } from "@/test/support/studies";

@@ -1,6 +1,6 @@
 import { textWidth } from "@/lib/charts/text";
 import { phrase } from "@/lib/i18n";
-import { designOf } from "@/lib/methods/results";
+import { designOf } from "@/lib/records/results";
 import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
 import { say } from "@/lib/study/message";
 import type { DesignFact } from "@/lib/study/method";

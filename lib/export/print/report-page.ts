@@ -1,5 +1,5 @@
 import type { Printout } from "@/lib/device/printout";
-import { reportOf } from "@/lib/methods/results";
+import { reportOf } from "@/lib/records/results";
 import type { StudyRecord } from "@/lib/methods/table";
 import { say } from "@/lib/study/message";
 import type { Report } from "@/lib/study/report";

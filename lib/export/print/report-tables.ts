@@ -1,5 +1,5 @@
 import { phrase } from "@/lib/i18n";
-import { servedOf } from "@/lib/methods/results";
+import { servedOf } from "@/lib/records/results";
 import { methodOf, type StudyRecord } from "@/lib/methods/table";
 import { say, type Wording } from "@/lib/study/message";
 import { shownLabel } from "@/lib/study/panelist-labels";

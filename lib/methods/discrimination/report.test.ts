@@ -10,7 +10,7 @@ import {
   readyStudy,
   votedRecord,
 } from "@/test/support/studies";
-import { reportOf, servedOf } from "../results";
+import { reportOf, servedOf } from "@/lib/records/results";
 import { methodOf } from "../table";
 
 const triangle = (correct, n, options = {}) =>

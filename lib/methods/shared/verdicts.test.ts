@@ -11,7 +11,7 @@ import {
   readyStudy,
   tastingRecord,
 } from "@/test/support/studies";
-import { reportOf, servedOf } from "../results";
+import { reportOf, servedOf } from "@/lib/records/results";
 import { methodOf } from "../table";
 
 const ABC = ["甲", "乙", "丙"];

@@ -4,9 +4,9 @@ import { groupByPerson, personKey } from "@/lib/study/people";
 import { seededDraw } from "@/lib/study/random";
 import { HOME_TABLET } from "@/lib/study/shares";
 import { withSuffix } from "@/lib/study/typed-text";
-import { turnOf } from "./ballots";
-import { editedElsewhere } from "./edits";
-import type { PanelResponse, Study, StudyRecord } from "./table";
+import { turnOf } from "@/lib/paper/ballots";
+import { editedElsewhere } from "@/lib/records/edits";
+import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
 
 const TAG_LENGTH = 4;
 

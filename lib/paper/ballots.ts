@@ -1,9 +1,9 @@
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { Tray } from "@/lib/study/shapes";
 import { ownTrays, trayStatuses } from "@/lib/study/trays";
-import type { DiscriminationView } from "./discrimination";
-import { answersShape } from "./discrimination/config";
-import { methodOf, type Study, type StudyRecord } from "./table";
+import type { DiscriminationView } from "@/lib/methods/discrimination";
+import { answersShape } from "@/lib/methods/discrimination/config";
+import { methodOf, type Study, type StudyRecord } from "@/lib/methods/table";
 
 type Rounds = Pick<Study, "rounds">;
 

@@ -1,4 +1,4 @@
-import { METHOD_IDS, methodOf } from "./table";
+import { METHOD_IDS, methodOf } from "@/lib/methods/table";
 import { PRESETS, stepAfter, WIZARD } from "./wizard";
 
 const walk = (step, choices = []) =>

@@ -10,7 +10,7 @@ import {
 } from "@/test/support/studies";
 import { withSetup } from "./lifecycle";
 import { reportOf } from "./results";
-import { partFor, withShares } from "./sharing";
+import { partFor, withShares } from "@/lib/tablets/shares";
 
 const OFF_PLAN = "途中の結果を見て決めた場合";
 const ofThirtySix = (correct, n) =>

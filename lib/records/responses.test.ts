@@ -3,7 +3,7 @@ import { forAll } from "@/test/support/properties";
 import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";
 import { recordFault } from "./integrity";
 import { buildResponse } from "./responses";
-import { METHOD_IDS, methodOf } from "./table";
+import { METHOD_IDS, methodOf } from "@/lib/methods/table";
 
 const build = (study, marks, fields = {}) =>
   buildResponse(study, {

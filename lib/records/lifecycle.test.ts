@@ -16,7 +16,7 @@ import {
   withSheetOpened,
 } from "./lifecycle";
 import { studyProblems } from "./readiness";
-import { METHOD_IDS } from "./table";
+import { METHOD_IDS } from "@/lib/methods/table";
 import { changesTrays } from "./tray-plan";
 
 const ORIGIN = { id: "new", seed: 99, now: NOW };

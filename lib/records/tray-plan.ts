@@ -1,7 +1,7 @@
 import equal from "fast-deep-equal";
 import { cupsInOrder } from "@/lib/study/trays";
 import { sameTextKey } from "@/lib/study/typed-text";
-import { methodOf, type Study } from "./table";
+import { methodOf, type Study } from "@/lib/methods/table";
 
 /** The study with at least `count` trays. Trays that exist stay as they are. */
 export function withTrays(study: Study, count: number): Study {

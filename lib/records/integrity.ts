@@ -7,7 +7,7 @@ import { HOME_TABLET, isPart, sharesInForce } from "@/lib/study/shares";
 import { codesInOrder, findTray, plannedTrays } from "@/lib/study/trays";
 import { studyProblems } from "./readiness";
 import { responseFits } from "./responses";
-import { methodOf, type Study, type StudyRecord } from "./table";
+import { methodOf, type Study, type StudyRecord } from "@/lib/methods/table";
 
 const allDistinct = (values: readonly string[]) => new Set(values).size === values.length;
 const samplesIn = (cups: readonly Cup[]) =>

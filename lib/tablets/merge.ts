@@ -3,11 +3,11 @@ import { groupByPerson, personKey } from "@/lib/study/people";
 import { isPart } from "@/lib/study/shares";
 import { doubledTrays } from "@/lib/study/trays";
 import { arriving, byId, labelOf } from "./arrivals";
-import { reconciled, wasEditedHere } from "./edits";
-import { insist, isDesignLocked, restated, takesAnswers } from "./lifecycle";
-import { crowdCautions } from "./results";
-import type { PanelResponse, Study, StudyRecord } from "./table";
-import { withTrays } from "./tray-plan";
+import { reconciled, wasEditedHere } from "@/lib/records/edits";
+import { insist, isDesignLocked, restated, takesAnswers } from "@/lib/records/lifecycle";
+import { crowdCautions } from "@/lib/records/results";
+import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
+import { withTrays } from "@/lib/records/tray-plan";
 
 /** The id that a study shares with its restored copies. */
 export function familyOf(id: string): string {

@@ -4,7 +4,7 @@ import { lengthFault } from "@/lib/study/problems";
 import type { CommonResponse } from "@/lib/study/shapes";
 import { codesInOrder, findTray, trayOf } from "@/lib/study/trays";
 import { trimmed } from "@/lib/study/typed-text";
-import { methodOf, type PanelResponse, type Study } from "./table";
+import { methodOf, type PanelResponse, type Study } from "@/lib/methods/table";
 
 /** A finished sheet or ballot. */
 export interface SheetEntry extends Pick<

@@ -1,8 +1,8 @@
 import { isWholeWithin, TABLETS } from "@/lib/study/limits";
 import { HOME_TABLET, isPart, sharesInForce, splitTrays } from "@/lib/study/shares";
 import { plannedTrays, trayStatuses } from "@/lib/study/trays";
-import { insist, restated, takesAnswers } from "./lifecycle";
-import type { StudyRecord } from "./table";
+import { insist, restated, takesAnswers } from "@/lib/records/lifecycle";
+import type { StudyRecord } from "@/lib/methods/table";
 
 function unanswered(record: StudyRecord, numbers: readonly number[]): number[] {
   const statuses = trayStatuses(record);

@@ -16,7 +16,7 @@ import {
   type Problem,
 } from "@/lib/study/problems";
 import { plannedTrays } from "@/lib/study/trays";
-import { methodOf, type Study } from "./table";
+import { methodOf, type Study } from "@/lib/methods/table";
 
 function checkSamples({ samples, method }: Study): Problem[] {
   const codes = samples.flatMap((sample) => sample.codes);

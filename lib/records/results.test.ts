@@ -10,7 +10,7 @@ import {
 } from "@/test/support/studies";
 import { recordFault } from "./integrity";
 import { reportOf } from "./results";
-import { METHOD_IDS, methodOf } from "./table";
+import { METHOD_IDS, methodOf } from "@/lib/methods/table";
 
 const chartOf = ({ study, responses }) => reportOf(study, responses).charts[0];
 const barValues = (record) => chartOf(record).rows.map(({ values }) => values[0]);

@@ -2,7 +2,7 @@ import { range } from "@/lib/stats/arrays";
 import { withDealtCodes } from "@/lib/study/codes";
 import type { CommonStudy, Sample } from "@/lib/study/shapes";
 import { HOME_TABLET } from "@/lib/study/shares";
-import { asStudy, methodOf, type MethodId, type Study } from "./table";
+import { asStudy, methodOf, type MethodId, type Study } from "@/lib/methods/table";
 
 // What a setup form starts from and works on. None of it is stored until lifecycle.ts takes it.
 

@@ -7,8 +7,8 @@ import {
   withAnswer,
   withoutResponse,
   withResponseChanged,
-} from "./lifecycle";
-import type { PanelResponse, StudyRecord } from "./table";
+} from "@/lib/records/lifecycle";
+import type { PanelResponse, StudyRecord } from "@/lib/methods/table";
 
 const PAPER_SESSION = "paper";
 

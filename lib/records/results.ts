@@ -5,7 +5,7 @@ import { groupByPerson } from "@/lib/study/people";
 import type { Figure, Report } from "@/lib/study/report";
 import { HOME_TABLET, isPart } from "@/lib/study/shares";
 import { expectedAnswers, plannedTrays, trayOf } from "@/lib/study/trays";
-import { methodOf, type Answers, type PanelResponse, type Study } from "./table";
+import { methodOf, type Answers, type PanelResponse, type Study } from "@/lib/methods/table";
 
 export function servedOf(study: Study, response: PanelResponse): Served<Answers> {
   return { response, tray: trayOf(study, response.tray) };

@@ -1,5 +1,5 @@
 import equal from "fast-deep-equal";
-import type { PanelResponse } from "./table";
+import type { PanelResponse } from "@/lib/methods/table";
 
 type Side = keyof PanelResponse["edits"];
 

@@ -1,7 +1,7 @@
 import { peopleIn, unusedLabel } from "@/lib/study/panelist-labels";
 import { personKey } from "@/lib/study/people";
 import { plannedTrays } from "@/lib/study/trays";
-import { methodOf, type StudyRecord } from "./table";
+import { methodOf, type StudyRecord } from "@/lib/methods/table";
 
 /** The sheets that a person is expected to give. A method that plans no rounds goes by whoever has given the most. */
 export function expectedRounds({ study, responses }: StudyRecord): number {

@@ -1,8 +1,8 @@
 import { trayOf } from "@/lib/study/trays";
 import { ballotView } from "./ballots";
-import type { DiscriminationView } from "./discrimination";
-import { ballotLabel, isTakenByTablet, standingBallot, type Answered } from "./paper-entry";
-import type { PanelResponse } from "./table";
+import type { DiscriminationView } from "@/lib/methods/discrimination";
+import { ballotLabel, isTakenByTablet, standingBallot, type Answered } from "./keying";
+import type { PanelResponse } from "@/lib/methods/table";
 
 /** A tray as whoever keys in the ballots sees it: codes, and no sample or right answer. */
 export interface PaperRow {

@@ -1,6 +1,6 @@
 import type { MessageKey } from "@/lib/study/message";
-import type { DiscriminationConfig } from "./discrimination/config";
-import type { MethodId } from "./table";
+import type { DiscriminationConfig } from "@/lib/methods/discrimination/config";
+import type { MethodId } from "@/lib/methods/table";
 
 type Tail<Key, Prefix extends string> = Key extends `${Prefix}${infer Rest}` ? Rest : never;
 

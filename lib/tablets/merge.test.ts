@@ -5,19 +5,19 @@ import { groupByPerson } from "@/lib/study/people";
 import { offeredTray, plannedTrays, trayStatuses } from "@/lib/study/trays";
 import { forAll } from "@/test/support/properties";
 import { closedRecord, NOW, readyStudy, tastingRecord } from "@/test/support/studies";
-import { withSeed } from "./drafts";
-import { recordFault } from "./integrity";
+import { withSeed } from "@/lib/records/drafts";
+import { recordFault } from "@/lib/records/integrity";
 import {
   newRecord,
   withAnswer,
   withoutResponse,
   withResponseChanged,
   withSetup,
-} from "./lifecycle";
+} from "@/lib/records/lifecycle";
 import { mergePreview, withMerged } from "./merge";
-import { withBallot } from "./paper-entry";
-import { partFor, plannedShares, withShares, withShareTakenBack } from "./sharing";
-import { METHOD_IDS } from "./table";
+import { withBallot } from "@/lib/paper/keying";
+import { partFor, plannedShares, withShares, withShareTakenBack } from "./shares";
+import { METHOD_IDS } from "@/lib/methods/table";
 
 const ready = (options = {}, method = "triangle") =>
   newRecord(readyStudy(method, { targetPanelists: 36, ...options }), NOW);

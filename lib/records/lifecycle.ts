@@ -6,7 +6,7 @@ import { trimmed } from "@/lib/study/typed-text";
 import { editedHere } from "./edits";
 import { studyProblems } from "./readiness";
 import { buildResponse, responseFits, type SheetEntry } from "./responses";
-import { asStudy, methodOf, type Study, type StudyRecord } from "./table";
+import { asStudy, methodOf, type Study, type StudyRecord } from "@/lib/methods/table";
 import { changesTrays, withTrays } from "./tray-plan";
 
 // What can happen to a study; ballots, shares and merges build on these steps. Each gives the record

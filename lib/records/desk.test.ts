@@ -1,6 +1,6 @@
 import { labelledRecord, readyStudy, tastingRecord } from "@/test/support/studies";
 import { nextPeople } from "./desk";
-import { partFor, withShares } from "./sharing";
+import { partFor, withShares } from "@/lib/tablets/shares";
 
 const answeredBy = (study, names) =>
   labelledRecord(tastingRecord(study, names.length), (index) => names[index]);
