@@ -3,14 +3,14 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import type { LogKeeper } from "@/lib/error-log";
 import type { IncomingFile } from "./file-types";
-import { eraseSharedFiles } from "./share";
+import { eraseSentFiles } from "./send-file";
 
 /** Where expo-document-picker leaves its copy of a picked file. */
 const pickedFolder = () => new Directory(Paths.cache, "DocumentPicker");
 const logFile = () => new File(Paths.document, "errors.log");
 
 export function eraseCachedFiles() {
-  eraseSharedFiles();
+  eraseSentFiles();
   if (pickedFolder().exists) pickedFolder().delete();
 }
 

@@ -3,7 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import type { LogKeeper } from "@/lib/error-log";
 import type { IncomingFile } from "./file-types";
 
-export { eraseSharedFiles as eraseCachedFiles } from "./share";
+export { eraseSentFiles as eraseCachedFiles } from "./send-file";
 
 const LOG_KEY = "errors";
 

@@ -1,5 +1,5 @@
 import { phrase } from "@/lib/i18n";
-import { designOf, reportOf } from "@/lib/records/results";
+import { designFacts, reportOf } from "@/lib/records/results";
 import type { PanelResponse, Study } from "@/lib/methods/table";
 import { localTime } from "@/lib/study/figures";
 import { say, type Wording } from "@/lib/study/message";
@@ -64,7 +64,7 @@ export function summaryText(
       ...report.cautions,
     ]),
     ...section(say("detail.design"), [
-      ...[...designOf(study), ...conductOf(study, responses)].map(({ label, value }) =>
+      ...[...designFacts(study), ...conductOf(study, responses)].map(({ label, value }) =>
         entry(label, value),
       ),
       ...(paperTrays.length > 0 ? [entry(say("summary.paperTrays"), paperTrays.join(", "))] : []),

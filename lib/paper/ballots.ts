@@ -2,20 +2,12 @@ import { say, type Message, type Wording } from "@/lib/study/message";
 import type { Tray } from "@/lib/study/shapes";
 import { ownTrays, trayStatuses } from "@/lib/study/trays";
 import type { DiscriminationView } from "@/lib/methods/discrimination";
-import { answersShape } from "@/lib/methods/discrimination/config";
 import { methodOf, type Study, type StudyRecord } from "@/lib/methods/table";
 
 type Rounds = Pick<Study, "rounds">;
 
-/** A ballot has room for one kind of answer: a chosen code. */
-export function takesBallots({ method }: Study): boolean {
-  return methodOf(method).answersShape === answersShape;
-}
-
-/** Samples that a method works out from its settings are profiles to read, and are not poured. */
-export function hasCups({ method }: Study): boolean {
-  return methodOf(method).deriveSamples === undefined;
-}
+export const takesBallots = ({ method }: Study) => methodOf(method).takesBallots === true;
+export const hasCups = ({ method }: Study) => !methodOf(method).hasNoCups;
 
 /** What the tablet's sheet would show for the tray, so with no sample in it. */
 export function ballotView(study: Study, tray: Tray): DiscriminationView {

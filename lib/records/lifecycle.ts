@@ -35,7 +35,7 @@ function stateOf({ study, sessions }: StudyRecord): StudyState {
   return sessions.length > 0 ? "running" : "ready";
 }
 
-export function restated(record: StudyRecord): StudyRecord {
+export function withCurrentState(record: StudyRecord): StudyRecord {
   const state = stateOf(record);
   return state === record.study.state ? record : { ...record, study: { ...record.study, state } };
 }
@@ -89,7 +89,7 @@ export function withSetup(record: StudyRecord, form: Study, now: string): StudyR
   const sessions = changesTrays(record.study, study)
     ? record.sessions.map((session) => ({ ...session, openedTrays: [] }))
     : record.sessions;
-  return restated({ ...record, sessions, study: { ...study, updatedAt: now } });
+  return withCurrentState({ ...record, sessions, study: { ...study, updatedAt: now } });
 }
 
 export function newRecord(form: Study, now: string): StudyRecord {
@@ -100,7 +100,7 @@ export function newRecord(form: Study, now: string): StudyRecord {
 export function withClosed(record: StudyRecord, closed: boolean, now: string): StudyRecord {
   const { study } = record;
   insist(study.state === (closed ? "running" : "closed"), "closing or reopening out of turn");
-  return restated({
+  return withCurrentState({
     ...record,
     study: { ...study, closedAt: closed ? now : null, updatedAt: now },
   });
@@ -122,7 +122,7 @@ function inSession(
     desk: EMPTY_DESK,
   };
   const sessions = upserted(record.sessions, { ...session, ...change(session) });
-  return restated({ ...record, sessions });
+  return withCurrentState({ ...record, sessions });
 }
 
 export function deskOf({ sessions }: StudyRecord, sessionId: string): Desk {

@@ -11,7 +11,7 @@ export function servedOf(study: Study, response: PanelResponse): Served<Answers>
   return { response, tray: trayOf(study, response.tray) };
 }
 
-export function designOf(study: Study): DesignFact[] {
+export function designFacts(study: Study): DesignFact[] {
   const rounds = {
     label: say("field.rounds"),
     value: say("tally.times.amount", { n: study.rounds }),
@@ -70,7 +70,7 @@ function planCautions(study: Study, { counted, words }: Turnout): Message[] {
 }
 
 /** With rounds, more people than planned most likely means one person under several labels, which flatters the verdict. */
-export function crowdCautions(study: Study, responses: readonly PanelResponse[]): Message[] {
+export function morePeopleCautions(study: Study, responses: readonly PanelResponse[]): Message[] {
   if (study.rounds === 1) return [];
   const { people } = turnoutOf(study, responses);
   const planned = study.targetPanelists;
@@ -127,7 +127,7 @@ export function reportOf(
     cautions: [
       ...(interim ? [say("result.interim", words)] : []),
       ...planCautions(study, turnout),
-      ...crowdCautions(study, responses),
+      ...morePeopleCautions(study, responses),
       ...report.cautions,
     ],
     figures: [size, ...report.figures],

@@ -2,7 +2,7 @@ import { phrase } from "@/lib/i18n";
 import { sqlRepositories } from "@/test/support/repositories";
 import { testStore } from "@/test/support/store";
 import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";
-import { readBackupStatus, shareBackup } from "./backup-thunks";
+import { readBackupStatus, exportBackup } from "./backup-thunks";
 import { deleteStudy, excludeResponse } from "./study-thunks";
 
 const ignore = () => undefined;
@@ -15,7 +15,7 @@ async function opened() {
   await stored.studies.addAll([restored], ignore);
   await stored.studies.save(answered);
   const app = await testStore(stored);
-  app.device.shareFile.mockResolvedValue(true);
+  app.device.sendFile.mockResolvedValue(true);
   await app.dispatch(readBackupStatus());
   return { ...app, stored, status: () => app.getState().studies.backup };
 }
@@ -23,10 +23,10 @@ async function opened() {
 test("answers are in no backup from when they are given or changed until a file goes out", async () => {
   const { dispatch, device, status } = await opened();
   expect(status()).toEqual({ answersLeftOut: 3, writtenAt: null });
-  device.shareFile.mockResolvedValueOnce(false);
-  await dispatch(shareBackup(ignore));
+  device.sendFile.mockResolvedValueOnce(false);
+  await dispatch(exportBackup(ignore));
   expect(status().answersLeftOut).toBe(3);
-  await dispatch(shareBackup(ignore));
+  await dispatch(exportBackup(ignore));
   expect(status()).toEqual({ answersLeftOut: 0, writtenAt: NOW });
 
   await dispatch(excludeResponse(restored.responses[0], "かぜ"));
@@ -39,21 +39,21 @@ test("answers are in no backup from when they are given or changed until a file 
 test("a backup goes out even if nothing can be written afterwards", async () => {
   const { dispatch, device, stored } = await opened();
   stored.failNextWrite();
-  expect(await dispatch(shareBackup(ignore))).toBeNull();
-  expect([device.shareFile.mock.calls.length, device.toast.mock.calls]).toEqual([1, []]);
+  expect(await dispatch(exportBackup(ignore))).toBeNull();
+  expect([device.sendFile.mock.calls.length, device.toast.mock.calls]).toEqual([1, []]);
 });
 
 test("a second file is offered when the first is full, and takes up where that stopped", async () => {
   const { dispatch, device, stored, status } = await opened();
   const { load } = stored.studies;
   stored.studies.load = async (id) => ({ ...(await load(id)), padding: " ".repeat(26 * 2 ** 20) });
-  const notice = await dispatch(shareBackup(ignore));
+  const notice = await dispatch(exportBackup(ignore));
   expect([phrase(notice.lines[0]), status().answersLeftOut]).toEqual([
     expect.stringContaining("試験が1件"),
     3,
   ]);
   expect(await dispatch(notice.next.job(ignore))).toBeNull();
-  const files = device.shareFile.mock.calls.map(([{ name, contents }]) => [
+  const files = device.sendFile.mock.calls.map(([{ name, contents }]) => [
     name.slice(-7),
     ["restored", "answered"].filter((id) => Buffer.from(contents).includes(id)),
   ]);

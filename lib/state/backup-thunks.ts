@@ -63,7 +63,7 @@ export const readBackupStatus =
   };
 
 /** Each file takes a tap of its own, since a share sheet cannot tell when the last one was dealt with. */
-const shareBackupFile = (number: number, skipped: number): FileJob =>
+const exportBackupFile = (number: number, skipped: number): FileJob =>
   fileJob("export", "failure.export", async (onProgress, dispatch, _, { studies, device }) => {
     const now = device.now();
     onProgress(0, 1);
@@ -78,7 +78,7 @@ const shareBackupFile = (number: number, skipped: number): FileJob =>
       number > 1 || left > 0 ? `${day}_${number}` : day,
       "json",
     );
-    if (!(await device.shareFile({ name, type: "json", contents }))) return null;
+    if (!(await device.sendFile({ name, type: "json", contents }))) return null;
     // With storage full the file is out all the same.
     await studies
       .markBackedUp(ids, now)
@@ -94,12 +94,12 @@ const shareBackupFile = (number: number, skipped: number): FileJob =>
       lines: [say("backup.more", { number, left }), ...damaged],
       next: {
         label: say("backup.nextFile", { number: number + 1 }),
-        job: shareBackupFile(number + 1, skipped + ids.length),
+        job: exportBackupFile(number + 1, skipped + ids.length),
       },
     };
   });
 
-export const shareBackup = shareBackupFile(1, 0);
+export const exportBackup = exportBackupFile(1, 0);
 
 export const restoreFromFile = fileJob(
   "restore",

@@ -1,18 +1,18 @@
 import { memoryRepositories } from "@/test/support/repositories";
 import { testStore } from "@/test/support/store";
 import { readyStudy, tastingRecord } from "@/test/support/studies";
-import { restoreFromFile, shareBackup } from "./backup-thunks";
-import { shareResponses, shareServingSheet, shareSummary } from "./export-thunks";
+import { restoreFromFile, exportBackup } from "./backup-thunks";
+import { exportResponses, exportServingSheet, exportSummary } from "./export-thunks";
 import { eraseEverything } from "./settings-thunks";
 import { deleteResponse, deleteStudy, duplicateStudy, openStudy, readList } from "./study-thunks";
 
 const record = tastingRecord(readyStudy("triangle"), 3);
 const ignore = () => undefined;
 const EXPORTS = [
-  shareResponses(record, false),
-  shareSummary(record),
-  shareServingSheet(record.study),
-  shareBackup(ignore),
+  exportResponses(record, false),
+  exportSummary(record),
+  exportServingSheet(record.study),
+  exportBackup(ignore),
 ];
 
 async function opened() {
@@ -27,8 +27,8 @@ async function opened() {
 test("an export never announces success, and a failed one says so", async () => {
   const { dispatch, device } = await opened();
   for (const thunk of EXPORTS) await dispatch(thunk);
-  expect([device.shareFile.mock.calls.length, device.toast.mock.calls]).toEqual([4, []]);
-  device.shareFile.mockRejectedValue(new Error("Disk full"));
+  expect([device.sendFile.mock.calls.length, device.toast.mock.calls]).toEqual([4, []]);
+  device.sendFile.mockRejectedValue(new Error("Disk full"));
   for (const thunk of EXPORTS) await dispatch(thunk);
   expect(device.toast.mock.calls).toEqual(EXPORTS.map(() => ["書き出しに失敗しました"]));
 });

@@ -9,7 +9,7 @@ import { say, type MessageKey } from "@/lib/study/message";
 import { attempt } from "./attempt";
 
 // The share sheet does not say whether it was cancelled, so success is never announced.
-const share = (
+const exportText = (
   title: string,
   kind: MessageKey,
   type: OutgoingFile["type"],
@@ -17,24 +17,26 @@ const share = (
 ) =>
   attempt("export", async (_, __, { device }) => {
     const name = fileName(title, phrase(say(kind)), type);
-    await device.shareFile({ name, type, contents: write(device.now()) });
+    await device.sendFile({ name, type, contents: write(device.now()) });
   });
 
-export const shareResponses = ({ study, responses }: StudyRecord, withExcluded: boolean) =>
-  share(study.name, "file.responses", "csv", () => responsesCsv(study, responses, withExcluded));
+export const exportResponses = ({ study, responses }: StudyRecord, withExcluded: boolean) =>
+  exportText(study.name, "file.responses", "csv", () =>
+    responsesCsv(study, responses, withExcluded),
+  );
 
-export const shareResponsesWithSamples = (
+export const exportResponsesWithSamples = (
   { study, responses }: StudyRecord,
   withExcluded: boolean,
 ) =>
-  share(study.name, "export.withSamplesFile", "csv", () =>
+  exportText(study.name, "export.withSamplesFile", "csv", () =>
     responsesCsv(study, responses, withExcluded, methodOf(study.method).csvWithSamples),
   );
 
-export const shareSummary = ({ study, responses }: StudyRecord) =>
-  share(study.name, "file.summary", "txt", (now) => summaryText(study, responses, now));
+export const exportSummary = ({ study, responses }: StudyRecord) =>
+  exportText(study.name, "file.summary", "txt", (now) => summaryText(study, responses, now));
 
-export const shareServingSheet = (study: Study) =>
-  share(study.name, "file.serving", "csv", () => servingCsv(study));
+export const exportServingSheet = (study: Study) =>
+  exportText(study.name, "file.serving", "csv", () => servingCsv(study));
 
-export const shareLog = () => share("", "file.log", "txt", readLog);
+export const exportLog = () => exportText("", "file.log", "txt", readLog);

@@ -5,7 +5,7 @@ import { claimStorage, restartHost, type HostObstacle } from "@/lib/device/host"
 import { installation } from "@/lib/device/install";
 import { discardPrintedPage, printPage } from "@/lib/device/print";
 import { fillReserve, withReserve } from "@/lib/device/reserve";
-import { shareFile } from "@/lib/device/share";
+import { sendFile } from "@/lib/device/send-file";
 import { openSqlite } from "@/lib/device/sqlite";
 import { showToast } from "@/lib/device/toast";
 import { vault } from "@/lib/device/vault";
@@ -20,7 +20,7 @@ export type Obstacle = HostObstacle | "otherTab" | "newerDatabase" | "database" 
 
 const device: Services["device"] = {
   toast: showToast,
-  shareFile,
+  sendFile,
   pickFile,
   eraseCachedFiles,
   printPage,

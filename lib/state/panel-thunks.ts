@@ -22,7 +22,7 @@ import {
   sheetStored,
   type OpenSheet,
 } from "./panel-slice";
-import { amendPin, easePin, tryPin, type PinOutcome } from "./pin-thunks";
+import { amendPin, amendPinIfRoom, tryPin, type PinOutcome } from "./pin-thunks";
 import type { State, Thunk } from "./store";
 import { changeStudy } from "./study-thunks";
 
@@ -126,7 +126,7 @@ export const endSession = (): Thunk => async (dispatch, getState, services) => {
   }
   return dispatch(
     attempt("save", async () => {
-      await easePin(services, { lock: null });
+      await amendPinIfRoom(services, { lock: null });
       dispatch(sessionEnded());
     }),
   );

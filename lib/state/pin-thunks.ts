@@ -22,7 +22,10 @@ export function amendPin({ pin }: Services, changes: (record: PinRecord) => Part
 }
 
 /** For a change that the leader must not be kept waiting on. Gives false where full storage left it unwritten. */
-export async function easePin(services: Services, changes: { failures: number } | { lock: null }) {
+export async function amendPinIfRoom(
+  services: Services,
+  changes: { failures: number } | { lock: null },
+) {
   try {
     await amendPin(services, () => changes);
     return true;
@@ -67,7 +70,7 @@ export const tryPin =
       let counted: number | undefined;
       try {
         // Counted before it is judged, so that killing the app cannot take a wrong try back.
-        const isStored = await easePin(services, { failures });
+        const isStored = await amendPinIfRoom(services, { failures });
         // A restart forgets a count that could not be stored, so then a restart costs a lockout.
         if (!isStored && device.uptime() < countedSince + LOCKOUT_MS) {
           dispatch(pinStatusChanged({ blockedUntil: countedSince + LOCKOUT_MS }));
@@ -75,7 +78,7 @@ export const tryPin =
         }
         counted = failures;
         if (!(await matches(services, digits))) return "wrong";
-        if (isStored) await easePin(services, { failures: 0 });
+        if (isStored) await amendPinIfRoom(services, { failures: 0 });
         counted = 0;
         return "right";
       } catch (error) {

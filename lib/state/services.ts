@@ -7,7 +7,7 @@ export interface Services extends Repositories {
   device: {
     toast(text: string): void;
     /** False where the user is known to have cancelled. True does not mean that the file was saved. */
-    shareFile(file: OutgoingFile): Promise<boolean>;
+    sendFile(file: OutgoingFile): Promise<boolean>;
     pickFile(): Promise<IncomingFile | null>;
     eraseCachedFiles(): void;
     printPage(printout: Printout): Promise<void>;

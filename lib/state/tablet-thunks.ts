@@ -17,19 +17,19 @@ export const splitStudy = (id: string, tablets: number) =>
 export const takeShareBack = (id: string, tablet: number) =>
   changeStudy(id, (record) => withShareTakenBack(record, tablet));
 
-const shareRecord = (kind: Message, recordOf: () => StudyRecord) =>
+const exportRecord = (kind: Message, recordOf: () => StudyRecord) =>
   attempt("export", async (_, __, { device }) => {
     const record = recordOf();
     const name = fileName(record.study.name, phrase(kind), "json");
-    await device.shareFile({ name, type: "json", contents: backupText([record], device.now()) });
+    await device.sendFile({ name, type: "json", contents: backupText([record], device.now()) });
   });
 
-export const sharePart = (record: StudyRecord, tablet: number) =>
-  shareRecord(say("file.part", { tablet }), () => partFor(record, tablet));
+export const exportShare = (record: StudyRecord, tablet: number) =>
+  exportRecord(say("file.part", { tablet }), () => partFor(record, tablet));
 
 /** The study as this tablet holds it: a part's answers, or a whole study for a colleague. */
-export const shareStudy = (record: StudyRecord) =>
-  shareRecord(
+export const exportStudy = (record: StudyRecord) =>
+  exportRecord(
     isPart(record.study)
       ? say("file.partAnswers", { tablet: record.study.tablet, n: record.responses.length })
       : say("file.study"),

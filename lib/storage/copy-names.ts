@@ -24,7 +24,7 @@ export function aliasesOf(name: string): string[] {
 }
 
 /** Gives ids or names that are not taken. It counts on from the last that it gave, so a thousand alike take no longer each. */
-export function freshOnes(taken: Set<string>, make: (stem: string, number: number) => string) {
+export function unusedNamer(taken: Set<string>, make: (stem: string, number: number) => string) {
   const last = new Map<string, number>();
   return (stem: string) => {
     let number = (last.get(stem) ?? 0) + 1;

@@ -4,7 +4,7 @@ import { isPart, servesTray } from "@/lib/study/shares";
 import { ownTrays } from "@/lib/study/trays";
 import { loadIfReadable, type Studies } from "./backup";
 import { readBackup } from "./backup-file";
-import { aliasesOf, copyId, copyName, freshOnes, stemOf } from "./copy-names";
+import { aliasesOf, copyId, copyName, unusedNamer, stemOf } from "./copy-names";
 import type { Progress } from "./repositories";
 
 function renamed(
@@ -44,8 +44,8 @@ export async function restoreBackup(studies: Studies, file: Uint8Array, onProgre
   const present = await studies.list();
   const ids = new Set(present.map(({ id }) => id));
   const names = new Set(present.map(({ name }) => name));
-  const freshId = freshOnes(ids, copyId);
-  const freshName = freshOnes(names, copyName);
+  const freshId = unusedNamer(ids, copyId);
+  const freshName = unusedNamer(names, copyName);
 
   // Studies are compared only where an id is taken, and each is read for that at most once.
   type Reader = () => Promise<StudyRecord | null> | StudyRecord;

@@ -43,6 +43,10 @@ export interface Method<Config, Answers, View> extends CsvLayout<Config, Answers
   poolsSheets?: boolean;
   /** Whether a person can be planned to taste more than one tray. */
   takesRounds?: boolean;
+  /** Whether its sheet can be printed, and keyed in afterwards. */
+  takesBallots?: boolean;
+  /** Whether its samples are profiles to read, which nobody pours. */
+  hasNoCups?: boolean;
 
   /** What keeps the method's own settings from being ready to run. */
   check(config: Config): Problem[];

@@ -21,3 +21,7 @@ export function groupByPerson<Item>(
   });
   return [...people.values()];
 }
+
+export const byPerson = <Item extends { response: { panelistLabel: string } }>(
+  items: readonly Item[],
+) => groupByPerson(items, ({ response }) => response.panelistLabel);

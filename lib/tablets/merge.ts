@@ -4,8 +4,8 @@ import { isPart } from "@/lib/study/shares";
 import { doubledTrays } from "@/lib/study/trays";
 import { arriving, byId, labelOf } from "./arrivals";
 import { reconciled, wasEditedHere } from "@/lib/records/edits";
-import { insist, isDesignLocked, restated, takesAnswers } from "@/lib/records/lifecycle";
-import { crowdCautions } from "@/lib/records/results";
+import { insist, isDesignLocked, withCurrentState, takesAnswers } from "@/lib/records/lifecycle";
+import { morePeopleCautions } from "@/lib/records/results";
 import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
 import { withTrays } from "@/lib/records/tray-plan";
 
@@ -17,7 +17,7 @@ export function familyOf(id: string): string {
 /** Whether an answer to one means the same in the other. */
 export function sameDesign(ours: Study, theirs: Study): boolean {
   const shared = Math.min(ours.trays.length, theirs.trays.length);
-  const designOf = ({ method, samples, config, alpha, orderMode, seed, rounds, trays }: Study) => [
+  const meaningOf = ({ method, samples, config, alpha, orderMode, seed, rounds, trays }: Study) => [
     method,
     samples,
     config,
@@ -27,7 +27,7 @@ export function sameDesign(ours: Study, theirs: Study): boolean {
     rounds,
     trays.slice(0, shared),
   ];
-  return shared > 0 && equal(designOf(ours), designOf(theirs));
+  return shared > 0 && equal(meaningOf(ours), meaningOf(theirs));
 }
 
 const inOrderGiven = (a: PanelResponse, b: PanelResponse) =>
@@ -63,7 +63,7 @@ export function withMerged(ours: StudyRecord, theirs: StudyRecord): StudyRecord 
   const sessions = theirs.sessions
     .filter(({ id }) => !ours.sessions.some((session) => session.id === id))
     .map((session) => ({ ...session, studyId: study.id }));
-  return restated({
+  return withCurrentState({
     study: {
       ...withTrays(study, Math.max(0, ...responses.map(({ tray }) => tray))),
       firstTarget:
@@ -109,7 +109,7 @@ export function mergePreview(ours: StudyRecord, copies: readonly StudyRecord[]) 
       .filter(({ id, panelistLabel }) => offered.get(id)?.panelistLabel !== panelistLabel)
       .map(labelOf),
     doubledTrays: doubledTrays(responses),
-    cautions: crowdCautions(study, responses),
+    cautions: morePeopleCautions(study, responses),
   };
 }
 

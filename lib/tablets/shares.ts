@@ -1,7 +1,7 @@
 import { isWholeWithin, TABLETS } from "@/lib/study/limits";
 import { HOME_TABLET, isPart, sharesInForce, splitTrays } from "@/lib/study/shares";
 import { plannedTrays, trayStatuses } from "@/lib/study/trays";
-import { insist, restated, takesAnswers } from "@/lib/records/lifecycle";
+import { insist, withCurrentState, takesAnswers } from "@/lib/records/lifecycle";
 import type { StudyRecord } from "@/lib/methods/table";
 
 function unanswered(record: StudyRecord, numbers: readonly number[]): number[] {
@@ -55,5 +55,5 @@ export function partFor(record: StudyRecord, tablet: number): StudyRecord {
   insist(trays.length > 0, "that tablet has nothing to serve");
   const shares = [{ tablet, trays, takenBack: false }];
   const study = { ...record.study, tablet, shares, closedAt: null, deletedResponses: [] };
-  return restated({ study, sessions: [], responses: [] });
+  return withCurrentState({ study, sessions: [], responses: [] });
 }

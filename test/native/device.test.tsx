@@ -6,10 +6,10 @@ import { shareAsync } from "expo-sharing";
 import { Alert, Platform } from "react-native";
 import Toast from "react-native-simple-toast";
 import { pickFile } from "@/lib/device/files";
-import { shareFile } from "@/lib/device/share";
+import { sendFile } from "@/lib/device/send-file";
 import { servingPage } from "@/lib/export/print/serving-page";
 import { restoreFromFile } from "@/lib/state/backup-thunks";
-import { shareResponses } from "@/lib/state/export-thunks";
+import { exportResponses } from "@/lib/state/export-thunks";
 import { admitLeader, endSession, startSession } from "@/lib/state/panel-thunks";
 import { setPin } from "@/lib/state/pin-thunks";
 import { print } from "@/lib/state/print-thunks";
@@ -51,7 +51,7 @@ beforeEach(async () => {
 
 describe("sharing", () => {
   test("a file goes to the share sheet, and leaves the cache with its study", async () => {
-    await run(shareResponses(record, false));
+    await run(exportResponses(record, false));
     expect(shareAsync).toHaveBeenCalledWith(
       "cache/exports/a_1_回答.csv",
       expect.objectContaining({ mimeType: "text/csv", anchor: expect.anything() }),
@@ -66,15 +66,15 @@ describe("sharing", () => {
 
   test("a sheet that will not open is reported", async () => {
     shareAsync.mockRejectedValueOnce(new Error("No activity"));
-    await run(shareResponses(record, false));
+    await run(exportResponses(record, false));
     expect(toasts()).toEqual(["書き出しに失敗しました"]);
   });
 
   test("a full disk still lets a file out, and says so once not even the reserve helps", async () => {
     tablet.capacity = usedBytes();
-    expect(await run(shareResponses(record, false))).toBe(true);
+    expect(await run(exportResponses(record, false))).toBe(true);
     tablet.capacity = 0;
-    expect(await run(shareResponses(record, false))).toBe(false);
+    expect(await run(exportResponses(record, false))).toBe(false);
     expect(shareAsync).toHaveBeenCalledTimes(1);
     expect(toasts()).toEqual([expect.stringContaining("空き容量が足りず、書き出せません")]);
   });
@@ -86,10 +86,10 @@ if (isAndroid) {
 
     test("the file is written there, and the next picker starts there", async () => {
       const picker = jest.spyOn(Directory, "pickDirectoryAsync");
-      expect(await shareFile(FILE)).toBe(true);
+      expect(await sendFile(FILE)).toBe(true);
       expect(tablet.files.get("content://Documents/backup.json")).toEqual(FILE.contents);
       expect([toasts(), filesIn("cache")]).toEqual([["フォルダに保存しました"], []]);
-      await shareFile(FILE);
+      await sendFile(FILE);
       expect(picker).toHaveBeenLastCalledWith("content://Documents");
     });
 
@@ -98,14 +98,14 @@ if (isAndroid) {
       async (answer) => {
         answerAlerts(answer);
         tablet.cancels = true;
-        expect(await shareFile(FILE)).toBe(false);
+        expect(await sendFile(FILE)).toBe(false);
         expect([toasts(), filesIn("c")]).toEqual([[], []]);
       },
     );
 
     test("a failed write leaves no file", async () => {
       tablet.capacity = 0;
-      await run(shareResponses(record, false));
+      await run(exportResponses(record, false));
       expect(filesIn("content")).toEqual([]);
       expect(toasts()).toEqual([expect.stringContaining("空き容量")]);
     });

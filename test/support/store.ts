@@ -8,7 +8,7 @@ export async function testStore(repositories) {
   const clock = { uptime: 0 };
   const device = {
     toast: jest.fn(),
-    shareFile: jest.fn(async () => true),
+    sendFile: jest.fn(async () => true),
     pickFile: jest.fn(async () => null),
     eraseCachedFiles: jest.fn(),
     printPage: jest.fn(async () => undefined),

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
 import { takesAnswers } from "@/lib/records/lifecycle";
-import { designOf } from "@/lib/records/results";
+import { designFacts } from "@/lib/records/results";
 import { countedIn } from "@/lib/state/selectors";
 import { duplicateStudy } from "@/lib/state/study-thunks";
 import { sampleLetter } from "@/lib/study/samples";
@@ -101,7 +101,7 @@ export function DetailScreen({ record }: StudyScreenProps) {
                 value={label}
               />
             ))}
-            {designOf(study).map(({ label, value }, index) => (
+            {designFacts(study).map(({ label, value }, index) => (
               <FactRow key={index} label={phrase(label)} value={phrase(value)} />
             ))}
           </Divided>

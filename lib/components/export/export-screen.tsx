@@ -2,7 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { methodOf } from "@/lib/methods/table";
-import { shareResponses, shareResponsesWithSamples, shareSummary } from "@/lib/state/export-thunks";
+import {
+  exportResponses,
+  exportResponsesWithSamples,
+  exportSummary,
+} from "@/lib/state/export-thunks";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Section, Surface } from "../basics/layout";
@@ -23,7 +27,7 @@ export function ExportScreen({ record }: StudyScreenProps) {
           <Button
             icon="export-variant"
             label={t("export.csv")}
-            onPress={() => dispatch(shareResponses(record, withExcluded))}
+            onPress={() => dispatch(exportResponses(record, withExcluded))}
           />
           {methodOf(record.study.method).csvWithSamples && (
             <>
@@ -32,7 +36,7 @@ export function ExportScreen({ record }: StudyScreenProps) {
                 look="outlined"
                 icon="export-variant"
                 label={t("export.withSamples")}
-                onPress={() => dispatch(shareResponsesWithSamples(record, withExcluded))}
+                onPress={() => dispatch(exportResponsesWithSamples(record, withExcluded))}
               />
             </>
           )}
@@ -44,7 +48,7 @@ export function ExportScreen({ record }: StudyScreenProps) {
           <Button
             icon="export-variant"
             label={t("export.text")}
-            onPress={() => dispatch(shareSummary(record))}
+            onPress={() => dispatch(exportSummary(record))}
           />
         </Surface>
       </Section>

@@ -3,7 +3,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
-import { readBackupStatus, shareBackup } from "@/lib/state/backup-thunks";
+import { readBackupStatus, exportBackup } from "@/lib/state/backup-thunks";
 import { localTime } from "@/lib/study/figures";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
@@ -34,7 +34,7 @@ export function BackupReminder() {
               look="plain"
               icon="export-variant"
               label={t("settings.export")}
-              onPress={() => run(shareBackup)}
+              onPress={() => run(exportBackup)}
             />
           </View>
         </>

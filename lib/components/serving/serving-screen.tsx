@@ -4,7 +4,7 @@ import { holderMark, pourTable, traysToPour } from "@/lib/export/pour-table";
 import { servingPage } from "@/lib/export/print/serving-page";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
-import { shareServingSheet } from "@/lib/state/export-thunks";
+import { exportServingSheet } from "@/lib/state/export-thunks";
 import { print } from "@/lib/state/print-thunks";
 import { selectTrayStatuses } from "@/lib/state/selectors";
 import { AppText } from "../basics/app-text";
@@ -40,7 +40,7 @@ export function ServingScreen({ record }: StudyScreenProps) {
             look="outlined"
             icon="export-variant"
             label={t("serving.share")}
-            onPress={() => dispatch(shareServingSheet({ ...study, trays }))}
+            onPress={() => dispatch(exportServingSheet({ ...study, trays }))}
             style={layout.fill}
           />
         </View>

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
-import { readBackupStatus, restoreFromFile, shareBackup } from "@/lib/state/backup-thunks";
+import { readBackupStatus, restoreFromFile, exportBackup } from "@/lib/state/backup-thunks";
 import { localTime } from "@/lib/study/figures";
 import { Divided, Section } from "../basics/layout";
 import { ActionRow, FactRow } from "../basics/rows";
@@ -20,7 +20,7 @@ export function BackupSection() {
         <ActionRow
           label={t("settings.export")}
           detail={t("settings.exportDetail")}
-          onPress={() => run(shareBackup)}
+          onPress={() => run(exportBackup)}
         />
         <ActionRow
           label={t("settings.restore")}

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { readLog } from "@/lib/error-log";
-import { shareLog } from "@/lib/state/export-thunks";
+import { exportLog } from "@/lib/state/export-thunks";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Explanation } from "../basics/explanation";
@@ -23,7 +23,11 @@ export function LogScreen() {
     <Page
       title={t("log.title")}
       footer={
-        <Button icon="export-variant" label={t("log.share")} onPress={() => dispatch(shareLog())} />
+        <Button
+          icon="export-variant"
+          label={t("log.share")}
+          onPress={() => dispatch(exportLog())}
+        />
       }
     >
       <AppText colour="softInk">{t("log.about")}</AppText>

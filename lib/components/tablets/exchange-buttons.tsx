@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import type { StudyRecord } from "@/lib/methods/table";
-import { previewMerge, shareStudy } from "@/lib/state/tablet-thunks";
+import { previewMerge, exportStudy } from "@/lib/state/tablet-thunks";
 import { ownTrays } from "@/lib/study/trays";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
@@ -37,7 +37,7 @@ export function PartCallout({ record }: { record: StudyRecord }) {
         icon="export-variant"
         label={t("tablets.writeAnswers")}
         disabled={responses.length + study.deletedResponses.length === 0}
-        onPress={() => dispatch(shareStudy(record))}
+        onPress={() => dispatch(exportStudy(record))}
       />
     </Callout>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import type { StudyRecord } from "@/lib/methods/table";
 import { selectTrayStatuses } from "@/lib/state/selectors";
-import { sharePart, takeShareBack } from "@/lib/state/tablet-thunks";
+import { exportShare, takeShareBack } from "@/lib/state/tablet-thunks";
 import { HOME_TABLET, sharesInForce } from "@/lib/study/shares";
 import { ownTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
@@ -66,7 +66,7 @@ export function ShareList({ record }: { record: StudyRecord }) {
               label={t("tablets.writePart")}
               spokenLabel={t("tablets.writePartSpoken", { tablet })}
               disabled={answeredOf(trays) === trays.length}
-              onPress={() => dispatch(sharePart(record, tablet))}
+              onPress={() => dispatch(exportShare(record, tablet))}
             />
             <Button
               look="plain"

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
-import { shareStudy } from "@/lib/state/tablet-thunks";
+import { exportStudy } from "@/lib/state/tablet-thunks";
 import { isPart, sharesInForce } from "@/lib/study/shares";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
@@ -46,7 +46,7 @@ export function TabletsScreen({ record }: StudyScreenProps) {
             look="outlined"
             icon="export-variant"
             label={t("tablets.writeStudy")}
-            onPress={() => dispatch(shareStudy(record))}
+            onPress={() => dispatch(exportStudy(record))}
           />
         </Surface>
       </Section>

@@ -1,6 +1,6 @@
 import { textWidth } from "@/lib/charts/text";
 import { phrase } from "@/lib/i18n";
-import { designOf } from "@/lib/records/results";
+import { designFacts } from "@/lib/records/results";
 import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
 import { say } from "@/lib/study/message";
 import type { DesignFact } from "@/lib/study/method";
@@ -21,7 +21,7 @@ export function designSection({ study, responses }: StudyRecord): Markup {
     const isLong = textWidth(phrase(value), 1) > LONGEST_PAIRED_VALUE;
     return markup`<div class="${isLong ? "long" : ""}"><dt>${label}</dt><dd>${value}</dd></div>`;
   };
-  const facts = [...designOf(study), ...conductOf(study, responses)];
+  const facts = [...designFacts(study), ...conductOf(study, responses)];
   return markup`<section><h2>${say("detail.design")}</h2><dl class="facts">${facts.map(entry)}</dl></section>`;
 }
 

@@ -38,6 +38,7 @@ export const conjoint: Method<ConjointConfig, ConjointAnswers, ConjointView> = {
   defaultConfig: { factors: ["f1", "f2"].map(blankFactor), profiles: [] },
   sampleCount: { min: 4, max: 25 },
   codesPerSample: 1,
+  hasNoCups: true,
   minimumResponses: 1,
 
   check: ({ factors }) => [

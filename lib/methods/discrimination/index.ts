@@ -38,6 +38,7 @@ export function discrimination(
     minimumResponses: 2,
     poolsSheets: true,
     takesRounds: true,
+    takesBallots: true,
 
     check: (config) => task.check?.(config) ?? [],
     isAnalysable: ({ config, trays }) =>

@@ -1,6 +1,6 @@
 import { say, type Message } from "@/lib/study/message";
 import type { Served } from "@/lib/study/method";
-import { groupByPerson } from "@/lib/study/people";
+import { byPerson } from "@/lib/study/people";
 import type { DiscriminationAnswers, DiscriminationConfig } from "./config";
 import type { Task } from "./tasks";
 
@@ -24,7 +24,7 @@ export interface Tally {
 
 export function tallyOf(task: Task, config: DiscriminationConfig, counted: Answer[]): Tally {
   const outcomes = counted.map((answer) => outcome(task, config, answer));
-  const people = groupByPerson(outcomes, ({ response }) => response.panelistLabel);
+  const people = byPerson(outcomes);
   if (people.length === 1) return { outcomes, people, panel: "alone" };
   return { outcomes, people, panel: people.length < outcomes.length ? "repeats" : "once" };
 }

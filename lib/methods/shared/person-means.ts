@@ -1,6 +1,6 @@
 import { columnMeans } from "@/lib/stats/arrays";
 import type { Served } from "@/lib/study/method";
-import { groupByPerson } from "@/lib/study/people";
+import { byPerson } from "@/lib/study/people";
 
 /**
  * A row of marks for each person, averaged over their sheets. A second sheet
@@ -10,7 +10,7 @@ export function personMeans<Answers>(
   counted: readonly Served<Answers>[],
   marksOf: (served: Served<Answers>) => number[],
 ): number[][] {
-  return groupByPerson(counted, ({ response }) => response.panelistLabel).map((own) =>
+  return byPerson(counted).map((own) =>
     own.length === 1 ? marksOf(own[0]) : columnMeans(own.map(marksOf)),
   );
 }

@@ -14,7 +14,7 @@ let lastFolder: string | undefined;
 
 const writeWithReserve = ({ contents }: OutgoingFile, write: () => void) =>
   withReserve((isBorrowing) => {
-    if (isBorrowing) eraseSharedFiles();
+    if (isBorrowing) eraseSentFiles();
     return Promise.resolve().then(write);
   }, MOST_BYTES_PER_UNIT * contents.length);
 
@@ -82,11 +82,11 @@ function askDestination(name: string): Promise<typeof sendToApp | null> {
   });
 }
 
-export async function shareFile(file: OutgoingFile): Promise<boolean> {
+export async function sendFile(file: OutgoingFile): Promise<boolean> {
   const send = Platform.OS === "android" ? await askDestination(file.name) : sendToApp;
   return send !== null && send(file);
 }
 
-export function eraseSharedFiles() {
+export function eraseSentFiles() {
   if (exportFolder().exists) exportFolder().delete();
 }

@@ -9,7 +9,7 @@ let offeredUrl = "";
 const isNamed = (error: unknown, name: string) => error instanceof Error && error.name === name;
 
 function download(file: File) {
-  eraseSharedFiles();
+  eraseSentFiles();
   offeredUrl = URL.createObjectURL(file);
   Object.assign(document.createElement("a"), { href: offeredUrl, download: file.name }).click();
 }
@@ -31,7 +31,7 @@ async function openShareSheet(data: ShareData): Promise<boolean> {
   }
 }
 
-export async function shareFile({ name, type, contents }: OutgoingFile): Promise<boolean> {
+export async function sendFile({ name, type, contents }: OutgoingFile): Promise<boolean> {
   const file = new File([contents], name, { type: FILE_TYPES[type].mimeType });
   // From Safari's home screen a download may do nothing. Elsewhere it is the surer way to a saved file.
   const data = safariMode() === "homeScreen" && shareable(file);
@@ -47,6 +47,6 @@ export async function shareFile({ name, type, contents }: OutgoingFile): Promise
   });
 }
 
-export function eraseSharedFiles() {
+export function eraseSentFiles() {
   URL.revokeObjectURL(offeredUrl);
 }
