@@ -38,9 +38,7 @@ describe.each(readdirSync(folder))("what release %s wrote", (release) => {
         if (lastTray) expect(record.sessions[index].openedTrays.at(-1)).toBe(lastTray);
       }
       expect(recordFault(record)).toBeNull();
-      expect(reportOf(record.study, record.responses).charts.length > 0).toBe(
-        !isPart(record.study),
-      );
+      expect(reportOf(record).charts.length > 0).toBe(!isPart(record.study));
       expect(responsesCsv(record.study, record.responses, true)).not.toContain("undefined");
     }
   }

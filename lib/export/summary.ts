@@ -1,6 +1,6 @@
 import { phrase } from "@/lib/i18n";
 import { designFacts, reportOf } from "@/lib/records/results";
-import type { PanelResponse, Study } from "@/lib/methods/table";
+import type { StudyRecord } from "@/lib/methods/table";
 import { localTime } from "@/lib/study/figures";
 import { say, type Wording } from "@/lib/study/message";
 import { shownLabel } from "@/lib/study/panelist-labels";
@@ -32,12 +32,9 @@ function chartSection(chart: Chart): string[] {
 }
 
 /** A record fit for filing, from the same report that the results screen shows. */
-export function summaryText(
-  study: Study,
-  responses: readonly PanelResponse[],
-  now: string,
-): string {
-  const report = reportOf(study, responses);
+export function summaryText(record: StudyRecord, now: string): string {
+  const { study, responses } = record;
+  const report = reportOf(record);
   const paperTrays = responses
     .filter(onPaper)
     .map(({ tray }) => tray)

@@ -12,7 +12,7 @@ import { recordFault } from "./integrity";
 import { reportOf } from "./results";
 import { METHOD_IDS, methodOf } from "@/lib/methods/table";
 
-const chartOf = ({ study, responses }) => reportOf(study, responses).charts[0];
+const chartOf = ({ study, responses }) => reportOf({ study, responses }).charts[0];
 const barValues = (record) => chartOf(record).rows.map(({ values }) => values[0]);
 const exactly = (method, options, taste) =>
   tastingRecord(readyStudy(method, options), 12, { taste, noise: 0 });
@@ -71,7 +71,7 @@ describe.each(["balanced", "random"])(
       const { study, responses } = exactly(method, { orderMode, samples: 2 }, (sample, scale) =>
         Math.abs(sample - [0, 1, 0.5, 1, 0][scale]),
       );
-      expect(reportOf(study, responses).charts[0].series.map(({ values }) => values)).toEqual([
+      expect(reportOf({ study, responses }).charts[0].series.map(({ values }) => values)).toEqual([
         first,
         other,
       ]);

@@ -5,7 +5,13 @@ import { groupByPerson } from "@/lib/study/people";
 import type { Figure, Report } from "@/lib/study/report";
 import { HOME_TABLET, isPart } from "@/lib/study/shares";
 import { expectedAnswers, plannedTrays, trayOf } from "@/lib/study/trays";
-import { methodOf, type Answers, type PanelResponse, type Study } from "@/lib/methods/table";
+import {
+  methodOf,
+  type Answers,
+  type PanelResponse,
+  type Study,
+  type StudyRecord,
+} from "@/lib/methods/table";
 
 export function servedOf(study: Study, response: PanelResponse): Served<Answers> {
   return { response, tray: trayOf(study, response.tray) };
@@ -104,10 +110,7 @@ function shortfallReport(study: Study, { counted, people }: Turnout): Report | n
 }
 
 /** The report on a study's counted responses, or on why there is none yet. */
-export function reportOf(
-  study: Study,
-  responses: readonly PanelResponse[],
-): Report & { interim: boolean } {
+export function reportOf({ study, responses }: StudyRecord): Report & { interim: boolean } {
   const turnout = turnoutOf(study, responses);
   const { counted, words } = turnout;
   const size: Figure = {

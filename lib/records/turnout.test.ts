@@ -68,7 +68,7 @@ test.each(["running", "closed"])("a %s tablet that holds a part gives no verdict
   const part = partFor(withShares(ofThirtySix(0, 0), 3), 2);
   const study = { ...part.study, state };
   const responses = ofThirtySix(36, 36).responses.slice(12, 22);
-  expect(reportOf(study, responses)).toMatchObject({
+  expect(reportOf({ study, responses })).toMatchObject({
     verdict: { found: false },
     interim: false,
     cautions: [],

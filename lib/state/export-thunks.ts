@@ -33,8 +33,8 @@ export const exportResponsesWithSamples = (
     responsesCsv(study, responses, withExcluded, methodOf(study.method).csvWithSamples),
   );
 
-export const exportSummary = ({ study, responses }: StudyRecord) =>
-  exportText(study.name, "file.summary", "txt", (now) => summaryText(study, responses, now));
+export const exportSummary = (record: StudyRecord) =>
+  exportText(record.study.name, "file.summary", "txt", (now) => summaryText(record, now));
 
 export const exportServingSheet = (study: Study) =>
   exportText(study.name, "file.serving", "csv", () => servingCsv(study));

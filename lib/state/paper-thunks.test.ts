@@ -90,9 +90,7 @@ describe.each([
           rounds > 1 ? `紙${String(Math.floor(index / rounds) + 1).padStart(2, "0")}` : "",
       );
       const kept = await paper.stored.studies.load(study.id);
-      expect(reportOf(kept.study, kept.responses)).toEqual(
-        reportOf(tablet.study, tablet.responses),
-      );
+      expect(reportOf(kept)).toEqual(reportOf(tablet));
       expect(groupByPerson(paper.labels(), (label) => label)).toHaveLength(targetPanelists);
       expect(range(40).map((index) => paper.row(index + 1).mark)).toEqual(marks);
       expect(recordFault(kept)).toBeNull();

@@ -1,13 +1,13 @@
-import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { lruMemoize } from "@reduxjs/toolkit";
 import { reportOf } from "@/lib/records/results";
 import type { StudyRecord } from "@/lib/methods/table";
 import { trayStatuses } from "@/lib/study/trays";
 
-const studyOf = (record: StudyRecord) => record.study;
-const responsesOf = (record: StudyRecord) => record.responses;
-const latestOnly = { memoize: lruMemoize, argsMemoize: lruMemoize };
-
-export const selectReport = createSelector([studyOf, responsesOf], reportOf, latestOnly);
+/** Sessions have no part in a report. */
+export const selectReport = lruMemoize(
+  reportOf,
+  (a: StudyRecord, b: StudyRecord) => a.study === b.study && a.responses === b.responses,
+);
 
 export const selectTrayStatuses = lruMemoize((record: StudyRecord) => trayStatuses(record));
 

@@ -41,7 +41,7 @@ function outputsOf(record) {
     fileName: fileName(study.name, "回答", "csv"),
     servingCsv: servingCsv(study),
     responsesCsv: responsesCsv(study, responses, true),
-    summary: summaryText(study, responses, NOW),
+    summary: summaryText({ study, responses }, NOW),
     report: reportPage(record, "namedHandout", NOW).html,
     serving: servingPage(record).html,
     ballots: takesBallots(study) && ballotPage(study, study.trays.slice(0, 2)).html,

@@ -45,10 +45,7 @@ const bare = (texts) => texts.join("").replace(/[\s|：\u2068\u2069]/g, "");
 test.each(METHOD_IDS)("%s: screen, summary and report give the same figures", async (method) => {
   const record = tastingRecord(readyStudy(method, { targetPanelists: 20 }), 13);
   Object.assign(record.responses[0], { excluded: true, excludeReason: "かぜ" });
-  const { verdict, conclusion, cautions, figures, charts, tables } = reportOf(
-    record.study,
-    record.responses,
-  );
+  const { verdict, conclusion, cautions, figures, charts, tables } = reportOf(record);
   const print = show(record);
   const onScreen = textsOf(screen.toJSON());
   fireEvent.press(screen.getByRole("switch"));

@@ -57,7 +57,7 @@ ${cautions.map((caution) => markup`<p class="caution">${caution}</p>`)}</section
 /** The report that the results screen shows, on A4. */
 export function reportPage(record: StudyRecord, edition: Edition, now: string): Printout {
   const { study, responses } = record;
-  const report = reportOf(study, responses);
+  const report = reportOf(record);
   const isRecord = edition === "record";
   // The short parts come before the long ones, so that none is left alone on a last page.
   const parts = [

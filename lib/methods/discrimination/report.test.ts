@@ -17,7 +17,7 @@ const triangle = (correct, n, options = {}) =>
   reading(correctRecord(readyStudy("triangle", { targetPanelists: n, ...options }), correct, n));
 const voted = (method, config, ...votes) =>
   reading(votedRecord(readyStudy(method, { targetPanelists: 2, config }), ...votes));
-const reportOfRecord = ({ study, responses }) => reportOf(study, responses);
+const reportOfRecord = ({ study, responses }) => reportOf({ study, responses });
 const SIMILARITY = { config: { purpose: "similarity" } };
 const expecting = (expectedSample) => ({ sidedness: "one", expectedSample });
 

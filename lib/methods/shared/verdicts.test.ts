@@ -16,7 +16,7 @@ import { methodOf } from "../table";
 
 const ABC = ["甲", "乙", "丙"];
 const times = (count, row) => range(count).map(() => row);
-const reportOn = ({ study, responses }) => reportOf(study, responses);
+const reportOn = ({ study, responses }) => reportOf({ study, responses });
 const conclusionOf = (record) => reportOn(record).conclusion.map(phrase).join("");
 
 function expectReading(record, verdict, ...sentences) {
