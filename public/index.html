@@ -30,11 +30,6 @@
       #root {
         display: flex;
       }
-      /* The router's screens out of view keep their layout, so that showing one takes only a paint. */
-      [aria-hidden="true"][style*="display: none"] {
-        display: flex !important;
-        visibility: hidden;
-      }
     </style>
   </head>
   <body>

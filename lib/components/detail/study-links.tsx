@@ -1,10 +1,6 @@
 import { router } from "expo-router";
-import equal from "fast-deep-equal";
-import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useLatest } from "@/lib/hooks/use-latest";
-import { usePreparedReport } from "@/lib/hooks/use-prepared-report";
 import { hasCups, takesBallots } from "@/lib/paper/ballots";
 import type { Study } from "@/lib/methods/table";
 import type { IconName } from "../basics/icon";
@@ -47,26 +43,17 @@ const STAGES = {
 
 const COLUMNS = [["preparing"], ["running", "reporting"]] as const;
 
-const LINKS: Link[] = Object.values(STAGES).flat();
-
-interface RowsProps {
-  paths: Link["path"][];
-  isDraft: boolean;
-  onOpen: (path: Link["path"]) => void;
-}
-
-/** Knows nothing of the study, so that rows drawn ahead for one serve the next. */
-const Rows = memo(function Rows({ paths, isDraft, onOpen }: RowsProps) {
+export function StudyLinks({ study }: { study: Study }) {
   const { t } = useTranslation();
-  const row = ({ path, icon }: Link) =>
-    paths.includes(path) && (
+  const row = ({ path, icon, appliesTo }: Link) =>
+    (appliesTo?.(study) ?? true) && (
       <ActionRow
         key={path}
         icon={icon}
         label={t(path === "edit" ? "setup.editTitle" : `${path}.title`)}
         detail={t(`${path}.summary`)}
-        disabled={isDraft && path !== "edit"}
-        onPress={() => onOpen(path)}
+        disabled={study.state === "draft" && path !== "edit"}
+        onPress={() => router.navigate(`/study/${study.id}/${path}`)}
       />
     );
   return (
@@ -82,17 +69,6 @@ const Rows = memo(function Rows({ paths, isDraft, onOpen }: RowsProps) {
       ))}
     </View>
   );
-}, equal);
-
-export function StudyLinks({ study }: { study: Study }) {
-  usePreparedReport();
-  const studyRef = useLatest(study);
-  const onOpen = useCallback<RowsProps["onOpen"]>(
-    (path) => router.navigate(`/study/${studyRef.current.id}/${path}`),
-    [studyRef],
-  );
-  const paths = LINKS.filter(({ appliesTo }) => appliesTo?.(study) ?? true).map(({ path }) => path);
-  return <Rows paths={paths} isDraft={study.state === "draft"} onOpen={onOpen} />;
 }
 
 const styles = StyleSheet.create({

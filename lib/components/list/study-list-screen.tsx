@@ -2,9 +2,8 @@ import { router, useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import { useScreenAhead } from "@/lib/hooks/use-screen-ahead";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
-import { duplicateStudy, holdLikelyStudy, openStudy, readList } from "@/lib/state/study-thunks";
+import { duplicateStudy, openStudy, readList } from "@/lib/state/study-thunks";
 import type { StudySummary } from "@/lib/storage/repositories";
 import { searchKey } from "@/lib/study/typed-text";
 import { Button, IconAction } from "../basics/button";
@@ -25,13 +24,6 @@ function Studies({ studies }: { studies: StudySummary[] }) {
   const [query, setQuery] = useState("");
   const [open, setOpen] = useState<{ action: RowAction; study: StudySummary } | null>(null);
   const close = () => setOpen(null);
-
-  useScreenAhead(
-    useCallback(async () => {
-      const id = await dispatch(holdLikelyStudy());
-      return id === null ? null : `/study/${id}`;
-    }, [dispatch]),
-  );
 
   const act = useCallback(
     async (action: RowAction, study: StudySummary) => {

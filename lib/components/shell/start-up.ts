@@ -3,13 +3,12 @@ import { keepOffline } from "@/lib/device/host";
 import { loadLateParts } from "@/lib/device/late-loading";
 import { noteError } from "@/lib/error-log";
 import { launcher } from "@/lib/hooks/use-launch";
-import { warmUpStudy } from "./warm-up";
 
 /** Leaves the first screen time to be painted. */
 const FIRST_PAINT_MS = 200;
 
 function prepareTheRest() {
-  for (const prepare of [keepOffline, loadLateParts, warmUpStudy])
+  for (const prepare of [keepOffline, loadLateParts])
     prepare().catch((error: unknown) => noteError("start-up", error));
 }
 
