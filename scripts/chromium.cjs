@@ -20,6 +20,8 @@ const launchOptions = () => ({
     "--disable-component-update",
     "--disable-sync",
     "--disable-quic",
+    // No test can answer the system's save dialog, so a backup is a download unless a test stands in for it.
+    "--disable-blink-features=FileSystemAccessLocal",
   ],
 });
 

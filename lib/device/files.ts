@@ -14,12 +14,13 @@ export function eraseCachedFiles() {
   if (pickedFolder().exists) pickedFolder().delete();
 }
 
-export async function pickFile(): Promise<IncomingFile | null> {
+export async function pickFiles(): Promise<IncomingFile[]> {
   // Any type: Android file managers often give .json no MIME type.
-  const { assets } = await getDocumentAsync();
-  if (!assets) return null;
-  const file = new File(assets[0].uri);
-  return { size: file.size, bytes: () => file.bytes() };
+  const { assets } = await getDocumentAsync({ multiple: true });
+  return (assets ?? []).map(({ name, uri }) => {
+    const file = new File(uri);
+    return { name, size: file.size, bytes: () => file.bytes() };
+  });
 }
 
 export async function readTextAsset(id: number): Promise<string> {

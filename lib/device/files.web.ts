@@ -7,11 +7,13 @@ export { eraseSentFiles as eraseCachedFiles } from "./send-file";
 
 const LOG_KEY = "errors";
 
-export async function pickFile(): Promise<IncomingFile | null> {
-  const file = (await getDocumentAsync({ base64: false })).assets?.at(0)?.file;
-  return file
-    ? { size: file.size, bytes: async () => new Uint8Array(await file.arrayBuffer()) }
-    : null;
+export async function pickFiles(): Promise<IncomingFile[]> {
+  const { output } = await getDocumentAsync({ multiple: true, base64: false });
+  return Array.from(output ?? [], (file) => ({
+    name: file.name,
+    size: file.size,
+    bytes: async () => new Uint8Array(await file.arrayBuffer()),
+  }));
 }
 
 export async function readTextAsset(id: number): Promise<string> {

@@ -3,11 +3,12 @@ import { shareAsync } from "expo-sharing";
 import { Alert, Dimensions, Platform } from "react-native";
 import { phrase } from "@/lib/i18n";
 import { say, type MessageKey } from "@/lib/study/message";
-import { FILE_TYPES, type OutgoingFile } from "./file-types";
+import { FILE_TYPES, type Delivery, type OutgoingFile } from "./file-types";
 import { withReserve } from "./reserve";
 import { showToast } from "./toast";
 
 const MOST_BYTES_PER_UNIT = 3;
+const CANCELLED_CODES: unknown[] = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
 
 const exportFolder = () => new Directory(Paths.cache, "exports");
 let lastFolder: string | undefined;
@@ -18,7 +19,7 @@ const writeWithReserve = ({ contents }: OutgoingFile, write: () => void) =>
     return Promise.resolve().then(write);
   }, MOST_BYTES_PER_UNIT * contents.length);
 
-async function sendToApp(outgoing: OutgoingFile): Promise<boolean> {
+async function sendToApp(outgoing: OutgoingFile): Promise<Delivery> {
   const file = new File(exportFolder(), outgoing.name);
   await writeWithReserve(outgoing, () => {
     exportFolder().create({ idempotent: true });
@@ -30,26 +31,36 @@ async function sendToApp(outgoing: OutgoingFile): Promise<boolean> {
     ...FILE_TYPES[outgoing.type],
     anchor: { x: width / 2, y: height / 2, width: 1, height: 1 },
   });
-  return true;
+  return "unconfirmed";
 }
 
 async function pickFolder(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync(lastFolder);
   } catch (error) {
-    if (error instanceof Error && "code" in error && error.code === "ERR_PICKER_CANCELLED")
+    if (error instanceof Error && "code" in error && CANCELLED_CODES.includes(error.code))
       return null;
     throw error;
   }
 }
 
-async function saveToFolder(outgoing: OutgoingFile): Promise<boolean> {
+/** Android numbers a name that is taken by itself. iOS refuses it. */
+function freeName(folder: Directory, name: string): string {
+  let free = name;
+  for (let copy = 1; Platform.OS === "ios" && new File(folder, free).exists; copy++)
+    free = name.replace(/\.\w+$/, ` (${copy})$&`);
+  return free;
+}
+
+async function saveToFolder(outgoing: OutgoingFile): Promise<Delivery> {
   const folder = await pickFolder();
-  if (!folder) return false;
+  if (!folder) return "cancelled";
   lastFolder = folder.uri;
   await writeWithReserve(outgoing, () => {
-    // Android numbers a name that is taken, so nothing is overwritten.
-    const file = folder.createFile(outgoing.name, FILE_TYPES[outgoing.type].mimeType);
+    const file = folder.createFile(
+      freeName(folder, outgoing.name),
+      FILE_TYPES[outgoing.type].mimeType,
+    );
     try {
       file.write(outgoing.contents);
     } catch (error) {
@@ -59,10 +70,9 @@ async function saveToFolder(outgoing: OutgoingFile): Promise<boolean> {
     }
   });
   showToast(phrase(say("destination.saved")));
-  return true;
+  return "saved";
 }
 
-/** An offline Android tablet may have nothing in its share sheet that saves a file. */
 function askDestination(name: string): Promise<typeof sendToApp | null> {
   return new Promise((resolve) => {
     const answer = (key: MessageKey, destination: typeof sendToApp | null) => ({
@@ -71,7 +81,7 @@ function askDestination(name: string): Promise<typeof sendToApp | null> {
     });
     Alert.alert(
       phrase(say("destination.title")),
-      phrase(say("destination.body", { name })),
+      phrase(say(Platform.OS === "ios" ? "destination.iosBody" : "destination.body", { name })),
       [
         answer("common.cancel", null),
         answer("destination.app", sendToApp),
@@ -82,9 +92,11 @@ function askDestination(name: string): Promise<typeof sendToApp | null> {
   });
 }
 
-export async function sendFile(file: OutgoingFile): Promise<boolean> {
-  const send = Platform.OS === "android" ? await askDestination(file.name) : sendToApp;
-  return send !== null && send(file);
+export async function sendFile(file: OutgoingFile): Promise<Delivery> {
+  // An offline Android tablet may have nothing in its share sheet that saves a file.
+  const offersFolder = Platform.OS === "android" || file.wantsProof;
+  const send = offersFolder ? await askDestination(file.name) : sendToApp;
+  return send ? send(file) : "cancelled";
 }
 
 export function eraseSentFiles() {

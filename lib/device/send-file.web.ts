@@ -1,12 +1,17 @@
 import { phrase } from "@/lib/i18n";
 import { say } from "@/lib/study/message";
-import { FILE_TYPES, type OutgoingFile } from "./file-types";
+import { FILE_TYPES, type Delivery, type OutgoingFile } from "./file-types";
 import { askForTap } from "./fresh-tap";
 import { safariMode } from "./home-screen";
 
-let offeredUrl = "";
+declare global {
+  interface Window {
+    /** Chromium's alone. */
+    showSaveFilePicker?: (options: { suggestedName: string }) => Promise<FileSystemFileHandle>;
+  }
+}
 
-const isNamed = (error: unknown, name: string) => error instanceof Error && error.name === name;
+let offeredUrl = "";
 
 function download(file: File) {
   eraseSentFiles();
@@ -21,30 +26,42 @@ function shareable(file: File): ShareData | undefined {
   return [{ files: [file] }, { files: [asText] }].find((data) => navigator.canShare(data));
 }
 
-async function openShareSheet(data: ShareData): Promise<boolean> {
-  try {
-    await navigator.share(data);
-    return true;
-  } catch (error) {
-    if (isNamed(error, "AbortError")) return false;
-    throw error;
-  }
+const isNamed = (error: unknown, ...names: string[]) =>
+  error instanceof Error && names.includes(error.name);
+
+/**
+ * Opens one of the browser's dialogs, and gives null if the user backs out. They open only just after
+ * a tap, and writing the file may have outlasted that.
+ */
+async function openDialog<Result>(name: string, open: () => Promise<Result>) {
+  const attempt = () =>
+    open().catch((error: unknown) => {
+      if (isNamed(error, "AbortError")) return null;
+      throw error;
+    });
+  return attempt().catch(async (error: unknown) => {
+    if (!isNamed(error, "NotAllowedError", "SecurityError")) throw error;
+    const text = phrase(say("destination.ready", { name }));
+    return (await askForTap(text, phrase(say("destination.share")))) ? attempt() : null;
+  });
 }
 
-export async function sendFile({ name, type, contents }: OutgoingFile): Promise<boolean> {
+export async function sendFile(outgoing: OutgoingFile): Promise<Delivery> {
+  const { name, type, contents, wantsProof } = outgoing;
   const file = new File([contents], name, { type: FILE_TYPES[type].mimeType });
+  const pickPlace = wantsProof && window.showSaveFilePicker?.bind(window);
+  if (pickPlace) {
+    const place = await openDialog(name, () => pickPlace({ suggestedName: name }));
+    if (!place) return "cancelled";
+    // The browser puts the bytes in their place only once all are written.
+    await file.stream().pipeTo(await place.createWritable());
+    return "saved";
+  }
   // From Safari's home screen a download may do nothing. Elsewhere it is the surer way to a saved file.
   const data = safariMode() === "homeScreen" && shareable(file);
-  if (!data) {
-    download(file);
-    return true;
-  }
-  return openShareSheet(data).catch(async (error: unknown) => {
-    // The sheet opens only just after a tap, and writing the file may have outlasted that.
-    if (!isNamed(error, "NotAllowedError")) throw error;
-    const text = phrase(say("destination.ready", { name }));
-    return (await askForTap(text, phrase(say("destination.share")))) && openShareSheet(data);
-  });
+  if (!data) download(file);
+  else if ((await openDialog(name, () => navigator.share(data))) === null) return "cancelled";
+  return "unconfirmed";
 }
 
 export function eraseSentFiles() {

@@ -15,7 +15,6 @@ async function opened() {
   await stored.studies.addAll([restored], ignore);
   await stored.studies.save(answered);
   const app = await testStore(stored);
-  app.device.sendFile.mockResolvedValue(true);
   await app.dispatch(readBackupStatus());
   return { ...app, stored, status: () => app.getState().studies.backup };
 }
@@ -23,7 +22,7 @@ async function opened() {
 test("answers are in no backup from when they are given or changed until a file goes out", async () => {
   const { dispatch, device, status } = await opened();
   expect(status()).toEqual({ answersLeftOut: 3, writtenAt: null });
-  device.sendFile.mockResolvedValueOnce(false);
+  device.sendFile.mockResolvedValueOnce("cancelled");
   await dispatch(exportBackup(ignore));
   expect(status().answersLeftOut).toBe(3);
   await dispatch(exportBackup(ignore));

@@ -44,7 +44,7 @@ export const fileJob =
   };
 
 export async function pickBackup({ device }: Services, onProgress: Progress) {
-  const file = await device.pickFile();
+  const file = (await device.pickFiles()).at(0);
   if (!file) return null;
   checkBackupSize(file.size);
   onProgress(0, 1);
@@ -78,7 +78,8 @@ const exportBackupFile = (number: number, skipped: number): FileJob =>
       number > 1 || left > 0 ? `${day}_${number}` : day,
       "json",
     );
-    if (!(await device.sendFile({ name, type: "json", contents }))) return null;
+    const delivery = await device.sendFile({ name, type: "json", contents, wantsProof: true });
+    if (delivery === "cancelled") return null;
     // With storage full the file is out all the same.
     await studies
       .markBackedUp(ids, now)

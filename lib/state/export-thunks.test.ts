@@ -57,7 +57,7 @@ test("every kind of deletion empties the export cache", async () => {
 test("an oversized backup is refused without being read", async () => {
   const { dispatch, device } = await opened();
   const bytes = jest.fn();
-  device.pickFile.mockResolvedValue({ size: 50 * 1024 * 1024 + 1, bytes });
+  device.pickFiles.mockResolvedValue([{ size: 50 * 1024 * 1024 + 1, bytes }]);
   expect((await dispatch(restoreFromFile(ignore))).lines[0].key).toBe("backup.tooLarge");
   expect(bytes).not.toHaveBeenCalled();
 });

@@ -1,5 +1,5 @@
 import { newId, newSeed, sha256 } from "@/lib/device/crypto";
-import { eraseCachedFiles, logKeeper, pickFile } from "@/lib/device/files";
+import { eraseCachedFiles, logKeeper, pickFiles } from "@/lib/device/files";
 import { loadFonts } from "@/lib/device/fonts";
 import { claimStorage, restartHost, type HostObstacle } from "@/lib/device/host";
 import { installation } from "@/lib/device/install";
@@ -21,7 +21,7 @@ export type Obstacle = HostObstacle | "otherTab" | "newerDatabase" | "database" 
 const device: Services["device"] = {
   toast: showToast,
   sendFile,
-  pickFile,
+  pickFiles,
   eraseCachedFiles,
   printPage,
   discardPrintedPage,

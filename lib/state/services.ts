@@ -1,4 +1,4 @@
-import type { IncomingFile, OutgoingFile } from "@/lib/device/file-types";
+import type { Delivery, IncomingFile, OutgoingFile } from "@/lib/device/file-types";
 import type { Printout } from "@/lib/device/printout";
 import type { Repositories } from "@/lib/storage/repositories";
 
@@ -6,9 +6,9 @@ import type { Repositories } from "@/lib/storage/repositories";
 export interface Services extends Repositories {
   device: {
     toast(text: string): void;
-    /** False where the user is known to have cancelled. True does not mean that the file was saved. */
-    sendFile(file: OutgoingFile): Promise<boolean>;
-    pickFile(): Promise<IncomingFile | null>;
+    sendFile(file: OutgoingFile): Promise<Delivery>;
+    /** Empty where the user cancels. */
+    pickFiles(): Promise<IncomingFile[]>;
     eraseCachedFiles(): void;
     printPage(printout: Printout): Promise<void>;
     discardPrintedPage(): void;

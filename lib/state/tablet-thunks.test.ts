@@ -27,7 +27,9 @@ async function tablet(record, stored = undefined) {
   await dispatch(openStudy(record.study.id));
   const current = () => getState().studies.current;
   const withFile = (text, job) => {
-    device.pickFile.mockResolvedValue({ size: text.length, bytes: async () => Buffer.from(text) });
+    device.pickFiles.mockResolvedValue([
+      { name: "file.json", size: text.length, bytes: async () => Buffer.from(text) },
+    ]);
     return dispatch(job(ignore));
   };
   return {

@@ -5,8 +5,9 @@ import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Alert, Platform } from "react-native";
 import Toast from "react-native-simple-toast";
-import { pickFile } from "@/lib/device/files";
+import { pickFiles } from "@/lib/device/files";
 import { sendFile } from "@/lib/device/send-file";
+import { StorageFull } from "@/lib/device/storage-full";
 import { servingPage } from "@/lib/export/print/serving-page";
 import { restoreFromFile } from "@/lib/state/backup-thunks";
 import { exportResponses } from "@/lib/state/export-thunks";
@@ -80,43 +81,51 @@ describe("sharing", () => {
   });
 });
 
-if (isAndroid) {
-  describe("saving to a folder", () => {
-    beforeEach(() => answerAlerts("フォルダに保存"));
+describe("saving a backup", () => {
+  const BACKUP = { ...FILE, wantsProof: true };
+  const FOLDER = isAndroid ? "content://Documents" : "file://Documents";
+  beforeEach(() => answerAlerts("フォルダに保存"));
 
-    test("the file is written there, and the next picker starts there", async () => {
-      const picker = jest.spyOn(Directory, "pickDirectoryAsync");
-      expect(await sendFile(FILE)).toBe(true);
-      expect(tablet.files.get("content://Documents/backup.json")).toEqual(FILE.contents);
-      expect([toasts(), filesIn("cache")]).toEqual([["フォルダに保存しました"], []]);
-      await sendFile(FILE);
-      expect(picker).toHaveBeenLastCalledWith("content://Documents");
-    });
-
-    test.each(["キャンセル", "a tap outside", "フォルダに保存"])(
-      "backing out after %s writes nothing",
-      async (answer) => {
-        answerAlerts(answer);
-        tablet.cancels = true;
-        expect(await sendFile(FILE)).toBe(false);
-        expect([toasts(), filesIn("c")]).toEqual([[], []]);
-      },
-    );
-
-    test("a failed write leaves no file", async () => {
-      tablet.capacity = 0;
-      await run(exportResponses(record, false));
-      expect(filesIn("content")).toEqual([]);
-      expect(toasts()).toEqual([expect.stringContaining("空き容量")]);
-    });
+  test("in a folder it is known to be saved, beside any of its name, and the next picker starts there", async () => {
+    const picker = jest.spyOn(Directory, "pickDirectoryAsync");
+    expect(await sendFile(BACKUP)).toBe("saved");
+    expect(tablet.files.get(`${FOLDER}/backup.json`)).toEqual(FILE.contents);
+    expect([toasts(), filesIn("cache")]).toEqual([["フォルダに保存しました"], []]);
+    expect(await sendFile(BACKUP)).toBe("saved");
+    expect(picker).toHaveBeenLastCalledWith(FOLDER);
+    expect(filesIn(FOLDER)).toEqual([`${FOLDER}/backup.json`, `${FOLDER}/backup (1).json`]);
   });
-}
+
+  test("sent to another app it is not", async () => {
+    answerAlerts("ほかのアプリに送る");
+    expect(await sendFile(BACKUP)).toBe("unconfirmed");
+  });
+
+  test.each(["キャンセル", "a tap outside", "フォルダに保存"])(
+    "backing out after %s writes nothing",
+    async (answer) => {
+      answerAlerts(answer);
+      tablet.cancels = true;
+      expect(await sendFile(BACKUP)).toBe("cancelled");
+      expect([toasts(), filesIn("cache"), filesIn(FOLDER)]).toEqual([[], [], []]);
+    },
+  );
+
+  test("a failed write leaves no file", async () => {
+    tablet.capacity = 0;
+    await expect(sendFile(BACKUP)).rejects.toThrow(StorageFull);
+    expect(filesIn(FOLDER)).toEqual([]);
+  });
+});
 
 describe("picking", () => {
-  test("a picked file is read, and its copy goes with the next deletion", async () => {
-    tablet.fileToPick = "あ";
-    const file = await pickFile();
-    expect([file.size, [...(await file.bytes())]]).toEqual([3, [0xe3, 0x81, 0x82]]);
+  test("picked files are read, and their copies go with the next deletion", async () => {
+    tablet.fileToPick = ["あ", "b"];
+    const read = async ({ name, size, bytes }) => [name, size, [...(await bytes())]];
+    expect(await Promise.all((await pickFiles()).map(read))).toEqual([
+      ["1.json", 3, [0xe3, 0x81, 0x82]],
+      ["2.json", 1, [0x62]],
+    ]);
     await run(deleteStudy("t"));
     expect(filesIn("cache")).toEqual([]);
   });

@@ -28,11 +28,17 @@ jest.mock("expo-print", () => ({
 }));
 
 jest.mock("expo-document-picker", () => ({
-  getDocumentAsync: jest.fn(async () => {
+  getDocumentAsync: jest.fn(async ({ multiple = false } = {}) => {
     const { cancels, files, fileToPick } = mockTablet();
     if (cancels) return { canceled: true, assets: null };
-    files.set("cache/DocumentPicker/picked", fileToPick);
-    return { canceled: false, assets: [{ uri: "cache/DocumentPicker/picked" }] };
+    const picked = [fileToPick].flat().slice(0, multiple ? Infinity : 1);
+    const assets = picked.map((contents, index) => {
+      const name = `${index + 1}.json`;
+      const uri = `cache/DocumentPicker/${name}`;
+      files.set(uri, contents);
+      return { name, uri };
+    });
+    return { canceled: false, assets };
   }),
 }));
 
@@ -95,12 +101,15 @@ jest.mock("expo-file-system", () => {
       return Buffer.byteLength(this.textSync());
     }
     static async pickDirectoryAsync() {
-      if (mockTablet().cancels) throw mockCoded("ERR_PICKER_CANCELLED");
-      return new Entry("content://Documents");
+      if (mockTablet().cancels)
+        throw mockCoded(mockIsAndroid() ? "ERR_PICKER_CANCELLED" : "ERR_FILE_PICKING_CANCELLED");
+      return new Entry(mockIsAndroid() ? "content://Documents" : "file://Documents");
     }
     create() {}
     createFile(name) {
       const file = new Entry(this, name);
+      if (file.exists && !mockIsAndroid()) throw mockCoded("ERR_FILE_ALREADY_EXISTS");
+      if (file.exists) return this.createFile(name.replace(".", " (1)."));
       files().set(file.uri, "");
       return file;
     }

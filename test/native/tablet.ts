@@ -12,6 +12,7 @@ export async function wipeTablet() {
     keychainFails: false,
     /** Whether the user backs out of the system's pickers and print dialog. */
     cancels: false,
+    /** A file's text, or a list of them. */
     fileToPick: "",
     capacity: Infinity,
     freeBytes: () => Math.max(0, tablet.capacity - usedBytes()),

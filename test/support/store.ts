@@ -8,8 +8,8 @@ export async function testStore(repositories) {
   const clock = { uptime: 0 };
   const device = {
     toast: jest.fn(),
-    sendFile: jest.fn(async () => true),
-    pickFile: jest.fn(async () => null),
+    sendFile: jest.fn(async () => "saved"),
+    pickFiles: jest.fn(async () => []),
     eraseCachedFiles: jest.fn(),
     printPage: jest.fn(async () => undefined),
     discardPrintedPage: jest.fn(),
