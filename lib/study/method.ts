@@ -63,6 +63,8 @@ export interface Method<Config, Answers, View> extends CsvLayout<Config, Answers
   fits(config: Config, tray: Tray, answers: Answers): boolean;
 
   report(study: StudyWith<Config>, counted: Served<Answers>[]): Report;
+  /** What count the planned panel needs for its verdict, in a sentence. */
+  neededAtPlan?(study: StudyWith<Config>): Message | undefined;
   /** One response in a few lines, for the list of responses. */
   recap(study: StudyWith<Config>, served: Served<Answers>): Wording[];
   /** Null or left out where no answer is right or wrong. */

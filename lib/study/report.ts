@@ -3,7 +3,12 @@ import type { Message, Wording } from "./message";
 
 /** An analysis put into words. The results screen, the text summary and the printed report render it. */
 export interface Report {
-  verdict: { label: Message; found: boolean };
+  verdict: {
+    label: Message;
+    found: boolean;
+    /** The p that decided it: with many scales, the smallest of Holm's. Left out where none did. */
+    p?: number;
+  };
   lead?: Lead;
   /** The first sentence is the headline. */
   conclusion: Message[];

@@ -7,6 +7,7 @@ import type { Report, Table } from "@/lib/study/report";
 import type { StudyWith } from "@/lib/study/shapes";
 import { judgedCells } from "../shared/anova-report";
 import {
+  jointVerdict,
   judgeTogether,
   VERDICT_COLUMNS,
   verdictCells,
@@ -15,7 +16,7 @@ import {
   type JointTest,
 } from "../shared/many-tests";
 import { personMeans } from "../shared/person-means";
-import { nearTop, quotedNames, significanceVerdict, sortedBars } from "../shared/verdicts";
+import { nearTop, quotedNames, sortedBars } from "../shared/verdicts";
 import { levelCountsOf, ratingsOf, type ConjointAnswers, type ConjointConfig } from "./config";
 
 type Judgement = Pick<Report, "verdict" | "conclusion">;
@@ -56,7 +57,7 @@ function panelJudgement(
   const why = [...(passesAlone ? [say("conjoint.why")] : []), ...whyAnyOverturned(tests)];
   const leaderNamed = nearTop(importance).every((factor) => tests[factor].found);
   return {
-    verdict: significanceVerdict(named.length > 0),
+    verdict: jointVerdict(tests, alpha),
     conclusion:
       named.length === 0
         ? [say("conjoint.notShown", values), say("conjoint.maybeChance"), ...why]

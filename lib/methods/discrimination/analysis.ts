@@ -1,6 +1,11 @@
 import { sum } from "@/lib/stats/arrays";
 import { binomialLower, exactInterval, type Interval } from "@/lib/stats/binomial";
-import { discriminatorInterval, panelOf, type Panel } from "@/lib/stats/binomial-repeats";
+import {
+  discriminatorInterval,
+  panelOf,
+  totalTrials,
+  type Panel,
+} from "@/lib/stats/binomial-repeats";
 import {
   differenceTest,
   similarityTest,
@@ -38,6 +43,11 @@ export function oneSidedTest(task: Task, config: DiscriminationConfig, panel: Pa
   return task.tail(config) === "lower"
     ? similarityTest(panel, config.similarityLimit / 100)
     : differenceTest(panel);
+}
+
+/** Whether only a count below chance could pass a similarity test, which then shows luck and no more. */
+export function passesOnlyByLuck(panel: Panel, maximum: number | null): boolean {
+  return maximum === null || maximum < Math.floor(totalTrials(panel) * panel.chance);
 }
 
 /** The interval of the correct share, at the level that agrees with a one-sided test. */

@@ -1,8 +1,18 @@
 import * as z from "zod/mini";
-import type { StudyWith } from "@/lib/study/shapes";
+import type { Bounds } from "@/lib/study/limits";
+import { idShape, listShape, type StudyWith } from "@/lib/study/shapes";
 
 /** Shares of true discriminators (pd), in percent. */
 export const PD_CHOICES = [20, 30, 40, 50] as const;
+
+export const ADDED_QUESTIONS: Bounds = { min: 0, max: 5 };
+
+/** A further question about a paired test's two cups. A preference with no attribute is the overall one. */
+const questionShape = z.object({
+  id: idShape,
+  task: z.enum(["stronger", "preferred"]),
+  attribute: z.string(),
+});
 
 const eitherSampleShape = z.nullable(z.literal([0, 1]));
 
@@ -17,11 +27,19 @@ export const configShape = z.object({
   similarityLimit: z.literal(PD_CHOICES),
   plannedEffect: z.literal(PD_CHOICES),
   codes: z.enum(["shared", "perCup"]),
+  addedQuestions: z._default(listShape(questionShape, ADDED_QUESTIONS), () => []),
 });
 
 /** A null code is "no preference". */
-export const answersShape = z.object({ chosenCode: z.nullable(z.string()) });
+const choiceShape = z.nullable(z.string());
 
+export const answersShape = z.object({
+  chosenCode: choiceShape,
+  /** One for each added question; left out where there are none. */
+  addedCodes: z.optional(z.array(choiceShape)),
+});
+
+export type AddedQuestion = z.infer<typeof questionShape>;
 export type DiscriminationConfig = z.infer<typeof configShape>;
 export type DiscriminationAnswers = z.infer<typeof answersShape>;
 export type DiscriminationStudy = StudyWith<DiscriminationConfig>;
@@ -36,4 +54,5 @@ export const defaultConfig: DiscriminationConfig = {
   similarityLimit: 30,
   plannedEffect: 30,
   codes: "shared",
+  addedQuestions: [],
 };

@@ -11,18 +11,36 @@ import {
 } from "./config";
 import { codingOf, dealTrays, trayOrderName } from "./deal";
 import { oneSidedReport } from "./one-sided-report";
+import { neededAtPlan } from "./planning";
+import { addedQuestionsOf, chosenCodes, questionsOf, type Question } from "./questions";
 import { describeChoice } from "./report-tables";
 import { outcome, tallyOf } from "./tally";
 import { takesNoPreference, type Task } from "./tasks";
 import { twoSidedReport } from "./two-sided-report";
 
-/** The sheet's one mark is a position in `codes`, or the position past them for no preference. */
+/**
+ * The first question is on a page of its own, and any added ones are the items of a second.
+ * A mark is a position in `codes`, or the position past them for no preference.
+ */
 export interface DiscriminationView {
   task: Task["name"];
   attribute: string;
   reference: string | null;
   codes: string[];
+  /** For every question alike. */
   offersNoPreference: boolean;
+  /** The first included. */
+  questions: Question[];
+}
+
+/** The marks that gave a stored answer, one for each question. */
+export function marksOf({ codes }: DiscriminationView, answers: DiscriminationAnswers): number[] {
+  return chosenCodes(answers).map((code) => (code === null ? codes.length : codes.indexOf(code)));
+}
+
+/** One for each question, as marks[page][item]. */
+export function onPages<Item>([first, ...added]: readonly Item[]): Item[][] {
+  return added.length > 0 ? [[first], added] : [[first]];
 }
 
 export function discrimination(
@@ -50,29 +68,42 @@ export function discrimination(
     ],
     deal: (study, count) => dealTrays(task, study, count),
 
-    sheet: (config, tray) => ({
-      view: {
-        task: task.name,
-        attribute: config.directionAttribute,
-        reference: tray.references.at(0)?.code ?? null,
-        codes: tray.cups.map((cup) => cup.code),
-        offersNoPreference: takesNoPreference(task, config),
-      },
-      pageSizes: [1],
-      takesComment: true,
-    }),
-    collect: (_, tray, [[mark]]) => ({
-      chosenCode: mark === tray.cups.length ? null : tray.cups[mark].code,
-    }),
-    fits: (config, tray, { chosenCode }) =>
-      chosenCode === null
-        ? takesNoPreference(task, config)
-        : tray.cups.some((cup) => cup.code === chosenCode),
+    sheet(config, tray) {
+      const questions = questionsOf(task, config);
+      return {
+        view: {
+          task: task.name,
+          attribute: config.directionAttribute,
+          reference: tray.references.at(0)?.code ?? null,
+          codes: tray.cups.map((cup) => cup.code),
+          offersNoPreference: takesNoPreference(task, config),
+          questions,
+        },
+        pageSizes: onPages(questions).map((page) => page.length),
+        takesComment: true,
+      };
+    },
+    collect(_, { cups }, marks) {
+      const [chosenCode, ...addedCodes] = marks
+        .flat()
+        .map((mark) => (mark === cups.length ? null : cups[mark].code));
+      return addedCodes.length > 0 ? { chosenCode, addedCodes } : { chosenCode };
+    },
+    fits(config, { cups }, answers) {
+      const codes = chosenCodes(answers);
+      return (
+        codes.length === 1 + addedQuestionsOf(task, config).length &&
+        codes.every((code) =>
+          code === null ? takesNoPreference(task, config) : cups.some((cup) => cup.code === code),
+        )
+      );
+    },
 
     report(study, counted) {
       const report = task.tail(study.config) === "both" ? twoSidedReport : oneSidedReport;
       return report(task, study, tallyOf(task, study.config, counted));
     },
+    neededAtPlan: (study) => neededAtPlan(task, study),
     recap: (study, served) => [describeChoice(study, outcome(task, study.config, served))],
     isRight: ({ config }, served) => outcome(task, config, served).correct,
     columns: [

@@ -62,7 +62,7 @@ export function differenceWords(
   const wentOtherWay = isPaired && belowChance !== null;
   const lowCount = say(`discrimination.${wentOtherWay ? "otherWay" : "belowChance"}`, values);
   return {
-    verdict: significanceVerdict(significant),
+    verdict: significanceVerdict(analysis.p, study.alpha),
     headline: say(`claim.${alone ? "person" : "panel"}.${claim}.${shown}`, values),
     size: [
       ...(belowChance ? [lowCount] : []),
@@ -77,7 +77,7 @@ export function differenceWords(
 export function dividedWords(study: DiscriminationStudy, p: number): Words {
   const values = { ...names(study), p: pStatement(p) };
   return {
-    verdict: significanceVerdict(false),
+    verdict: significanceVerdict(p, study.alpha),
     headline: say("claim.panel.stronger.notShown", values),
     size: [say("divided.choices", values), say("result.notProofOfSameness")],
   };
@@ -99,7 +99,10 @@ export function similarityWords(study: DiscriminationStudy, analysis: CorrectAna
   const values = { ...names(study), limit, high, level: percent(level) };
   const shown = significant ? "shown" : "notShown";
   return {
-    verdict: significant ? { found: true, label: say("verdict.similar") } : NOT_SHOWN_SIMILAR,
+    verdict: {
+      ...(significant ? { found: true, label: say("verdict.similar") } : NOT_SHOWN_SIMILAR),
+      p: analysis.p,
+    },
     headline: say(`claim.panel.similar.${shown}`, values),
     size: belowChance
       ? [say("discrimination.belowChance"), say(`discrimination.lowCountLimit.${shown}`, values)]

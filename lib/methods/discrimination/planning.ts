@@ -1,7 +1,9 @@
 import { twoSidedTest } from "@/lib/stats/binomial-test";
 import { MAX_TRAYS, PANELISTS } from "@/lib/study/limits";
-import { oneSidedTest } from "./analysis";
+import { say, type Message } from "@/lib/study/message";
+import { oneSidedTest, passesOnlyByLuck } from "./analysis";
 import type { DiscriminationStudy } from "./config";
+import { amount } from "./tally";
 import type { Task } from "./tasks";
 
 export const WANTED_POWER = 0.8;
@@ -14,13 +16,42 @@ export function largestPanel(rounds: number): number {
   return Math.min(PANELISTS.max, Math.floor(MAX_TRAYS / rounds));
 }
 
-export function panelPower(task: Task, { config, alpha, rounds }: Plan, people: number): number {
-  const tail = task.tail(config);
-  const panel = { chance: task.protocol.chance, groups: [{ people, trials: rounds }] };
-  // A two-sided test has one vote a person, whatever the rounds.
-  const test = tail === "both" ? twoSidedTest(people) : oneSidedTest(task, config, panel);
+const plannedPanel = ({ protocol }: Task, people: number, rounds: number) => ({
+  chance: protocol.chance,
+  groups: [{ people, trials: rounds }],
+});
+
+function plannedTest(task: Task, { config, rounds }: Plan, people: number) {
+  // A two-sided test has one vote a person, whatever the rounds, unless one person is all there is.
+  return task.tail(config) === "both"
+    ? twoSidedTest(people === 1 ? rounds : people)
+    : oneSidedTest(task, config, plannedPanel(task, people, rounds));
+}
+
+export function panelPower(task: Task, plan: Plan, people: number): number {
   // A similarity test is planned for samples that nobody can tell apart.
-  return test.power(alpha, tail === "lower" ? 0 : config.plannedEffect / 100);
+  const effect = task.tail(plan.config) === "lower" ? 0 : plan.config.plannedEffect / 100;
+  return plannedTest(task, plan, people).power(plan.alpha, effect);
+}
+
+/** The count that would give this panel its verdict, or null where none would. */
+export function neededCount(task: Task, plan: Plan, people: number): number | null {
+  const count = plannedTest(task, plan, people).criticalCount(plan.alpha);
+  const tooSmall =
+    task.tail(plan.config) === "lower" &&
+    (people < SMALLEST_PANEL || passesOnlyByLuck(plannedPanel(task, people, plan.rounds), count));
+  return tooSmall ? null : count;
+}
+
+export function neededAtPlan(task: Task, study: DiscriminationStudy): Message {
+  const { config, rounds, targetPanelists: n } = study;
+  const tail = task.tail(config);
+  const count = neededCount(task, study, n);
+  const size = say(rounds > 1 ? "planner.sizeInRounds" : "planner.size", { n, rounds });
+  if (count === null)
+    return say(tail === "lower" ? "needed.neverSimilar" : "needed.neverSignificant", { size });
+  const countsPeople = rounds === 1 || (tail === "both" && n > 1);
+  return say(`needed.${tail}`, { size, count: amount(countsPeople ? "people" : "times", count) });
 }
 
 /** The fewest people whose trays fill whole blocks with the wanted power, which saw-tooths with size. */

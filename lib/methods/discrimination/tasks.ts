@@ -125,3 +125,7 @@ export const LIKE_REFERENCE: Task = {
 export function takesNoPreference(task: Task, config: DiscriminationConfig): boolean {
   return task.name === "preferred" && config.allowNoPreference;
 }
+
+export function isPaired({ name }: Task): boolean {
+  return name === "stronger" || name === "preferred";
+}

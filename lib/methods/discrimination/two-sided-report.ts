@@ -112,7 +112,7 @@ export function twoSidedReport(task: Task, study: DiscriminationStudy, tally: Ta
   };
 
   return {
-    verdict: significanceVerdict(analysis.significant),
+    verdict: significanceVerdict(analysis.p, alpha),
     lead: { label: judgedLabel, count: votes[leader], outOf: say(`tally.${unit}.outOf`, { n }) },
     conclusion: conclusionOf(task, study, tally, cast),
     cautions: tooFewCautions(analysis, n, aim, unit),

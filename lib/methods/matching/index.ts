@@ -51,7 +51,7 @@ function report({ alpha, samples }: CommonStudy, counted: Served<MatchingAnswers
     }))
     .filter(({ chance }) => chance > 0);
   return {
-    verdict: significanceVerdict(significant),
+    verdict: significanceVerdict(pExact, alpha),
     conclusion: [
       say(significant ? "matching.aboveChance" : "matching.notShown"),
       say("matching.evidence", {

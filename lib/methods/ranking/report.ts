@@ -11,6 +11,7 @@ import {
   gapsBeyond,
   pairsTable,
   samplesConclusion,
+  significanceVerdict,
   sortedBars,
   whyOverturned,
   type Gap,
@@ -57,7 +58,7 @@ export function report(
   const statistic = `χ²(${df}) = ${decimal(chiSquare)}`;
   const { verdict, conclusion } = samplesConclusion(samples, {
     criterion: config.criterion,
-    significant,
+    verdict: significanceVerdict(finding.overturnedBy ?? p, alpha),
     evidence: [
       say("ranking.evidence", { statistic, p: pStatement(p), alpha: percent(alpha) }),
       ...(pChiSquare <= alpha !== p <= alpha ? [say("ranking.whyExact")] : []),

@@ -4,7 +4,14 @@ import { decimal, percent, pFigure, pStatement } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { Figure, Report, Table } from "@/lib/study/report";
 import type { CommonStudy } from "@/lib/study/shapes";
-import { findingOf, gapsBeyond, pairsTable, samplesConclusion, whyOverturned } from "./verdicts";
+import {
+  findingOf,
+  gapsBeyond,
+  pairsTable,
+  samplesConclusion,
+  significanceVerdict,
+  whyOverturned,
+} from "./verdicts";
 
 const NO_FIGURE = "—";
 
@@ -88,7 +95,7 @@ export function sampleEffectReport(
   return {
     ...samplesConclusion(samples, {
       criterion,
-      significant,
+      verdict: significanceVerdict(finding.overturnedBy ?? analysis.p, alpha),
       evidence: [evidence, ...whyOverturned(finding), ...remarks],
       values: means,
       threshold: hsd,

@@ -20,6 +20,9 @@ export function judgeTogether(analyses: readonly PanelAnova[], alpha: number): J
   }));
 }
 
+export const jointVerdict = (tests: readonly JointTest[], alpha: number) =>
+  significanceVerdict(Math.min(...tests.map((test) => test.overturnedBy ?? test.pHolm)), alpha);
+
 /** The last two columns of a table with a row for each test. */
 export const VERDICT_COLUMNS = [say("manyTests.holm"), say("manyTests.verdict")];
 
@@ -27,7 +30,7 @@ export function verdictCells({ pHolm, found, overturnedBy }: JointTest): Wording
   return [
     pFigure(pHolm),
     overturnedBy === null
-      ? significanceVerdict(found).label
+      ? say(found ? "verdict.significant" : "verdict.notSignificant")
       : say("divided.cell", { p: pFigure(overturnedBy) }),
   ];
 }

@@ -6,9 +6,15 @@ import type { LineChart, Report, Table } from "@/lib/study/report";
 import { letteredLabel, sampleLetter } from "@/lib/study/samples";
 import type { CommonStudy } from "@/lib/study/shapes";
 import { exceedsError } from "./anova-report";
-import { VERDICT_COLUMNS, verdictCells, whyAnyOverturned, zeroErrorCautions } from "./many-tests";
+import {
+  jointVerdict,
+  VERDICT_COLUMNS,
+  verdictCells,
+  whyAnyOverturned,
+  zeroErrorCautions,
+} from "./many-tests";
 import type { ScaleResult } from "./ratings";
-import { nearTop, quotedNames, significanceVerdict } from "./verdicts";
+import { nearTop, quotedNames } from "./verdicts";
 
 // What SD and QDA report alike: each sample's profile across many scales.
 
@@ -111,7 +117,7 @@ export function profileReport(
     ]),
   };
   return {
-    verdict: significanceVerdict(results.some(({ found }) => found)),
+    verdict: jointVerdict(results, study.alpha),
     conclusion: conclusionOf(study, results, layout),
     cautions: zeroErrorCautions(results),
     charts: [

@@ -7,8 +7,9 @@ import type { Sample } from "@/lib/study/shapes";
 
 const MOST_RIVALS_NAMED = 3;
 
-export function significanceVerdict(found: boolean): Report["verdict"] {
-  return { found, label: say(found ? "verdict.significant" : "verdict.notSignificant") };
+export function significanceVerdict(p: number, alpha: number): Report["verdict"] {
+  const found = p <= alpha;
+  return { found, p, label: say(found ? "verdict.significant" : "verdict.notSignificant") };
 }
 
 export interface Finding {
@@ -91,7 +92,7 @@ export function pairsTable(
 
 export interface Comparison {
   criterion: string;
-  significant: boolean;
+  verdict: Report["verdict"];
   /** The test's figures, and whatever explains them. */
   evidence: Message[];
   /** Each sample's mean or scale value: the higher, the more of the criterion. */
@@ -114,10 +115,9 @@ function closeRace(samples: readonly Sample[], values: readonly number[], thresh
 /** The conclusion of a test across all samples. Its headline names a sample only if that one exceeds every other. */
 export function samplesConclusion(
   samples: readonly Sample[],
-  { criterion, significant, evidence, values, threshold }: Comparison,
+  { criterion, verdict, evidence, values, threshold }: Comparison,
 ): Pick<Report, "verdict" | "conclusion"> {
-  const verdict = significanceVerdict(significant);
-  if (!significant) {
+  if (!verdict.found) {
     const headline = say("comparison.notShown", { criterion });
     return { verdict, conclusion: [headline, ...evidence, say("result.notProofOfSameness")] };
   }

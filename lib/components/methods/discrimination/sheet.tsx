@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { phrase } from "@/lib/i18n";
 import type { DiscriminationView } from "@/lib/methods/discrimination";
 import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "../../basics/app-text";
@@ -8,6 +9,7 @@ import { Icon } from "../../basics/icon";
 import type { SheetProps } from "../parts";
 import { Choice, choiceInk } from "../shared/choice";
 import { Instruction } from "../shared/instruction";
+import { AddedQuestions } from "./added-questions";
 
 const LARGEST_CODE = 76;
 
@@ -64,19 +66,15 @@ function ReferenceCup({ code }: { code: string }) {
   );
 }
 
-export function DiscriminationSheet({
-  view,
-  marks: [mark],
-  onMark,
-}: SheetProps<DiscriminationView>) {
+function FirstQuestion({ view, marks: [mark], onMark }: SheetProps<DiscriminationView>) {
   const { t } = useTranslation();
-  const { task, attribute, reference, codes, offersNoPreference } = view;
+  const { task, questions, reference, codes, offersNoPreference } = view;
   const undecided = mark === codes.length;
 
   return (
     <>
       <Instruction
-        text={t(`sheet.${task}.instruction`, { attribute })}
+        text={phrase(questions[0].instruction)}
         help={`${t(`sheet.${task}.order`)}\n${t(offersNoPreference ? "sheet.mayAbstain" : "sheet.mustGuess")}`}
       />
       <View role="radiogroup" aria-label={t("sheet.answer")} style={styles.answers}>
@@ -101,6 +99,10 @@ export function DiscriminationSheet({
       </View>
     </>
   );
+}
+
+export function DiscriminationSheet(props: SheetProps<DiscriminationView>) {
+  return props.page === 0 ? <FirstQuestion {...props} /> : <AddedQuestions {...props} />;
 }
 
 const styles = StyleSheet.create({
