@@ -1,6 +1,5 @@
-import { factorial, range, sum, sumOfSquares, zeros, type Matrix } from "./arrays";
+import { descendingOrder, sum, sumOfSquares, zeros, type Matrix } from "./arrays";
 import { fUpper } from "./distributions";
-import { dividedAnovaP } from "./divided-panels";
 
 export interface Variation {
   ss: number;
@@ -28,22 +27,28 @@ export function testEffect(ss: number, df: number, error: Variation): Effect {
 
 // Averaged marks are fractions, which leave rounding dust where the true value is 0. These lie
 // above that dust, and below the least that whole-number marks on 250 sheets can differ by.
-const DUST_SHARE = 1e-12;
+const RELATIVE_DUST = 1e-12;
 export const NEGLIGIBLE = 1e-9;
 
 /** A sum of squares that was found by subtraction from `squares`, exactly 0 where it is only dust. */
 export function withoutDust(ss: number, squares: number): number {
-  return ss < DUST_SHARE * (1 + squares) ? 0 : ss;
+  return ss < RELATIVE_DUST * (1 + squares) ? 0 : ss;
 }
 
-/** How many distinct orders the values can be put in. */
-function orderingsOf(values: readonly number[]): number {
-  return values.reduce((orderings, value, index) => {
-    const equalSoFar = values.filter(
-      (other, place) => place <= index && Math.abs(other - value) < NEGLIGIBLE,
-    );
-    return orderings / equalSoFar.length;
-  }, factorial(values.length));
+/** So many of the people put the column with the highest mean above the one with the lowest. */
+export interface Agreement {
+  top: number;
+  bottom: number;
+  agreeing: number;
+  people: number;
+}
+
+/** Of scores[person][column], whose columns from `first` on have these means. */
+export function agreementOf(scores: Matrix, means: readonly number[], first = 0): Agreement {
+  const order = descendingOrder(means);
+  const [top, bottom] = [order[0], order[order.length - 1]];
+  const agreeing = scores.filter((own) => own[first + top] - own[first + bottom] > NEGLIGIBLE);
+  return { top, bottom, agreeing: agreeing.length, people: scores.length };
 }
 
 export interface PanelAnova {
@@ -54,10 +59,10 @@ export interface PanelAnova {
   twoWay: { sample: Effect; panelist: Effect; error: Variation };
   /** Everyone put the same differences between the samples, which leaves no error and no F. */
   unanimous: boolean;
-  /** What the samples are judged by: the two-way p, or the chance of a unanimous panel. */
+  /** The error mean square that the samples are judged against, and the p that it gives. */
+  noise: number;
   p: number;
-  /** Where people split into camps, the p that allows for it. */
-  pDivided: number | null;
+  agreement: Agreement;
 }
 
 /** One-way and two-way ANOVA of scores[panelist][sample], or of the k columns from `first` on. */
@@ -65,9 +70,7 @@ export function panelAnova(scores: Matrix, first = 0, k = scores[0].length): Pan
   const n = scores.length;
   // Shifting by one score guards against cancellation, and keeps whole numbers whole.
   const origin = scores[0][first];
-  const { sampleSums, products } = tallies(scores, first, k, origin);
-  const sampleSquares = products.map((row, sample) => row[sample]);
-  const panelistSquares = sum(products.map(sum));
+  const { sampleSums, sampleSquares, panelistSquares } = tallies(scores, first, k, origin);
 
   const cells = n * k;
   const squares = sum(sampleSquares);
@@ -81,6 +84,8 @@ export function panelAnova(scores: Matrix, first = 0, k = scores[0].length): Pan
   const means = sampleSums.map((value) => (value + n * origin) / n);
   const sample = testEffect(ss(bySample), k - 1, residual);
   const unanimous = residual.ss === 0;
+  // One value being 1 off would give this, so full agreement is judged as near agreement is.
+  const noise = unanimous ? 1 / cells : residual.ms;
 
   return {
     means,
@@ -91,42 +96,27 @@ export function panelAnova(scores: Matrix, first = 0, k = scores[0].length): Pan
     oneWay: { sample: testEffect(ss(bySample), k - 1, within), error: within },
     twoWay: { sample, panelist: testEffect(ss(byPanelist), n - 1, residual), error: residual },
     unanimous,
-    p: unanimous ? orderingsOf(means) ** (1 - n) : (sample.p ?? 1),
-    pDivided: unanimous
-      ? null
-      : dividedAnovaP(sample.f ?? 0, residualProducts(products, sampleSums, n), n),
+    noise,
+    p: fUpper(sample.ms / noise, k - 1, residual.df),
+    agreement: agreementOf(scores, means, first),
   };
 }
 
-/** Each sample's sum over people, and the sums of the products of each two samples' scores. */
+/** Each sample's sum and sum of squares over people, and the sum of people's squared totals. */
 function tallies(scores: Matrix, first: number, k: number, origin: number) {
   const sampleSums = zeros(k);
-  const products = range(k).map(() => zeros(k));
-  const own = zeros(k);
+  const sampleSquares = zeros(k);
+  let panelistSquares = 0;
   for (let panelist = 0; panelist < scores.length; panelist++) {
     const row = scores[panelist];
+    let own = 0;
     for (let sample = 0; sample < k; sample++) {
-      const value = (own[sample] = row[first + sample] - origin);
-      const withSample = products[sample];
+      const value = row[first + sample] - origin;
+      own += value;
       sampleSums[sample] += value;
-      for (let other = 0; other <= sample; other++) withSample[other] += value * own[other];
+      sampleSquares[sample] += value * value;
     }
+    panelistSquares += own * own;
   }
-  for (let sample = 0; sample < k; sample++) {
-    for (let other = 0; other < sample; other++) products[other][sample] = products[sample][other];
-  }
-  return { sampleSums, products };
-}
-
-/** The same products once each sample's and each person's mean is taken out. */
-function residualProducts(products: Matrix, sampleSums: readonly number[], n: number): Matrix {
-  const k = sampleSums.length;
-  const centred = products.map((row, sample) =>
-    row.map((product, other) => product - (sampleSums[sample] * sampleSums[other]) / n),
-  );
-  const means = centred.map((row) => sum(row) / k);
-  const grandMean = sum(means) / k;
-  return centred.map((row, sample) =>
-    row.map((product, other) => product - means[sample] - means[other] + grandMean),
-  );
+  return { sampleSums, sampleSquares, panelistSquares };
 }

@@ -1,28 +1,9 @@
-import { sum, sumOfSquares, type Matrix } from "./arrays";
+import { sum } from "./arrays";
 import { binomialChances } from "./binomial";
-import { chiSquareUpper, fUpper, totalChances, type Outcome } from "./distributions";
+import { totalChances, type Outcome } from "./distributions";
 
-// The usual tests assume a panel that is not split into camps, and find too much in one that is.
-// Each function here looks for such a split, and gives the p that allows for it, or null without one.
-
-/** Lenient, since small panels hide a split, and correcting for one that is not there costs little. */
-const SPHERICITY_LEVEL = 0.1;
-/** Stricter, since the test that takes over has much less power than the planner promised. */
+/** Strict, since the test that takes over has much less power than the planner promised. */
 const WRONG_WAY_LEVEL = 0.05;
-
-/**
- * For a two-way F: Greenhouse–Geisser's p, where John's test finds that people disagree along a few
- * lines only. `products[i][j]` sums the products of the residuals on samples i and j, in any unit.
- */
-export function dividedAnovaP(f: number, products: Matrix, people: number): number | null {
-  const df = products.length - 1;
-  if (df === 1) return null;
-  const trace = sum(products.map((row, sample) => row[sample]));
-  const correctedDf = trace ** 2 / sum(products.map(sumOfSquares));
-  const john = (((people - 1) * df) / 2) * (df / correctedDf - 1);
-  if (chiSquareUpper(john, (df * (df + 1)) / 2 - 1) > SPHERICITY_LEVEL) return null;
-  return fUpper(f, correctedDf, correctedDf * (people - 1));
-}
 
 /** The chance that people's scores, each drawn from that person's outcomes, total `observed` or more. */
 const totalReaches = (observed: number, people: readonly Outcome[][]) =>

@@ -11,12 +11,11 @@ import {
   judgeTogether,
   VERDICT_COLUMNS,
   verdictCells,
-  whyAnyOverturned,
-  zeroErrorCautions,
+  whyNoF,
   type JointTest,
 } from "../shared/many-tests";
 import { personMeans } from "../shared/person-means";
-import { nearTop, quotedNames, sortedBars } from "../shared/verdicts";
+import { agreementValues, nearTop, quotedNames, sortedBars } from "../shared/verdicts";
 import { levelCountsOf, ratingsOf, type ConjointAnswers, type ConjointConfig } from "./config";
 
 type Judgement = Pick<Report, "verdict" | "conclusion">;
@@ -36,7 +35,7 @@ const namesOf = ({ factors }: ConjointConfig, positions: readonly number[]) =>
 
 const leading = (config: ConjointConfig, importance: readonly number[]) => ({
   factor: namesOf(config, nearTop(importance)),
-  share: percent(Math.max(...importance) / 100, 1),
+  importance: percent(Math.max(...importance) / 100, 1),
 });
 
 function onePersonsJudgement(config: ConjointConfig, importance: readonly number[]): Judgement {
@@ -54,8 +53,16 @@ function panelJudgement(
   const named = descendingOrder(importance).filter((factor) => tests[factor].found);
   const values = { names: namesOf(config, named), alpha: percent(alpha) };
   const passesAlone = tests.some(({ analysis, pHolm }) => analysis.p <= alpha && pHolm > alpha);
-  const why = [...(passesAlone ? [say("conjoint.why")] : []), ...whyAnyOverturned(tests)];
+  const why = [...whyNoF(tests), ...(passesAlone ? [say("conjoint.why")] : [])];
   const leaderNamed = nearTop(importance).every((factor) => tests[factor].found);
+  const agreement = (factor: number) => {
+    const { name, levels } = config.factors[factor];
+    const texts = levels.map(({ text }) => text);
+    return say("manyTests.agreement", {
+      ...agreementValues(tests[factor].analysis.agreement, texts),
+      name,
+    });
+  };
   return {
     verdict: jointVerdict(tests, alpha),
     conclusion:
@@ -66,7 +73,7 @@ function panelJudgement(
             leaderNamed
               ? say("conjoint.mostImportant", leading(config, importance))
               : say("conjoint.leaderNotShown"),
-            say("conjoint.reading"),
+            ...named.map(agreement),
             ...why,
           ],
   };
@@ -131,7 +138,6 @@ export function report(
   return {
     ...common,
     ...panelJudgement(study, importance, tests),
-    cautions: zeroErrorCautions(tests),
     charts,
     tables: [worths, testsTable(config, tests)],
   };

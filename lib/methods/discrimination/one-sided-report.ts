@@ -2,7 +2,6 @@ import { dividedChoiceP } from "@/lib/stats/divided-panels";
 import { decimal, percent, percentBeside, pFigure } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { Figure, Report } from "@/lib/study/report";
-import { findingOf } from "../shared/verdicts";
 import { analyseCorrect, personalP, type CorrectAnalysis, type Estimate } from "./analysis";
 import type { DiscriminationStudy } from "./config";
 import {
@@ -74,7 +73,8 @@ export function oneSidedReport(task: Task, study: DiscriminationStudy, tally: Ta
   const trials = alone ? outcomes.map(() => 1) : people.map((own) => own.length);
   const analysis = analyseCorrect(task, config, alpha, correct, trials);
   const aim = task.tail(config) === "lower" ? "similarity" : "difference";
-  const { overturnedBy } = findingOf(analysis.p, dividedP(task, tally), alpha);
+  const pDivided = analysis.significant ? dividedP(task, tally) : null;
+  const overturnedBy = pDivided !== null && pDivided > alpha ? pDivided : null;
   const words =
     aim === "similarity"
       ? similarityWords(study, analysis)

@@ -4,7 +4,6 @@ import type { Served } from "@/lib/study/method";
 import type { Figure, Report } from "@/lib/study/report";
 import type { StudyWith } from "@/lib/study/shapes";
 import { anovaTable, exceedsError, sampleEffectReport } from "../shared/anova-report";
-import { findingOf } from "../shared/verdicts";
 import { analyseComparisons } from "./analysis";
 import type { PairedComparisonAnswers, PairedComparisonConfig } from "./config";
 
@@ -17,8 +16,8 @@ export function report(
   const { config, samples, alpha } = study;
   const { textbook, people } = analyseComparisons(study, counted);
   const { preferences, effects, error, total } = textbook;
-  const { found } = findingOf(people.p, people.pDivided, alpha);
-  const divided = people.p > alpha && exceedsError(effects.mainByPanelist, alpha);
+  const found = people.p <= alpha;
+  const divided = !found && exceedsError(effects.mainByPanelist, alpha);
   // Beside a zero error term the table has no F that could disagree with the verdict.
   const disagrees = error.ss > 0 && exceedsError(effects.main, alpha) !== found;
   const { hsd, ...judged } = sampleEffectReport(study, {
@@ -53,12 +52,10 @@ export function report(
         axis: { title: say("pairedComparison.axis"), min: -reach, max: reach },
         points: samples.map(({ label }, sample) => ({ label, value: preferences[sample] })),
         digits: 2,
-        ...(hsd !== null && {
-          yardstick: {
-            length: hsd,
-            label: say("pairedComparison.yardstick", { length: decimal(hsd) }),
-          },
-        }),
+        yardstick: {
+          length: hsd,
+          label: say("pairedComparison.yardstick", { length: decimal(hsd) }),
+        },
       },
     ],
     figures: [...judged.figures, textbookYardstick],

@@ -9,7 +9,7 @@ import { checkNames, checkOptionalText } from "@/lib/study/problems";
 import type { Report, Table } from "@/lib/study/report";
 import { sampleLetter } from "@/lib/study/samples";
 import { idShape, listShape, type StudyWith } from "@/lib/study/shapes";
-import { judgedCells, testCells } from "../shared/anova-report";
+import { honestDifferences, judgedCells, testCells } from "../shared/anova-report";
 import { profileReport } from "../shared/profile-report";
 import {
   judgeScales,
@@ -56,17 +56,20 @@ function pairList(means: number[], hsd: number): string {
 function report(study: StudyWith<QdaConfig>, counted: Served<RatingAnswers>[]): Report {
   const { alpha } = study;
   const results = judgeScales(scalesOf(study.config), counted, alpha);
+  const differing = results.filter(({ analysis }) => analysis.p <= alpha);
+  const hsds = honestDifferences(
+    differing.map(({ analysis }) => analysis),
+    alpha,
+  );
   const pairs: Table = {
     title: say("qda.pairs"),
     hint: "result-pairs",
     columns: [say("profile.scale"), say("comparison.pairs"), say("qda.hsd")],
-    rows: results
-      .filter(({ analysis }) => !analysis.unanimous && analysis.p <= alpha)
-      .map(({ scale: { name }, analysis, hsd, found }) => [
-        found ? name : say("qda.tentative", { name }),
-        pairList(analysis.means, hsd) || say("qda.noPairs"),
-        decimal(hsd),
-      ]),
+    rows: differing.map(({ scale: { name }, analysis, found }, row) => [
+      found ? name : say("qda.tentative", { name }),
+      pairList(analysis.means, hsds[row]) || say("qda.noPairs"),
+      decimal(hsds[row]),
+    ]),
     textColumns: 2,
   };
   const profile = profileReport(study, results, {

@@ -1,4 +1,4 @@
-import { panelAnova } from "@/lib/stats/anova";
+import { agreementOf } from "@/lib/stats/anova";
 import { friedmanTest } from "@/lib/stats/friedman";
 import { decimal, percent, pStatement } from "@/lib/study/figures";
 import { say } from "@/lib/study/message";
@@ -7,13 +7,11 @@ import type { Figure, Report, Table } from "@/lib/study/report";
 import type { Sample, StudyWith } from "@/lib/study/shapes";
 import { personMeans } from "../shared/person-means";
 import {
-  findingOf,
   gapsBeyond,
   pairsTable,
   samplesConclusion,
   significanceVerdict,
   sortedBars,
-  whyOverturned,
   type Gap,
 } from "../shared/verdicts";
 import { ranksOf, type RankingAnswers, type RankingConfig } from "./config";
@@ -23,8 +21,10 @@ export function analyseRanks(counted: readonly Served<RankingAnswers>[], alpha: 
   const averaged = ranks.length < counted.length;
   const test = friedmanTest(ranks, averaged, alpha);
   const p = test.pExact ?? test.pChiSquare;
-  const finding = findingOf(p, panelAnova(ranks).pDivided, alpha);
-  return { ...test, p, finding, people: ranks.length, averaged };
+  // Rank 1 is the most, so the highest is the least negative.
+  const negated = (values: readonly number[]) => values.map((value) => -value);
+  const agreement = agreementOf(ranks.map(negated), negated(test.rankSums));
+  return { ...test, p, agreement, averaged };
 }
 
 /** The pairs beyond the LSD, each marked firm or not. */
@@ -45,27 +45,29 @@ export function report(
   { alpha, samples, config }: StudyWith<RankingConfig>,
   counted: Served<RankingAnswers>[],
 ): Report {
-  const { finding, people, averaged, ...test } = analyseRanks(counted, alpha);
+  const { agreement, averaged, ...test } = analyseRanks(counted, alpha);
   const { rankSums, chiSquare, df, p, pExact, pChiSquare, lsd, firmGap } = test;
   const k = samples.length;
   const digits = averaged ? 2 : 0;
-  const significant = finding.found;
-  // Rank 1 is the most. Counted from the other end, the most has the highest sum and the longest bar.
+  const verdict = significanceVerdict(p, alpha);
+  const significant = verdict.found;
+  const { people } = agreement;
+  // Counted from the other end, the most has the highest sum and the longest bar.
   const points = rankSums.map((total) => people * (k + 1) - total);
   const gaps = significant ? gapsBeyond(points, lsd) : [];
   const tentative = gaps.filter(({ size }) => size <= firmGap).length;
 
   const statistic = `χ²(${df}) = ${decimal(chiSquare)}`;
-  const { verdict, conclusion } = samplesConclusion(samples, {
+  const { conclusion } = samplesConclusion(samples, {
     criterion: config.criterion,
-    verdict: significanceVerdict(finding.overturnedBy ?? p, alpha),
+    verdict,
     evidence: [
       say("ranking.evidence", { statistic, p: pStatement(p), alpha: percent(alpha) }),
       ...(pChiSquare <= alpha !== p <= alpha ? [say("ranking.whyExact")] : []),
-      ...whyOverturned(finding),
     ],
     values: points,
     threshold: firmGap,
+    agreement,
   });
   const exactFigures: Figure[] =
     pExact === null

@@ -4,14 +4,7 @@ import { decimal, percent, pFigure, pStatement } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { Figure, Report, Table } from "@/lib/study/report";
 import type { CommonStudy } from "@/lib/study/shapes";
-import {
-  findingOf,
-  gapsBeyond,
-  pairsTable,
-  samplesConclusion,
-  significanceVerdict,
-  whyOverturned,
-} from "./verdicts";
+import { gapsBeyond, pairsTable, samplesConclusion, significanceVerdict } from "./verdicts";
 
 const NO_FIGURE = "—";
 
@@ -57,9 +50,10 @@ export function anovaTable(
 
 /** Tukey's HSD for each scale. They share one design, so the costly q is found once. */
 export function honestDifferences(analyses: readonly PanelAnova[], alpha: number): number[] {
+  if (analyses.length === 0) return [];
   const { sample, panelist, error } = analyses[0].twoWay;
   const q = studentizedRangeQuantile(alpha, sample.df + 1, error.df);
-  return analyses.map(({ twoWay }) => q * Math.sqrt(twoWay.error.ms / (panelist.df + 1)));
+  return analyses.map(({ noise }) => q * Math.sqrt(noise / (panelist.df + 1)));
 }
 
 interface SampleEffect {
@@ -75,32 +69,33 @@ interface SampleEffect {
 export function sampleEffectReport(
   { alpha, samples }: CommonStudy,
   { criterion, analysis, section, remarks = [] }: SampleEffect,
-): Pick<Report, "verdict" | "conclusion" | "figures" | "tables"> & { hsd: number | null } {
-  const { means, twoWay, unanimous } = analysis;
-  const finding = findingOf(analysis.p, analysis.pDivided, alpha);
-  const significant = finding.found;
-  const hsd = unanimous ? null : honestDifferences([analysis], alpha)[0];
-  const stated = { p: pStatement(analysis.p), alpha: percent(alpha) };
-  const figures: Figure[] = [{ label: say(`${section}.p`), value: stated.p, hint: "result-p" }];
-  const gaps = significant && hsd !== null ? gapsBeyond(means, hsd) : [];
-
-  let evidence = say(twoWay.sample.ss > 0 ? "anova.unanimous" : "anova.noDifferenceGiven", stated);
-  if (hsd !== null) {
-    const f = `F(${twoWay.sample.df}, ${twoWay.error.df}) = ${decimal(twoWay.sample.f ?? 0)}`;
-    evidence = say(`${section}.evidence`, { f, ...stated });
-    figures.unshift({ label: say(`${section}.f`), value: f, hint: "result-anova" });
-    if (significant)
-      figures.push({ label: say(`${section}.hsd`), value: decimal(hsd), hint: "result-pairs" });
-  }
+): Pick<Report, "verdict" | "conclusion" | "figures" | "tables"> & { hsd: number } {
+  const { means, twoWay, unanimous, agreement } = analysis;
+  const verdict = significanceVerdict(analysis.p, alpha);
+  const [hsd] = honestDifferences([analysis], alpha);
+  const gaps = verdict.found ? gapsBeyond(means, hsd) : [];
+  const f = `F(${twoWay.sample.df}, ${twoWay.error.df}) = ${decimal(twoWay.sample.ms / analysis.noise)}`;
+  const stated = { f, p: pStatement(analysis.p), alpha: percent(alpha) };
+  const withoutF = twoWay.sample.ss > 0 ? "anova.unanimous" : "anova.noDifferenceGiven";
+  const figure = (name: "f" | "p" | "hsd", value: string, hint: Figure["hint"]): Figure => ({
+    label: say(`${section}.${name}`),
+    value,
+    hint,
+  });
   return {
     ...samplesConclusion(samples, {
       criterion,
-      verdict: significanceVerdict(finding.overturnedBy ?? analysis.p, alpha),
-      evidence: [evidence, ...whyOverturned(finding), ...remarks],
+      verdict,
+      evidence: [say(unanimous ? withoutF : `${section}.evidence`, stated), ...remarks],
       values: means,
       threshold: hsd,
+      agreement,
     }),
-    figures,
+    figures: [
+      ...(unanimous ? [] : [figure("f", f, "result-anova")]),
+      figure("p", stated.p, "result-p"),
+      ...(verdict.found ? [figure("hsd", decimal(hsd), "result-pairs")] : []),
+    ],
     tables: gaps.length > 0 ? [pairsTable(samples, gaps, 2)] : [],
     hsd,
   };

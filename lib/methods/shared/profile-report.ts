@@ -3,23 +3,18 @@ import { decimal, percent } from "@/lib/study/figures";
 import type { Bounds } from "@/lib/study/limits";
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { LineChart, Report, Table } from "@/lib/study/report";
-import { letteredLabel, sampleLetter } from "@/lib/study/samples";
+import { letteredLabel } from "@/lib/study/samples";
 import type { CommonStudy } from "@/lib/study/shapes";
 import { exceedsError } from "./anova-report";
-import {
-  jointVerdict,
-  VERDICT_COLUMNS,
-  verdictCells,
-  whyAnyOverturned,
-  zeroErrorCautions,
-} from "./many-tests";
+import { jointVerdict, VERDICT_COLUMNS, verdictCells, whyNoF } from "./many-tests";
 import type { ScaleResult } from "./ratings";
-import { nearTop, quotedNames } from "./verdicts";
+import { agreementValues, quotedNames, sampleLabels } from "./verdicts";
 
 // What SD and QDA report alike: each sample's profile across many scales.
 
 const MOST_SCALES_NAMED = 5;
-const LONGEST_HEADING = 6;
+/** Of more than that, only the clearest few are spelled out. */
+const CLEAREST = 3;
 
 interface ProfileLayout {
   /** The section of the strings that names the chart, its axis and the table. */
@@ -34,17 +29,6 @@ interface ProfileLayout {
   cells: (analysis: PanelAnova) => Wording[];
 }
 
-/** Names the sample that is shown to exceed every other on a scale, where one is. */
-function topSample(
-  { samples }: CommonStudy,
-  section: ProfileLayout["section"],
-  { scale: { name, high }, analysis, hsd }: ScaleResult,
-): Message[] {
-  const top = nearTop(analysis.means, analysis.unanimous ? undefined : hsd);
-  const shown = top.length === 1 && (!analysis.unanimous || samples.length === 2);
-  return shown ? [say(`${section}.top`, { name, high, top: samples[top[0]].label })] : [];
-}
-
 function conclusionOf(
   study: CommonStudy,
   results: readonly ScaleResult[],
@@ -57,22 +41,28 @@ function conclusionOf(
     alpha: percent(study.alpha),
     names: quotedNames(named.map(({ scale }) => scale.name)),
   };
-  const disagrees = ({ analysis, pHolm }: ScaleResult) =>
-    exceedsError(analysis[model].sample, study.alpha) !== pHolm <= study.alpha;
-  const why = [
-    ...(results.some(disagrees) ? [say(`${section}.why`)] : []),
-    ...whyAnyOverturned(results),
-  ];
+  const disagrees = ({ analysis, found }: ScaleResult) =>
+    exceedsError(analysis[model].sample, study.alpha) !== found;
+  const why = [...whyNoF(results), ...(results.some(disagrees) ? [say(`${section}.why`)] : [])];
   if (named.length === 0)
     return [say("profile.notShown", values), ...why, say("result.notProofOfSameness")];
-  const scales =
-    named.length > MOST_SCALES_NAMED
-      ? [say("profile.seeTable", values)]
-      : [
-          say("profile.names", values),
-          ...named.flatMap((result) => topSample(study, section, result)),
-        ];
-  return [say("profile.differ", values), ...scales, ...why];
+  const tooMany = named.length > MOST_SCALES_NAMED;
+  const spelledOut = tooMany
+    ? [...named].sort((a, b) => a.analysis.p - b.analysis.p).slice(0, CLEAREST)
+    : named;
+  return [
+    say("profile.differ", values),
+    say(tooMany ? "profile.seeTable" : "profile.names", values),
+    ...spelledOut.map(({ scale: { name, low, high }, analysis }) =>
+      say(section === "sd" ? "sd.agreement" : "manyTests.agreement", {
+        ...agreementValues(analysis.agreement, sampleLabels(study.samples)),
+        name,
+        low,
+        high,
+      }),
+    ),
+    ...why,
+  ];
 }
 
 function meansTable(
@@ -80,14 +70,11 @@ function meansTable(
   results: readonly ScaleResult[],
   digits: number,
 ): Table {
-  const labelsFit = samples.every(({ label }) => label.length <= LONGEST_HEADING);
   return {
     title: say("profile.means"),
     columns: [
       say("profile.scale"),
-      ...samples.map(({ label }, sample) =>
-        labelsFit ? letteredLabel(sample, label) : sampleLetter(sample),
-      ),
+      ...samples.map(({ label }, sample) => letteredLabel(sample, label)),
     ],
     rows: results.map(({ scale, analysis: { means, standardDeviations } }) => [
       scale.name,
@@ -119,7 +106,7 @@ export function profileReport(
   return {
     verdict: jointVerdict(results, study.alpha),
     conclusion: conclusionOf(study, results, layout),
-    cautions: zeroErrorCautions(results),
+    cautions: [],
     charts: [
       {
         kind,

@@ -6,7 +6,6 @@ import type { Bounds } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
 import type { CsvLayout, Method, Served } from "@/lib/study/method";
 import { dealOneCupEach } from "@/lib/study/orders";
-import { honestDifferences } from "./anova-report";
 import { judgeTogether, type JointTest } from "./many-tests";
 import { marksByCode, marksFit, unblinded } from "./marks-by-code";
 import { personMeans } from "./person-means";
@@ -131,7 +130,6 @@ export function analyseScales(
 
 export interface ScaleResult extends JointTest {
   scale: Scale;
-  hsd: number;
 }
 
 /** Each scale's analysis, judged with allowance for the number of scales. */
@@ -140,11 +138,8 @@ export function judgeScales(
   counted: readonly Served<RatingAnswers>[],
   alpha: number,
 ): ScaleResult[] {
-  const analyses = analyseScales(scales, counted);
-  const hsds = honestDifferences(analyses, alpha);
-  return judgeTogether(analyses, alpha).map((test, index) => ({
+  return judgeTogether(analyseScales(scales, counted), alpha).map((test, index) => ({
     ...test,
     scale: scales[index],
-    hsd: hsds[index],
   }));
 }

@@ -1,6 +1,6 @@
-import { NEGLIGIBLE } from "@/lib/stats/anova";
+import { NEGLIGIBLE, type Agreement } from "@/lib/stats/anova";
 import { descendingOrder, indexPairs, range } from "@/lib/stats/arrays";
-import { decimal, pStatement } from "@/lib/study/figures";
+import { decimal } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { BarChart, Report, Table } from "@/lib/study/report";
 import type { Sample } from "@/lib/study/shapes";
@@ -10,22 +10,6 @@ const MOST_RIVALS_NAMED = 3;
 export function significanceVerdict(p: number, alpha: number): Report["verdict"] {
   const found = p <= alpha;
   return { found, p, label: say(found ? "verdict.significant" : "verdict.notSignificant") };
-}
-
-export interface Finding {
-  found: boolean;
-  /** The p that allows for a divided panel, where only it keeps the result from being significant. */
-  overturnedBy: number | null;
-}
-
-/** A result must be significant by its usual p and, if the panel is divided, by that p too. */
-export function findingOf(p: number, pDivided: number | null, alpha: number): Finding {
-  const overturnedBy = p <= alpha && pDivided !== null && pDivided > alpha ? pDivided : null;
-  return { found: p <= alpha && overturnedBy === null, overturnedBy };
-}
-
-export function whyOverturned({ overturnedBy }: Finding): Message[] {
-  return overturnedBy === null ? [] : [say("divided.overturned", { p: pStatement(overturnedBy) })];
 }
 
 export interface Gap {
@@ -57,7 +41,7 @@ export function quotedNames(names: readonly string[]): Wording {
   );
 }
 
-export function labelsOf(samples: readonly Sample[], positions: readonly number[]): Wording {
+function labelsOf(samples: readonly Sample[], positions: readonly number[]): Wording {
   return quotedNames(positions.map((sample) => samples[sample].label));
 }
 
@@ -97,9 +81,20 @@ export interface Comparison {
   evidence: Message[];
   /** Each sample's mean or scale value: the higher, the more of the criterion. */
   values: readonly number[];
-  /** The least difference between two values that counts; null where pairs cannot be tested. */
-  threshold: number | null;
+  /** The least difference between two values that counts. */
+  threshold: number;
+  agreement: Agreement;
 }
+
+/** The values of a sentence that says how many people put the top one of `names` above the bottom one. */
+export function agreementValues(
+  { top, bottom, agreeing, people }: Agreement,
+  names: readonly string[],
+) {
+  return { top: names[top], bottom: names[bottom], agreeing, people };
+}
+
+export const sampleLabels = (samples: readonly Sample[]) => samples.map(({ label }) => label);
 
 /** Names the highest sample with those that it is not shown to exceed. */
 function closeRace(samples: readonly Sample[], values: readonly number[], threshold: number) {
@@ -115,7 +110,7 @@ function closeRace(samples: readonly Sample[], values: readonly number[], thresh
 /** The conclusion of a test across all samples. Its headline names a sample only if that one exceeds every other. */
 export function samplesConclusion(
   samples: readonly Sample[],
-  { criterion, verdict, evidence, values, threshold }: Comparison,
+  { criterion, verdict, evidence, values, threshold, agreement }: Comparison,
 ): Pick<Report, "verdict" | "conclusion"> {
   if (!verdict.found) {
     const headline = say("comparison.notShown", { criterion });
@@ -123,14 +118,15 @@ export function samplesConclusion(
   }
   const differ = say("comparison.differ", { criterion });
   const top = labelsOf(samples, nearTop(values));
-  if (threshold === null)
-    return { verdict, conclusion: [differ, say("comparison.everyonesTop", { top }), ...evidence] };
-
   const n = gapsBeyond(values, threshold).length;
   const opening =
     nearTop(values, threshold).length === 1
       ? [say("comparison.clearTop", { criterion, top })]
       : [differ, closeRace(samples, values, threshold)];
+  const agreed = say("comparison.agreement", agreementValues(agreement, sampleLabels(samples)));
   const pairs = n > 0 ? say("comparison.pairCount", { n }) : say("comparison.noPairs");
-  return { verdict, conclusion: [...opening, ...evidence, ...(samples.length > 2 ? [pairs] : [])] };
+  return {
+    verdict,
+    conclusion: [...opening, agreed, ...evidence, ...(samples.length > 2 ? [pairs] : [])],
+  };
 }
