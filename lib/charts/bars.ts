@@ -1,34 +1,30 @@
 import { decimal } from "@/lib/study/figures";
 import type { BarChart } from "@/lib/study/report";
 import { axisBand, rulerOf } from "./axis";
-import { keyBand, type KeyEntry } from "./key";
+import { keyBand, THRESHOLD, thresholdEntry, type KeyEntry } from "./key";
 import { box, path, upright, type Band, type Canvas, type Paint, type Shape } from "./shapes";
 import { centredOn, label, paragraph, textWidth, widest, wrap } from "./text";
 
 /** Longer names go above their bars, where they cost no width. */
-const LARGEST_NAME_SHARE = 0.32;
+const LARGEST_NAME_FRACTION = 0.32;
 /** In text sizes. */
 const THICKNESS = { least: 1.2, most: 2.6 };
 
 const SOLID: Paint = { fill: "accent" };
 const HOLLOW: Paint = { stroke: "softInk", weight: 1.5 };
-const THRESHOLD: Paint = { stroke: "ink", weight: 2.5, dash: "5 3" };
 
 export function barValue({ digits, unit = "" }: BarChart, value: number, series: number): string {
   return `${decimal(value, digits[series])}${unit}`;
 }
 
-function keyEntries({ series = [], marker }: BarChart, { size, words }: Canvas): KeyEntry[] {
+function keyEntries({ series = [], marker }: BarChart, canvas: Canvas): KeyEntry[] {
+  const { size, words } = canvas;
   const half = 0.45 * size;
   const entries = series.map((name, index): KeyEntry => ({
     text: words(name),
     symbol: ([x, y]) => [box(x - half, x + half, y - half, 2 * half, index ? HOLLOW : SOLID)],
   }));
-  if (!marker) return entries;
-  const symbol: KeyEntry["symbol"] = ([x, y]) => [
-    path([upright(x, y - size / 2, y + size / 2)], THRESHOLD),
-  ];
-  return [...entries, { text: words(marker.label), symbol }];
+  return marker ? [...entries, thresholdEntry(marker.label, canvas)] : entries;
 }
 
 /** Just past the bar's end, unless a threshold would strike it through there. */
@@ -48,7 +44,7 @@ function valueLabel(
   return label(text, [bar.right - gap, bar.middle], { ...style, anchor: "end", ink });
 }
 
-/** A foil, or any series after the first, is hollow, and so differs without colour. */
+/** Any series after the first is hollow, and so differs without colour. */
 export function drawBars(chart: BarChart, canvas: Canvas): Band {
   const { axis, rows, marker } = chart;
   const { width, height, size, words } = canvas;
@@ -56,25 +52,24 @@ export function drawBars(chart: BarChart, canvas: Canvas): Band {
   const names = rows.map((row) => words(row.label));
   const figures = rows.map(({ values }) => values.map((value, at) => barValue(chart, value, at)));
   const nameWidth = widest(names, size);
-  const beside = nameWidth <= LARGEST_NAME_SHARE * width;
+  const beside = nameWidth <= LARGEST_NAME_FRACTION * width;
   const ruler = rulerOf(
     axis,
     [beside ? nameWidth + gap : 0, width - widest(figures.flat(), size) - gap],
     canvas,
   );
-  const share = (0.4 * height) / figures.flat().length;
-  const thickness = Math.min(Math.max(share, THICKNESS.least * size), THICKNESS.most * size);
+  const room = (0.4 * height) / figures.flat().length;
+  const thickness = Math.min(Math.max(room, THICKNESS.least * size), THICKNESS.most * size);
   const pitch = thickness + gap / 3;
 
   const shapes: Shape[] = [];
   let y = 0;
-  rows.forEach(({ values, hollow: isFoil = false }, row) => {
+  rows.forEach(({ values }, row) => {
     const above = paragraph(beside ? [] : wrap(names[row], width, size), [0, y], { size });
     const top = above.bottom + gap / 2;
     y = top + (values.length - 1) * pitch + thickness + gap / 2;
     const middle = (above.bottom + y) / 2;
-    const threshold =
-      marker && (row === 0 || !marker.firstRowOnly) ? ruler.x(marker.value) : undefined;
+    const threshold = marker && ruler.x(marker.value);
 
     shapes.push(
       ...above.shapes,
@@ -83,7 +78,7 @@ export function drawBars(chart: BarChart, canvas: Canvas): Band {
     );
     values.forEach((value, series) => {
       const [left, right] = [ruler.left, ruler.x(value)];
-      const hollow = isFoil || series > 0;
+      const hollow = series > 0;
       const barTop = top + series * pitch;
       const bar = { left, right, middle: barTop + thickness / 2, hollow };
       shapes.push(

@@ -1,6 +1,7 @@
 import { array, constantFrom, integer, oneof, record, string } from "fast-check";
 import { phrase } from "@/lib/i18n";
-import { range } from "@/lib/stats/arrays";
+import { range, sum } from "@/lib/stats/arrays";
+import { binomialChances } from "@/lib/stats/binomial";
 import { say } from "@/lib/study/message";
 import { forAll } from "@/test/support/properties";
 import { drawChart } from ".";
@@ -49,23 +50,22 @@ describe("bars", () => {
         axis: axisOf(0, 30),
         rows: [
           { label: "right", values: [right] },
-          { label: "wrong", values: [30 - right], hollow: true },
+          { label: "wrong", values: [30 - right] },
         ],
         digits: [0],
-        marker: { value: threshold, label: say("results.interim"), firstRowOnly: true },
+        marker: { value: threshold, label: say("results.interim") },
       },
       CANVAS,
     );
   const barsOf = ({ shapes }) => shapes.filter(({ closed }) => closed);
 
-  test("are as long as their values, which sit at their ends, and a foil is hollow", () => {
+  test("are as long as their values, which sit at their ends", () => {
     const drawing = drawn(21);
     const [right, wrong] = barsOf(drawing);
     const [[start, rightEnd], [, wrongEnd]] = [right, wrong].map(({ runs }) => spanOf(runs[0]));
     expect((rightEnd - start) / (wrongEnd - start)).toBeCloseTo(21 / 9);
     expect(labelOf(drawing, "21").x - rightEnd).toBeCloseTo(6.4);
     expect(labelOf(drawing, "9").x - wrongEnd).toBeCloseTo(6.4);
-    expect([right.fill, wrong.fill]).toEqual(["accent", undefined]);
   });
 
   test("a threshold never strikes a value through", () => {
@@ -79,6 +79,31 @@ describe("bars", () => {
     }
   });
 });
+
+test.each([
+  ["upper", 8, [7, 8]],
+  ["lower", 4, [4, 5]],
+])(
+  "the %s threshold of a chance chart falls just short of the count needed, %i",
+  (tail, count, between) => {
+    const label = say("results.interim");
+    const chart = {
+      kind: "chance",
+      axis: axisOf(0, 12),
+      chances: binomialChances(12, 1 / 3),
+      key: label,
+      observed: { count: 9, label },
+      needed: { count, tail, label },
+    };
+    const { shapes } = drawChart(chart, CANVAS);
+    const centres = shapes
+      .find(({ runs }) => runs?.length === 13)
+      .runs.map((run) => sum(spanOf(run)) / 2);
+    const placeOf = (isLine) => shapes.find(isLine).runs[0][0][0];
+    expect(placeOf(({ dash }) => dash)).toBeCloseTo(sum(between.map((at) => centres[at])) / 2);
+    expect(placeOf(({ stroke }) => stroke === "accent")).toBeCloseTo(centres[9]);
+  },
+);
 
 test("a yardstick is drawn to the scale of the points, back from the highest", () => {
   const points = [-0.5, 0.75, -0.25].map((value, index) => ({ label: `s${index}`, value }));
@@ -125,7 +150,7 @@ describe("whatever the labels, values, width and text size", () => {
   const short = string({ unit: constantFrom(..."味あW1"), minLength: 1, maxLength: 6 });
   const names = (minLength, maxLength) =>
     oneof(...[name, short].map((each) => array(each, { minLength, maxLength, size: "max" })));
-  const shares = array(
+  const fractions = array(
     integer({ min: -2, max: 22 }).map((step) => Math.min(1, Math.max(0, step / 20))),
     { minLength: 200, maxLength: 200 },
   );
@@ -134,7 +159,7 @@ describe("whatever the labels, values, width and text size", () => {
     height: integer({ min: 200, max: 900 }),
     size: integer({ min: 11, max: 44 }),
   });
-  const on = ({ min, max }, share) => min + share * (max - min);
+  const on = ({ min, max }, fraction) => min + fraction * (max - min);
 
   const lines = (kind, axis) => (labels, at) => ({
     kind,
@@ -162,7 +187,25 @@ describe("whatever the labels, values, width and text size", () => {
     return { kind: "numberLine", axis, points, digits: 2, yardstick };
   };
 
+  const chance = ([label], at) => {
+    const n = 2 + Math.round(248 * at[0] ** 3);
+    const [count, needed] = [at[1], at[2]].map((fraction) => Math.round(fraction * n));
+    return {
+      kind: "chance",
+      axis: axisOf(0, n),
+      chances: binomialChances(n, 1 / 3),
+      key: say("chart.tapLegend"),
+      observed: { count, label },
+      needed: {
+        count: needed,
+        tail: at[3] < 0.5 ? "upper" : "lower",
+        label: say("chart.tapLegend"),
+      },
+    };
+  };
+
   test.each([
+    ["chance", names(1, 1), chance],
     ["counts", names(2, 10), bars(axisOf(0, 2000), [0])],
     ["scores below zero", names(2, 10), bars(axisOf(-10, 10), [2])],
     ["scores from one", names(2, 10), bars(axisOf(1, 9), [2])],
@@ -171,7 +214,7 @@ describe("whatever the labels, values, width and text size", () => {
     ["a profile", names(2, 20), lines("profile", axisOf(-3, 3))],
     ["a radar", names(3, 20), lines("radar", axisOf(0, 100))],
   ])("%s: nothing leaves the box, no texts collide and no name is cut", (_, labels, chartOf) => {
-    forAll(labels, shares, canvas, (texts, at, room) => {
+    forAll(labels, fractions, canvas, (texts, at, room) => {
       const drawing = drawChart(chartOf(texts, at), { ...room, words: phrase });
       const corners = drawing.shapes.flatMap((shape) => {
         if (shape.kind === "path") return shape.runs.flat();

@@ -1,5 +1,6 @@
 import type { Chart } from "@/lib/study/report";
 import { drawBars } from "./bars";
+import { drawChance } from "./chance";
 import { drawNumberLine } from "./number-line";
 import { drawProfile } from "./profile";
 import { drawRadar } from "./radar";
@@ -12,6 +13,8 @@ function bandOf(chart: Chart, canvas: Canvas): Band {
   switch (chart.kind) {
     case "bars":
       return drawBars(chart, canvas);
+    case "chance":
+      return drawChance(chart, canvas);
     case "numberLine":
       return drawNumberLine(chart, canvas);
     case "profile":

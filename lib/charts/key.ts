@@ -1,11 +1,29 @@
+import type { Wording } from "@/lib/study/message";
 import { SMALL } from "./axis";
-import type { Band, Canvas, Point, Shape } from "./shapes";
+import {
+  path,
+  upright,
+  type Band,
+  type Canvas,
+  type Paint,
+  type Point,
+  type Shape,
+} from "./shapes";
 import { label, LINE_HEIGHT, paragraph, widest, wrap } from "./text";
 
 export interface KeyEntry {
   text: string;
   /** Draws what the entry explains, one text size square, about a centre. */
   symbol: (centre: Point) => Shape[];
+}
+
+export const THRESHOLD: Paint = { stroke: "ink", weight: 2.5, dash: "5 3" };
+
+export function thresholdEntry(name: Wording, { size, words }: Canvas): KeyEntry {
+  return {
+    text: words(name),
+    symbol: ([x, y]) => [path([upright(x, y - size / 2, y + size / 2)], THRESHOLD)],
+  };
 }
 
 /** ① to ⑳, which stand in a plot for names that would not fit, and cannot be taken for values. */

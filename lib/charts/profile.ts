@@ -4,7 +4,7 @@ import { seriesLine } from "./series";
 import { level, path, upright, type Band, type Canvas, type Point } from "./shapes";
 import { centredOn, LINE_HEIGHT, widest, wrap } from "./text";
 
-const LARGEST_WORD_SHARE = 0.25;
+const LARGEST_WORD_FRACTION = 0.25;
 /** In text sizes. */
 const TALLEST_ROW = 3.2;
 const FOOT = 3;
@@ -12,7 +12,7 @@ const FOOT = 3;
 /** The SD profile: a row for each adjective pair, and a line down the rows for each sample. */
 export function drawProfile({ axis, scales, series }: LineChart, canvas: Canvas): Band {
   const { width, height, size } = canvas;
-  const roomFor = (words: string[]) => Math.min(LARGEST_WORD_SHARE * width, widest(words, size));
+  const roomFor = (words: string[]) => Math.min(LARGEST_WORD_FRACTION * width, widest(words, size));
   const lowRoom = roomFor(scales.map(({ low }) => low));
   const highRoom = roomFor(scales.map(({ high }) => high));
   const ruler = rulerOf(axis, [lowRoom + size, width - highRoom - size], canvas);
@@ -34,7 +34,7 @@ export function drawProfile({ axis, scales, series }: LineChart, canvas: Canvas)
   return {
     shapes: [
       path(grid, { stroke: "grid" }),
-      path([upright((ruler.left + ruler.right) / 2, 0, bottom)], { stroke: "outline" }),
+      path([upright(ruler.x(0), 0, bottom)], { stroke: "ink", weight: 1.5 }),
       ...rows.flatMap(({ lows, highs, y }) => [
         ...centredOn(lows, [lowRoom, y], { size, anchor: "end" }),
         ...centredOn(highs, [width - highRoom, y], { size }),

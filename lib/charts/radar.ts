@@ -10,8 +10,8 @@ const LABEL_GAP = 0.7;
 const HEADROOM = 2;
 const CAPTION = 1.5;
 const SMALLEST_RADIUS = 5;
-/** Names may shrink the plot to this share of its size with numerals, and no further. */
-const LEAST_SHARE = 0.62;
+/** Names may shrink the plot to this fraction of its size with numerals, and no further. */
+const LEAST_FRACTION = 0.62;
 
 /** The largest plot that has room for a text at the end of each spoke. */
 function plotWith(texts: string[], { width, height, size }: Canvas) {
@@ -45,7 +45,7 @@ export function drawRadar({ axis, scales, series }: LineChart, canvas: Canvas): 
     names.map((_, spoke) => numeral(spoke)),
     canvas,
   );
-  const named = byName.radius >= LEAST_SHARE * byNumeral.radius && !collide(byName.labels);
+  const named = byName.radius >= LEAST_FRACTION * byNumeral.radius && !collide(byName.labels);
   const { radius, centre, labels } = named ? byName : byNumeral;
 
   const at = (spoke: number, value: number) =>

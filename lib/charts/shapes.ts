@@ -3,7 +3,8 @@ import type { Wording } from "@/lib/study/message";
 export type Point = [x: number, y: number];
 
 /** A colour by its role. Where a paint takes a number instead, it is the position of a series. */
-export type Ink = "ink" | "softInk" | "accent" | "onAccent" | "outline" | "grid" | "surface";
+export type Ink =
+  "ink" | "softInk" | "accent" | "accentWash" | "onAccent" | "outline" | "grid" | "surface";
 
 export interface Paint {
   fill?: Ink | number;

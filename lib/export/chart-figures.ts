@@ -4,7 +4,7 @@ import { phrase } from "@/lib/i18n";
 import { say, type Wording } from "@/lib/study/message";
 import type { Chart } from "@/lib/study/report";
 
-/** A chart's values in the order drawn. A line chart's are in the report's table of means instead. */
+/** A chart's values in the order drawn. Line and chance charts have theirs elsewhere in the report. */
 export function chartFigures(chart: Chart): { label: Wording; figures: string }[] {
   if (chart.kind === "numberLine")
     return rankedPoints(chart).map(({ label, figure }) => ({ label, figures: figure }));
@@ -16,6 +16,10 @@ export function chartFigures(chart: Chart): { label: Wording; figures: string }[
 
 /** For a reader who cannot see the chart. */
 export function chartAlternative(chart: Chart): string {
+  if (chart.kind === "chance") {
+    const marks = [chart.key, chart.observed.label, ...(chart.needed ? [chart.needed.label] : [])];
+    return `${phrase(chart.title)}: ${marks.map(phrase).join(", ")}`;
+  }
   const values = chartFigures(chart).map(({ label, figures }) => `${phrase(label)} ${figures}`);
   return values.length > 0
     ? `${phrase(chart.title)}: ${values.join(", ")}`

@@ -8,13 +8,13 @@ export interface CountTest {
   criticalCount(alpha: number): number | null;
   /** The trials that it takes, at the least, for any count to reject. */
   fewestTrials(alpha: number): number;
-  /** The chance of rejecting, where a share `pd` of people tell the samples apart or have a favourite. */
+  /** The chance of rejecting, where a proportion `pd` of people tell the samples apart or have a favourite. */
   power(alpha: number, pd: number): number;
 }
 
-/** How many times a chance must be multiplied by `factor` to shrink to `share` of itself. */
-const timesToShrink = (share: number, factor: number) =>
-  Math.ceil(Math.log(share) / Math.log(factor));
+/** How many times a chance must be multiplied by `factor` to shrink to `fraction` of itself. */
+const timesToShrink = (fraction: number, factor: number) =>
+  Math.ceil(Math.log(fraction) / Math.log(factor));
 
 /** Against pd = 0, where all answers are guesses and so the total is binomial however they are shared out. */
 export function differenceTest(panel: Panel): CountTest {
@@ -51,8 +51,8 @@ export function twoSidedTest(n: number): CountTest {
     fewestTrials: (alpha) => timesToShrink(alpha / 2, 1 / 2),
     power(alpha, pd) {
       const votes = criticalCount(alpha) ?? n + 1;
-      const share = (1 + pd) / 2;
-      return binomialUpper(votes, n, share) + binomialLower(n - votes, n, share);
+      const rate = (1 + pd) / 2;
+      return binomialUpper(votes, n, rate) + binomialLower(n - votes, n, rate);
     },
   };
 }

@@ -1,13 +1,13 @@
 import { array, integer } from "fast-check";
 import { forAll } from "@/test/support/properties";
 import { range, sum } from "./arrays";
-import { dividedChoiceP } from "./divided-panels";
+import { chanceOfAtLeast, isDivided, marginChances } from "./divided-panels";
 
 describe("choices between two", () => {
   const outOfFour = (rights) => rights.map((right) => ({ right, wrong: 4 - right }));
 
   test("people who can tell, among guessers, are not divided", () =>
-    expect(dividedChoiceP(outOfFour([4, 4, 4, 4, 3, 3, 2, 2, 2, 1, 1, 0]))).toBeNull());
+    expect(isDivided(outOfFour([4, 4, 4, 4, 3, 3, 2, 2, 2, 1, 1, 0]))).toBe(false));
 
   test("the p counts every way that people's margins could have fallen", () =>
     forAll(array(integer({ min: 0, max: 4 }), { maxLength: 3 }), (others) => {
@@ -17,6 +17,10 @@ describe("choices between two", () => {
         sum(margins.map((margin, person) => ((signs >> person) & 1 ? -margin : margin))),
       );
       const reaching = ways.filter((total) => total >= sum(margins)).length;
-      expect(dividedChoiceP(outOfFour(rights))).toBeCloseTo(reaching / ways.length, 12);
+      expect(isDivided(outOfFour(rights))).toBe(true);
+      expect(chanceOfAtLeast(marginChances(outOfFour(rights)), sum(rights))).toBeCloseTo(
+        reaching / ways.length,
+        12,
+      );
     }));
 });

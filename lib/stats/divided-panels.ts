@@ -2,18 +2,20 @@ import { sum } from "./arrays";
 import { binomialChances } from "./binomial";
 import { totalChances, type Outcome } from "./distributions";
 
+// In a choice between two with repeats, people can steadily disagree on which is the stronger.
+// The binomial test then counts each camp's choices again and again, and finds a direction too often.
+
 /** Strict, since the test that takes over has much less power than the planner promised. */
 const WRONG_WAY_LEVEL = 0.05;
 
-/** The chance that people's scores, each drawn from that person's outcomes, total `observed` or more. */
-const totalReaches = (observed: number, people: readonly Outcome[][]) =>
-  Math.min(1, sum(totalChances(people).slice(observed)));
+type People = readonly { right: number; wrong: number }[];
 
-/**
- * For a choice between two with repeats: the p of each person's margin having fallen to either side
- * by chance, where those who were ever wrong lean further the wrong way than guessers would.
- */
-export function dividedChoiceP(people: readonly { right: number; wrong: number }[]): number | null {
+/** Of the chances of every total from 0 up, that of `count` or more. */
+export const chanceOfAtLeast = (chances: readonly number[], count: number) =>
+  Math.min(1, sum(chances.slice(count)));
+
+/** Whether those who were ever wrong lean further the wrong way than guessers would. */
+export function isDivided(people: People): boolean {
   const lead = (ahead: number, behind: number) => Math.max(0, ahead - behind);
   const erring = people.filter(({ wrong }) => wrong > 0);
   const asGuessers = erring.map(({ right, wrong }) => {
@@ -25,11 +27,15 @@ export function dividedChoiceP(people: readonly { right: number; wrong: number }
     });
   });
   const wrongWay = sum(erring.map(({ right, wrong }) => lead(wrong, right)));
-  if (totalReaches(wrongWay, asGuessers) > WRONG_WAY_LEVEL) return null;
+  return chanceOfAtLeast(totalChances(asGuessers), wrongWay) <= WRONG_WAY_LEVEL;
+}
 
-  const eitherSide = people.map(({ right, wrong }): Outcome[] => [
-    [0, 1 / 2],
-    [Math.abs(right - wrong), 1 / 2],
-  ]);
-  return totalReaches(sum(people.map(({ right, wrong }) => lead(right, wrong))), eitherSide);
+/** The chance of every total correct, had each person's margin fallen to either side by chance. */
+export function marginChances(people: People): number[] {
+  return totalChances(
+    people.map(({ right, wrong }): Outcome[] => [
+      [right, 1 / 2],
+      [wrong, 1 / 2],
+    ]),
+  );
 }

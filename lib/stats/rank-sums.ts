@@ -40,16 +40,16 @@ function withPerson(tallies: Tally[], rankings: number[][], primes: number[], to
   const next: Tally[] = [];
   const byKey = new Map<number, Tally>();
   for (const { sums, chance } of tallies) {
-    const share = chance / rankings.length;
+    const each = chance / rankings.length;
     for (const ranking of rankings) {
       let key = 1;
       for (let sample = 0; sample < k; sample++) key *= primes[sums[sample] + ranking[sample]];
       const known = byKey.get(key);
       if (known) {
-        known.chance += share;
+        known.chance += each;
         continue;
       }
-      const tally = { sums: sums.slice(), chance: share };
+      const tally = { sums: sums.slice(), chance: each };
       let mirrorKey = 1;
       for (let sample = 0; sample < k; sample++) {
         tally.sums[sample] += ranking[sample];

@@ -38,18 +38,18 @@ export const TRIANGLE: Protocol = {
   },
 };
 
-/** The share who truly tell the samples apart (pd); it stops at 0. */
-export function discriminatorShare({ chance }: Protocol, correctShare: number): number {
-  return Math.max(0, (correctShare - chance) / (1 - chance));
+/** The proportion who truly tell the samples apart (pd); it stops at 0. */
+export function discriminatorProportion({ chance }: Protocol, correctRate: number): number {
+  return Math.max(0, (correctRate - chance) / (1 - chance));
 }
 
-export function expectedCorrectShare({ chance }: Protocol, discriminators: number): number {
+export function expectedCorrectRate({ chance }: Protocol, discriminators: number): number {
   return chance + discriminators * (1 - chance);
 }
 
 /** Thurstone's d′: 0 at or below chance, and infinite where every answer is right. */
-export function dPrime(protocol: Protocol, correctShare: number): number {
-  if (correctShare <= protocol.chance) return 0;
-  if (correctShare >= 1) return Infinity;
-  return solveIncreasing(protocol.proportionCorrect, correctShare, 0, LARGEST_D_PRIME);
+export function dPrime(protocol: Protocol, correctRate: number): number {
+  if (correctRate <= protocol.chance) return 0;
+  if (correctRate >= 1) return Infinity;
+  return solveIncreasing(protocol.proportionCorrect, correctRate, 0, LARGEST_D_PRIME);
 }

@@ -13,16 +13,17 @@ export function signed(value: number, digits = 0): string {
   return Number(text) > 0 ? `+${text}` : text;
 }
 
-export function percent(share: number, digits = 0): string {
-  return `${decimal(100 * share, digits)}%`;
+export function percent(proportion: number, digits = 0): string {
+  return `${decimal(100 * proportion, digits)}%`;
 }
 
 /** A percentage with as many more decimals as it takes not to be mistaken for the threshold that it is judged by. */
-export function percentBeside(share: number, threshold: number, digits = 0): string {
-  const mistakable = share !== threshold && percent(share, digits) === percent(threshold, digits);
+export function percentBeside(proportion: number, threshold: number, digits = 0): string {
+  const mistakable =
+    proportion !== threshold && percent(proportion, digits) === percent(threshold, digits);
   return mistakable && digits < 6
-    ? percentBeside(share, threshold, digits + 1)
-    : percent(share, digits);
+    ? percentBeside(proportion, threshold, digits + 1)
+    : percent(proportion, digits);
 }
 
 /** Three decimals, and more where three would round a p-value down onto a significance level. */

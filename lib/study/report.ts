@@ -30,6 +30,8 @@ export interface Figure {
   label: Message;
   value: Wording;
   hint: HintId;
+  /** For the specialist: the screen keeps it under details, and the record lists it with the rest. */
+  folded?: boolean;
 }
 
 export interface Table {
@@ -59,14 +61,28 @@ export interface BarChart {
   title: Wording;
   axis: Axis;
   /** Names the values of a row, where it has more than one. */
-  series?: Message[];
-  /** A hollow bar is the foil of the solid ones, as wrong answers are of right ones. */
-  rows: { label: Wording; values: number[]; hollow?: boolean }[];
+  series?: Wording[];
+  rows: { label: Wording; values: number[] }[];
   /** The decimals of each series. */
   digits: number[];
   unit?: string;
-  /** A threshold, drawn across every bar unless it bears on the first alone. */
-  marker?: { value: number; label: Message; firstRowOnly?: boolean };
+  /** A threshold, drawn across every bar. */
+  marker?: { value: number; label: Message };
+}
+
+/** How likely each count is by chance alone, with the panel's own count and the count needed. */
+export interface ChanceChart {
+  kind: "chance";
+  hint: HintId;
+  title: Wording;
+  axis: Axis;
+  /** For every count from 0 up. */
+  chances: number[];
+  /** What the columns are. */
+  key: Message;
+  observed: { count: number; label: Message };
+  /** The counts from this one towards the tail give the verdict. */
+  needed?: { count: number; tail: "upper" | "lower"; label: Message };
 }
 
 /** One line for each sample, across a set of scales. */
@@ -90,4 +106,4 @@ export interface NumberLineChart {
   yardstick?: { length: number; label: Message };
 }
 
-export type Chart = BarChart | NumberLineChart | LineChart;
+export type Chart = BarChart | ChanceChart | NumberLineChart | LineChart;

@@ -1,9 +1,10 @@
-import { analyseVotes, personalP } from "@/lib/methods/discrimination/analysis";
-import { LIKE_REFERENCE, ODD } from "@/lib/methods/discrimination/tasks";
+import { analyseVotes } from "@/lib/methods/discrimination/analysis";
+import { panelOf } from "@/lib/stats/binomial-repeats";
+import { differenceTest } from "@/lib/stats/binomial-test";
 import { eachCase, expectClose } from "./cases";
 
 eachCase("binomial", ({ n, x, pUpperHalf, pUpperThird, pTwoSidedHalf }) => {
-  expectClose(personalP(LIKE_REFERENCE, x, n), pUpperHalf);
-  expectClose(personalP(ODD, x, n), pUpperThird);
+  expectClose(differenceTest(panelOf(1 / 2, [n])).p(x), pUpperHalf);
+  expectClose(differenceTest(panelOf(1 / 3, [n])).p(x), pUpperThird);
   expectClose(analyseVotes(0.05, x, n - x, 0).p, pTwoSidedHalf);
 });

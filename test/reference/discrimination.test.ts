@@ -10,7 +10,7 @@ eachCase("discrimination", ({ method, n, correct, p, pc, pd, dPrime, intervals, 
     expectClose(result, {
       p,
       level: interval.level,
-      share: { value: pc, interval: interval.pc },
+      rate: { value: pc, interval: interval.pc },
       pd: { value: pd, interval: interval.pd },
     });
     expectClose(result.dPrime, { value: dPrime, interval: interval.dPrime }, LOOSE);

@@ -1,4 +1,8 @@
-import { panelPower, recommendedPanel } from "@/lib/methods/discrimination/planning";
+import {
+  panelPower,
+  recommendedPanel,
+  recommendedRounds,
+} from "@/lib/methods/discrimination/planning";
 import { LIKE_REFERENCE, ODD, PREFERRED, STRONGER } from "@/lib/methods/discrimination/tasks";
 import { eachCase, expectClose } from "./cases";
 import { FOR_DIFFERENCE, forSimilarity } from "./discrimination-cases";
@@ -19,4 +23,5 @@ eachCase("planning", ({ test: name, rounds, alpha, pd, people, ...expected }) =>
   expect(task.orders(config)).toHaveLength(expected.block);
   expectClose(panelPower(task, plan, people), expected.power);
   expect(recommendedPanel(task, plan)).toBe(expected.recommendedPeople);
+  expect(recommendedRounds(task, plan, people)).toBe(expected.recommendedRounds);
 });

@@ -6,7 +6,7 @@ import { reportOf } from "@/lib/records/results";
 import { partFor, withShares } from "@/lib/tablets/shares";
 import { METHOD_IDS } from "@/lib/methods/table";
 import { reading } from "@/test/support/reading";
-import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";
+import { correctRecord, NOW, readyStudy, tastingRecord } from "@/test/support/studies";
 import { ResultsScreen } from "./results-screen";
 
 jest.mock("expo-router", () => ({ useIsFocused: () => true }));
@@ -47,6 +47,7 @@ test.each(METHOD_IDS)("%s: screen, summary and report give the same figures", as
   Object.assign(record.responses[0], { excluded: true, excludeReason: "かぜ" });
   const { verdict, conclusion, cautions, figures, charts, tables } = reportOf(record);
   const print = show(record);
+  screen.queryAllByLabelText("詳しい統計量").forEach((fold) => fireEvent.press(fold));
   const onScreen = textsOf(screen.toJSON());
   fireEvent.press(screen.getByRole("switch"));
   fireEvent.press(screen.getByText("名前も載せる"));
@@ -67,6 +68,17 @@ test.each(METHOD_IDS)("%s: screen, summary and report give the same figures", as
     const drawn = values.match(/[−\d.%]+/g);
     for (const texts of [onScreen, onPaper]) expect(texts).toEqual(expect.arrayContaining(drawn));
   }
+});
+
+test("pd and d′ are folded on screen, and the chart of guessing is on screen and paper", async () => {
+  const print = show(correctRecord(readyStudy("triangle", { targetPanelists: 38 }), 19, 38));
+  const shown = () => bare(textsOf(screen.toJSON()));
+  const paper = bare(paperTexts(await print()));
+  for (const text of [shown(), paper])
+    expect(text).toMatch(/当てずっぽうでも平均12\.7人.*今回19人.*19人以上で有意/);
+  expect(shown()).not.toMatch(/pd|d′/);
+  fireEvent.press(screen.getByLabelText("詳しい統計量"));
+  for (const text of [shown(), paper]) expect(text).toMatch(/pd.*d′/);
 });
 
 test("answers and names reach paper only by their switches", async () => {

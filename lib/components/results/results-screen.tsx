@@ -7,7 +7,7 @@ import { selectReport } from "@/lib/state/selectors";
 import type { Figure } from "@/lib/study/report";
 import { isPart } from "@/lib/study/shares";
 import { WIDE_WIDTH } from "@/lib/theme";
-import { IconAction } from "../basics/button";
+import { Button, IconAction } from "../basics/button";
 import { DataTable } from "../basics/data-table";
 import { Divided, layout, Section } from "../basics/layout";
 import { Page } from "../basics/page";
@@ -24,18 +24,30 @@ const COLUMN_GAP = 16;
 
 function Figures({ figures }: { figures: Figure[] }) {
   const { t } = useTranslation();
+  const [unfolded, setUnfolded] = useState(false);
   return (
     <Section title={t("result.figures")}>
       <Divided>
-        {figures.map(({ label, value, hint }, index) => (
-          <FactRow
-            key={index}
-            label={phrase(label)}
-            value={phrase(value)}
-            beside={<HintButton id={hint} topic={phrase(label)} />}
-          />
-        ))}
+        {figures
+          .filter(({ folded }) => unfolded || !folded)
+          .map(({ label, value, hint }, index) => (
+            <FactRow
+              key={index}
+              label={phrase(label)}
+              value={phrase(value)}
+              beside={<HintButton id={hint} topic={phrase(label)} />}
+            />
+          ))}
       </Divided>
+      {figures.some(({ folded }) => folded) && (
+        <Button
+          look="plain"
+          expanded={unfolded}
+          icon={unfolded ? "chevron-up" : "chevron-down"}
+          label={t("chart.details")}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      )}
     </Section>
   );
 }

@@ -49,6 +49,7 @@ export function findingsSections({ charts, figures, tables }: Report): Markup {
 
   const isNarrow = (chart: Chart) =>
     chart.kind === "bars" ||
+    chart.kind === "chance" ||
     (chart.kind === "radar" && small === true && chart.scales.length <= MOST_SPOKES_IN_COLUMN);
   if (charts.length > 0 && charts.every(isNarrow)) {
     const column = markup`${listed}${small && tableSection(first)}`;

@@ -63,7 +63,7 @@ test("no interval or critical count contradicts a two-sided verdict", () => {
     const contradicts = (first) => {
       const result = analyseVotes(alpha, first, decided - first, undecided);
       const reaches = result.votes[result.leader] >= (criticalAt(alpha, result) ?? Infinity);
-      return [result.share.interval[0] > 0.5, reaches].includes(!result.significant);
+      return [result.rate.interval[0] > 0.5, reaches].includes(!result.significant);
     };
     const { half, ...judged } = analyseVotes(alpha, decided, 0, undecided);
     const edge = (criticalAt(alpha, judged) ?? 0) - half;

@@ -1,5 +1,5 @@
 import { sum } from "@/lib/stats/arrays";
-import { binomialLower, exactInterval, type Interval } from "@/lib/stats/binomial";
+import { binomialLower, exactInterval, firstCount, type Interval } from "@/lib/stats/binomial";
 import {
   discriminatorInterval,
   panelOf,
@@ -12,10 +12,11 @@ import {
   twoSidedTest,
   type CountTest,
 } from "@/lib/stats/binomial-test";
+import { chanceOfAtLeast, marginChances } from "@/lib/stats/divided-panels";
 import {
-  discriminatorShare,
+  discriminatorProportion,
   dPrime,
-  expectedCorrectShare,
+  expectedCorrectRate,
   type Protocol,
 } from "@/lib/stats/thurstone";
 import { ALPHAS } from "@/lib/study/limits";
@@ -38,6 +39,12 @@ function judge(test: CountTest, alpha: number, count: number) {
 }
 
 export type Judgement = ReturnType<typeof judge>;
+/** What a report shows of the test that gave its verdict. */
+export type Decision = Pick<Judgement, "p" | "criticalCounts">;
+
+export function criticalAt({ criticalCounts }: Decision, alpha: number): number | null {
+  return criticalCounts.find((critical) => critical.alpha === alpha)?.count ?? null;
+}
 
 export function oneSidedTest(task: Task, config: DiscriminationConfig, panel: Panel): CountTest {
   return task.tail(config) === "lower"
@@ -50,8 +57,8 @@ export function passesOnlyByLuck(panel: Panel, maximum: number | null): boolean 
   return maximum === null || maximum < Math.floor(totalTrials(panel) * panel.chance);
 }
 
-/** The interval of the correct share, at the level that agrees with a one-sided test. */
-function shareInterval(
+/** The interval of the correct rate, at the level that agrees with a one-sided test. */
+function rateInterval(
   protocol: Protocol,
   trials: readonly number[],
   correct: number,
@@ -59,7 +66,7 @@ function shareInterval(
 ): Interval {
   if (sum(trials) === trials.length) return exactInterval(correct, trials.length, alpha);
   const [low, high] = discriminatorInterval(panelOf(protocol.chance, trials), correct, alpha);
-  return [expectedCorrectShare(protocol, low), expectedCorrectShare(protocol, high)];
+  return [expectedCorrectRate(protocol, low), expectedCorrectRate(protocol, high)];
 }
 
 /** `trials` has the number of trials of each person; `correct` is the total of them all. */
@@ -72,29 +79,29 @@ export function analyseCorrect(
 ) {
   const { protocol } = task;
   const n = sum(trials);
-  const share: Estimate = {
+  const rate: Estimate = {
     value: correct / n,
-    interval: shareInterval(protocol, trials, correct, alpha),
+    interval: rateInterval(protocol, trials, correct, alpha),
   };
   const rescaled = (convert: typeof dPrime): Estimate => ({
-    value: convert(protocol, share.value),
-    interval: [convert(protocol, share.interval[0]), convert(protocol, share.interval[1])],
+    value: convert(protocol, rate.value),
+    interval: [convert(protocol, rate.interval[0]), convert(protocol, rate.interval[1])],
   });
   const countAtChance = Math.ceil(n * protocol.chance);
   return {
     ...judge(oneSidedTest(task, config, panelOf(protocol.chance, trials)), alpha, correct),
     level: 1 - 2 * alpha,
-    share,
-    pd: rescaled(discriminatorShare),
+    rate,
+    pd: rescaled(discriminatorProportion),
     dPrime: rescaled(dPrime),
     /** A count below chance has a tiny upper limit that proves little; this one is quoted instead. */
     belowChance:
       correct < countAtChance
         ? {
             p: binomialLower(correct, n, protocol.chance),
-            pdLimit: discriminatorShare(
+            pdLimit: discriminatorProportion(
               protocol,
-              shareInterval(protocol, trials, countAtChance, alpha)[1],
+              rateInterval(protocol, trials, countAtChance, alpha)[1],
             ),
           }
         : null,
@@ -103,9 +110,19 @@ export function analyseCorrect(
 
 export type CorrectAnalysis = ReturnType<typeof analyseCorrect>;
 
-/** Whether one person does better than chance. */
-export function personalP({ protocol }: Task, correct: number, trials: number): number {
-  return differenceTest(panelOf(protocol.chance, [trials])).p(correct);
+/** The test of people's margins, on the same count as the binomial test's. */
+export function analyseMargins(people: readonly { right: number; wrong: number }[]) {
+  const chances = marginChances(people);
+  const criticalCount = (alpha: number) => {
+    const most = chances.length - 1;
+    const count = firstCount(most, (total) => chanceOfAtLeast(chances, total) <= alpha);
+    return count > most ? null : count;
+  };
+  return {
+    chances,
+    p: chanceOfAtLeast(chances, sum(people.map(({ right }) => right))),
+    criticalCounts: ALPHAS.map((alpha) => ({ alpha, count: criticalCount(alpha) })),
+  };
 }
 
 /** The sample that a person chose more often, or null for a tie. */
@@ -120,12 +137,12 @@ export function analyseVotes(alpha: number, choseA: number, choseB: number, unde
   const votes = [choseA + half, choseB + half];
   const n = sum(votes);
   const leader = Number(choseB > choseA);
-  const share: Estimate = {
+  const rate: Estimate = {
     value: votes[leader] / n,
     interval: exactInterval(votes[leader], n, alpha / 2),
   };
   const judged = judge(twoSidedTest(n), alpha, votes[leader]);
-  return { ...judged, level: 1 - alpha, votes, n, half, leader, share };
+  return { ...judged, level: 1 - alpha, votes, n, half, leader, rate };
 }
 
 export type VoteAnalysis = ReturnType<typeof analyseVotes>;

@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 import type { Bounds } from "@/lib/study/limits";
 import { idShape, listShape, type StudyWith } from "@/lib/study/shapes";
 
-/** Shares of true discriminators (pd), in percent. */
+/** Proportions of true discriminators (pd), in percent. */
 export const PD_CHOICES = [20, 30, 40, 50] as const;
 
 export const ADDED_QUESTIONS: Bounds = { min: 0, max: 5 };

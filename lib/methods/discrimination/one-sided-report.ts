@@ -1,33 +1,43 @@
-import { dividedChoiceP } from "@/lib/stats/divided-panels";
-import { decimal, percent, percentBeside, pFigure } from "@/lib/study/figures";
+import { binomialChances } from "@/lib/stats/binomial";
+import { decimal, percent, percentBeside, pStatement } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
-import type { Figure, Report } from "@/lib/study/report";
-import { analyseCorrect, personalP, type CorrectAnalysis, type Estimate } from "./analysis";
+import type { ChanceChart, Figure, Report } from "@/lib/study/report";
+import { analyseCorrect, type Estimate } from "./analysis";
 import type { DiscriminationStudy } from "./config";
 import {
-  differenceWords,
-  dividedWords,
-  lowCountCautions,
-  onePersonSimilarityWords,
-  similarityWords,
-} from "./one-sided-words";
-import {
-  criticalMarker,
-  estimateFigure,
-  evidence,
-  testFigures,
-  tooFewCautions,
-} from "./report-parts";
+  differenceFinding,
+  onePersonSimilarityFinding,
+  similarityFinding,
+  type Counts,
+  type Finding,
+} from "./one-sided-findings";
+import { criticalMarker, estimateFigure, evidence, testFigures } from "./report-parts";
 import { detailTables } from "./report-tables";
 import { amount, countCorrect, type Tally } from "./tally";
 import type { Task } from "./tasks";
 
-const formatShare = (share: number) => percent(share, 1);
+const formatRate = (rate: number) => percent(rate, 1);
 const formatDPrime = (value: number) =>
   Number.isFinite(value) ? decimal(value) : say("result.unbounded");
 
-function estimateFigures(analysis: CorrectAnalysis, { panel }: Tally, nullPd: number): Figure[] {
-  const { share, pd, dPrime, level, belowChance } = analysis;
+function estimateFigures(
+  { study, analysis }: Counts,
+  { aim }: Finding,
+  { panel }: Tally,
+): Figure[] {
+  const { p, rate, pd, dPrime, level, belowChance } = analysis;
+  // The estimates assume that nobody steadily chooses the wrong way, which a divided panel does.
+  if (aim === "margins")
+    return [
+      {
+        label: say("discrimination.binomialP"),
+        value: pStatement(p),
+        hint: "result-p",
+        folded: true,
+      },
+    ];
+
+  const nullPd = aim === "similarity" ? study.config.similarityLimit / 100 : 0;
   const formatPd = (value: number) => percentBeside(value, nullPd, 1);
   // An interval that stops at chance has little or no width for a count below it.
   const fromChanceUp = (
@@ -39,98 +49,115 @@ function estimateFigures(analysis: CorrectAnalysis, { panel }: Tally, nullPd: nu
     belowChance
       ? { label, hint, value: say("discrimination.noInterval", { value: format(estimate.value) }) }
       : estimateFigure(label, hint, estimate, level, format);
-  const shareFigure = [say("discrimination.correctShare"), "result-interval", share] as const;
-  return [
-    panel === "repeats"
-      ? fromChanceUp(...shareFigure, formatShare)
-      : estimateFigure(...shareFigure, level, formatShare),
+  const rateFigure = [say("discrimination.correctRate"), "result-interval", rate] as const;
+  const forSpecialists = [
     ...(panel === "alone"
       ? []
       : [fromChanceUp(say("discrimination.pd"), "result-pd", pd, formatPd)]),
     fromChanceUp(say("discrimination.dPrime"), "result-d-prime", dPrime, formatDPrime),
   ];
+  return [
+    panel === "repeats"
+      ? fromChanceUp(...rateFigure, formatRate)
+      : estimateFigure(...rateFigure, level, formatRate),
+    ...forSpecialists.map((figure) => ({ ...figure, folded: true })),
+  ];
 }
 
-/** People can steadily disagree on which is the stronger, though not on which is the odd one or the match. */
-function dividedP(task: Task, { panel, people }: Tally): number | null {
-  if (task.name !== "stronger" || panel !== "repeats") return null;
-  return dividedChoiceP(
-    people.map((own) => ({ right: countCorrect(own), wrong: own.length - countCorrect(own) })),
-  );
+function chanceChart({ task, study, n, correct, unit }: Counts, finding: Finding): ChanceChart {
+  const { aim, decision, chances = binomialChances(n, task.protocol.chance) } = finding;
+  const marker = criticalMarker(decision, study.alpha, aim, unit);
+  const model = aim === "margins" ? "margins" : "guessing";
+  return {
+    kind: "chance",
+    hint: "result-count",
+    title: say(`discrimination.${model}.chart`),
+    key: say(`discrimination.${model}.key`),
+    axis: { title: say(`axis.correct.${unit}`), min: 0, max: n },
+    chances,
+    observed: {
+      count: correct,
+      label: say("discrimination.observed", { count: amount(unit, correct) }),
+    },
+    needed: marker && {
+      count: marker.value,
+      tail: aim === "similarity" ? "lower" : "upper",
+      label: marker.label,
+    },
+  };
+}
+
+function countBars({ n, correct, unit }: Counts): Report["charts"][number] {
+  return {
+    kind: "bars",
+    title: say("discrimination.correctTotal"),
+    axis: { title: say(`axis.${unit}`), min: 0, max: n },
+    rows: [
+      { label: say("discrimination.correct"), values: [correct] },
+      { label: say("discrimination.wrong"), values: [n - correct] },
+    ],
+    digits: [0],
+  };
+}
+
+function byGuessing({ task, n, correct, unit }: Counts): Message {
+  const mean = n * task.protocol.chance;
+  const values = { mean: amount(unit, Number(decimal(mean, 1))) };
+  return say(correct < mean ? "discrimination.belowChance" : "discrimination.byGuessing", values);
+}
+
+function countsOf(task: Task, study: DiscriminationStudy, tally: Tally): Counts {
+  const { outcomes, people, panel } = tally;
+  const correct = countCorrect(outcomes);
+  // One person's trials are independent of each other, and can show a difference only.
+  const alone = panel === "alone";
+  const config = alone ? { ...study.config, purpose: "difference" as const } : study.config;
+  const trials = alone ? outcomes.map(() => 1) : people.map((own) => own.length);
+  return {
+    task,
+    study,
+    people: people.map((own) => ({
+      right: countCorrect(own),
+      wrong: own.length - countCorrect(own),
+    })),
+    n: outcomes.length,
+    correct,
+    unit: panel === "once" ? "people" : "times",
+    analysis: analyseCorrect(task, config, study.alpha, correct, trials),
+  };
+}
+
+function findingOf(counts: Counts): Finding {
+  if (counts.task.tail(counts.study.config) === "upper") return differenceFinding(counts);
+  return counts.people.length === 1
+    ? onePersonSimilarityFinding(counts)
+    : similarityFinding(counts);
 }
 
 /** For the tests that have a right answer: triangle, duo-trio and one-sided paired difference. */
 export function oneSidedReport(task: Task, study: DiscriminationStudy, tally: Tally): Report {
-  const { alpha } = study;
-  const { outcomes, people, panel } = tally;
-  const n = outcomes.length;
-  const correct = countCorrect(outcomes);
-  const unit = panel === "once" ? "people" : "times";
-  const alone = panel === "alone";
-
-  // One person's trials are independent of each other, and can show a difference only.
-  const config = alone ? { ...study.config, purpose: "difference" as const } : study.config;
-  const trials = alone ? outcomes.map(() => 1) : people.map((own) => own.length);
-  const analysis = analyseCorrect(task, config, alpha, correct, trials);
-  const aim = task.tail(config) === "lower" ? "similarity" : "difference";
-  const pDivided = analysis.significant ? dividedP(task, tally) : null;
-  const overturnedBy = pDivided !== null && pDivided > alpha ? pDivided : null;
-  const words =
-    aim === "similarity"
-      ? similarityWords(study, analysis)
-      : overturnedBy !== null
-        ? dividedWords(study, overturnedBy)
-        : differenceWords(task, study, analysis, { alone, wrong: amount(unit, n - correct) });
-  const { verdict, headline, size } =
-    alone && task.tail(study.config) === "lower" ? onePersonSimilarityWords(words) : words;
-  const marker = criticalMarker(analysis, alpha, aim, unit);
+  const counts = countsOf(task, study, tally);
+  const { people, n, correct, unit } = counts;
+  const finding = findingOf(counts);
+  const { verdict, aim, decision, headline, remarks, cautions } = finding;
   const correctTotal = say("discrimination.correctTotal");
-
   return {
     verdict,
     lead: { label: correctTotal, count: correct, outOf: say(`tally.${unit}.outOf`, { n }) },
     conclusion: [
       headline,
-      say(`discrimination.correctCount.${panel}`, {
+      say(`discrimination.correctCount.${tally.panel}`, {
         people: people.length,
         n,
         correct,
-        evidence: evidence(analysis, alpha),
+        evidence: verdict.p === undefined ? "" : evidence(decision, study.alpha),
       }),
-      ...size,
+      ...(aim === "margins" ? [] : [byGuessing(counts)]),
+      ...remarks,
     ],
-    cautions: [...tooFewCautions(analysis, n, aim, unit), ...lowCountCautions(task, analysis)],
-    charts: [
-      {
-        kind: "bars",
-        title: say("discrimination.correctChart"),
-        axis: { title: say(`axis.${unit}`), min: 0, max: n },
-        rows: [
-          { label: say("discrimination.correct"), values: [correct] },
-          { label: say("discrimination.wrong"), values: [n - correct], hollow: true },
-        ],
-        digits: [0],
-        marker: marker && { ...marker, firstRowOnly: true },
-      },
-    ],
-    figures: [
-      {
-        label: correctTotal,
-        value: say(`tally.${unit}.part`, { n, part: correct }),
-        hint: "result-count",
-      },
-      ...testFigures(analysis, aim, unit),
-      ...estimateFigures(analysis, tally, aim === "similarity" ? config.similarityLimit / 100 : 0),
-    ],
-    tables: detailTables(
-      task,
-      study,
-      tally,
-      [[correctTotal, countCorrect]],
-      [
-        say("discrimination.personalP"),
-        (own) => pFigure(personalP(task, countCorrect(own), own.length)),
-      ],
-    ),
+    cautions,
+    charts: [countBars(counts), chanceChart(counts, finding)],
+    figures: [...testFigures(decision, aim, unit), ...estimateFigures(counts, finding, tally)],
+    tables: detailTables(task, study, tally, [[correctTotal, countCorrect]]),
   };
 }

@@ -1,5 +1,5 @@
 import { twoSidedTest } from "@/lib/stats/binomial-test";
-import { MAX_TRAYS, PANELISTS } from "@/lib/study/limits";
+import { MAX_TRAYS, PANELISTS, ROUNDS } from "@/lib/study/limits";
 import { say, type Message } from "@/lib/study/message";
 import { oneSidedTest, passesOnlyByLuck } from "./analysis";
 import type { DiscriminationStudy } from "./config";
@@ -14,6 +14,10 @@ export type Plan = Pick<DiscriminationStudy, "config" | "alpha" | "rounds">;
 
 export function largestPanel(rounds: number): number {
   return Math.min(PANELISTS.max, Math.floor(MAX_TRAYS / rounds));
+}
+
+export function panelSize(n: number, rounds: number): Message {
+  return say(rounds > 1 ? "planner.sizeInRounds" : "planner.size", { n, rounds });
 }
 
 const plannedPanel = ({ protocol }: Task, people: number, rounds: number) => ({
@@ -47,7 +51,7 @@ export function neededAtPlan(task: Task, study: DiscriminationStudy): Message {
   const { config, rounds, targetPanelists: n } = study;
   const tail = task.tail(config);
   const count = neededCount(task, study, n);
-  const size = say(rounds > 1 ? "planner.sizeInRounds" : "planner.size", { n, rounds });
+  const size = panelSize(n, rounds);
   if (count === null)
     return say(tail === "lower" ? "needed.neverSimilar" : "needed.neverSignificant", { size });
   const countsPeople = rounds === 1 || (tail === "both" && n > 1);
@@ -60,6 +64,15 @@ export function recommendedPanel(task: Task, plan: Plan): number | null {
   for (let people = SMALLEST_PANEL; people <= largestPanel(plan.rounds); people++) {
     const fillsBlocks = (people * plan.rounds) % block === 0;
     if (fillsBlocks && panelPower(task, plan, people) >= WANTED_POWER) return people;
+  }
+  return null;
+}
+
+/** For a panel that cannot grow: the fewest rounds that give it the wanted power. */
+export function recommendedRounds(task: Task, plan: Plan, people: number): number | null {
+  if (task.tail(plan.config) === "both") return null;
+  for (let rounds = ROUNDS.min; rounds <= ROUNDS.max && people <= largestPanel(rounds); rounds++) {
+    if (panelPower(task, { ...plan, rounds }, people) >= WANTED_POWER) return rounds;
   }
   return null;
 }

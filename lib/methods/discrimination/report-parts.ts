@@ -2,13 +2,13 @@ import type { HintId } from "@/assets/hints";
 import { percent, pStatement } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { Figure } from "@/lib/study/report";
-import type { Estimate, Judgement } from "./analysis";
+import { criticalAt, type Decision, type Estimate, type Judgement } from "./analysis";
 import { amount, type Unit } from "./tally";
 
 /** Which set of words goes with a test's p-value and critical count. */
-export type Aim = "difference" | "similarity" | "twoSided" | "adjusted";
+export type Aim = "difference" | "similarity" | "margins" | "twoSided" | "adjusted";
 
-export function evidence({ p }: Judgement, alpha: number): Message {
+export function evidence({ p }: Decision, alpha: number): Message {
   return say("discrimination.evidence", { p: pStatement(p), alpha: percent(alpha) });
 }
 
@@ -28,7 +28,7 @@ export function estimateFigure(
   return { label, hint, value: say("result.estimate", values) };
 }
 
-export function testFigures(judged: Judgement, aim: Aim, unit: Unit): Figure[] {
+export function testFigures(judged: Decision, aim: Aim, unit: Unit): Figure[] {
   return [
     { label: say(`discrimination.${aim}.p`), value: pStatement(judged.p), hint: "result-p" },
     ...judged.criticalCounts.map(({ alpha, count }): Figure => ({
@@ -42,14 +42,19 @@ export function testFigures(judged: Judgement, aim: Aim, unit: Unit): Figure[] {
   ];
 }
 
-export function criticalMarker(judged: Judgement, alpha: number, aim: Aim, unit: Unit) {
-  const count = judged.criticalCounts.find((critical) => critical.alpha === alpha)?.count ?? null;
+export function criticalMarker(judged: Decision, alpha: number, aim: Aim, unit: Unit) {
+  const count = criticalAt(judged, alpha);
   if (count === null) return undefined;
   const values = { count: amount(unit, count), alpha: percent(alpha) };
   return { value: count, label: say(`discrimination.${aim}.marker`, values) };
 }
 
-export function tooFewCautions(judged: Judgement, n: number, aim: Aim, unit: Unit): Message[] {
+export function tooFewCautions(
+  judged: Judgement,
+  n: number,
+  aim: Exclude<Aim, "similarity" | "margins">,
+  unit: Unit,
+): Message[] {
   const more = judged.fewestTrials - n;
   const values = {
     n: amount(unit, n),

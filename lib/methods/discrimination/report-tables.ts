@@ -73,10 +73,10 @@ export function detailTables(
   study: DiscriminationStudy,
   { outcomes, people, panel }: Tally,
   counts: Column[],
-  personal: Column,
+  personal: Column[] = [],
 ): Table[] {
   return [
-    peopleTable(panel === "repeats" ? people : [], [...counts, personal]),
+    peopleTable(panel === "repeats" ? people : [], [...counts, ...personal]),
     orderTable(task, study, outcomes, counts),
     commentTable(study, outcomes),
   ].filter(({ rows }) => rows.length > 0);

@@ -1,8 +1,8 @@
 import { percent, percentBeside } from "@/lib/study/figures";
-import { say, type Message } from "@/lib/study/message";
-import type { Figure, Report } from "@/lib/study/report";
+import { say, type Message, type Wording } from "@/lib/study/message";
+import type { Report } from "@/lib/study/report";
 import { significanceVerdict } from "../shared/verdicts";
-import { analyseVotes, voteOf, type VoteAnalysis } from "./analysis";
+import { voteOf } from "./analysis";
 import type { DiscriminationStudy } from "./config";
 import {
   criticalMarker,
@@ -12,37 +12,34 @@ import {
   tooFewCautions,
 } from "./report-parts";
 import { detailTables, type Column } from "./report-tables";
-import { amount, countChosen, type Outcome, type Tally, type Unit } from "./tally";
+import { amount, countChosen, type Outcome, type Tally } from "./tally";
 import { takesNoPreference, type Task } from "./tasks";
-
-/** The votes for each sample and for neither, before the undecided are split. */
-interface Votes {
-  counts: [first: number, second: number, undecided: number];
-  unit: Unit;
-  analysis: VoteAnalysis;
-}
+import { votesOf, type Votes } from "./votes";
 
 const personalVote = (own: Outcome[]) => voteOf(own.map(({ chosen }) => chosen));
+const neverChose = (own: Outcome[]) => own.every(({ chosen }) => chosen === null);
 
-/** Each person has one vote; where there is only one person, each trial has. */
-function votesOf({ outcomes, people, panel }: Tally, alpha: number): Votes {
-  const cast = panel === "alone" ? outcomes.map(({ chosen }) => chosen) : people.map(personalVote);
-  const countOf = (choice: number | null) => cast.filter((vote) => vote === choice).length;
-  const counts: Votes["counts"] = [countOf(0), countOf(1), countOf(null)];
-  return {
-    counts,
-    unit: panel === "alone" ? "times" : "people",
-    analysis: analyseVotes(alpha, ...counts),
-  };
+/** What the people with no vote did: choose neither sample, or each as often. */
+function undecidedKind({ people, panel }: Tally) {
+  const undecided = people.filter((own) => personalVote(own) === null);
+  if (panel === "alone" || undecided.every(neverChose)) return "abstained";
+  return undecided.some(neverChose) ? "mixed" : "tied";
+}
+
+function voteCell({ samples }: DiscriminationStudy, own: Outcome[]): Wording {
+  const vote = personalVote(own);
+  if (vote !== null) return samples[vote].label;
+  return say(neverChose(own) ? "sheet.noPreference" : "discrimination.tie");
 }
 
 function conclusionOf(
   task: Task,
   { config, alpha, samples }: DiscriminationStudy,
-  { outcomes, people, panel }: Tally,
+  tally: Tally,
   { counts, unit, analysis }: Votes,
 ): Message[] {
-  const { significant, leader, votes, half, share, level } = analysis;
+  const { outcomes, people, panel } = tally;
+  const { significant, leader, votes, half, rate, level } = analysis;
   const undecided = counts[2];
   const values = {
     winner: samples[leader].label,
@@ -59,15 +56,15 @@ function conclusionOf(
     adjustedFewer: votes[1 - leader],
     evidence: evidence(analysis, alpha),
     adjusted: half > 0 ? say("discrimination.afterAdjusting") : "",
-    share: percent(share.value),
-    low: percentBeside(share.interval[0], 0.5),
-    high: percentBeside(share.interval[1], 1),
+    rate: percent(rate.value),
+    low: percentBeside(rate.interval[0], 0.5),
+    high: percentBeside(rate.interval[1], 1),
     level: percent(level),
   };
   const subject = panel === "alone" ? "person" : "panel";
   const claim = task.name === "preferred" ? "preferred" : "eitherStronger";
   const split = undecided === 1 ? "one" : undecided % 2 === 0 ? "even" : "odd";
-  const neither = say(panel === "repeats" ? "discrimination.tied" : "discrimination.abstained");
+  const neither = say(`discrimination.undecided.${undecidedKind(tally)}`);
   return [
     say(`claim.${subject}.${claim}.${significant ? "shown" : "notShown"}`, values),
     say(`discrimination.voteCount.${panel}`, {
@@ -76,84 +73,104 @@ function conclusionOf(
     }),
     ...(undecided > 0 ? [say(`discrimination.split.${split}`, { ...values, neither })] : []),
     ...(significant ? [] : [say("result.notProofOfSameness")]),
-    say(panel === "alone" ? "discrimination.onePerson" : "discrimination.shareEstimate", values),
+    say(panel === "alone" ? "discrimination.onePerson" : "discrimination.rateEstimate", values),
   ];
 }
 
-/** For the tests that have no right answer: paired preference and two-sided paired difference. */
-export function twoSidedReport(task: Task, study: DiscriminationStudy, tally: Tally): Report {
-  const { config, alpha, samples } = study;
-  const cast = votesOf(tally, alpha);
+type Findings = Omit<Report, "verdict" | "tables">;
+
+function decidedFindings(
+  task: Task,
+  study: DiscriminationStudy,
+  tally: Tally,
+  cast: Votes,
+): Findings {
+  const { alpha, samples } = study;
   const { counts, unit, analysis } = cast;
-  const { votes, n, leader } = analysis;
+  const { votes, n, leader, rate, level } = analysis;
   const aim = counts[2] > 0 ? "adjusted" : "twoSided";
-  const counted = say(`tally.${unit}.noun`);
-  const winner = samples[leader].label;
-
-  const choices = [0, 1, ...(takesNoPreference(task, config) ? [null] : [])];
-  const choiceLabel = (choice: number | null) =>
-    choice === null ? say("sheet.noPreference") : samples[choice].label;
-  const repeats = tally.panel === "repeats";
-  const countLabel = (choice: number | null) =>
-    repeats && choice === null
-      ? say("discrimination.tiedCount")
-      : say(`discrimination.${repeats ? "choseMore" : "choseCount"}`, {
-          choice: choiceLabel(choice),
-          counted,
-        });
-  const judgedLabel =
-    aim === "adjusted"
-      ? say("discrimination.adjustedCount", { winner, counted })
-      : countLabel(leader);
-  const judgedFigure: Figure = {
-    label: judgedLabel,
-    value: say(`tally.${unit}.part`, { n, part: votes[leader] }),
-    hint: "result-count",
-  };
-
+  const values = { winner: samples[leader].label, counted: say(`tally.${unit}.noun`) };
+  const rawCount = tally.panel === "repeats" ? "choseMore" : "choseCount";
+  const rateFigure = estimateFigure(
+    say(`discrimination.${aim}.rate`, values),
+    "result-interval",
+    rate,
+    level,
+    (value) => percentBeside(value, 0.5, 1),
+  );
   return {
-    verdict: significanceVerdict(analysis.p, alpha),
-    lead: { label: judgedLabel, count: votes[leader], outOf: say(`tally.${unit}.outOf`, { n }) },
+    lead: {
+      label: say(`discrimination.${aim === "adjusted" ? "adjustedCount" : rawCount}`, values),
+      count: votes[leader],
+      outOf: say(`tally.${unit}.outOf`, { n }),
+    },
     conclusion: conclusionOf(task, study, tally, cast),
     cautions: tooFewCautions(analysis, n, aim, unit),
     charts: [
       {
         kind: "bars",
-        title: say(`discrimination.${aim}.chart`, { counted }),
+        hint: "result-count",
+        title: say(`discrimination.${aim}.chart`, values),
         axis: { title: say(`axis.${unit}`), min: 0, max: n },
         rows: samples.map(({ label }, sample) => ({ label, values: [votes[sample]] })),
         digits: [0],
         marker: criticalMarker(analysis, alpha, aim, unit),
       },
     ],
+    // A panel's conclusion gives the rate already.
     figures: [
-      ...(counts[2] > 0 ? [0, 1, null] : choices).map((choice): Figure => ({
-        label: countLabel(choice),
-        value: amount(unit, counts[choice ?? 2]),
-        hint: "result-count",
-      })),
-      ...(aim === "adjusted" ? [judgedFigure] : []),
       ...testFigures(analysis, aim, unit),
-      estimateFigure(
-        say(`discrimination.${aim}.share`, { winner }),
-        "result-interval",
-        analysis.share,
-        analysis.level,
-        (share) => percentBeside(share, 0.5, 1),
-      ),
+      ...(tally.panel === "alone" ? [rateFigure] : []),
     ],
+  };
+}
+
+/** With no vote for either sample, the adjusted counts would be all adjustment. */
+function undecidedFindings({ samples }: DiscriminationStudy, tally: Tally, cast: Votes): Findings {
+  const { counts, unit, analysis } = cast;
+  const kind = undecidedKind(tally) === "abstained" ? "abstained" : "tied";
+  const counted = say(`tally.${unit}.noun`);
+  const labels = [...samples.map(({ label }) => label), say(`discrimination.nobody.${kind}.bar`)];
+  return {
+    lead: {
+      label: say(`discrimination.nobody.${kind}.lead`, { counted }),
+      count: 0,
+      outOf: say(`tally.${unit}.outOf`, { n: counts[2] }),
+    },
+    conclusion: [say(`discrimination.nobody.${kind}.headline`), say("result.notProofOfSameness")],
+    cautions: [],
+    charts: [
+      {
+        kind: "bars",
+        title: say("discrimination.twoSided.chart", { counted }),
+        axis: { title: say(`axis.${unit}`), min: 0, max: counts[2] },
+        rows: labels.map((label, choice) => ({ label, values: [counts[choice]] })),
+        digits: [0],
+      },
+    ],
+    figures: testFigures(analysis, "adjusted", unit),
+  };
+}
+
+/** For the tests that have no right answer: paired preference and two-sided paired difference. */
+export function twoSidedReport(task: Task, study: DiscriminationStudy, tally: Tally): Report {
+  const { config, alpha, samples } = study;
+  const cast = votesOf(tally, alpha, ({ chosen }) => chosen);
+  const choices = [0, 1, ...(takesNoPreference(task, config) ? [null] : [])];
+  return {
+    verdict: significanceVerdict(cast.analysis.p, alpha),
+    ...(cast.counts[0] + cast.counts[1] > 0
+      ? decidedFindings(task, study, tally, cast)
+      : undecidedFindings(study, tally, cast)),
     tables: detailTables(
       task,
       study,
       tally,
-      choices.map((choice): Column => [choiceLabel(choice), (own) => countChosen(own, choice)]),
-      [
-        say("discrimination.personalVote"),
-        (own) => {
-          const vote = personalVote(own);
-          return vote === null ? say("discrimination.tie") : samples[vote].label;
-        },
-      ],
+      choices.map((choice): Column => [
+        choice === null ? say("sheet.noPreference") : samples[choice].label,
+        (own) => countChosen(own, choice),
+      ]),
+      [[say("discrimination.personalVote"), (own) => voteCell(study, own)]],
     ),
   };
 }
