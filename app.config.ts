@@ -37,6 +37,7 @@ const config: ExpoConfig = {
   orientation: "default",
   userInterfaceStyle: "automatic",
   icon: "./assets/images/icon.png",
+  experiments: { typedRoutes: true },
   updates: { enabled: false },
   ios: {
     bundleIdentifier: appId,

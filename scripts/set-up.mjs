@@ -1,4 +1,4 @@
-// Installs the packages if they are missing or out of date. Needs nothing but Node.
+// Installs the packages if they are missing or out of date, and generates what git leaves out. Needs nothing but Node.
 import { createHash } from "node:crypto";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
@@ -19,3 +19,5 @@ const isGenerated = ["licences.json", "web-fonts"].every((name) =>
   existsSync(join(ROOT, "assets", name)),
 );
 if (!isGenerated) run("npm", ["run", "postinstall"], { stdio: ["inherit", 2, 2] });
+
+await import("./route-types.mjs");
