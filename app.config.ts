@@ -74,6 +74,7 @@ const config: ExpoConfig = {
     // Built for iOS 27, an app without a scene manifest stops at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "./plugins/no-cloud-backup",
+    "./plugins/no-device-transfer",
     "./plugins/private-keyboard",
     "./plugins/release-signing",
   ],

@@ -1,5 +1,6 @@
 // Signs Android's release with the keystore that the environment names. Gradle reads the
-// variables as it builds, so no password is written to the project.
+// variables as it builds, so no password is written to the project. Without them the release is
+// left unsigned, since the template would sign it with a key that everybody has.
 const { withAppBuildGradle } = require("expo/config-plugins");
 const { insertCode } = require("./insert-code");
 
@@ -11,6 +12,8 @@ if (System.getenv("ANDROID_KEYSTORE")) {
         keyAlias = System.getenv("ANDROID_KEY_ALIAS")
         keyPassword = System.getenv("ANDROID_KEY_PASSWORD")
     }
+} else {
+    android.buildTypes.release.signingConfig = null
 }`;
 
 module.exports = (config) =>

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 
 jest.mock("react-native", () => ({ StyleSheet: { create: (styles) => styles } }));
 const { FONTS } = jest.requireActual("@/lib/theme");
@@ -39,6 +39,11 @@ function prebuild(variant) {
       activity: source("MainActivity.kt"),
       application: source("MainApplication.kt"),
       gradle: read("android/app/build.gradle"),
+      resources: Object.fromEntries(
+        readdirSync(join(folder, main, "res"), { recursive: true })
+          .filter((name) => name.endsWith(".xml"))
+          .map((name) => [basename(name, ".xml"), read(main, "res", name)]),
+      ),
       nightColours: read(main, "res/values-night/colors.xml"),
       fonts: Object.fromEntries(
         readdirSync(fontFolder).map((name) => [name, readFileSync(join(fontFolder, name))]),
@@ -83,6 +88,18 @@ test("by default the build is the release: no network, storage, overlay, cloud b
   expect(expo).toMatch(/EXUpdatesEnabled<\/key>\s*<false\/>/);
   expect(project).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
   expect(info).toMatch(/UIInterfaceOrientationPortrait[^]*UIInterfaceOrientationLandscapeLeft/);
+});
+
+test("nothing goes along when Android copies one tablet to another", () => {
+  const [, name] = release.manifest.match(/android:dataExtractionRules="@xml\/(\w+)"/) ?? [];
+  const transfer = release.resources[name]?.match(/<device-transfer>[^]*<\/device-transfer>/)[0];
+  // The database and the log are files, and the secure store is shared preferences.
+  for (const domain of ["root", "file", "database", "sharedpref"])
+    expect(transfer).toContain(`<exclude domain="${domain}" path="." />`);
+});
+
+test("a release is never signed with the template's public key", () => {
+  expect(release.gradle).toMatch(/signingConfigs\.debug[^]*release\.signingConfig = null/);
 });
 
 test("the iPad's app has scenes, and marks the database's folder before React starts", () => {
