@@ -3,27 +3,30 @@ import { shareAsync } from "expo-sharing";
 import { Alert, Dimensions, Platform } from "react-native";
 import { phrase } from "@/lib/i18n";
 import { say, type MessageKey } from "@/lib/study/message";
+import { writeWhole } from "./disk";
 import { FILE_TYPES, type Delivery, type OutgoingFile } from "./file-types";
 import { withReserve } from "./reserve";
 import { showToast } from "./toast";
 
-const MOST_BYTES_PER_UNIT = 3;
 const CANCELLED_CODES: unknown[] = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
 
 const exportFolder = () => new Directory(Paths.cache, "exports");
 let lastFolder: string | undefined;
 
-const writeWithReserve = ({ contents }: OutgoingFile, write: () => void) =>
-  withReserve((isBorrowing) => {
+function writeWithReserve({ contents }: OutgoingFile, place: () => File): Promise<File> {
+  const bytes = typeof contents === "string" ? new TextEncoder().encode(contents) : contents;
+  return withReserve((isBorrowing) => {
     if (isBorrowing) eraseSentFiles();
-    return Promise.resolve().then(write);
-  }, MOST_BYTES_PER_UNIT * contents.length);
+    const file = place();
+    writeWhole(file, bytes);
+    return Promise.resolve(file);
+  }, bytes.length);
+}
 
 async function sendToApp(outgoing: OutgoingFile): Promise<Delivery> {
-  const file = new File(exportFolder(), outgoing.name);
-  await writeWithReserve(outgoing, () => {
+  const file = await writeWithReserve(outgoing, () => {
     exportFolder().create({ idempotent: true });
-    file.write(outgoing.contents);
+    return new File(exportFolder(), outgoing.name);
   });
   const { width, height } = Dimensions.get("window");
   // An iPad shows the share sheet as a popover, which needs somewhere to point.
@@ -56,19 +59,9 @@ async function saveToFolder(outgoing: OutgoingFile): Promise<Delivery> {
   const folder = await pickFolder();
   if (!folder) return "cancelled";
   lastFolder = folder.uri;
-  await writeWithReserve(outgoing, () => {
-    const file = folder.createFile(
-      freeName(folder, outgoing.name),
-      FILE_TYPES[outgoing.type].mimeType,
-    );
-    try {
-      file.write(outgoing.contents);
-    } catch (error) {
-      // Half a backup must not be taken for a whole one.
-      file.delete();
-      throw error;
-    }
-  });
+  await writeWithReserve(outgoing, () =>
+    folder.createFile(freeName(folder, outgoing.name), FILE_TYPES[outgoing.type].mimeType),
+  );
   showToast(phrase(say("destination.saved")));
   return "saved";
 }

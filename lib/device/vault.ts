@@ -1,6 +1,6 @@
-import { Paths } from "expo-file-system";
 import * as SecureStore from "expo-secure-store";
 import { Platform } from "react-native";
+import { hasRoom } from "./disk";
 import { withReserve } from "./reserve";
 
 const KEY = "pin";
@@ -8,7 +8,7 @@ const ROOM_NEEDED = 64 * 1024;
 
 async function store(text: string) {
   // Android's store ignores a failed commit, and the lock would be gone at the next start.
-  if (Platform.OS === "android" && Paths.availableDiskSpace < ROOM_NEEDED)
+  if (Platform.OS === "android" && !hasRoom(ROOM_NEEDED))
     throw new Error("No room for the secure store");
   await SecureStore.setItemAsync(KEY, text, {
     keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,

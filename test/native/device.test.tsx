@@ -57,7 +57,9 @@ describe("sharing", () => {
       "cache/exports/a_1_回答.csv",
       expect.objectContaining({ mimeType: "text/csv", anchor: expect.anything() }),
     );
-    expect(tablet.files.get("cache/exports/a_1_回答.csv")).toMatch(/^\uFEFFstudy,/);
+    expect(String(Buffer.from(tablet.files.get("cache/exports/a_1_回答.csv")))).toMatch(
+      /^\uFEFFstudy,/,
+    );
     expect(Alert.alert).toHaveBeenCalledTimes(isAndroid ? 1 : 0);
     // The sheet does not say whether it was cancelled.
     expect(toasts()).toEqual([]);
@@ -69,6 +71,19 @@ describe("sharing", () => {
     shareAsync.mockRejectedValueOnce(new Error("No activity"));
     await run(exportResponses(record, false));
     expect(toasts()).toEqual(["書き出しに失敗しました"]);
+  });
+
+  test("bytes that only partly fit go out whole, in the reserve's room", async () => {
+    tablet.capacity = usedBytes() + 1;
+    await sendFile(FILE);
+    expect(tablet.files.get("cache/exports/backup.json")).toEqual(FILE.contents);
+  });
+
+  test("with no reserve left they do not go out, and no part stays", async () => {
+    tablet.files.clear();
+    tablet.capacity = 1;
+    await expect(sendFile(FILE)).rejects.toThrow(StorageFull);
+    expect([shareAsync.mock.calls, filesIn("cache")]).toEqual([[], []]);
   });
 
   test("a full disk still lets a file out, and says so once not even the reserve helps", async () => {
@@ -126,8 +141,10 @@ describe("picking", () => {
       ["1.json", 3, [0xe3, 0x81, 0x82]],
       ["2.json", 1, [0x62]],
     ]);
+    expect(filesIn("cache")).toHaveLength(isAndroid ? 0 : 2);
     await run(deleteStudy("t"));
-    expect(filesIn("cache")).toEqual([]);
+    expect([filesIn("cache"), filesIn("tmp")]).toEqual([[], []]);
+    expect(filesIn("content://Download")).toHaveLength(isAndroid ? 2 : 0);
   });
 
   test("cancelling says nothing, and a failure says that nothing changed", async () => {
@@ -149,6 +166,16 @@ describe("printing", () => {
     expect([width, height].map(Math.round)).toEqual([595, 842]);
   });
 
+  test("the system's font size does not scale it, and it gets its margins once", async () => {
+    await printServing();
+    const [{ html, margins, textZoom }] = printAsync.mock.calls[0];
+    expect(textZoom).toBe(100);
+    // Android reads only the style's margins, and iOS adds the option's to them.
+    const inStyle = parseFloat([...html.matchAll(/@page {[^}]*margin: (\w+)/g)].at(-1)[1]);
+    const added = isAndroid ? 0 : (margins.top * 25.4) / 72;
+    expect(inStyle + added).toBeCloseTo(14);
+  });
+
   test("cancelling says nothing, and a failure is reported", async () => {
     tablet.cancels = true;
     await printServing();
@@ -157,6 +184,16 @@ describe("printing", () => {
     await printServing();
     expect(toasts()).toEqual(["印刷に失敗しました"]);
   });
+});
+
+test("a block of the reserve that did not fit is taken once there is room", async () => {
+  const whole = usedBytes();
+  tablet.files.clear();
+  tablet.capacity = whole - 1000;
+  await launch();
+  tablet.capacity = Infinity;
+  await launch();
+  expect(usedBytes()).toBe(whole);
 });
 
 describe("secure storage", () => {

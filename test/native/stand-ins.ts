@@ -28,15 +28,17 @@ jest.mock("expo-print", () => ({
 }));
 
 jest.mock("expo-document-picker", () => ({
-  getDocumentAsync: jest.fn(async ({ multiple = false } = {}) => {
+  getDocumentAsync: jest.fn(async ({ multiple = false, copyToCacheDirectory = true } = {}) => {
     const { cancels, files, fileToPick } = mockTablet();
     if (cancels) return { canceled: true, assets: null };
     const picked = [fileToPick].flat().slice(0, multiple ? Infinity : 1);
     const assets = picked.map((contents, index) => {
       const name = `${index + 1}.json`;
-      const uri = `cache/DocumentPicker/${name}`;
-      files.set(uri, contents);
-      return { name, uri };
+      // Android points at the original. iOS opens every file as a copy, in the app's temporary folder.
+      const uris = [mockIsAndroid() ? `content://Download/${name}` : `tmp/Inbox/${name}`];
+      if (copyToCacheDirectory) uris.push(`cache/DocumentPicker/${name}`);
+      for (const uri of uris) files.set(uri, contents);
+      return { name, uri: uris.at(-1) };
     });
     return { canceled: false, assets };
   }),
@@ -94,11 +96,12 @@ jest.mock("expo-file-system", () => {
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join("/");
     }
+    holds = (uri) => uri === this.uri || uri.startsWith(`${this.uri}/`);
     get exists() {
-      return [...files().keys()].some((uri) => uri.startsWith(this.uri));
+      return [...files().keys()].some(this.holds);
     }
     get size() {
-      return Buffer.byteLength(this.textSync());
+      return Buffer.byteLength(files().get(this.uri) ?? "");
     }
     static async pickDirectoryAsync() {
       if (mockTablet().cancels)
@@ -114,12 +117,23 @@ jest.mock("expo-file-system", () => {
       return file;
     }
     delete() {
-      for (const uri of files().keys()) if (uri.startsWith(this.uri)) files().delete(uri);
+      for (const uri of files().keys()) if (this.holds(uri)) files().delete(uri);
+    }
+    async move(destination) {
+      if (destination.exists) throw mockCoded("ERR_DESTINATION_ALREADY_EXISTS");
+      files().set(destination.uri, files().get(this.uri));
+      files().delete(this.uri);
+      this.uri = destination.uri;
     }
     write(contents) {
-      if (Buffer.byteLength(contents) > mockTablet().freeBytes())
-        throw new Error(mockIsAndroid() ? "write failed: ENOSPC" : "ボリュームに空きがありません");
-      files().set(this.uri, contents);
+      if (this.exists) files().set(this.uri, "");
+      const room = mockTablet().freeBytes();
+      if (Buffer.byteLength(contents) <= room) return void files().set(this.uri, contents);
+      // Android hands bytes for the app's own folders to one write(2), and ignores how many it took.
+      const isOneCall = typeof contents !== "string" && !this.uri.startsWith("content:");
+      if (mockIsAndroid() && isOneCall && room > 0)
+        return void files().set(this.uri, contents.slice(0, room));
+      throw new Error(mockIsAndroid() ? "write failed: ENOSPC" : "ボリュームに空きがありません");
     }
     textSync = () => Buffer.from(files().get(this.uri) ?? readFileSync(this.uri)).toString();
     text = async () => this.textSync();
@@ -130,7 +144,8 @@ jest.mock("expo-file-system", () => {
     cache: "cache",
     document: "documents",
     get availableDiskSpace() {
-      return mockTablet().freeBytes();
+      // Android counts the blocks that are kept for the system too.
+      return mockTablet().freeBytes() + (mockIsAndroid() ? 128 * 2 ** 20 : 0);
     },
   };
   return { File: Entry, Directory: Entry, Paths };
