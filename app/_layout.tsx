@@ -1,4 +1,3 @@
-import "@/lib/device/browser-history";
 import "@/lib/i18n";
 import { PortalHost } from "@rn-primitives/portal";
 import { Stack } from "expo-router";
@@ -9,14 +8,14 @@ import { CrashGuard } from "@/lib/components/shell/crash-guard";
 import { ObstaclePage } from "@/lib/components/shell/obstacle-page";
 import { useStackOptions } from "@/lib/components/shell/stack-options";
 import { Themed } from "@/lib/components/shell/themed";
+import { ignoreBack } from "@/lib/device/browser-history";
 import { useLaunch } from "@/lib/hooks/use-launch";
 import { useAppSelector } from "@/lib/hooks/use-store";
 
 void SplashScreen.preventAutoHideAsync();
 
 /** The lock mounts either the leader's routes or the panel, never both. */
-function Routes() {
-  const locked = useAppSelector((state) => state.panel.lock !== null);
+function Routes({ locked }: { locked: boolean }) {
   return (
     <Stack screenOptions={{ ...useStackOptions(), gestureEnabled: false }}>
       <Stack.Protected guard={!locked}>
@@ -30,10 +29,12 @@ function Routes() {
 }
 
 function App() {
+  const locked = useAppSelector((state) => state.panel.lock !== null);
+  useEffect(() => (locked ? ignoreBack() : undefined), [locked]);
   return (
     <Themed choice={useAppSelector((state) => state.settings.theme)}>
       <CrashGuard>
-        <Routes />
+        <Routes locked={locked} />
       </CrashGuard>
       <PortalHost />
     </Themed>

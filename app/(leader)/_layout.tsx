@@ -1,6 +1,7 @@
 import { router, Stack } from "expo-router";
 import { useEffect } from "react";
 import { goBack } from "@/lib/components/basics/page";
+import { backToParent } from "@/lib/components/shell/back-to-parent";
 import { CrashGuard } from "@/lib/components/shell/crash-guard";
 import { useStackOptions } from "@/lib/components/shell/stack-options";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
@@ -25,6 +26,7 @@ export default function LeaderLayout() {
   return (
     <Stack
       screenOptions={screenOptions}
+      screenListeners={backToParent}
       screenLayout={({ children }) => <CrashGuard onBack={goBack}>{children}</CrashGuard>}
     />
   );

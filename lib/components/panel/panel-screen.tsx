@@ -1,5 +1,3 @@
-import { useEffect } from "react";
-import { BackHandler, Platform } from "react-native";
 import { useStayAwake } from "@/lib/hooks/use-stay-awake";
 import { useAppSelector } from "@/lib/hooks/use-store";
 import { HandBack } from "./hand-back";
@@ -14,13 +12,6 @@ export function PanelScreen() {
     (before, after) => before === after || (before.name === "sheet" && after.name === "sheet"),
   );
   useStayAwake();
-
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    // Back would otherwise leave the app for the home screen.
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => true);
-    return () => subscription.remove();
-  }, []);
 
   if (!lock) return null;
   if (phase.name === "sheet") return <SheetPage />;

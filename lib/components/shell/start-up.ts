@@ -1,4 +1,5 @@
-// Runs ahead of the router, so that the storage opens while the router is being set up.
+// Runs ahead of the router, to be the first to hear of Back and to open the storage meanwhile.
+import "@/lib/device/browser-history";
 import { keepOffline } from "@/lib/device/host";
 import { loadLateParts } from "@/lib/device/late-loading";
 import { noteError } from "@/lib/error-log";
