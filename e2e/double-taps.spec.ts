@@ -6,6 +6,11 @@ import { test as base, expect } from "./support/test";
 const test = base.extend({ app: ({ page }, provide) => provide(new App(page, { hurried: true })) });
 test.use({ hasTouch: true });
 
+const SIZES = [
+  [820, 1180],
+  [1180, 820],
+  [390, 844],
+];
 const GAPS_MS = [100, 220, 350];
 
 /** A finger whose taps carry their own times, so that a busy machine cannot stretch the gap between two. */
@@ -122,6 +127,32 @@ test("a double tap on 次へ before an answered last page submits nothing", asyn
   await finger.doubleTap(app.button("次へ"));
   await expect(app.button("回答を送信")).toBeEnabled();
   expect((await storedDatabase(page)).responses).toEqual([]);
+});
+
+test("a PIN that ends as it begins is set at an even pace, and nothing on the sheet lies under 回答に戻る", async ({
+  app,
+  page,
+}) => {
+  await app.show(tastingRecord(readyStudy("triangle"), 0));
+  const finger = await fingerOn(page);
+  await finger.tap(app.button("セッションを開始"));
+  for (const [place, digit] of [..."12211221"].entries())
+    await finger.tap(app.button(digit), place === 0 ? 1000 : 300);
+  await expect(app.heading("実施者用の画面")).toBeVisible();
+
+  await finger.tap(app.button("回答を始める"));
+  for (const [width, height] of SIZES) {
+    await page.setViewportSize({ width, height });
+    await finger.tap(app.button("回答を中断（実施者用）"));
+    await finger.spotOf(app.button("回答に戻る"));
+    const resume = await app.button("回答に戻る").boundingBox();
+    await finger.tap(app.button("回答に戻る"));
+    await expect(app.button("回答を送信")).toBeVisible();
+    for (const control of [app.button("回答を送信"), ...(await page.getByRole("radio").all())]) {
+      const { y, height: tall } = await control.boundingBox();
+      expect(y >= resume.y + resume.height || y + tall <= resume.y).toBe(true);
+    }
+  }
 });
 
 test("a double tap on a tray in the picker's last row only picks it", async ({ app, page }) => {

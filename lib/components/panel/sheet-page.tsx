@@ -60,7 +60,8 @@ function AbandonPage({ onResume }: { onResume: () => void }) {
     <Page
       title={t("sheet.abandonTitle")}
       onBack={null}
-      footer={<Button label={t("sheet.resume")} onPress={onResume} />}
+      // In the bar, where a second tap can neither mark the sheet nor submit it.
+      actions={<Button label={t("sheet.resume")} onPress={onResume} />}
     >
       <PinLayout
         intro={
@@ -127,7 +128,7 @@ export function SheetPage() {
             <Questions />
           </SoughtItemContext>
         </View>
-        {blind.takesComment && <Comment />}
+        {blind.takesComment && page === pages - 1 && <Comment />}
       </NoteLayout>
     </Page>
   );
