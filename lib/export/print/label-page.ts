@@ -7,6 +7,7 @@ import type { Tray } from "@/lib/study/shapes";
 import { cupsInOrder } from "@/lib/study/trays";
 import { framed } from "./frame";
 import { markup } from "./markup";
+import { studyMark } from "./study-mark";
 
 /** The common A4 stock, in millimetres. Its grid is centred on the page. */
 const STOCK = { columns: 5, rows: 13, width: 38.1, height: 21.2, gutter: 2.5 };
@@ -18,14 +19,15 @@ const TOP = (A4_MM.height - STOCK.rows * STOCK.height) / 2;
 const SHEET_HEIGHT = A4_MM.height - TOP / 2;
 
 // Each label is placed by itself: rows that are stacked would add up their rounding.
-const STYLE = `
+const styleWith = (mark: string) => `
   section { position: relative; height: ${SHEET_HEIGHT}mm; overflow: hidden; break-inside: avoid; }
   section + section { break-before: page; }
   section > * { position: absolute; }
   svg { width: 100%; height: 100%; fill: none; stroke: #000; stroke-width: 0.15; }
   header { top: 5mm; left: 7mm; right: 7mm; overflow: hidden; font-size: 9pt; white-space: nowrap; text-overflow: ellipsis; }
   p { width: ${STOCK.width}mm; height: ${STOCK.height}mm; padding-top: 3mm; font-size: 8pt; text-align: center; }
-  p b { display: block; font-size: 28pt; line-height: 1.1; }`;
+  p b { display: block; font-size: 28pt; line-height: 1.1; }
+  p::after { content: "${mark}"; position: absolute; top: 14mm; right: 2mm; font-size: 7pt; }`;
 
 interface Label {
   code: string;
@@ -68,13 +70,14 @@ function label({ code, tray }: Label, place: number) {
 }
 
 export function labelPage(study: Study, trays: readonly Tray[]): Printout {
+  const mark = studyMark(study);
   const sheet = ({ sample, labels }: LabelSheet) => markup`<section>
 <svg viewBox="0 0 ${A4_MM.width} ${SHEET_HEIGHT}"><path d="${cutMarks(labels.length)}"/></svg>
-<header><b>${say("labels.pour", { sample: letteredLabel(sample, study.samples[sample].label), n: labels.length })}</b>　${study.name}</header>
+<header><b>${say("labels.pour", { sample: letteredLabel(sample, study.samples[sample].label), n: labels.length })}</b>　${mark} ${study.name}</header>
 ${labels.map(label)}</section>`;
   return framed({
     title: say("labels.title"),
-    style: STYLE,
+    style: styleWith(mark),
     body: markup`${labelSheets(study, trays).map(sheet)}`,
     margins: { vertical: 0, horizontal: 0 },
   });
