@@ -46,6 +46,16 @@ test("a Safari tab with studies explains how to take them to the home screen", a
   await app.sees("追加したアプリは、空の状態で始まります");
 });
 
+test("the notice can be put away, and stays away", async ({ app, page }) => {
+  await browserIs(page, {});
+  await app.open();
+  await app.tap("今後は表示しない");
+  await expect(notice(page)).toHaveCount(0);
+  await app.open();
+  await expect(app.button("最初の試験を作成")).toBeVisible();
+  await expect(notice(page)).toHaveCount(0);
+});
+
 for (const traits of [{ persistent: true }, { standalone: true }]) {
   test(`nothing is said where ${Object.keys(traits)} storage is safe`, async ({ app, page }) => {
     await browserIs(page, traits);

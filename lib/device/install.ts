@@ -6,4 +6,5 @@ export const installation: Installation = {
   need: () => null,
   subscribe: () => () => undefined,
   offer: () => Promise.resolve(false),
+  decline: () => undefined,
 };

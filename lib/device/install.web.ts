@@ -2,6 +2,8 @@ import { noteError } from "@/lib/error-log";
 import { safariMode } from "./home-screen";
 import type { Installation } from "./installation";
 
+const DECLINED_KEY = "installDeclined";
+
 const listeners = new Set<() => void>();
 let isPersistent = false;
 let browserOffer: (Event & { prompt(): Promise<unknown> }) | null = null;
@@ -31,7 +33,7 @@ export const installation: Installation = {
     if (!isPersistent) askToPersist();
   },
   need() {
-    if (isPersistent || isInstalled()) return null;
+    if (isPersistent || isInstalled() || localStorage.getItem(DECLINED_KEY)) return null;
     return safariMode() === "tab" ? "homeScreen" : "install";
   },
   subscribe(listener) {
@@ -44,5 +46,9 @@ export const installation: Installation = {
     browserOffer = null;
     await offer?.prompt();
     return offer !== null;
+  },
+  decline() {
+    localStorage.setItem(DECLINED_KEY, "yes");
+    listeners.forEach((listener) => listener());
   },
 };

@@ -10,4 +10,6 @@ export interface Installation {
   subscribe: (listener: () => void) => () => void;
   /** Opens the browser's own dialog for installing, and gives false where it has none. */
   offer: () => Promise<boolean>;
+  /** From now on this browser has no need. */
+  decline: () => void;
 }

@@ -20,7 +20,20 @@ export function InstallNotice() {
   return (
     <View style={styles.notice}>
       <Callout text={t(`install.${need}.${hasStudies ? "withStudies" : "beforeStudies"}`)}>
-        <Button look="outlined" label={t(`install.${need}.action`)} onPress={lead} />
+        <View style={styles.actions}>
+          <Button
+            look="outlined"
+            label={t(`install.${need}.action`)}
+            onPress={lead}
+            style={styles.action}
+          />
+          <Button
+            look="plain"
+            label={t("notice.putAway")}
+            onPress={installation.decline}
+            style={styles.action}
+          />
+        </View>
       </Callout>
       {explaining && (
         <Prompt
@@ -37,4 +50,6 @@ export function InstallNotice() {
 
 const styles = StyleSheet.create({
   notice: { marginBottom: 12 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  action: { flexGrow: 1 },
 });
