@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 
 interface Screen {
-  route: { name: string };
-  navigation: { getState(): { index: number } };
+  /** Only a route that was read from an address has a `path`. */
+  route: { name: string; path?: string };
 }
 
 interface Removal {
@@ -14,11 +14,10 @@ interface Removal {
  * A stack's listeners. A screen that is reloaded, or opened by its address, has only the list behind
  * it. Going back from one such as `settings/log` then leads to its folder's own screen first.
  */
-export const backToParent = ({ route, navigation }: Screen) => ({
+export const backToParent = ({ route }: Screen) => ({
   beforeRemove(event: Removal) {
     const isSubScreen = route.name.includes("/") && !route.name.endsWith("/index");
-    if (event.data.action.type !== "GO_BACK" || !isSubScreen || navigation.getState().index > 1)
-      return;
+    if (event.data.action.type !== "GO_BACK" || !isSubScreen || route.path === undefined) return;
     event.preventDefault();
     router.replace("./");
   },
