@@ -44,6 +44,7 @@ const FILES = {
   "setup-order": require("./setup-order.md"),
   "setup-pair-scale": require("./setup-pair-scale.md"),
   "setup-purpose": require("./setup-purpose.md"),
+  "setup-questions": require("./setup-questions.md"),
   "setup-reference": require("./setup-reference.md"),
   "setup-remarks": require("./setup-remarks.md"),
   "setup-rounds": require("./setup-rounds.md"),

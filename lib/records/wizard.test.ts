@@ -44,6 +44,8 @@ test.each([
   ["difference two reference", "duo_trio"],
   ["difference threeToEight reference", "matching"],
   ["difference two noReference trained intensity", "paired_difference"],
+  ["unnoticed oneAttribute noReference", "paired_difference"],
+  ["unnoticed anyAttribute untrained noReference", "triangle"],
 ])("%s leads to %s", (choices, method) =>
   expect(stepAfter(choices.split(" ")).method).toBe(method),
 );

@@ -75,9 +75,22 @@ const difference = ask(
 const withoutReference = advise("triangle", "duo_trio", "similarity");
 
 /** A trained panel knows the present product, which then makes the best constant reference. */
-const unnoticed = trained(
-  reference(advise("duo_trio", "triangle", "similarityToFamiliar"), withoutReference),
-  reference(advise("duo_trio", "triangle", "similarity"), withoutReference),
+const unnoticed = ask(
+  "attribute",
+  [
+    "oneAttribute",
+    reference(
+      advise("duo_trio", "paired_difference", "similarity"),
+      advise("paired_difference", "triangle", "similarity"),
+    ),
+  ],
+  [
+    "anyAttribute",
+    trained(
+      reference(advise("duo_trio", "triangle", "similarityToFamiliar"), withoutReference),
+      reference(advise("duo_trio", "triangle", "similarity"), withoutReference),
+    ),
+  ],
 );
 
 const preference = ask(

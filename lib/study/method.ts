@@ -50,6 +50,8 @@ export interface Method<Config, Answers, View> extends CsvLayout<Config, Answers
 
   /** What keeps the method's own settings from being ready to run. */
   check(config: Config): Problem[];
+  /** The settings once a sample has another name: any choice of that sample is to be made again. */
+  withoutChoiceOf?(config: Config, sample: number): Config;
   /** For a method that works out its samples from its settings; runs on every save. */
   deriveSamples?(study: StudyWith<Config>): Pick<CommonStudy, "samples"> & { config: Config };
   /** Whether settings that arrived in a backup can be analysed. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { StudyWith } from "@/lib/study/shapes";
+import type { CommonStudy, StudyWith } from "@/lib/study/shapes";
 import type { PageMarks } from "@/lib/study/sheet";
 import type { IconName } from "../basics/icon";
 
@@ -12,8 +12,10 @@ export interface FormProps<Config> {
 
 export interface PlannerProps<Config> {
   study: StudyWith<Config>;
-  /** Puts a number of people into the form. */
-  onTarget(this: void, people: number): void;
+  /** Whether the rounds are past changing. */
+  locked: boolean;
+  /** Puts a number of people, or of rounds, into the form. */
+  onPlan(this: void, plan: Partial<Pick<CommonStudy, "targetPanelists" | "rounds">>): void;
 }
 
 /** A sheet gets the blind view alone, so it has no sample to leak. */

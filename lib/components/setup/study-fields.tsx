@@ -2,11 +2,11 @@ import { Fragment, useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useLandscape } from "@/lib/hooks/use-landscape";
-import { withMethod, withSeed } from "@/lib/records/drafts";
-import { asStudy, methodOf, type ConfigOf, type Study } from "@/lib/methods/table";
+import { renamedSamples, withMethod, withoutChoicesOf, withSeed } from "@/lib/records/drafts";
+import { asStudy, methodOf, type ConfigOf, type MethodId, type Study } from "@/lib/methods/table";
 import { percent } from "@/lib/study/figures";
 import { ALPHAS } from "@/lib/study/limits";
-import type { CommonStudy } from "@/lib/study/shapes";
+import type { CommonStudy, Sample } from "@/lib/study/shapes";
 import { Button } from "../basics/button";
 import { layout, Surface } from "../basics/layout";
 import { NumberField, TextField } from "../form/entry";
@@ -17,7 +17,7 @@ import { componentsOf } from "../methods/table";
 import { MethodCard } from "./method-card";
 import { SamplesField } from "./samples-field";
 
-const FOLDED_FIELDS = ["seed", "note", "remarks"];
+const FOLDED_FIELDS = ["constantReference", "seed", "note", "remarks"];
 
 interface Props {
   study: Study;
@@ -34,29 +34,44 @@ export function StudyFields({ study, locked, onChange }: Props) {
   const { t } = useTranslation();
   const mustShow = useContext(ProblemsContext).some(({ field }) => FOLDED_FIELDS.includes(field));
   const [showsMore, setShowsMore] = useState(mustShow);
+  if (mustShow && !showsMore) setShowsMore(true);
   const { Fields, MoreFields, Planner } = componentsOf(study.method);
   const beside = usePlanBeside(study);
   const half = [layout.stack, beside && layout.fill];
   const change = (changes: Partial<CommonStudy>) => onChange({ ...study, ...changes });
-  // The field reads its text once, so a size taken from the planner has to start it afresh.
+  // The fields read their text once, so a plan taken from the planner has to start them afresh.
   const [timesPlanned, setTimesPlanned] = useState(0);
-  const takeTarget = (targetPanelists: number) => {
-    change({ targetPanelists });
+  const takePlan = (plan: Partial<CommonStudy>) => {
+    change(plan);
     setTimesPlanned(timesPlanned + 1);
+  };
+  const [earlier, setEarlier] = useState<Study[]>([]);
+  const changeMethod = (method: MethodId) => {
+    setEarlier([...earlier, study]);
+    onChange(withMethod(study, method, earlier));
+  };
+  // Typing a sample's first name is not renaming it, or a choice made before the name would be lost.
+  const [naming, setNaming] = useState(-1);
+  const changeSamples = (samples: Sample[]) => {
+    const renamed = renamedSamples(study.samples, samples).filter((place) => place !== naming);
+    const edited = samples.findIndex(
+      ({ label }, place) => label !== study.samples.at(place)?.label,
+    );
+    setNaming(renamed.length > 0 ? -1 : edited);
+    onChange(withoutChoicesOf({ ...study, samples }, renamed));
   };
   const methodProps = {
     study,
-    onChange: (changes: Partial<ConfigOf>) =>
-      onChange(asStudy({ ...study, config: Object.assign({}, study.config, changes) })),
+    onChange: (changes: Partial<ConfigOf>) => {
+      setNaming(-1);
+      onChange(asStudy({ ...study, config: Object.assign({}, study.config, changes) }));
+    },
   };
 
   return (
     <>
       <ReadOnlyContext value={locked}>
-        <MethodCard
-          method={study.method}
-          onChange={(method) => onChange(withMethod(study, method))}
-        />
+        <MethodCard method={study.method} onChange={changeMethod} />
       </ReadOnlyContext>
       <Surface style={beside && styles.beside}>
         <View style={half}>
@@ -71,17 +86,16 @@ export function StudyFields({ study, locked, onChange }: Props) {
           <ReadOnlyContext value={locked}>
             <Fragment key={study.method}>
               {!("deriveSamples" in methodOf(study.method)) && (
-                <SamplesField study={study} onChange={(samples) => change({ samples })} />
+                <SamplesField study={study} onChange={changeSamples} />
               )}
               {Fields && <Fields {...methodProps} />}
             </Fragment>
           </ReadOnlyContext>
         </View>
         <View style={half}>
-          <View style={[layout.wrap, styles.plan]}>
+          <View key={timesPlanned} style={[layout.wrap, styles.plan]}>
             <View style={layout.column}>
               <NumberField
-                key={timesPlanned}
                 field="targetPanelists"
                 label={t("field.target")}
                 hint="setup-target"
@@ -103,7 +117,7 @@ export function StudyFields({ study, locked, onChange }: Props) {
               </View>
             )}
           </View>
-          {Planner && <Planner study={study} onTarget={takeTarget} />}
+          {Planner && <Planner study={study} locked={locked} onPlan={takePlan} />}
         </View>
       </Surface>
       <Button
@@ -111,7 +125,7 @@ export function StudyFields({ study, locked, onChange }: Props) {
         expanded={showsMore}
         icon={showsMore ? "chevron-up" : "chevron-down"}
         label={t(showsMore ? "setup.fewerSettings" : "setup.moreSettings")}
-        onPress={() => setShowsMore(mustShow || !showsMore)}
+        onPress={() => setShowsMore(!showsMore)}
       />
       {showsMore && (
         <Surface>

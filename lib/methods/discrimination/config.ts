@@ -13,6 +13,7 @@ const questionShape = z.object({
   task: z.enum(["stronger", "preferred"]),
   attribute: z.string(),
 });
+const addedQuestionsShape = listShape(questionShape, ADDED_QUESTIONS);
 
 const eitherSampleShape = z.nullable(z.literal([0, 1]));
 
@@ -22,13 +23,27 @@ export const configShape = z.object({
   sidedness: z.enum(["one", "two"]),
   expectedSample: eitherSampleShape,
   allowNoPreference: z.boolean(),
-  constantReference: eitherSampleShape,
+  /** Null is a balanced reference. It is undecided from when its sample is renamed until chosen again. */
+  constantReference: z.nullable(z.literal([0, 1, "undecided"])),
   purpose: z.enum(["difference", "similarity"]),
   similarityLimit: z.literal(PD_CHOICES),
   plannedEffect: z.literal(PD_CHOICES),
   codes: z.enum(["shared", "perCup"]),
-  addedQuestions: z._default(listShape(questionShape, ADDED_QUESTIONS), () => []),
+  addedQuestions: z._default(addedQuestionsShape, () => []),
 });
+
+/**
+ * Before paired tests could show similarity, or had added questions, a paired study could carry that
+ * purpose over from a triangle form, and ignored it. It must go on doing so.
+ */
+export const pairedConfigShape = z.pipe(
+  z.extend(configShape, { addedQuestions: z.optional(addedQuestionsShape) }),
+  z.transform(({ addedQuestions, ...config }): DiscriminationConfig =>
+    addedQuestions
+      ? { ...config, addedQuestions }
+      : { ...config, addedQuestions: [], purpose: "difference" },
+  ),
+);
 
 /** A null code is "no preference". */
 const choiceShape = z.nullable(z.string());

@@ -2,20 +2,29 @@ import { localTime } from "@/lib/study/figures";
 import { say } from "@/lib/study/message";
 import type { Method } from "@/lib/study/method";
 import { codesInOrder } from "@/lib/study/trays";
+import { withAddedQuestions } from "./added-report";
 import {
   answersShape,
   configShape,
   defaultConfig,
+  pairedConfigShape,
   type DiscriminationAnswers,
   type DiscriminationConfig,
 } from "./config";
 import { codingOf, dealTrays, trayOrderName } from "./deal";
 import { oneSidedReport } from "./one-sided-report";
 import { neededAtPlan } from "./planning";
-import { addedQuestionsOf, chosenCodes, questionsOf, type Question } from "./questions";
+import {
+  addedQuestionsOf,
+  askedOf,
+  checkQuestions,
+  chosenCodes,
+  worded,
+  type Question,
+} from "./questions";
 import { describeChoice } from "./report-tables";
 import { outcome, tallyOf } from "./tally";
-import { takesNoPreference, type Task } from "./tasks";
+import { isPaired, takesNoPreference, type Task } from "./tasks";
 import { twoSidedReport } from "./two-sided-report";
 
 /**
@@ -48,7 +57,7 @@ export function discrimination(
 ): Method<DiscriminationConfig, DiscriminationAnswers, DiscriminationView> {
   return {
     hint: task.hint,
-    configShape,
+    configShape: isPaired(task) ? pairedConfigShape : configShape,
     answersShape,
     defaultConfig,
     sampleCount: { min: 2, max: 2 },
@@ -58,18 +67,28 @@ export function discrimination(
     takesRounds: true,
     takesBallots: true,
 
-    check: (config) => task.check?.(config) ?? [],
+    check: (config) => [...(task.check?.(config) ?? []), ...checkQuestions(task, config)],
+    withoutChoiceOf: (config, sample) => ({
+      ...config,
+      expectedSample: config.expectedSample === sample ? null : config.expectedSample,
+      constantReference:
+        config.constantReference === sample ? "undecided" : config.constantReference,
+    }),
     isAnalysable: ({ config, trays }) =>
       task.tail(config) === "both" ||
       trays.every((tray) => task.rightSample(config, tray) !== null),
     describe: (study) => [
       ...task.describe(study),
+      ...addedQuestionsOf(task, study.config).map((question, index) => ({
+        label: say("added.numbered", { n: index + 2 }),
+        value: worded(question).name,
+      })),
       { label: say("field.codes"), value: say(`option.${codingOf(study)}`) },
     ],
     deal: (study, count) => dealTrays(task, study, count),
 
     sheet(config, tray) {
-      const questions = questionsOf(task, config);
+      const questions = askedOf(task, config).map(worded);
       return {
         view: {
           task: task.name,
@@ -101,10 +120,19 @@ export function discrimination(
 
     report(study, counted) {
       const report = task.tail(study.config) === "both" ? twoSidedReport : oneSidedReport;
-      return report(task, study, tallyOf(task, study.config, counted));
+      const tally = tallyOf(task, study.config, counted);
+      return withAddedQuestions(report(task, study, tally), task, study, tally);
     },
     neededAtPlan: (study) => neededAtPlan(task, study),
-    recap: (study, served) => [describeChoice(study, outcome(task, study.config, served))],
+    recap(study, served) {
+      const answer = outcome(task, study.config, served);
+      const added = addedQuestionsOf(task, study.config).map((question, index) => {
+        const chosen = answer.added[index];
+        const value = chosen === null ? say("sheet.noPreference") : study.samples[chosen].label;
+        return say("recap.entry", { name: worded(question).name, value });
+      });
+      return [describeChoice(study, answer), ...added];
+    },
     isRight: ({ config }, served) => outcome(task, config, served).correct,
     columns: [
       "tray",
@@ -116,21 +144,30 @@ export function discrimination(
       "comment",
       "submitted_at",
     ],
-    lastColumns: () => ["source"],
+    lastColumns: ({ config }) => [
+      "source",
+      // Each holds the sample chosen, under a name such as q2_stronger_甘味.
+      ...addedQuestionsOf(task, config).map((added, index) =>
+        [`q${index + 2}`, added.task, added.attribute].filter((part) => part !== "").join("_"),
+      ),
+    ],
     rows(study, served) {
       const { response, tray } = served;
-      const { chosen, correct } = outcome(task, study.config, served);
+      const { chosen, added, correct } = outcome(task, study.config, served);
+      const labelOf = (sample: number | null) =>
+        sample === null ? "" : study.samples[sample].label;
       return [
         [
           tray.number,
           trayOrderName(tray),
           codesInOrder(tray).join(" "),
           response.answers.chosenCode ?? "",
-          chosen === null ? "" : study.samples[chosen].label,
+          labelOf(chosen),
           correct === null ? "" : Number(correct),
           response.comment,
           localTime(response.submittedAt),
           response.source,
+          ...added.map(labelOf),
         ],
       ];
     },

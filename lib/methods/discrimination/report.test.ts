@@ -260,6 +260,35 @@ describe("a panel too small to show similarity", () => {
   });
 });
 
+describe("paired similarity", () => {
+  const config = { purpose: "similarity", expectedSample: 0 };
+
+  test.each([
+    [24, 40, ["判定：類似とはいえない", "p = 0.305", "十分に少ないとはいえません"]],
+    [
+      37,
+      68,
+      [
+        "判定：類似\r",
+        "p = 0.046",
+        "「塩味」が強いと気づく人は、十分に少ない",
+        "逆向きの差は調べていません",
+      ],
+    ],
+    [10, 40, ["判定：要確認", "予想と逆の試料"]],
+  ])("%i of %i for the expected sample", (chosen, n, expected) =>
+    reads("", voted("paired_difference", config, chosen, n - chosen), expected),
+  );
+
+  test("a purpose that an older paired study carried over, and ignored, stays ignored", () => {
+    const { addedQuestions, ...older } = readyStudy("paired_difference", { config }).config;
+    const purposeOf = (method, stored) => methodOf(method).configShape.parse(stored).purpose;
+    expect(purposeOf("paired_difference", older)).toBe("difference");
+    expect(purposeOf("paired_difference", { ...older, addedQuestions })).toBe("similarity");
+    expect(purposeOf("duo_trio", older)).toBe("similarity");
+  });
+});
+
 test("a difference that one person makes is said to rest on that person", () => {
   const inRounds = (correct) => reading(correctInRounds("triangle", correct, 10));
   reads("", inRounds([10, 3, 3, 4]), ["判定：有意\r", "この結果は1人の成績によるものです"]);
@@ -272,7 +301,7 @@ test("a divided pair's chart and figures show the test that decided", () => {
   });
   const { verdict, charts } = reportOfRecord(record);
   expect(verdict).toMatchObject({ found: false, p: 22 / 64 });
-  expect(charts[0]).toMatchObject({ observed: { count: 20 }, needed: { count: 26 } });
+  expect(charts.at(-1)).toMatchObject({ observed: { count: 20 }, needed: { count: 26 } });
   reads("", reading(record), ["人ごとの検定）：p = 0.344", "最小正答数（有意水準5%）：26回"]);
 });
 

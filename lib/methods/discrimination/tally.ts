@@ -2,15 +2,21 @@ import { say, type Message } from "@/lib/study/message";
 import type { Served } from "@/lib/study/method";
 import { byPerson } from "@/lib/study/people";
 import type { DiscriminationAnswers, DiscriminationConfig } from "./config";
+import { chosenCodes } from "./questions";
 import type { Task } from "./tasks";
 
 export type Answer = Served<DiscriminationAnswers>;
 
-/** An answer, the sample picked (null for no preference), and whether that was right (null where nothing is). */
+/**
+ * An answer, the sample picked (null for no preference), whether that was right (null where nothing
+ * is), and the sample picked for each added question.
+ */
 export function outcome(task: Task, config: DiscriminationConfig, { response, tray }: Answer) {
-  const chosen = tray.cups.find((cup) => cup.code === response.answers.chosenCode)?.sample ?? null;
+  const [chosen, ...added] = chosenCodes(response.answers).map(
+    (code) => tray.cups.find((cup) => cup.code === code)?.sample ?? null,
+  );
   const right = task.rightSample(config, tray);
-  return { response, tray, chosen, correct: right === null ? null : chosen === right };
+  return { response, tray, chosen, added, correct: right === null ? null : chosen === right };
 }
 
 export type Outcome = ReturnType<typeof outcome>;

@@ -39,29 +39,36 @@ function describePurpose({ purpose, similarityLimit }: DiscriminationConfig): De
   return { label: say("field.purpose"), value };
 }
 
+const isOneSided = ({ purpose, sidedness }: DiscriminationConfig) =>
+  purpose === "similarity" || sidedness === "one";
+
+function describeDirection({ config, samples }: DiscriminationStudy): DesignFact[] {
+  const label = say("field.sidedness");
+  if (!isOneSided(config) || config.expectedSample === null)
+    return [{ label, value: say("option.twoSided") }];
+  const sample = samples[config.expectedSample].label;
+  return config.purpose === "similarity"
+    ? [describePurpose(config), { label: say("field.possiblyStronger"), value: sample }]
+    : [{ label, value: say("design.oneSided", { sample }) }];
+}
+
 export const STRONGER: Task = {
   name: "stronger",
   hint: "method-paired-difference",
   protocol: TWO_ALTERNATIVE,
   codesPerSample: 1,
   orders: () => BOTH_WAYS,
-  tail: ({ sidedness }) => (sidedness === "one" ? "upper" : "both"),
-  rightSample: ({ sidedness, expectedSample }) => (sidedness === "one" ? expectedSample : null),
-  check: ({ directionAttribute, sidedness, expectedSample }) => [
-    ...checkText("directionAttribute", directionAttribute),
-    ...(sidedness === "one" && expectedSample === null
+  tail: (config) => (isOneSided(config) ? tailForPurpose(config) : "both"),
+  rightSample: (config) => (isOneSided(config) ? config.expectedSample : null),
+  check: (config) => [
+    ...checkText("directionAttribute", config.directionAttribute),
+    ...(isOneSided(config) && config.expectedSample === null
       ? [incomplete("expectedSample", say("problem.expectedSample"))]
       : []),
   ],
-  describe: ({ config, samples }) => [
-    { label: say("field.attribute"), value: config.directionAttribute },
-    {
-      label: say("field.sidedness"),
-      value:
-        config.sidedness === "one" && config.expectedSample !== null
-          ? say("design.oneSided", { sample: samples[config.expectedSample].label })
-          : say("option.twoSided"),
-    },
+  describe: (study) => [
+    { label: say("field.attribute"), value: study.config.directionAttribute },
+    ...describeDirection(study),
   ],
 };
 
@@ -105,19 +112,23 @@ export const LIKE_REFERENCE: Task = {
   protocol: DUO_TRIO,
   codesPerSample: 1,
   orders: ({ constantReference }) =>
-    (constantReference === null ? [0, 1] : [constantReference]).flatMap((reference) =>
+    (typeof constantReference === "number" ? [constantReference] : [0, 1]).flatMap((reference) =>
       BOTH_WAYS.map(({ cups }) => ({ reference, cups })),
     ),
   tail: tailForPurpose,
   rightSample: (_, tray) => tray.references[0].sample,
+  check: ({ constantReference }) =>
+    constantReference === "undecided"
+      ? [incomplete("constantReference", say("problem.constantReference"))]
+      : [],
   describe: ({ config, samples }) => [
     describePurpose(config),
     {
       label: say("field.reference"),
       value:
-        config.constantReference === null
-          ? say("option.balancedReference")
-          : say("option.constantReference", { sample: samples[config.constantReference].label }),
+        typeof config.constantReference === "number"
+          ? say("option.constantReference", { sample: samples[config.constantReference].label })
+          : say(config.constantReference ? "design.undecided" : "option.balancedReference"),
     },
   ],
 };

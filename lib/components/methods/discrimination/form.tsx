@@ -22,10 +22,12 @@ function useSampleOptions({ samples }: Props["study"]) {
   }));
 }
 
-export function DirectionFields({ study, onChange }: Props) {
+export function DirectionFields(props: Props) {
+  const { study, onChange } = props;
   const { t } = useTranslation();
   const sampleOptions = useSampleOptions(study);
-  const { directionAttribute, sidedness, expectedSample } = study.config;
+  const { directionAttribute, purpose, sidedness, expectedSample } = study.config;
+  const forSimilarity = purpose === "similarity";
   return (
     <>
       <TextField
@@ -36,21 +38,24 @@ export function DirectionFields({ study, onChange }: Props) {
         initial={directionAttribute}
         onChange={(text) => onChange({ directionAttribute: text })}
       />
-      <OptionField
-        label={t("field.sidedness")}
-        hint="setup-sidedness"
-        options={(["two", "one"] as const).map((value) => ({
-          value,
-          label: t(`option.${value}Sided`),
-        }))}
-        value={sidedness}
-        onChange={(value) => onChange({ sidedness: value })}
-      />
-      {sidedness === "one" && (
+      <PurposeFields {...props} />
+      {!forSimilarity && (
+        <OptionField
+          label={t("field.sidedness")}
+          hint="setup-sidedness"
+          options={(["two", "one"] as const).map((value) => ({
+            value,
+            label: t(`option.${value}Sided`),
+          }))}
+          value={sidedness}
+          onChange={(value) => onChange({ sidedness: value })}
+        />
+      )}
+      {(forSimilarity || sidedness === "one") && (
         <OptionField
           field="expectedSample"
-          label={t("field.expectedSample")}
-          hint="setup-sidedness"
+          label={t(forSimilarity ? "field.possiblyStronger" : "field.expectedSample")}
+          hint={forSimilarity ? "setup-purpose" : "setup-sidedness"}
           options={sampleOptions}
           value={expectedSample}
           onChange={(value) => onChange({ expectedSample: value })}
@@ -83,7 +88,8 @@ export function ReferenceField({ study, onChange }: Props) {
     label: t("option.constantReference", { sample: label }),
   }));
   return (
-    <OptionField
+    <OptionField<DiscriminationConfig["constantReference"]>
+      field="constantReference"
       label={t("field.reference")}
       hint="setup-reference"
       options={[{ value: null, label: t("option.balancedReference") }, ...constant]}

@@ -18,6 +18,7 @@ import {
   ReferenceField,
 } from "./form";
 import { Planner } from "./planner";
+import { QuestionsField } from "./questions-field";
 import { DiscriminationSheet } from "./sheet";
 
 type Components = MethodComponents<DiscriminationConfig, DiscriminationView>;
@@ -49,8 +50,14 @@ export const duoTrio = components(LIKE_REFERENCE, "source-fork", {
   MoreFields: ReferenceField,
 });
 export const pairedDifference = components(STRONGER, "scale-unbalanced", {
-  Fields: DirectionFields,
+  Fields: (props) => (
+    <>
+      <DirectionFields {...props} />
+      <QuestionsField {...props} />
+    </>
+  ),
 });
 export const pairedPreference = components(PREFERRED, "heart-outline", {
+  Fields: QuestionsField,
   MoreFields: NoPreferenceField,
 });

@@ -1,11 +1,15 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
+import { phrase } from "@/lib/i18n";
 import type { DiscriminationConfig } from "@/lib/methods/discrimination/config";
 import {
   largestPanel,
+  neededCount,
   panelPower,
+  panelSize,
   recommendedPanel,
+  recommendedRounds,
   SMALLEST_PANEL,
   WANTED_POWER,
 } from "@/lib/methods/discrimination/planning";
@@ -14,10 +18,14 @@ import { percent, percentBeside } from "@/lib/study/figures";
 import { isWholeWithin, ROUNDS } from "@/lib/study/limits";
 import { Button } from "../../basics/button";
 import { Callout } from "../../basics/callout";
+import { layout } from "../../basics/layout";
 import type { PlannerProps } from "../parts";
 
 /** pd 30% in a two-way choice is a 65:35 split. */
 export const splitOf = (pd: number) => `${50 + pd / 2}:${50 - pd / 2}`;
+
+/** Below this, a real difference is more often missed than found. */
+const ALARMING_POWER = 0.5;
 
 /** Never rounded up to the goal, or to a certainty. */
 const powerText = (power: number) =>
@@ -26,7 +34,8 @@ const powerText = (power: number) =>
 export function Planner({
   task,
   study,
-  onTarget,
+  locked,
+  onPlan,
 }: PlannerProps<DiscriminationConfig> & { task: Task }) {
   const { t } = useTranslation();
   const { config, alpha, targetPanelists: n } = study;
@@ -38,8 +47,10 @@ export function Planner({
   const tail = task.tail(config);
   const max = largestPanel(rounds);
   const power = isWholeWithin(n, { min: SMALLEST_PANEL, max }) ? panelPower(task, plan, n) : null;
-  const isTooSmall = n === 1 || (power !== null && power < WANTED_POWER);
-  const size = t(rounds > 1 ? "planner.sizeInRounds" : "planner.size", { n, rounds });
+  const isShort = power !== null && power < WANTED_POWER;
+  const cannotShowSimilar = tail === "lower" && isShort && neededCount(task, plan, n) === null;
+  const fewestRounds = isShort && !locked ? recommendedRounds(task, plan, n) : null;
+  const size = phrase(panelSize(n, rounds));
   const lines = [
     t(`planner.${tail}`, {
       pd: config.plannedEffect,
@@ -49,31 +60,49 @@ export function Planner({
     }),
     n === 1 && t("planner.onePerson"),
     power !== null &&
-      t(isTooSmall ? "planner.tooLow" : "planner.enough", { size, power: powerText(power) }),
+      t(cannotShowSimilar ? "planner.tooSmall" : isShort ? "planner.tooLow" : "planner.enough", {
+        size,
+        power: powerText(power),
+      }),
     tail === "both" && rounds > 1 && n !== 1 && t("planner.oneVote"),
     best === null
-      ? t("planner.noneFits", { max })
+      ? fewestRounds === null && t("planner.noneFits", { max })
       : t(best === n ? "planner.isRecommended" : "planner.recommended", {
           n: best,
           power: powerText(panelPower(task, plan, best)),
         }),
+    fewestRounds !== null &&
+      t("planner.orRounds", {
+        n,
+        rounds: fewestRounds,
+        power: powerText(panelPower(task, { ...plan, rounds: fewestRounds }, n)),
+      }),
   ];
+  const offers = [
+    ...(best === null || best === n
+      ? []
+      : [{ label: t("planner.take", { n: best }), change: { targetPanelists: best } }]),
+    ...(fewestRounds === null
+      ? []
+      : [
+          {
+            label: t("planner.takeRounds", { rounds: fewestRounds }),
+            change: { rounds: fewestRounds },
+          },
+        ]),
+  ];
+  const isAlarming = n === 1 || cannotShowSimilar || (power !== null && power < ALARMING_POWER);
   return (
     <View aria-live="polite">
-      <Callout tone={isTooSmall ? "caution" : "accent"} text={lines.filter(Boolean).join("\n")}>
-        {best !== null && best !== n && (
-          <Button
-            look="outlined"
-            label={t("planner.take", { n: best })}
-            onPress={() => onTarget(best)}
-            style={styles.take}
-          />
+      <Callout tone={isAlarming ? "caution" : "accent"} text={lines.filter(Boolean).join("\n")}>
+        {offers.length > 0 && (
+          <View style={layout.wrap}>
+            {offers.map(({ label, change }) => (
+              <Button key={label} look="outlined" label={label} onPress={() => onPlan(change)} />
+            ))}
+          </View>
         )}
       </Callout>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  take: { alignSelf: "flex-start" },
-});
