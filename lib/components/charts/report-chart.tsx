@@ -33,9 +33,6 @@ export function ReportChart({ chart, width }: { chart: Chart; width: number }) {
   return (
     <Section title={title} beside={hint && <HintButton id={hint} topic={title} />}>
       <Surface flush style={styles.chart}>
-        <View accessible role="img" aria-label={chartAlternative(chart)}>
-          <Picture drawing={drawing} focus={focus} />
-        </View>
         {hasLines && (
           <Legend
             labels={chart.series.map(({ label }) => label)}
@@ -43,6 +40,9 @@ export function ReportChart({ chart, width }: { chart: Chart; width: number }) {
             onFocus={setFocus}
           />
         )}
+        <View accessible role="img" aria-label={chartAlternative(chart)}>
+          <Picture drawing={drawing} focus={focus} />
+        </View>
       </Surface>
     </Section>
   );

@@ -1,14 +1,14 @@
 import * as z from "zod/mini";
-import { sum } from "@/lib/stats/arrays";
+import { sum, zeros } from "@/lib/stats/arrays";
 import { matchProbabilities, matchTest } from "@/lib/stats/matches";
 import { joinNames } from "@/lib/study/bidi";
 import { decimal, percent, pStatement } from "@/lib/study/figures";
 import { say } from "@/lib/study/message";
 import type { Method, Served } from "@/lib/study/method";
 import { dealOneCupEach } from "@/lib/study/orders";
-import type { Report } from "@/lib/study/report";
-import { sampleLetter } from "@/lib/study/samples";
-import type { CommonStudy } from "@/lib/study/shapes";
+import type { Report, Table } from "@/lib/study/report";
+import { letteredLabel, sampleLetter } from "@/lib/study/samples";
+import type { CommonStudy, Sample } from "@/lib/study/shapes";
 import { significanceVerdict } from "../shared/verdicts";
 
 const configShape = z.object({});
@@ -33,6 +33,23 @@ function pairingsOf({ response, tray }: Served<MatchingAnswers>) {
 
 const matchesOf = (served: Served<MatchingAnswers>) =>
   pairingsOf(served).filter(({ correct }) => correct).length;
+
+/** A row for each reference, and in it how often each sample was taken for it. */
+function confusionTable(samples: readonly Sample[], counted: Served<MatchingAnswers>[]): Table {
+  const times = samples.map(() => zeros(samples.length));
+  for (const { reference, cup } of counted.flatMap(pairingsOf))
+    times[reference.sample][cup.sample]++;
+  const names = samples.map(({ label }, sample) => letteredLabel(sample, label));
+  return {
+    title: say("matching.confusions"),
+    hint: "result-matches",
+    columns: [say("field.reference"), ...names],
+    rows: times.map((row, reference) => [
+      names[reference],
+      ...row.map((n, sample) => (sample === reference ? say("matching.rightCell", { n }) : n)),
+    ]),
+  };
+}
 
 /** Sheets are pooled, whoever gave them: one person's guesses are as independent as two people's. */
 function report({ alpha, samples }: CommonStudy, counted: Served<MatchingAnswers>[]): Report {
@@ -88,6 +105,7 @@ function report({ alpha, samples }: CommonStudy, counted: Served<MatchingAnswers
       },
     ],
     tables: [
+      confusionTable(samples, counted),
       {
         title: say("matching.distribution"),
         hint: "result-matches",

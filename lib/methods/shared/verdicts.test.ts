@@ -5,6 +5,7 @@ import { byPeople, comparedRecord, rankedRecord, ratedRecord } from "@/test/supp
 import { forAll } from "@/test/support/properties";
 import { reading } from "@/test/support/reading";
 import {
+  answeredRecord,
   closedRecord,
   factorsWith,
   labelledRecord,
@@ -307,5 +308,19 @@ test("matching pools a person's sheets", () => {
   const record = tastingRecord(readyStudy("matching"), 12, { noise: 0.6 });
   expect(conclusionOf(labelledRecord(record, (sheet) => `P${sheet % 3}`))).toBe(
     conclusionOf(record),
+  );
+});
+
+test("matching shows what was taken for what", () => {
+  const takenFor = (sheet) => (sheet < 3 ? [1, 0, 2] : [0, 1, 2]);
+  const record = answeredRecord(
+    readyStudy("matching", { samples: ABC }),
+    5,
+    ({ cups }, _, sheet) => [
+      takenFor(sheet).map((chosen) => cups.findIndex(({ sample }) => sample === chosen)),
+    ],
+  );
+  expect(reading(record)).toContain(
+    "標準試料 | A 甲 | B 乙 | C 丙\r\nA 甲 | 正答 2 | 3 | 0\r\nB 乙 | 3 | 正答 2 | 0\r\nC 丙 | 0 | 0 | 正答 5",
   );
 });
