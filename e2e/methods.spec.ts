@@ -189,6 +189,36 @@ test("a QDA line is set by touch, drag or keys, and reaches both ends", async ({
   expect(rows.slice(0, 5).map(({ value }) => value)).toEqual(["50", "0", "100", "25", "51"]);
 });
 
+test("a pair's added questions are set up, asked on a second page, and exported", async ({
+  app,
+  page,
+}) => {
+  await app.beginStudy("2点嗜好法");
+  await app.fill({ 試験名: "比較", ...TWO });
+  await app.tap("質問を追加");
+  await app.fill({ 質問2: "甘味" });
+  await app.tap("質問を追加");
+  await app.fill({ 質問3: "香り" });
+  await app.radio("好きな方").last().click();
+  await app.saveStudy();
+  await app.startSession();
+  await app.runPanelist(async (cups) => {
+    const [a, b] = ["A", "B"].map((sample) => cups.find(([, letter]) => letter === sample)[0]);
+    expect(await page.content()).not.toMatch(/甘味|香り/);
+    await app.radio(a).click();
+    await app.tap("次へ");
+    const question = (name) => page.getByRole("radiogroup", { name });
+    await question("「甘味」が強い方").getByRole("radio", { name: b }).click();
+    await app.sees("未回答があと1件あります");
+    await question("「香り」が好きな方").getByRole("radio", { name: a }).click();
+  });
+  await app.endSession();
+  await app.row("書き出し").click();
+  expect((await app.downloadCsv()).rows).toMatchObject([
+    { chosen_sample: "現行品", q2_stronger_甘味: "減塩品", q3_preferred_香り: "現行品" },
+  ]);
+});
+
 test("setup gives the power of the panel typed, and one size that a tap takes", async ({ app }) => {
   await app.beginStudy("3点試験法");
   await app.fill({ 予定人数: "３０" });

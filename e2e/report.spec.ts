@@ -15,6 +15,7 @@ test("a landscape screen shows the verdict and the whole radar, and one tap prin
   await app.show(showcased("qda"), "results");
   await expect(app.exactText("有意")).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole("img", { name: /レーダーチャート/ })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("checkbox", { name: /^A / })).toBeInViewport({ ratio: 1 });
 
   await app.tap("報告書");
   await expect(page.locator("iframe")).toHaveAttribute(

@@ -3,7 +3,7 @@ import type { HintId } from "@/assets/hints";
 import type { Bounds } from "./limits";
 import type { Message, Wording } from "./message";
 import type { Problem } from "./problems";
-import type { Report } from "./report";
+import type { Report, Table } from "./report";
 import type { CommonStudy, ResponseWith, StudyWith, Tray } from "./shapes";
 import type { BlindSheet } from "./sheet";
 
@@ -69,6 +69,8 @@ export interface Method<Config, Answers, View> extends CsvLayout<Config, Answers
   neededAtPlan?(study: StudyWith<Config>): Message | undefined;
   /** One response in a few lines, for the list of responses. */
   recap(study: StudyWith<Config>, served: Served<Answers>): Wording[];
+  /** The same as rows of figures, where lines of words would run on: the first column names the row. */
+  recapGrid?(study: StudyWith<Config>, served: Served<Answers>): Pick<Table, "columns" | "rows">;
   /** Null or left out where no answer is right or wrong. */
   isRight?(study: StudyWith<Config>, served: Served<Answers>): boolean | null;
   /** A second CSV, for a method whose first names no sample. */

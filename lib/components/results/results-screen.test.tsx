@@ -1,10 +1,12 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Provider } from "react-redux";
 import { chartFigures } from "@/lib/export/chart-figures";
+import { handoutTables } from "@/lib/export/print/report-tables";
 import { phrase } from "@/lib/i18n";
 import { reportOf } from "@/lib/records/results";
 import { partFor, withShares } from "@/lib/tablets/shares";
 import { METHOD_IDS } from "@/lib/methods/table";
+import { ratedRecord } from "@/test/support/marked-panels";
 import { reading } from "@/test/support/reading";
 import { correctRecord, NOW, readyStudy, tastingRecord } from "@/test/support/studies";
 import { ResultsScreen } from "./results-screen";
@@ -99,4 +101,23 @@ test("a tablet that holds only part of the answers has no report to print", () =
   const record = tastingRecord(readyStudy("triangle"), 0);
   show(partFor(withShares(record, 2), 2));
   expect(screen.queryByLabelText("報告書")).toBeNull();
+});
+
+test("a QDA handout gives each answer as rows of figures under the attributes", () => {
+  const study = readyStudy("qda", { samples: 2 });
+  const marks = [
+    [1, 2, 3, 4, 5],
+    [6, 7, 8, 9, 10],
+  ];
+  const { columns, rows } = handoutTables(ratedRecord(study, [marks]), [], false)[0];
+  expect(columns.map(phrase)).toEqual([
+    "トレイ",
+    "試料",
+    "塩味",
+    "甘味",
+    "うま味",
+    "酸味",
+    "香ばしさ",
+  ]);
+  expect(rows.map((row) => row.join())).toEqual(["1,現行品,1,2,3,4,5", ",減塩品,6,7,8,9,10"]);
 });

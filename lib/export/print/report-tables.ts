@@ -47,23 +47,35 @@ function answersTable({ study, responses }: StudyRecord, withNames: boolean): Ta
       paper > 0 && paper < counted.length,
       (response) => say(onPaper(response) ? "summary.paper" : "summary.tablet"),
     ],
-    [
-      say("result.answer"),
-      true,
-      (response) => method.recap(study, servedOf(study, response)).map(phrase).join(between),
-    ],
-    [
-      say("result.comment"),
-      counted.some(({ comment }) => comment !== ""),
-      ({ comment }) => comment,
-    ],
   ];
-  const columns = offered.filter(([, shown]) => shown);
+  const leading = offered.filter(([, shown]) => shown);
+  const anyComment = counted.some(({ comment }) => comment !== "");
+  const grids = counted.map((response) => {
+    const served = servedOf(study, response);
+    return (
+      method.recapGrid?.(study, served) ?? {
+        columns: [say("result.answer"), ...(anyComment ? [say("result.comment")] : [])],
+        rows: [
+          [
+            method.recap(study, served).map(phrase).join(between),
+            ...(anyComment ? [response.comment] : []),
+          ],
+        ],
+      }
+    );
+  });
+  const columns = [...leading.map(([heading]) => heading), ...(grids.at(0)?.columns ?? [])];
   return {
     title: say("report.answers"),
-    columns: columns.map(([heading]) => heading),
-    rows: counted.map((response) => columns.map(([, , cell]) => cell(response))),
-    textColumns: columns.length,
+    columns,
+    // A response's further rows leave its tray and name to the first.
+    rows: counted.flatMap((response, index) =>
+      grids[index].rows.map((cells, row) => [
+        ...leading.map(([, , cell]) => (row === 0 ? cell(response) : "")),
+        ...cells,
+      ]),
+    ),
+    textColumns: "recapGrid" in method ? leading.length + 1 : columns.length,
   };
 }
 

@@ -6,6 +6,7 @@ import type { Bounds } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
 import type { CsvLayout, Method, Served } from "@/lib/study/method";
 import { dealOneCupEach } from "@/lib/study/orders";
+import type { StudyWith } from "@/lib/study/shapes";
 import { judgeTogether, type JointTest } from "./many-tests";
 import { marksByCode, marksFit, unblinded } from "./marks-by-code";
 import { personMeans } from "./person-means";
@@ -40,6 +41,13 @@ export interface RatingView {
 type RatingMethod<Config> = Method<Config, RatingAnswers, RatingView>;
 type OwnParts = "hint" | "configShape" | "defaultConfig" | "check" | "describe" | "report";
 
+/** The samples on the first scale, then on the second, and so on. */
+const marksOf = (scales: readonly Scale[], { response, tray }: Served<RatingAnswers>) =>
+  unblinded(
+    tray,
+    scales.map(({ id }) => response.answers.values[id]),
+  );
+
 /** A row for each rating. */
 export function ratingsCsv<Config>(
   scalesOf: (config: Config) => Scale[],
@@ -65,6 +73,19 @@ export function ratingMethod<Config>(
   scalesOf: (config: Config) => Scale[],
   boundsOf: (config: Config) => Bounds,
 ): Omit<RatingMethod<Config>, OwnParts> {
+  function recapGrid({ config, samples }: StudyWith<Config>, served: Served<RatingAnswers>) {
+    const scales = scalesOf(config);
+    const figure = boundsOf(config).min < 0 ? signed : decimal;
+    const marks = marksOf(scales, served);
+    return {
+      columns: [say("field.samples"), ...scales.map(({ name }) => name)],
+      rows: samples.map(({ label }, sample) => [
+        label,
+        ...scales.map((_, scale) => figure(marks[scale * samples.length + sample], 0)),
+      ]),
+    };
+  }
+
   return {
     answersShape,
     sampleCount: { min: 2, max: 10 },
@@ -98,17 +119,16 @@ export function ratingMethod<Config>(
         scales.every(({ id }) => marksFit(tray, values[id], bounds))
       );
     },
-    recap({ config, samples }, { response, tray }) {
-      const figure = boundsOf(config).min < 0 ? signed : decimal;
-      const rows = scalesOf(config).map(({ id, name }) =>
-        unblinded(tray, [response.answers.values[id]]).map(
-          (mark) => `${isolated(name)} ${figure(mark, 0)}`,
-        ),
-      );
-      return samples.map(({ label }, sample) =>
-        say("recap.entry", { name: label, value: rows.map((row) => row[sample]).join(" / ") }),
+    recap(study, served) {
+      const names = scalesOf(study.config).map(({ name }) => isolated(name));
+      return recapGrid(study, served).rows.map(([name, ...marks]) =>
+        say("recap.entry", {
+          name,
+          value: marks.map((mark, scale) => `${names[scale]} ${mark}`).join(" / "),
+        }),
       );
     },
+    recapGrid,
     ...ratingsCsv(scalesOf),
   };
 }
@@ -117,13 +137,7 @@ export function analyseScales(
   scales: readonly Scale[],
   counted: readonly Served<RatingAnswers>[],
 ): PanelAnova[] {
-  // Each person's row holds the samples on the first scale, then on the second, and so on.
-  const people = personMeans(counted, ({ response: { answers }, tray }) =>
-    unblinded(
-      tray,
-      scales.map(({ id }) => answers.values[id]),
-    ),
-  );
+  const people = personMeans(counted, (served) => marksOf(scales, served));
   const k = people[0].length / scales.length;
   return scales.map((_, scale) => panelAnova(people, scale * k, k));
 }
