@@ -14,8 +14,8 @@ export function keyIn(folder) {
     mkdirSync(folder, { recursive: true, mode: 0o700 });
     writeFileSync(passwordFile, randomBytes(24).toString("hex"), { mode: 0o600 });
     // The same JDK as Gradle finds.
-    const { JAVA_HOME } = process.env;
-    execFileSync(JAVA_HOME ? join(JAVA_HOME, "bin", "keytool") : "keytool", [
+    const jdk = process.env.JAVA_HOME;
+    execFileSync(jdk ? join(jdk, "bin", "keytool") : "keytool", [
       ...["-genkeypair", "-keystore", keystore, "-storetype", "PKCS12"],
       ...["-storepass:file", passwordFile, "-alias", ALIAS, "-dname", "CN=Sensory evaluation"],
       ...["-keyalg", "RSA", "-keysize", "3072", "-validity", "36500"],
