@@ -27,7 +27,7 @@ const styleWith = (mark: string) => `
   header { top: 5mm; left: 7mm; right: 7mm; overflow: hidden; font-size: 9pt; white-space: nowrap; text-overflow: ellipsis; }
   p { width: ${STOCK.width}mm; height: ${STOCK.height}mm; padding-top: 3mm; font-size: 8pt; text-align: center; }
   p b { display: block; font-size: 28pt; line-height: 1.1; }
-  p::after { content: "${mark}"; position: absolute; top: 14mm; right: 2mm; font-size: 7pt; }`;
+  p::after { content: "${mark}"; margin-left: 2mm; }`;
 
 interface Label {
   code: string;

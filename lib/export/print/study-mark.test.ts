@@ -6,8 +6,15 @@ import { studyMark } from "./study-mark";
 const study = readyStudy("triangle");
 
 test("every cup label carries the study's one mark", () => {
-  expect(studyMark(study)).toMatch(/^\p{So}{3}$/u);
+  expect(studyMark(study)).toMatch(/^\p{So}{4}$/u);
   expect(labelPage(study, study.trays).html).toContain(`p::after { content: "${studyMark(study)}"`);
+});
+
+test("no mark has an odd one out", () => {
+  for (const mark of range(50).map((seed) => studyMark({ ...study, seed }))) {
+    expect(new Set(mark).size).toBe(4);
+    expect(mark).toMatch(/^([●▲▼■◆★]+|[○△▽□◇☆]+)$/);
+  }
 });
 
 test("a mark outlives renaming and copying", () => {
