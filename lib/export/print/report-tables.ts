@@ -54,28 +54,29 @@ function answersTable({ study, responses }: StudyRecord, withNames: boolean): Ta
     const served = servedOf(study, response);
     return (
       method.recapGrid?.(study, served) ?? {
-        columns: [say("result.answer"), ...(anyComment ? [say("result.comment")] : [])],
-        rows: [
-          [
-            method.recap(study, served).map(phrase).join(between),
-            ...(anyComment ? [response.comment] : []),
-          ],
-        ],
+        columns: [say("result.answer")],
+        rows: [[method.recap(study, served).map(phrase).join(between)]],
       }
     );
   });
-  const columns = [...leading.map(([heading]) => heading), ...(grids.at(0)?.columns ?? [])];
+  const columns = [
+    ...leading.map(([heading]) => heading),
+    ...(grids.at(0)?.columns ?? []),
+    ...(anyComment ? [say("result.comment")] : []),
+  ];
   return {
     title: say("report.answers"),
     columns,
-    // A response's further rows leave its tray and name to the first.
+    // What is said of a whole response stands in its first row.
     rows: counted.flatMap((response, index) =>
       grids[index].rows.map((cells, row) => [
         ...leading.map(([, , cell]) => (row === 0 ? cell(response) : "")),
         ...cells,
+        ...(anyComment ? [row === 0 ? response.comment : ""] : []),
       ]),
     ),
-    textColumns: "recapGrid" in method ? leading.length + 1 : columns.length,
+    // Figures never wrap, which a comment must.
+    textColumns: "recapGrid" in method && !anyComment ? leading.length + 1 : columns.length,
   };
 }
 
