@@ -6,7 +6,7 @@ import { box, level, path, upright, type Band, type Canvas, type Paint } from ".
 import { label, paragraph, widest, wrap } from "./text";
 
 /** In text sizes. */
-const PLOT_HEIGHT = { least: 5, most: 9 };
+const PLOT_HEIGHT = 6;
 /** Of the room that a count has. */
 const COLUMN_FRACTION = 0.8;
 
@@ -25,10 +25,7 @@ export function drawChance(chart: ChanceChart, canvas: Canvas): Band {
   const { axis, chances, observed, needed } = chart;
   const { width, size, words } = canvas;
   const tallest = Math.max(...chances);
-  const height = Math.min(
-    Math.max(canvas.height / 2, PLOT_HEIGHT.least * size),
-    PLOT_HEIGHT.most * size,
-  );
+  const height = PLOT_HEIGHT * size;
   const ticks = percentTicks(tallest, height, size);
   const tickStyle = { size: SMALL * size, anchor: "end", ink: "softInk" } as const;
   const tickWidth = widest(

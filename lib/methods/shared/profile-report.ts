@@ -8,7 +8,7 @@ import type { CommonStudy } from "@/lib/study/shapes";
 import { exceedsError } from "./anova-report";
 import { jointVerdict, VERDICT_COLUMNS, verdictCells, whyNoF } from "./many-tests";
 import type { ScaleResult } from "./ratings";
-import { agreementValues, quotedNames, sampleLabels } from "./verdicts";
+import { agreementValues, sampleLabels } from "./verdicts";
 
 // What SD and QDA report alike: each sample's profile across many scales.
 
@@ -39,7 +39,6 @@ function conclusionOf(
     n: named.length,
     all: results.length,
     alpha: percent(study.alpha),
-    names: quotedNames(named.map(({ scale }) => scale.name)),
   };
   const disagrees = ({ analysis, found }: ScaleResult) =>
     exceedsError(analysis[model].sample, study.alpha) !== found;
@@ -52,7 +51,7 @@ function conclusionOf(
     : named;
   return [
     say("profile.differ", values),
-    say(tooMany ? "profile.seeTable" : "profile.names", values),
+    ...(tooMany ? [say("profile.clearest")] : []),
     ...spelledOut.map(({ scale: { name, low, high }, analysis }) =>
       say(section === "sd" ? "sd.agreement" : "manyTests.agreement", {
         ...agreementValues(analysis.agreement, sampleLabels(study.samples)),

@@ -172,7 +172,8 @@ describe("SD and QDA", () => {
     expectReading(
       sd(times(8, onFirstScale(-3, 3))),
       "有意",
-      "差があるのは「軽い – 重い」です",
+      "4項目のうち1項目で",
+      "8人中8人が、「甲」をより「軽い」",
       "| < 0.001 | < 0.001 | 有意",
     ));
 
@@ -206,7 +207,7 @@ describe("SD and QDA", () => {
     expectReading(
       ratedRecord(readyStudy("qda", { samples: ABC }), marks),
       "有意",
-      "差があるのは「塩味」です",
+      "5項目のうち1項目で",
       "「塩味」では、6人中6人が「甲」を「乙」より高く評価しました",
     );
   });
