@@ -47,8 +47,11 @@ export interface Agreement {
 export function agreementOf(scores: Matrix, means: readonly number[], first = 0): Agreement {
   const order = descendingOrder(means);
   const [top, bottom] = [order[0], order[order.length - 1]];
-  const agreeing = scores.filter((own) => own[first + top] - own[first + bottom] > NEGLIGIBLE);
-  return { top, bottom, agreeing: agreeing.length, people: scores.length };
+  let agreeing = 0;
+  for (let person = 0; person < scores.length; person++) {
+    if (scores[person][first + top] - scores[person][first + bottom] > NEGLIGIBLE) agreeing++;
+  }
+  return { top, bottom, agreeing, people: scores.length };
 }
 
 export interface PanelAnova {
@@ -97,7 +100,7 @@ export function panelAnova(scores: Matrix, first = 0, k = scores[0].length): Pan
     twoWay: { sample, panelist: testEffect(ss(byPanelist), n - 1, residual), error: residual },
     unanimous,
     noise,
-    p: fUpper(sample.ms / noise, k - 1, residual.df),
+    p: unanimous ? fUpper(sample.ms / noise, k - 1, residual.df) : (sample.p ?? 1),
     agreement: agreementOf(scores, means, first),
   };
 }

@@ -1,22 +1,16 @@
 import { NEGLIGIBLE, panelAnova } from "./anova";
-import { columnMeans, range, sum, type Matrix } from "./arrays";
+import { range, sum, type Matrix } from "./arrays";
 
-/** Each person's mean rating of the profiles that have each level, the factors' levels side by side from `starts`. */
-function levelMeans(starts: readonly number[], width: number, profiles: Matrix, ratings: Matrix) {
-  const having = range(width).map((): number[] => []);
-  profiles.forEach((levels, profile) =>
-    levels.forEach((level, factor) => having[starts[factor] + level].push(profile)),
-  );
-  return ratings.map((own) => {
-    const means = new Array<number>(width);
-    for (let level = 0; level < width; level++) {
-      const rated = having[level];
-      let total = 0;
-      for (let index = 0; index < rated.length; index++) total += own[rated[index]];
-      means[level] = total / rated.length;
-    }
-    return means;
-  });
+/** One person's mean rating of the profiles that have each level. */
+function levelMeans(having: Matrix, ratings: readonly number[]): number[] {
+  const means: number[] = [];
+  for (let level = 0; level < having.length; level++) {
+    const rated = having[level];
+    let total = 0;
+    for (let index = 0; index < rated.length; index++) total += ratings[rated[index]];
+    means.push(total / rated.length);
+  }
+  return means;
 }
 
 /**
@@ -32,10 +26,20 @@ export function conjointAnalysis(
   ratings: Matrix,
 ) {
   const starts = levelCounts.map((_, factor) => sum(levelCounts.slice(0, factor)));
-  const people = levelMeans(starts, sum(levelCounts), profiles, ratings);
-  const means = columnMeans(people);
+  // The profiles that have each level, the factors' levels side by side.
+  const having = range(sum(levelCounts)).map((): number[] => []);
+  profiles.forEach((levels, profile) =>
+    levels.forEach((level, factor) => having[starts[factor] + level].push(profile)),
+  );
+  const people = ratings.map((own) => levelMeans(having, own));
+  // One person leaves nothing to test.
+  const analyses =
+    people.length < 2
+      ? []
+      : levelCounts.map((levels, factor) => panelAnova(people, starts[factor], levels));
   const partWorths = levelCounts.map((levels, factor) => {
-    const worths = means.slice(starts[factor], starts[factor] + levels);
+    const worths =
+      analyses.at(factor)?.means ?? people[0].slice(starts[factor], starts[factor] + levels);
     const centre = sum(worths) / worths.length;
     return worths.map((worth) => (Math.abs(worth - centre) < NEGLIGIBLE ? 0 : worth - centre));
   });
@@ -44,10 +48,7 @@ export function conjointAnalysis(
   return {
     partWorths,
     importance: allRanges === 0 ? null : ranges.map((width) => (100 * width) / allRanges),
-    /** Of each factor's part-worths, level × person. One person leaves nothing to test. */
-    analyses:
-      people.length < 2
-        ? []
-        : levelCounts.map((levels, factor) => panelAnova(people, starts[factor], levels)),
+    /** Of each factor's part-worths, level × person. */
+    analyses,
   };
 }
