@@ -158,7 +158,12 @@ test("the wizard opens a similarity test for a change that should go unnoticed, 
   app,
 }) => {
   await app.open("/wizard");
-  for (const answer of ["変えても気づかれないか", "訓練は受けていない", "標準試料は示さない"])
+  for (const answer of [
+    "変えても気づかれないか",
+    "何が変わるか分からない",
+    "訓練は受けていない",
+    "標準試料は示さない",
+  ])
     await app.row(answer).click();
   await app.tap("この手法を使う");
   await app.tap("手法を変更");

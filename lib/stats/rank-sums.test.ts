@@ -20,8 +20,8 @@ test.each([
   );
   const spreads = panels.map(sumOfSquares);
   for (const spread of new Set(spreads)) {
-    const share = spreads.filter((other) => other >= spread).length / panels.length;
-    expect(exactRankSumsP(panels[spreads.indexOf(spread)], n)).toBeCloseTo(share, 12);
+    const proportion = spreads.filter((other) => other >= spread).length / panels.length;
+    expect(exactRankSumsP(panels[spreads.indexOf(spread)], n)).toBeCloseTo(proportion, 12);
   }
 });
 

@@ -44,7 +44,8 @@ export function findingsSections({ charts, figures, tables }: Report): Markup {
   const main = tables.filter(({ detail }) => detail === undefined);
   const first = main.at(0);
   const small = first && fitsColumn(first) && figures.length + first.rows.length <= COLUMN_ROWS;
-  const drawn = (width: number) => markup`${charts.map((chart) => chartSection(chart, width))}`;
+  const drawn = (width: number, some = charts) =>
+    markup`${some.map((chart) => chartSection(chart, width))}`;
   const listed = figuresSection(figures);
 
   const isNarrow = (chart: Chart) =>
@@ -52,8 +53,8 @@ export function findingsSections({ charts, figures, tables }: Report): Markup {
     chart.kind === "chance" ||
     (chart.kind === "radar" && small === true && chart.scales.length <= MOST_SPOKES_IN_COLUMN);
   if (charts.length > 0 && charts.every(isNarrow)) {
-    const column = markup`${listed}${small && tableSection(first)}`;
-    return markup`${beside(drawn(CHART_COLUMN), column)}${tablesTogether(main.slice(small ? 1 : 0))}`;
+    const column = markup`${listed}${drawn(CHART_COLUMN, charts.slice(1))}${small && tableSection(first)}`;
+    return markup`${beside(drawn(CHART_COLUMN, charts.slice(0, 1)), column)}${tablesTogether(main.slice(small ? 1 : 0))}`;
   }
   // A lone figure is too little to stand beside a table.
   return small && figures.length > 1
