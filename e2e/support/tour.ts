@@ -33,7 +33,12 @@ export const TOUR = {
     await at("methods", "/methods");
     await over("hint", app.button("3点試験法の説明"));
     await at("wizard", "/wizard");
-    for (const answer of ["変えても気づかれないか", "訓練は受けていない", "標準試料は示さない"])
+    for (const answer of [
+      "変えても気づかれないか",
+      "何が変わるか分からない",
+      "訓練は受けていない",
+      "標準試料は示さない",
+    ])
       await app.row(answer).click();
     await visit("wizard-advice");
     await at("settings", "/settings");

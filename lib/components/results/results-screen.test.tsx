@@ -78,7 +78,7 @@ test("pd and d′ are folded on screen, and the chart of guessing is on screen a
   const paper = bare(paperTexts(await print()));
   for (const text of [shown(), paper])
     expect(text).toMatch(/当てずっぽうでも平均12\.7人.*今回19人.*19人以上で有意/);
-  expect(shown()).not.toMatch(/pd|d′/);
+  expect(shown()).not.toMatch(/pd|d′|誤答/);
   fireEvent.press(screen.getByLabelText("詳しい統計量"));
   for (const text of [shown(), paper]) expect(text).toMatch(/pd.*d′/);
 });

@@ -87,19 +87,6 @@ function chanceChart({ task, study, n, correct, unit }: Counts, finding: Finding
   };
 }
 
-function countBars({ n, correct, unit }: Counts): Report["charts"][number] {
-  return {
-    kind: "bars",
-    title: say("discrimination.correctTotal"),
-    axis: { title: say(`axis.${unit}`), min: 0, max: n },
-    rows: [
-      { label: say("discrimination.correct"), values: [correct] },
-      { label: say("discrimination.wrong"), values: [n - correct] },
-    ],
-    digits: [0],
-  };
-}
-
 function byGuessing({ task, n, correct, unit }: Counts): Message {
   const mean = n * task.protocol.chance;
   const values = { mean: amount(unit, Number(decimal(mean, 1))) };
@@ -156,7 +143,7 @@ export function oneSidedReport(task: Task, study: DiscriminationStudy, tally: Ta
       ...remarks,
     ],
     cautions,
-    charts: [countBars(counts), chanceChart(counts, finding)],
+    charts: [chanceChart(counts, finding)],
     figures: [...testFigures(decision, aim, unit), ...estimateFigures(counts, finding, tally)],
     tables: detailTables(task, study, tally, [[correctTotal, countCorrect]]),
   };
