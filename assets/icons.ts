@@ -2,6 +2,7 @@ import type { MaterialDesignIconsIconName } from "@react-native-vector-icons/mat
 
 /** Every icon that the app shows. The browser build holds no others. */
 export const ICON_NAMES = [
+  "account-group-outline",
   "alert-circle-outline",
   "alert-outline",
   "arrow-left",
@@ -11,6 +12,8 @@ export const ICON_NAMES = [
   "chart-timeline-variant",
   "check-circle",
   "check-circle-outline",
+  "checkbox-blank-outline",
+  "checkbox-marked",
   "chevron-down",
   "chevron-right",
   "chevron-up",
@@ -25,6 +28,7 @@ export const ICON_NAMES = [
   "eye-off-outline",
   "eye-outline",
   "file-alert-outline",
+  "folder-open-outline",
   "format-list-checks",
   "heart-outline",
   "import",

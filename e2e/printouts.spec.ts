@@ -34,7 +34,10 @@ for (const [title, study, fewestToAPage] of [
   test(`the printed ballots of ${title} have each tray's codes from left to right`, async ({
     page,
   }) => {
-    const pages = await printedNumbers(page, ballotPage(study, study.trays).html);
+    const pages = await printedNumbers(
+      page,
+      ballotPage({ record: { study, sessions: [], responses: [] }, roster: [] }, study.trays).html,
+    );
     expect(pages.length).toBeLessThanOrEqual(study.trays.length / fewestToAPage);
     const ballots = pages.flatMap((numbers) =>
       ofSize(numbers, POINTS.ballotTray).map(({ text, y }, index, heads) => {

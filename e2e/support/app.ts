@@ -166,11 +166,19 @@ export class App {
     );
   }
 
-  async restore(records) {
+  async restore(records, roster = []) {
     await this.visit("/settings");
-    await this.chooseBackup(backupText(records, NOW));
-    await expect(this.text("復元が終わりました")).toBeVisible({ timeout: 60_000 });
+    await this.chooseBackup(backupText(records, NOW, roster));
+    await this.confirmRestore();
     await this.tap("閉じる");
+  }
+
+  /** A tablet that has studies asks first. */
+  async confirmRestore() {
+    const [confirm, done] = [this.button("復元する"), this.text("復元が終わりました")];
+    await expect(confirm.or(done)).toBeVisible({ timeout: 60_000 });
+    if (await confirm.isVisible()) await confirm.click();
+    await expect(done).toBeVisible({ timeout: 60_000 });
   }
 
   /** Puts a study into the app and opens one of its screens. */

@@ -1,11 +1,10 @@
 import type { PanelResponse, Study } from "@/lib/methods/table";
-import { localTime } from "@/lib/study/figures";
+import { isCounted } from "@/lib/study/people";
+import { toTheMinute } from "@/lib/study/times";
 import { say } from "@/lib/study/message";
 import type { DesignFact } from "@/lib/study/method";
 
 // How a study was carried out, as the text summary and the printed report both record it.
-
-export const toTheMinute = (iso: string) => localTime(iso).slice(0, -":00".length);
 
 export const onPaper = ({ source }: PanelResponse) => source === "paper";
 
@@ -29,7 +28,7 @@ export function conductOf(
         : say("summary.closedAt", { time: toTheMinute(closedAt) }),
   };
   if (responses.length === 0) return [status];
-  const counted = responses.filter(({ excluded }) => !excluded);
+  const counted = responses.filter(isCounted);
   const paper = counted.filter(onPaper).length;
   const sources = { paper, tablet: counted.length - paper };
   return [

@@ -1,4 +1,5 @@
 import { phrase } from "@/lib/i18n";
+import { historyLines } from "@/lib/records/history-words";
 import { designFacts, reportOf } from "@/lib/records/results";
 import type { StudyRecord } from "@/lib/methods/table";
 import { localTime } from "@/lib/study/figures";
@@ -59,6 +60,7 @@ export function summaryText(record: StudyRecord, now: string): string {
       ),
       ...report.conclusion,
       ...report.cautions,
+      ...report.notes,
     ]),
     ...section(say("detail.design"), [
       ...[...designFacts(study), ...conductOf(study, responses)].map(({ label, value }) =>
@@ -78,6 +80,7 @@ export function summaryText(record: StudyRecord, now: string): string {
       say("summary.exclusions"),
       exclusions.length > 0 ? exclusions : [say("summary.none")],
     ),
+    ...section(say("history.title"), historyLines(study)),
   ];
   return `\uFEFF${lines.join("\r\n")}\r\n`;
 }

@@ -1,117 +1,120 @@
-import { groupByPerson, personKey } from "@/lib/study/people";
-import { trimmed } from "@/lib/study/typed-text";
-import { takesBallots, turnOf } from "./ballots";
-import {
-  insist,
-  takesAnswers,
-  withAnswer,
-  withoutResponse,
-  withResponseChanged,
-} from "@/lib/records/lifecycle";
+import { onPages } from "@/lib/methods/discrimination";
 import type { PanelResponse, StudyRecord } from "@/lib/methods/table";
+import { withAnswer, withoutResponse } from "@/lib/records/answers";
+import {
+  recipientOf,
+  withAnswerReassigned,
+  withPersonReassigned,
+  type StudyAndRoster,
+} from "@/lib/records/identity";
+import { insist } from "@/lib/records/insist";
+import { takesAnswers } from "@/lib/records/lifecycle";
+import { isCounted } from "@/lib/study/people";
+import { trimmed } from "@/lib/study/typed-text";
+import { trayOf } from "@/lib/study/trays";
+import { ballotView, marksOn, takesBallots } from "./ballots";
+import { newHandouts, withHandouts } from "./handouts";
 
 const PAPER_SESSION = "paper";
 
 /** What is keyed in from one ballot. A name or comment that is left out stays as it is. */
 export interface Ballot {
   tray: number;
-  /** As on the tablet's sheet: a cup's position, or the one past them for no preference. */
-  mark: number;
+  /** For each question a cup's position, the one past them for no preference, or null to leave it. */
+  marks: readonly (number | null)[];
   name?: string;
+  /** Whether the name is for this ballot alone, and not for its person. */
+  alone?: boolean;
   comment?: string;
 }
-
-export type Answered = Pick<StudyRecord, "study" | "responses">;
-
-const isCountedBallot = ({ source, excluded }: PanelResponse) => source === "paper" && !excluded;
 
 /**
  * The one response of a tray that paper entry may change. An excluded one stays on record as it is,
  * since a new ballot for its tray comes from new cups.
  */
 export function standingBallot(responses: readonly PanelResponse[], tray: number) {
-  return responses.filter((response) => response.tray === tray && isCountedBallot(response)).at(-1);
+  return responses
+    .filter(
+      (response) => response.tray === tray && response.source === "paper" && isCounted(response),
+    )
+    .at(-1);
 }
 
 export function isTakenByTablet(responses: readonly PanelResponse[], tray: number): boolean {
   return (
     standingBallot(responses, tray) === undefined &&
-    responses.some((response) => response.tray === tray && !response.excluded)
+    responses.some((response) => response.tray === tray && isCounted(response))
   );
 }
 
-function ballotsOfRun({ study, responses }: Answered, tray: number): PanelResponse[] {
-  const { person } = turnOf(study, tray);
-  return responses.filter(
-    (response) => isCountedBallot(response) && turnOf(study, response.tray).person === person,
-  );
-}
-
-/** The label that a tray's ballot has, or else would get: the commonest among its person's ballots. */
-export function ballotLabel(record: Answered, tray: number, unnamed: string): string {
-  const run = ballotsOfRun(record, tray);
-  const commonest = groupByPerson(run, ({ panelistLabel }) => panelistLabel)
-    .sort((a, b) => b.length - a.length)
-    .at(0);
-  return (standingBallot(run, tray) ?? commonest?.[0])?.panelistLabel || unnamed;
-}
-
-/** Whether giving this name to a tray's person would give somebody more trays than were planned. */
-export function isNameTaken(record: StudyRecord, tray: number, name: string): boolean {
-  const { study, responses } = record;
-  const key = personKey(name);
-  if (key === "" || key === personKey(ballotLabel(record, tray, ""))) return false;
-  const { person } = turnOf(study, tray);
-  const run = ballotsOfRun(record, tray);
-  const elsewhere = responses.filter(
-    (response) =>
-      !response.excluded && !run.includes(response) && personKey(response.panelistLabel) === key,
-  );
-  const onPaper = study.trays.filter(
-    ({ number }) => turnOf(study, number).person === person && !isTakenByTablet(responses, number),
-  );
-  return elsewhere.length + onPaper.length > study.rounds;
+/** A ballot that this tablet never printed is dealt as it is keyed, with the rest of its person's. */
+function withRunDealt(held: StudyAndRoster, tray: number): StudyAndRoster {
+  const dealt = newHandouts(held).filter(({ personId }) => personId !== null);
+  const owner = dealt.find((handout) => handout.tray === tray)?.personId;
+  const run = dealt.filter(({ personId }) => personId === owner);
+  return { ...held, record: withHandouts(held.record, run) };
 }
 
 interface Circumstances {
-  /** For the response, if the tray has no ballot yet. */
-  id: string;
-  /** The label to store where no name is typed. */
-  unnamed: string;
+  newId: () => string;
   now: string;
+  /** Given for an assistant under the lock, who may change only what was keyed in that session. */
+  sessionId?: string;
 }
 
-/** Stores or corrects a tray's ballot. A name goes to all the ballots of its person. */
+export const isClosedTo = (sessionId: string | undefined, ballot: PanelResponse | undefined) =>
+  sessionId !== undefined && ballot !== undefined && ballot.sessionId !== sessionId;
+
+/** Stores or corrects a tray's ballot. */
 export function withBallot(
-  record: StudyRecord,
-  { tray, mark, name, comment }: Ballot,
-  { id, unnamed, now }: Circumstances,
-): StudyRecord {
-  insist(takesBallots(record.study), "the method has no ballots");
-  insist(!isTakenByTablet(record.responses, tray), "the tray was answered on the tablet");
-  const standing = standingBallot(record.responses, tray);
-  const labelBefore = ballotLabel(record, tray, unnamed);
-  const panelistLabel = trimmed(name ?? labelBefore) || unnamed;
-  const renamed = ballotsOfRun(record, tray)
-    .filter((other) => name !== undefined && (other.panelistLabel || unnamed) === labelBefore)
-    .reduce((changed, other) => withResponseChanged(changed, other.id, { panelistLabel }), record);
-  return withAnswer(
-    renamed,
-    { id: PAPER_SESSION, startedAt: now },
+  before: StudyAndRoster,
+  { tray, marks, name, alone, comment }: Ballot,
+  { newId, now, sessionId }: Circumstances,
+): StudyAndRoster {
+  const { study, responses } = before.record;
+  insist(takesBallots(study), "the method has no ballots");
+  insist(tray <= study.trays.length, "no such tray");
+  insist(!isTakenByTablet(responses, tray), "the tray was answered on the tablet");
+  const held = withRunDealt(before, tray);
+  const standing = standingBallot(responses, tray);
+  insist(!isClosedTo(sessionId, standing), "a ballot from before the lock");
+  const keyed = standing ? marksOn(ballotView(study, trayOf(study, tray)), standing) : [];
+  const whole = marks.flatMap((mark, question) => mark ?? keyed.at(question) ?? []);
+  const handout = held.record.study.handouts.find((candidate) => candidate.tray === tray);
+  const { personId, panelistLabel } = standing ??
+    (handout && recipientOf(held, handout)) ?? { personId: newId(), panelistLabel: "" };
+  const id = standing?.id ?? newId();
+  const record = withAnswer(
+    held.record,
+    { id: standing?.sessionId ?? sessionId ?? PAPER_SESSION, startedAt: now },
     {
-      id: standing?.id ?? id,
+      id,
       source: "paper",
       tray,
+      personId,
       panelistLabel,
-      marks: [[mark]],
+      marks: onPages(whole),
       comment: comment ?? standing?.comment ?? "",
       submittedAt: standing?.submittedAt ?? now,
     },
   );
+
+  // Blank labels are different people, so with rounds a ballot that loses its name goes back to its mark.
+  const label =
+    trimmed(name ?? panelistLabel) || (study.rounds > 1 ? (handout?.mark ?? panelistLabel) : "");
+  if (label === panelistLabel) return { ...held, record };
+  return alone
+    ? withAnswerReassigned({ ...held, record }, id, label, newId())
+    : withPersonReassigned({ ...held, record }, personId, label, newId());
 }
 
-export function withoutBallot(record: StudyRecord, tray: number): StudyRecord {
+export function withoutBallot(
+  record: StudyRecord,
+  tray: number,
+  { now, sessionId }: Omit<Circumstances, "newId">,
+): StudyRecord {
   insist(takesAnswers(record.study), "the study takes no answers");
   const standing = standingBallot(record.responses, tray);
-  return standing ? withoutResponse(record, standing.id) : record;
+  insist(!isClosedTo(sessionId, standing), "a ballot from before the lock");
+  return standing ? withoutResponse(record, standing.id, now) : record;
 }

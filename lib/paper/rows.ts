@@ -1,48 +1,63 @@
-import { trayOf } from "@/lib/study/trays";
-import { ballotView } from "./ballots";
-import type { DiscriminationView } from "@/lib/methods/discrimination";
-import { ballotLabel, isTakenByTablet, standingBallot, type Answered } from "./keying";
 import type { PanelResponse } from "@/lib/methods/table";
+import type { StudyAndRoster } from "@/lib/records/identity";
+import { groupsOf, isCounted } from "@/lib/study/people";
+import { ownTrays } from "@/lib/study/trays";
+import { ballotView, marksOn } from "./ballots";
+import { newHandouts, turnsOf } from "./handouts";
+import { isClosedTo, isTakenByTablet, standingBallot } from "./keying";
 
 /** A tray as whoever keys in the ballots sees it: codes, and no sample or right answer. */
 export interface PaperRow {
   tray: number;
-  view: DiscriminationView;
-  mark: number | null;
-  /** Empty where none was typed for the ballot or for its person's others. */
-  name: string;
+  codes: string[];
+  /** One for each question; null until the ballot is keyed. */
+  marks: number[] | null;
+  personId: string | undefined;
+  /** The mark that its ballot was dealt under, or the name that it has instead. */
+  label: string;
+  isNamed: boolean;
   comment: string;
-  /** What the tray has besides its ballot: the tablet's answer alone, a second answer, or an excluded one. */
-  besides: "tablet" | "another" | "excluded" | null;
+  /** Why it takes no ballot: the tablet answered it, or it was keyed before the lock. */
+  taken: "tablet" | "earlier" | null;
+  /** A second answer that the tray has, or an excluded one. */
+  besides: "another" | "excluded" | null;
 }
 
-function markOf({ codes }: DiscriminationView, { answers }: PanelResponse): number {
-  const chosen = "chosenCode" in answers ? answers.chosenCode : null;
-  return chosen === null ? codes.length : codes.indexOf(chosen);
+function besidesBallot(own: readonly PanelResponse[]): PaperRow["besides"] {
+  if (own.filter(isCounted).length > 1) return "another";
+  return own.every(isCounted) ? null : "excluded";
 }
 
-function besidesBallot(responses: PanelResponse[], tray: number): PaperRow["besides"] {
-  if (isTakenByTablet(responses, tray)) return "tablet";
-  const ofTray = responses.filter((response) => response.tray === tray);
-  if (ofTray.filter(({ excluded }) => !excluded).length > 1) return "another";
-  return ofTray.some(({ excluded }) => excluded) ? "excluded" : null;
-}
+/** `sessionId` is that of the lock, if an assistant is keying. */
+export function paperRows(held: StudyAndRoster, sessionId?: string): PaperRow[] {
+  const { study, responses } = held.record;
+  const handouts = [...study.handouts, ...newHandouts(held)];
+  const turns = turnsOf(held, handouts);
+  const dealtMarks = new Set(handouts.map(({ mark }) => mark));
+  const byTray = new Map(groupsOf(responses, ({ tray }) => tray).map((own) => [own[0].tray, own]));
+  const view = ballotView(study, study.trays[0]);
 
-/**
- * Of the responses it needs only those of the tray's person. A ballot without a name is stored
- * under the `unnamed` label, which nobody typed.
- */
-export function paperRow(record: Answered, tray: number, unnamed = ""): PaperRow {
-  const { study, responses } = record;
-  const view = ballotView(study, trayOf(study, tray));
-  const ballot = standingBallot(responses, tray);
-  const label = ballotLabel(record, tray, unnamed);
-  return {
-    tray,
-    view,
-    mark: ballot ? markOf(view, ballot) : null,
-    name: label === unnamed ? "" : label,
-    comment: ballot?.comment ?? "",
-    besides: besidesBallot(responses, tray),
-  };
+  return ownTrays(study).map(({ number: tray, cups }) => {
+    const own = byTray.get(tray) ?? [];
+    const standing = standingBallot(own, tray);
+    const taken = isTakenByTablet(own, tray)
+      ? "tablet"
+      : isClosedTo(sessionId, standing)
+        ? "earlier"
+        : null;
+    const [ballot, who] = taken ? [] : [standing, standing ?? turns.get(tray)];
+    const codes = cups.map(({ code }) => code);
+    const label = who?.panelistLabel ?? "";
+    return {
+      tray,
+      codes,
+      marks: ballot ? marksOn({ ...view, codes }, ballot) : null,
+      personId: who?.personId,
+      label,
+      isNamed: label !== "" && !dealtMarks.has(label),
+      comment: ballot?.comment ?? "",
+      taken,
+      besides: taken ? null : besidesBallot(own),
+    };
+  });
 }

@@ -1,37 +1,102 @@
-import { peopleIn, unusedLabel } from "@/lib/study/panelist-labels";
-import { personKey } from "@/lib/study/people";
-import { plannedTrays } from "@/lib/study/trays";
-import { methodOf, type StudyRecord } from "@/lib/methods/table";
+import type { StudyRecord } from "@/lib/methods/table";
+import { range } from "@/lib/stats/arrays";
+import { unusedLabel } from "@/lib/study/panelist-labels";
+import { headcount, peopleIn } from "@/lib/study/people";
+import type { Desk } from "@/lib/study/shapes";
+import {
+  lastOpenedTray,
+  needsPouringAgain,
+  offeredTray,
+  plannedTrays,
+  trayStatuses,
+  type TrayStatus,
+} from "@/lib/study/trays";
+import { candidatesFor } from "./candidates";
+import { takenIn, type StudyAndRoster } from "./identity";
+import { expectedRounds, roundsOf, roundsUnder } from "./rounds";
+import { EMPTY_DESK, sessionOf, withSession, withTrayOpened, type SessionStart } from "./sessions";
 
-/** The sheets that a person is expected to give. A method that plans no rounds goes by whoever has given the most. */
-export function expectedRounds({ study, responses }: StudyRecord): number {
-  if (methodOf(study.method).takesRounds) return study.rounds;
-  return Math.max(1, ...peopleIn(responses).map(({ counted }) => counted));
-}
+// The leader's screen between panelists: which tray comes next, and for whom.
 
-/** Whether as many people have begun as the trays were planned for. */
-function everyoneHasBegun({ study, responses }: StudyRecord, rounds: number): boolean {
-  return (
-    peopleIn(responses).filter(({ counted }) => counted > 0).length >= plannedTrays(study) / rounds
-  );
-}
-
-/** Who the next sheet may be for. */
-export function nextPeople(record: StudyRecord) {
-  const { study, responses } = record;
-  const rounds = expectedRounds(record);
-  const returning =
-    rounds > 1
-      ? peopleIn(responses).filter(
-          ({ label, counted }) => personKey(label) !== "" && counted < rounds,
-        )
-      : [];
-  const newcomer = unusedLabel(responses, study.tablet);
+/** The label for somebody new, and the one to fill in beforehand, which may be none. */
+export function labelsOffered(held: StudyAndRoster) {
+  const { study, responses } = held.record;
+  const rounds = expectedRounds(held.record);
+  const people = peopleIn(responses);
+  const roundsOfPerson = roundsOf(held.record);
+  const newcomer = unusedLabel(takenIn(held), people.length + 1, study.tablet);
+  const someoneIsDue =
+    rounds > 1 && people.some(({ id, label }) => label !== "" && roundsOfPerson(id).left > 0);
   // A new label taken in a hurry would turn somebody's later round into another person. With
   // several tablets that can be so from the first sheet, since none knows who has been at the others.
   const mayBeReturning =
-    (returning.length > 0 && everyoneHasBegun(record, rounds)) ||
+    (someoneIsDue && headcount(responses) >= plannedTrays(study) / rounds) ||
     (study.rounds > 1 && study.shares.length > 0);
-  const suggested = mayBeReturning ? "" : newcomer;
-  return { rounds, returning, newcomer, suggested };
+  return { newcomer, suggested: mayBeReturning ? "" : newcomer };
+}
+
+export const canBePicked = (status: TrayStatus) => status !== "served" && status !== "elsewhere";
+
+export function deskOf(held: StudyAndRoster, start: SessionStart) {
+  const { record } = held;
+  const { desk, booth } = sessionOf(record, start);
+  const stored = trayStatuses(record);
+  const tray = desk.tray ?? offeredTray(stored, plannedTrays(record.study), lastOpenedTray(record));
+  // The tray after the last is stored only with its answer.
+  const isAdded = tray !== null && tray > stored.length;
+  const statuses = isAdded
+    ? ([...stored, desk.unfinished ? "opened" : "free"] satisfies TrayStatus[])
+    : stored;
+  const numbersWhere = (test: (status: TrayStatus) => boolean) =>
+    range(statuses.length).flatMap((index) => (test(statuses[index]) ? [index + 1] : []));
+  const labels = labelsOffered(held);
+  return {
+    ...labels,
+    tray,
+    label: desk.label ?? labels.suggested,
+    unfinished: desk.unfinished,
+    needsLabel: expectedRounds(record) > 1,
+    ticked: booth.people,
+    statuses,
+    toPourAgain: numbersWhere(needsPouringAgain),
+    onPaper: numbersWhere((status) => status === "paper"),
+  };
+}
+
+export type DeskView = ReturnType<typeof deskOf>;
+
+/** The people to offer for the next sheet. Those who have had their rounds are found only by typing. */
+export function whoIsToCome(held: StudyAndRoster, desk: DeskView, typed: string) {
+  const candidates = candidatesFor(held, typed, desk.ticked).filter(
+    ({ left }) => left > 0 || typed !== "",
+  );
+  const offersNewcomer = desk.needsLabel && (candidates.length > 0 || desk.suggested === "");
+  return { candidates, newcomer: offersNewcomer ? desk.newcomer : undefined };
+}
+
+/** What to ask the leader before that person's sheet opens. */
+export function questionBeforeSheet(held: StudyAndRoster, desk: DeskView, label: string) {
+  if (desk.unfinished) return "unfinished";
+  return roundsUnder(held, label).left === 0 ? "samePerson" : null;
+}
+
+/** Whatever the leader picks or types also answers the question of an unfinished sheet. */
+export function withDesk(record: StudyRecord, start: SessionStart, changes: Partial<Desk>) {
+  return withSession(record, start, ({ desk }) => ({
+    desk: { ...desk, ...changes, unfinished: false },
+  }));
+}
+
+export const NEXT_OF_BOTH: Partial<Desk> = EMPTY_DESK;
+
+/** The desk keeps the tray and the person together until their answer is stored. */
+export function withSheetOpened(
+  record: StudyRecord,
+  start: SessionStart,
+  tray: number,
+  label: string,
+) {
+  return withSession(withTrayOpened(record, start, tray), start, () => ({
+    desk: { tray, label, unfinished: true },
+  }));
 }

@@ -32,6 +32,9 @@ function fresh({ id, seed, now }: Origin, method: MethodId, samples: readonly Sa
     tablet: HOME_TABLET,
     shares: [],
     deletedResponses: [],
+    handouts: [],
+    ballotsOutdated: false,
+    history: [],
     createdAt: now,
     updatedAt: now,
   };
@@ -47,7 +50,6 @@ export function blankStudy(
   return asStudy({
     ...fresh(origin, method, numberedSamples([], sampleCount.min)),
     ...defaults,
-    firstTarget: defaults.targetPanelists,
     rounds: 1,
     method,
     name: "",

@@ -5,9 +5,9 @@ type Side = keyof PanelResponse["edits"];
 
 /** What can change in a stored response. Sides change apart, so a label mended here does not keep out an exclusion made elsewhere. */
 const SIDES: Record<Side, (response: PanelResponse) => Partial<PanelResponse>> = {
-  label: ({ panelistLabel }) => ({ panelistLabel }),
-  exclusion: ({ excluded, excludeReason }) => ({ excluded, excludeReason }),
-  content: ({ answers, comment, submittedAt }) => ({ answers, comment, submittedAt }),
+  person: ({ personId, panelistLabel }) => ({ personId, panelistLabel }),
+  exclusion: ({ excluded, excludeReason, tastedTray }) => ({ excluded, excludeReason, tastedTray }),
+  content: ({ tray, presentation, answers, comment }) => ({ tray, presentation, answers, comment }),
 };
 const SIDE_NAMES = Object.keys(SIDES) as Side[];
 
@@ -57,3 +57,25 @@ export function reconciled(ours: PanelResponse, theirs: PanelResponse): PanelRes
     ours,
   );
 }
+
+/** The sides on which `theirs` says something that `ours` has not taken in or moved on from. */
+export function sidesAhead(theirs: PanelResponse, ours: PanelResponse): Side[] {
+  return SIDE_NAMES.filter((side) => {
+    const lead = countOf(theirs, side) - countOf(ours, side);
+    // A person's name and id also change with the roster, which counts no edit.
+    const mayDiffer = lead > 0 || (lead === 0 && side !== "person");
+    return mayDiffer && !equal(SIDES[side](theirs), SIDES[side](ours));
+  });
+}
+
+/** Whether the other tablet excluded or corrected it, and an edit made here stands against that. */
+export function isOverruled(theirs: PanelResponse, ours: PanelResponse): boolean {
+  const meet = (side: Side) => ours.edits[side]?.here === true && theirs.edits[side] !== undefined;
+  return (
+    (meet("exclusion") && theirs.excluded !== ours.excluded) ||
+    (meet("content") && !equal(SIDES.content(theirs), SIDES.content(ours)))
+  );
+}
+
+export const editCount = (response: PanelResponse) =>
+  countOf(response, "exclusion") + countOf(response, "content");

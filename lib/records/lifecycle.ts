@@ -1,33 +1,15 @@
-import { MAX_TRAYS } from "@/lib/study/limits";
-import type { CommonResponse, Desk, Session, StudyState } from "@/lib/study/shapes";
-import { servesTray, withTrayHome } from "@/lib/study/shares";
-import { plannedTrays } from "@/lib/study/trays";
-import { trimmed } from "@/lib/study/typed-text";
-import { editedHere } from "./edits";
-import { studyProblems } from "./readiness";
-import { buildResponse, responseFits, type SheetEntry } from "./responses";
+import equal from "fast-deep-equal";
 import { asStudy, methodOf, type Study, type StudyRecord } from "@/lib/methods/table";
+import type { StudyState } from "@/lib/study/shapes";
+import { lastTrayOf, plannedTrays } from "@/lib/study/trays";
+import { trimmed } from "@/lib/study/typed-text";
+import { answersGiven, progressOf, withEvent } from "./history";
+import { insist } from "./insist";
+import { studyProblems } from "./readiness";
 import { changesTrays, withTrays } from "./tray-plan";
 
-// What can happen to a study; ballots, shares and merges build on these steps. Each gives the record
-// as it is to be stored, with what it did not touch left as it was, or throws where that is not allowed.
-
-const EMPTY_DESK: Desk = { tray: null, label: null };
-
-export type SessionStart = Pick<Session, "id" | "startedAt">;
-export type ResponseChanges = Partial<
-  Pick<CommonResponse, "panelistLabel" | "comment" | "excluded" | "excludeReason">
->;
-
-export function insist(allowed: boolean, rule: string): asserts allowed {
-  if (!allowed) throw new Error(`Refused: ${rule}`);
-}
-
-function upserted<Item extends { id: string }>(items: readonly Item[], item: Item): Item[] {
-  return items.some(({ id }) => id === item.id)
-    ? items.map((other) => (other.id === item.id ? item : other))
-    : [...items, item];
-}
+// A study's setup and state. Each step, here and in the files that build on these, gives the record
+// as it is to be stored, with what it did not touch left as it was.
 
 function stateOf({ study, sessions }: StudyRecord): StudyState {
   if (study.trays.length === 0) return "draft";
@@ -56,27 +38,44 @@ function tidied(study: Study): Study {
 
 function withOpenFields({ study, responses }: StudyRecord, form: Study): Study {
   const { name, targetPanelists, note, remarks } = form;
-  const firstTarget = responses.length > 0 ? study.firstTarget : targetPanelists;
-  const edited = { ...study, name, targetPanelists, firstTarget, note, remarks };
+  const edited = { ...study, name, targetPanelists, note, remarks };
   const count = Math.max(
     plannedTrays(edited),
-    ...responses.map(({ tray }) => tray),
+    ...responses.map(lastTrayOf),
     ...study.shares.flatMap(({ trays }) => trays),
   );
   return withTrays({ ...edited, trays: study.trays.slice(0, count) }, count);
 }
 
-function redesigned({ id, createdAt, closedAt, deletedResponses }: Study, form: Study): Study {
+function redesigned(stored: Study, form: Study): Study {
+  const { id, createdAt, closedAt, deletedResponses, history, handouts, ballotsOutdated } = stored;
   const study = asStudy({
     ...form,
     ...methodOf(form.method).deriveSamples?.(form),
-    id,
-    createdAt,
-    closedAt,
-    deletedResponses,
-    firstTarget: form.targetPanelists,
+    ...{ id, createdAt, closedAt, deletedResponses, history, handouts, ballotsOutdated },
   });
   return studyProblems(study, false).length > 0 ? study : withTrays(study, plannedTrays(study));
+}
+
+/** Whether ballots that were handed out for `before` say something that is no longer so. */
+export function outdatesBallots(before: Study, after: Study): boolean {
+  if (before.handouts.length === 0) return false;
+  const printed = ({ method, config, trays, rounds, note }: Study) => [
+    methodOf(method).sheet(config, trays[0]).view,
+    rounds,
+    note,
+  ];
+  return changesTrays(before, after) || !equal(printed(before), printed(after));
+}
+
+/** Ballots stay with their trays and people for as long as those are what was printed. */
+function withHandoutsChecked(before: Study, after: Study): Study {
+  const areVoid = changesTrays(before, after) || before.rounds !== after.rounds;
+  return {
+    ...after,
+    handouts: areVoid ? [] : after.handouts.filter(({ tray }) => tray <= after.trays.length),
+    ballotsOutdated: before.ballotsOutdated || outdatesBallots(before, after),
+  };
 }
 
 /** Saves a setup form. Where the design is locked, only what is still editable is taken from it. */
@@ -84,9 +83,16 @@ export function withSetup(record: StudyRecord, form: Study, now: string): StudyR
   const locked = isDesignLocked(record);
   insist(!studyProblems(form, locked).some(({ refused }) => refused), "a setup past a limit");
   const typed = tidied(form);
-  const study = locked ? withOpenFields(record, typed) : redesigned(record.study, typed);
+  const before = record.study;
+  let study = withHandoutsChecked(
+    before,
+    locked ? withOpenFields(record, typed) : redesigned(before, typed),
+  );
+  const [from, to] = [before.targetPanelists, study.targetPanelists];
+  if (from !== to && answersGiven(record) > 0)
+    study = withEvent(study, { kind: "target", at: now, from, to });
   // Trays that were dealt anew have never been opened.
-  const sessions = changesTrays(record.study, study)
+  const sessions = changesTrays(before, study)
     ? record.sessions.map((session) => ({ ...session, openedTrays: [] }))
     : record.sessions;
   return withCurrentState({ ...record, sessions, study: { ...study, updatedAt: now } });
@@ -97,98 +103,17 @@ export function newRecord(form: Study, now: string): StudyRecord {
   return withSetup({ study, sessions: [], responses: [] }, form, now);
 }
 
-export function withClosed(record: StudyRecord, closed: boolean, now: string): StudyRecord {
-  const { study } = record;
-  insist(study.state === (closed ? "running" : "closed"), "closing or reopening out of turn");
+export function withClosed(record: StudyRecord, closed: boolean, at: string): StudyRecord {
+  insist(
+    record.study.state === (closed ? "running" : "closed"),
+    "closing or reopening out of turn",
+  );
+  const study = withEvent(
+    record.study,
+    closed ? { kind: "closed", at, ...progressOf(record) } : { kind: "reopened", at },
+  );
   return withCurrentState({
     ...record,
-    study: { ...study, closedAt: closed ? now : null, updatedAt: now },
+    study: { ...study, closedAt: closed ? at : null, updatedAt: at },
   });
-}
-
-/** Changes a session, which is begun if this is the first thing to happen in it. */
-function inSession(
-  record: StudyRecord,
-  start: SessionStart,
-  change: (session: Session) => Partial<Session>,
-): StudyRecord {
-  insist(takesAnswers(record.study), "the study takes no answers");
-  const session = record.sessions.find(({ id }) => id === start.id) ?? {
-    id: start.id,
-    studyId: record.study.id,
-    startedAt: start.startedAt,
-    endedAt: null,
-    openedTrays: [],
-    desk: EMPTY_DESK,
-  };
-  const sessions = upserted(record.sessions, { ...session, ...change(session) });
-  return withCurrentState({ ...record, sessions });
-}
-
-export function deskOf({ sessions }: StudyRecord, sessionId: string): Desk {
-  return sessions.find(({ id }) => id === sessionId)?.desk ?? EMPTY_DESK;
-}
-
-export function withDesk(record: StudyRecord, start: SessionStart, changes: Partial<Desk>) {
-  return inSession(record, start, ({ desk }) => ({ desk: { ...desk, ...changes } }));
-}
-
-/** The tray may be the one after the last, which is then dealt. */
-export function withSheetOpened(record: StudyRecord, start: SessionStart, tray: number) {
-  const { study } = record;
-  insist(tray >= 1 && tray <= Math.min(study.trays.length + 1, MAX_TRAYS), "no such tray");
-  insist(servesTray(study, tray), "another tablet's tray");
-  return inSession({ ...record, study: withTrays(study, tray) }, start, ({ openedTrays }) => ({
-    openedTrays: [...openedTrays.filter((other) => other !== tray), tray],
-  }));
-}
-
-export function withSessionEnded(record: StudyRecord, sessionId: string, now: string): StudyRecord {
-  const sessions = record.sessions.map((session) =>
-    session.id === sessionId ? { ...session, endedAt: now, desk: EMPTY_DESK } : session,
-  );
-  return { ...record, sessions };
-}
-
-/** Stores an answer and clears the desk for the next. The same id again replaces it, so a retry never counts twice. */
-export function withAnswer(
-  record: StudyRecord,
-  start: SessionStart,
-  entry: Omit<SheetEntry, "sessionId">,
-): StudyRecord {
-  const { study, responses } = record;
-  insist(servesTray(study, entry.tray), "another tablet's tray");
-  const built = buildResponse(study, { ...entry, sessionId: start.id });
-  const before = responses.find(({ id }) => id === entry.id);
-  const response = before ? editedHere(before, built) : built;
-  const firstTarget = responses.length > 0 ? study.firstTarget : study.targetPanelists;
-  return inSession(
-    { ...record, study: { ...study, firstTarget }, responses: upserted(responses, response) },
-    start,
-    () => ({ desk: EMPTY_DESK }),
-  );
-}
-
-export function withResponseChanged(
-  record: StudyRecord,
-  id: string,
-  changes: ResponseChanges,
-): StudyRecord {
-  const before = record.responses.find((response) => response.id === id);
-  insist(before !== undefined, "no such response");
-  const response = editedHere(before, { ...before, ...changes });
-  insist(responseFits(record.study, response), "a response past a limit");
-  const study = changes.excluded ? withTrayHome(record.study, response.tray) : record.study;
-  return { ...record, study, responses: upserted(record.responses, response) };
-}
-
-export function withoutResponse(record: StudyRecord, id: string): StudyRecord {
-  const { study, responses } = record;
-  const tray = responses.find((response) => response.id === id)?.tray;
-  insist(tray !== undefined, "no such response");
-  return {
-    ...record,
-    study: { ...withTrayHome(study, tray), deletedResponses: [...study.deletedResponses, id] },
-    responses: responses.filter((response) => response.id !== id),
-  };
 }

@@ -9,7 +9,7 @@ import { methodOf, type PanelResponse, type Study } from "@/lib/methods/table";
 /** A finished sheet or ballot. */
 export interface SheetEntry extends Pick<
   CommonResponse,
-  "id" | "sessionId" | "source" | "tray" | "panelistLabel" | "comment" | "submittedAt"
+  "id" | "sessionId" | "source" | "tray" | "personId" | "panelistLabel" | "comment" | "submittedAt"
 > {
   /** marks[page][item], as the method's sheet defines them. */
   marks: number[][];
@@ -21,6 +21,7 @@ export function responseFits(study: Study, response: PanelResponse): boolean {
   return (
     tray !== undefined &&
     response.studyId === study.id &&
+    (response.tastedTray === null || findTray(study, response.tastedTray) !== undefined) &&
     !lengthFault(response.panelistLabel, LABEL_LENGTH) &&
     !lengthFault(response.comment, REMARK_LENGTH) &&
     !lengthFault(response.excludeReason, REMARK_LENGTH) &&
@@ -36,13 +37,14 @@ export function buildResponse(study: Study, { marks, ...entry }: SheetEntry): Pa
   const response = {
     ...entry,
     studyId: study.id,
-    panelistLabel: trimmed(entry.panelistLabel),
     presentation: codesInOrder(tray),
     answers: method.collect(study.config, tray, marks),
     comment: trimmed(entry.comment),
     excluded: false,
     excludeReason: "",
+    tastedTray: null,
     edits: {},
+    twins: [],
   };
   const pageSizes = marks.map((page) => page.length);
   if (

@@ -1,10 +1,10 @@
 import { percent } from "@/lib/study/figures";
 import { say, type Message } from "@/lib/study/message";
 import type { Served, DesignFact } from "@/lib/study/method";
-import { groupByPerson } from "@/lib/study/people";
+import { headcount, isCounted } from "@/lib/study/people";
 import type { Figure, Report } from "@/lib/study/report";
 import { HOME_TABLET, isPart } from "@/lib/study/shares";
-import { expectedAnswers, plannedTrays, trayOf } from "@/lib/study/trays";
+import { doubledTrays, expectedAnswers, plannedTrays, trayOf } from "@/lib/study/trays";
 import {
   methodOf,
   type Answers,
@@ -12,6 +12,8 @@ import {
   type Study,
   type StudyRecord,
 } from "@/lib/methods/table";
+import { answersMissing } from "./history";
+import { withHistoryTold } from "./history-words";
 
 export function servedOf(study: Study, response: PanelResponse): Served<Answers> {
   return { response, tray: trayOf(study, response.tray) };
@@ -37,8 +39,8 @@ export function designFacts(study: Study): DesignFact[] {
 /** Who has answered, against the plan. Answers are named beside people wherever the two can differ. */
 function turnoutOf(study: Study, responses: readonly PanelResponse[]) {
   const { rounds, targetPanelists } = study;
-  const counted = responses.filter((response) => !response.excluded);
-  const people = groupByPerson(counted, (response) => response.panelistLabel).length;
+  const counted = responses.filter(isCounted);
+  const people = headcount(counted);
   const size = (n: number, answers: number) =>
     say(rounds > 1 || answers > n ? "result.peopleAndAnswers" : "unit.people", { n, answers });
   // A method without rounds plans its repeats through the target, which then counts answers.
@@ -59,20 +61,6 @@ type Turnout = ReturnType<typeof turnoutOf>;
 /** The people and answers counted, planned and excluded, in one line. */
 export function turnoutLine(study: Study, responses: readonly PanelResponse[]): Message {
   return say("result.turnout", turnoutOf(study, responses).words);
-}
-
-/** Stopping or going on according to the results makes a false verdict likelier, so a reader must know. */
-function planCautions(study: Study, { counted, words }: Turnout): Message[] {
-  const changed = study.firstTarget !== study.targetPanelists;
-  const endedShort = study.state === "closed" && counted.length < plannedTrays(study);
-  if (!changed && !endedShort) return [];
-  const targets = { first: study.firstTarget, now: study.targetPanelists };
-  return [
-    say("result.offPlan", {
-      changed: changed ? say("result.targetChanged", targets) : "",
-      endedShort: endedShort ? say("result.endedShort", words) : "",
-    }),
-  ];
 }
 
 /** With rounds, more people than planned most likely means one person under several labels, which flatters the verdict. */
@@ -109,30 +97,46 @@ function shortfallReport(study: Study, { counted, people }: Turnout): Report | n
   ]);
 }
 
-/** The report on a study's counted responses, or on why there is none yet. */
-export function reportOf({ study, responses }: StudyRecord): Report & { interim: boolean } {
+/** What the counted responses alone say, or why they say nothing yet. It is the costly part of a report. */
+export function findingsOf({ study, responses }: StudyRecord): Report & { isJudged: boolean } {
   const turnout = turnoutOf(study, responses);
-  const { counted, words } = turnout;
+  const unjudged = isPart(study) ? partReport(study, turnout) : shortfallReport(study, turnout);
+  if (unjudged) return { ...unjudged, isJudged: false };
+  const served = turnout.counted.map((response) => servedOf(study, response));
+  return { ...methodOf(study.method).report(study, served), isJudged: true };
+}
+
+export interface StudyReport extends Report {
+  interim: boolean;
+  /** Facts of the study's course that call for no action. */
+  notes: Message[];
+}
+
+/** The findings, with what the study's plan and history add to them. */
+export function reportOf(record: StudyRecord, findings = findingsOf(record)): StudyReport {
+  const { study, responses } = record;
+  const { words } = turnoutOf(study, responses);
   const size: Figure = {
     label: say("result.responses"),
     value: say("result.turnout", words),
     hint: "result-responses",
   };
-  if (isPart(study)) return { ...partReport(study, turnout), interim: false, figures: [size] };
+  const figures = [size, ...findings.figures];
+  if (isPart(study)) return { ...findings, figures, interim: false, notes: [] };
 
-  const shortfall = shortfallReport(study, turnout);
-  const served = counted.map((response) => servedOf(study, response));
-  const report = shortfall ?? methodOf(study.method).report(study, served);
-  const interim = !shortfall && study.state !== "closed" && counted.length < plannedTrays(study);
+  const told = withHistoryTold(record, findings, words);
+  const interim = findings.isJudged && study.state !== "closed" && answersMissing(record) > 0;
+  const needed = () => methodOf(study.method).neededAtPlan?.(study) ?? "";
+  const doubled = doubledTrays(responses);
   return {
-    ...report,
+    ...told,
+    figures,
     interim,
     cautions: [
-      ...(interim ? [say("result.interim", words)] : []),
-      ...planCautions(study, turnout),
+      ...(interim ? [say("result.interim", { ...words, needed: needed() })] : []),
+      ...told.cautions,
+      ...(doubled.length > 0 ? [say("result.doubled", { trays: doubled.join(", ") })] : []),
       ...morePeopleCautions(study, responses),
-      ...report.cautions,
     ],
-    figures: [size, ...report.figures],
   };
 }

@@ -1,10 +1,12 @@
 import { memoryRepositories } from "@/test/support/repositories";
 import { testStore } from "@/test/support/store";
 import { readyStudy, tastingRecord } from "@/test/support/studies";
-import { restoreFromFile, exportBackup } from "./backup-thunks";
+import { exportBackup } from "./backup-thunks";
+import { restoreFromFiles } from "./restore-thunks";
 import { exportResponses, exportServingSheet, exportSummary } from "./export-thunks";
 import { eraseEverything } from "./settings-thunks";
-import { deleteResponse, deleteStudy, duplicateStudy, openStudy, readList } from "./study-thunks";
+import { deleteResponse } from "./response-thunks";
+import { deleteStudy, duplicateStudy, openStudy, readList } from "./study-thunks";
 
 const record = tastingRecord(readyStudy("triangle"), 3);
 const ignore = () => undefined;
@@ -12,7 +14,7 @@ const EXPORTS = [
   exportResponses(record, false),
   exportSummary(record),
   exportServingSheet(record.study),
-  exportBackup(ignore),
+  exportBackup({ progress: ignore }),
 ];
 
 async function opened() {
@@ -58,6 +60,8 @@ test("an oversized backup is refused without being read", async () => {
   const { dispatch, device } = await opened();
   const bytes = jest.fn();
   device.pickFiles.mockResolvedValue([{ size: 50 * 1024 * 1024 + 1, bytes }]);
-  expect((await dispatch(restoreFromFile(ignore))).lines[0].key).toBe("backup.tooLarge");
+  const show = jest.fn();
+  await dispatch(restoreFromFiles({ show }));
+  expect(show.mock.lastCall[0].lines[0].key).toBe("backup.tooLarge");
   expect(bytes).not.toHaveBeenCalled();
 });

@@ -7,6 +7,8 @@ import { readLog } from "@/lib/error-log";
 import { methodOf, type Study, type StudyRecord } from "@/lib/methods/table";
 import { say, type MessageKey } from "@/lib/study/message";
 import { attempt } from "./attempt";
+import type { Thunk } from "./store";
+import { noteResultsSeen } from "./study-thunks";
 
 // The share sheet does not say whether it was cancelled, so success is never announced.
 const exportText = (
@@ -33,8 +35,14 @@ export const exportResponsesWithSamples = (
     responsesCsv(study, responses, withExcluded, methodOf(study.method).csvWithSamples),
   );
 
-export const exportSummary = (record: StudyRecord) =>
-  exportText(record.study.name, "file.summary", "txt", (now) => summaryText(record, now));
+export const exportSummary =
+  (record: StudyRecord): Thunk =>
+  (dispatch) => {
+    void dispatch(noteResultsSeen(record.study.id));
+    return dispatch(
+      exportText(record.study.name, "file.summary", "txt", (now) => summaryText(record, now)),
+    );
+  };
 
 export const exportServingSheet = (study: Study) =>
   exportText(study.name, "file.serving", "csv", () => servingCsv(study));

@@ -12,13 +12,8 @@ import {
 } from "./panel-thunks";
 import { setPin } from "./pin-thunks";
 import { changeSettings } from "./settings-thunks";
-import {
-  deleteResponse,
-  excludeResponse,
-  openStudy,
-  createStudy,
-  setStudyClosed,
-} from "./study-thunks";
+import { deleteResponse, excludeResponse } from "./response-thunks";
+import { openStudy, createStudy, closeStudy } from "./study-thunks";
 
 async function atSheet(method) {
   const stored = await memoryRepositories();
@@ -129,7 +124,7 @@ async function runWithFailure(nth) {
   await step(endSession());
   await step(excludeResponse(current().responses[0], "取り違え"));
   await step(deleteResponse(current().responses[1]));
-  await step(setStudyClosed(study.id, true));
+  await step(closeStudy(study.id));
 
   expect(await stored.studies.load(study.id)).toMatchObject({
     study: { state: "closed" },

@@ -1,13 +1,13 @@
-import {
-  takesAnswers,
-  withAnswer,
-  withDesk,
-  withSessionEnded,
-  withSheetOpened,
-} from "@/lib/records/lifecycle";
+import { withAnswer } from "@/lib/records/answers";
+import { withDesk, withSheetOpened } from "@/lib/records/desk";
+import { identified, labelFault } from "@/lib/records/identity";
+import { insist } from "@/lib/records/insist";
+import { takesAnswers } from "@/lib/records/lifecycle";
+import { withSessionEnded } from "@/lib/records/sessions";
+import { withTrays } from "@/lib/records/tray-plan";
 import { methodOf, type StudyRecord } from "@/lib/methods/table";
 import type { PanelLock } from "@/lib/storage/repositories";
-import { LABEL_LENGTH, REMARK_LENGTH } from "@/lib/study/limits";
+import { REMARK_LENGTH } from "@/lib/study/limits";
 import { lengthFault } from "@/lib/study/problems";
 import type { Desk } from "@/lib/study/shapes";
 import { pageGaps } from "@/lib/study/sheet";
@@ -24,20 +24,25 @@ import {
 } from "./panel-slice";
 import { amendPin, amendPinIfRoom, tryPin, type PinOutcome } from "./pin-thunks";
 import type { State, Thunk } from "./store";
-import { changeStudy } from "./study-thunks";
+import { changeStudy, changeStudyAndRoster } from "./changes";
 
-const sessionOf = ({ sessionId, startedAt }: PanelLock) => ({ id: sessionId, startedAt });
+export const startOf = ({ sessionId, startedAt }: PanelLock) => ({ id: sessionId, startedAt });
 
 /** The lock, while the leader is at the desk. */
 const leadersLock = ({ panel }: State) => (panel.phase.name === "leader" ? panel.lock : null);
 
-export const startSession = (studyId: string) =>
+export const startSession = (studyId: string, mode?: "keying") =>
   attempt("save", async (dispatch, getState, services) => {
     const { device } = services;
     const study = getState().studies.current?.study;
     if (study?.id !== studyId || !takesAnswers(study))
       throw new Error("The study takes no answers");
-    const lock = { studyId, sessionId: device.newId(), startedAt: device.now() };
+    const lock = {
+      studyId,
+      sessionId: device.newId(),
+      startedAt: device.now(),
+      ...(mode && { mode }),
+    };
     await amendPin(services, () => ({ lock }));
     device.discardPrintedPage();
     dispatch(sessionStarted(lock));
@@ -58,15 +63,18 @@ export const changeDesk =
     const lock = leadersLock(getState());
     if (!lock) return false;
     return dispatch(
-      changeStudy(lock.studyId, (record) => withDesk(record, sessionOf(lock), changes)),
+      changeStudy(lock.studyId, (record) => withDesk(record, startOf(lock), changes)),
     );
   };
 
-export const openSheet =
-  (tray: number, panelistLabel: string): Thunk =>
-  async (dispatch, getState, { device }) => {
-    const lock = leadersLock(getState());
-    if (!lock || lengthFault(panelistLabel, LABEL_LENGTH)) return false;
+/** Opens a tray's sheet once the change that marks it as opened is stored. */
+export const openSheetAfter =
+  (
+    { studyId }: PanelLock,
+    { tray, panelistLabel }: Pick<OpenSheet, "tray" | "panelistLabel">,
+    change: (record: StudyRecord) => StudyRecord,
+  ): Thunk =>
+  (dispatch, _, { device }) => {
     const onStored = ({ study }: StudyRecord) =>
       dispatch(
         sheetOpened({
@@ -75,13 +83,30 @@ export const openSheet =
           tray,
           panelistLabel,
           note: study.note,
-          blind: methodOf(study.method).sheet(study.config, trayOf(study, tray)),
+          blind: methodOf(study.method).sheet(study.config, trayOf(withTrays(study, tray), tray)),
         }),
       );
     return dispatch(
-      changeStudy(lock.studyId, (record) => withSheetOpened(record, sessionOf(lock), tray), {
-        onStored,
-      }),
+      changeStudyAndRoster(
+        studyId,
+        (held) => {
+          insist(!labelFault(held, panelistLabel), "a label past a limit");
+          return { ...held, record: change(held.record) };
+        },
+        { onStored },
+      ),
+    );
+  };
+
+export const openSheet =
+  (tray: number, panelistLabel: string): Thunk =>
+  async (dispatch, getState) => {
+    const lock = leadersLock(getState());
+    if (!lock) return false;
+    return dispatch(
+      openSheetAfter(lock, { tray, panelistLabel }, (record) =>
+        withSheetOpened(record, startOf(lock), tray, panelistLabel),
+      ),
     );
   };
 
@@ -99,35 +124,52 @@ export const submitSheet = (): Thunk => async (dispatch, getState) => {
 
   dispatch(sendingChanged(true));
   const stored = await dispatch(
-    changeStudy(lock.studyId, (record, submittedAt) =>
-      withAnswer(record, sessionOf(lock), {
+    changeStudyAndRoster(lock.studyId, (held, submittedAt, newId) => {
+      const { who, roster } = identified(held, panelistLabel, newId());
+      const record = withAnswer(held.record, startOf(lock), {
         id,
         source: "tablet",
         tray,
-        panelistLabel,
+        ...who,
         marks: marks.map((page) => page.filter((mark) => mark !== null)),
         comment,
         submittedAt,
-      }),
-    ),
+      });
+      return { record, roster };
+    }),
   );
   dispatch(stored ? sheetStored() : sendingChanged(false));
   return stored;
 };
 
-export const endSession = (): Thunk => async (dispatch, getState, services) => {
-  const lock = leadersLock(getState());
-  if (!lock) return false;
-  // A failing database must not trap the leader in panel mode, so the lock opens even if the end time is lost.
-  if (getState().studies.current?.study.id === lock.studyId) {
-    await dispatch(
-      changeStudy(lock.studyId, (record, now) => withSessionEnded(record, lock.sessionId, now)),
+const unlock =
+  (lock: PanelLock): Thunk =>
+  async (dispatch, getState, services) => {
+    // A failing database must not trap the leader in panel mode, so the lock opens even if the end time is lost.
+    if (getState().studies.current?.study.id === lock.studyId) {
+      await dispatch(
+        changeStudy(lock.studyId, (record, now) => withSessionEnded(record, lock.sessionId, now)),
+      );
+    }
+    return dispatch(
+      attempt("save", async () => {
+        await amendPinIfRoom(services, { lock: null });
+        dispatch(sessionEnded());
+      }),
     );
-  }
-  return dispatch(
-    attempt("save", async () => {
-      await amendPinIfRoom(services, { lock: null });
-      dispatch(sessionEnded());
-    }),
-  );
+  };
+
+export const endSession = (): Thunk => async (dispatch, getState) => {
+  const lock = leadersLock(getState());
+  return lock !== null && dispatch(unlock(lock));
 };
+
+/** An assistant's keying has no desk to return to, so the PIN ends it. */
+export const endKeying =
+  (digits: string): Thunk<PinOutcome> =>
+  async (dispatch, getState) => {
+    const outcome = await dispatch(tryPin(digits));
+    const { lock } = getState().panel;
+    if (outcome === "right" && lock) await dispatch(unlock(lock));
+    return outcome;
+  };

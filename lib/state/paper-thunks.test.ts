@@ -8,56 +8,47 @@ import {
   assert,
   asyncProperty,
 } from "fast-check";
-import { ballotView, unansweredTrays } from "@/lib/paper/ballots";
+import { ballotView } from "@/lib/paper/ballots";
+import { paperRows } from "@/lib/paper/rows";
+import { withResponseChanged } from "@/lib/records/answers";
+import { withSeed } from "@/lib/records/drafts";
 import { recordFault } from "@/lib/records/integrity";
-import { withAnswer, withResponseChanged } from "@/lib/records/lifecycle";
-import { isNameTaken } from "@/lib/paper/keying";
-import { paperRow } from "@/lib/paper/rows";
+import { newRecord } from "@/lib/records/lifecycle";
 import { reportOf } from "@/lib/records/results";
+import { wouldCountTwice, wouldExceedRounds } from "@/lib/records/rounds";
 import { range } from "@/lib/stats/arrays";
-import { groupByPerson } from "@/lib/study/people";
+import { headcount } from "@/lib/study/people";
 import { seededDraw } from "@/lib/study/random";
+import { leaderWith } from "@/test/support/leader";
 import { SEEDED } from "@/test/support/properties";
-import { memoryRepositories, sqlRepositories } from "@/test/support/repositories";
-import { testStore } from "@/test/support/store";
+import { reading } from "@/test/support/reading";
 import { answeredRecord, labelledRecord, NOW, readyStudy } from "@/test/support/studies";
-import { clearBallot, enterBallot } from "./paper-thunks";
-import { changeStudy, createStudy, openStudy, setStudyClosed } from "./study-thunks";
+import { changeStudy } from "./changes";
+import { startSession } from "./panel-thunks";
+import { clearBallot, printBallots } from "./paper-thunks";
+import { setPin } from "./pin-thunks";
+import { includeResponse } from "./response-thunks";
+import { closeStudy, saveSetup } from "./study-thunks";
 
-async function keying(study, repositories = memoryRepositories) {
-  const stored = await repositories();
-  const { dispatch, getState, device } = await testStore(stored);
-  await dispatch(createStudy(study));
-  await dispatch(openStudy(study.id));
-  const shown = () => getState().studies.current;
-  const change = (step) => dispatch(changeStudy(study.id, step));
+async function keying(study) {
+  const leader = await leaderWith([newRecord(study, NOW)]);
+  const { dispatch, current } = leader;
+  const rows = () => paperRows(leader.held(), leader.getState().panel.lock?.sessionId);
   return {
-    stored,
-    device,
-    shown,
-    labels: () => shown().responses.map(({ panelistLabel }) => panelistLabel),
-    row: (tray) => paperRow(shown(), tray),
-    enter: (tray, mark, typed = {}) => dispatch(enterBallot(study.id, { tray, mark, ...typed })),
+    ...leader,
+    shown: current,
+    rows,
+    row: (tray) => rows()[tray - 1],
+    enter: leader.key,
     clear: (tray) => dispatch(clearBallot(study.id, tray)),
-    close: () => dispatch(setStudyClosed(study.id, true)),
+    print: () => dispatch(printBallots(study.id, current().study.trays)),
     setExcluded: (index, excluded) =>
-      change((record) => withResponseChanged(record, record.responses[index].id, { excluded })),
-    onTablet: (tray, panelistLabel = "P01") =>
-      change((record) =>
-        withAnswer(
-          record,
-          { id: "tablet", startedAt: NOW },
-          {
-            id: device.newId(),
-            source: "tablet",
-            tray,
-            panelistLabel,
-            marks: [[0]],
-            comment: "",
-            submittedAt: NOW,
-          },
+      dispatch(
+        changeStudy(study.id, (record) =>
+          withResponseChanged(record, record.responses[index].id, { excluded }),
         ),
       ),
+    onTablet: (tray, label = "P01") => leader.answer(label, { tray }),
   };
 }
 
@@ -91,8 +82,8 @@ describe.each([
       );
       const kept = await paper.stored.studies.load(study.id);
       expect(reportOf(kept)).toEqual(reportOf(tablet));
-      expect(groupByPerson(paper.labels(), (label) => label)).toHaveLength(targetPanelists);
-      expect(range(40).map((index) => paper.row(index + 1).mark)).toEqual(marks);
+      expect(headcount(kept.responses)).toBe(targetPanelists);
+      expect(paper.rows().flatMap((row) => row.marks)).toEqual(marks);
       expect(recordFault(kept)).toBeNull();
     },
   );
@@ -108,7 +99,7 @@ test("a correction keeps the response, its name and its comment; clearing frees 
     { id, source: "paper", panelistLabel: "佐藤", comment: "苦い", answers: { chosenCode } },
   ]);
   await paper.clear(3);
-  expect(unansweredTrays(paper.shown())).toHaveLength(12);
+  expect([paper.shown().responses, paper.names()]).toEqual([[], []]);
 });
 
 test.each([
@@ -126,7 +117,7 @@ test.each([
 test("a closed study's ballots cannot be added, corrected or cleared", async () => {
   const paper = await keying(readyStudy("triangle"));
   await paper.enter(1, 0);
-  await paper.close();
+  await paper.dispatch(closeStudy("triangle-1"));
   const closed = paper.shown();
   expect([await paper.enter(2, 0), await paper.enter(1, 1), await paper.clear(1)]).not.toContain(
     true,
@@ -137,12 +128,12 @@ test("a closed study's ballots cannot be added, corrected or cleared", async () 
 test("a tray answered on the tablet takes a ballot only once that answer is excluded", async () => {
   const paper = await keying(readyStudy("triangle"));
   await paper.onTablet(1);
-  expect(paper.row(1)).toMatchObject({ mark: null, name: "", besides: "tablet" });
+  expect(paper.row(1)).toMatchObject({ marks: null, label: "", taken: "tablet" });
   expect(await paper.enter(1, 1)).toBe(false);
   await paper.setExcluded(0, true);
   await paper.enter(1, 1);
   await paper.setExcluded(0, false);
-  expect(paper.row(1)).toMatchObject({ mark: 1, besides: "another" });
+  expect(paper.row(1)).toMatchObject({ marks: [1], besides: "another" });
   await paper.clear(1);
   expect(paper.shown().responses).toMatchObject([{ source: "tablet" }]);
 });
@@ -152,9 +143,54 @@ test("an excluded ballot stays on record when its tray is answered again", async
   await paper.enter(1, 0, { name: "佐藤" });
   await paper.setExcluded(0, true);
   const [excluded] = paper.shown().responses;
-  expect(paper.row(1)).toMatchObject({ mark: null, name: "", besides: "excluded" });
+  expect(paper.row(1)).toMatchObject({ marks: null, label: "", besides: "excluded" });
   await paper.enter(1, 2);
   expect(paper.shown().responses).toMatchObject([excluded, { excluded: false, panelistLabel: "" }]);
+});
+
+test("an excluded ballot whose tray was keyed again is asked about, and a tray counted twice is named", async () => {
+  const paper = await keying(readyStudy("triangle", { targetPanelists: 3 }));
+  for (const tray of [1, 2]) await paper.enter(tray, 0);
+  await paper.setExcluded(0, true);
+  expect(wouldCountTwice(paper.shown(), paper.shown().responses[0])).toBe(false);
+  await paper.enter(1, 1);
+  const [first, , again] = paper.shown().responses;
+  expect(wouldCountTwice(paper.shown(), first)).toBe(true);
+  await paper.dispatch(includeResponse(first, { insteadOf: [again], reason: "重複" }));
+  expect(paper.shown().responses.map(({ excluded }) => excluded)).toEqual([false, false, true]);
+  await paper.dispatch(includeResponse(again));
+  expect(reading(paper.shown())).toMatch(/途中経過.*トレイ 1 には回答が2件以上あり/s);
+});
+
+test.each([
+  ["the codes", (study) => withSeed(study, 9), true],
+  ["the rounds", (study) => ({ ...study, rounds: 2 }), true],
+  ["the note", (study) => ({ ...study, note: "乳成分を含みます" }), true],
+  ["the name or target", (study) => ({ ...study, name: "別名", targetPanelists: 6 }), false],
+])("a change of %s after printing puts the ballots out of date: %#", async (_, edit, outdated) => {
+  const paper = await keying(readyStudy("triangle"));
+  await paper.print();
+  await paper.dispatch(saveSetup(edit(paper.shown().study)));
+  expect([paper.shown().study.ballotsOutdated, recordFault(paper.shown())]).toEqual([
+    outdated,
+    null,
+  ]);
+  await paper.print();
+  expect(paper.shown().study.ballotsOutdated).toBe(false);
+});
+
+test("an assistant under the lock neither sees nor changes what was keyed before", async () => {
+  const paper = await keying(readyStudy("triangle"));
+  await paper.enter(1, 0, { name: "佐藤", comment: "苦い" });
+  for (const step of [setPin("2580"), startSession("triangle-1", "keying")])
+    await paper.dispatch(step);
+  expect(paper.row(1)).toMatchObject({ taken: "earlier", marks: null, label: "", comment: "" });
+  expect([await paper.enter(1, 1), await paper.clear(1)]).toEqual([false, false]);
+  expect([await paper.enter(2, 1), await paper.enter(2, 2), await paper.clear(2)]).toEqual([
+    true,
+    true,
+    true,
+  ]);
 });
 
 describe("with rounds", () => {
@@ -173,11 +209,40 @@ describe("with rounds", () => {
   test("a name is questioned only where it would give somebody too many trays", async () => {
     const paper = await keying(study);
     await paper.enter(1, 0, { name: "佐藤 花" });
-    await paper.onTablet(7, "鈴木");
-    expect(isNameTaken(paper.shown(), 2, "佐藤花")).toBe(false);
-    expect(isNameTaken(paper.shown(), 4, "佐藤花")).toBe(true);
-    expect(isNameTaken(paper.shown(), 4, "鈴木")).toBe(true);
-    expect(isNameTaken(paper.shown(), 8, "鈴木")).toBe(false);
+    const isTooMany = (tray, name, moved) =>
+      wouldExceedRounds(paper.held(), name, { from: paper.row(tray).personId, moved });
+    expect([isTooMany(2, "佐藤花", 3), isTooMany(4, "佐藤花", 1), isTooMany(4, "鈴木", 3)]).toEqual(
+      [false, true, false],
+    );
+  });
+
+  test("ballots that follow a round on the tablet are each their own person's", async () => {
+    const paper = await keying(readyStudy("triangle", { targetPanelists: 4, rounds: 2 }));
+    for (const label of ["P01", "佐藤", "P03"]) await paper.answer(label);
+    await paper.print();
+    expect(paper.device.printPage.mock.lastCall[0].html.match(/[^>]+　\d回目/g).slice(3)).toEqual([
+      "P01　2回目",
+      "佐藤　2回目",
+      "P03　2回目",
+      "紙05　1回目",
+      "紙05　2回目",
+    ]);
+    for (const tray of [8, 5, 4]) await paper.enter(tray, 0);
+    await paper.enter(6, 0, { name: "鈴木" });
+    await paper.enter(7, 0, { name: "高橋" });
+    const inOrder = [...paper.shown().responses].sort((a, b) => a.tray - b.tray);
+    expect(inOrder.map(({ panelistLabel }) => panelistLabel).join()).toBe(
+      "P01,佐藤,鈴木,P01,佐藤,鈴木,高橋,高橋",
+    );
+    expect(headcount(inOrder)).toBe(4);
+  });
+
+  test("one ballot can be given to somebody else, and the rest stay their person's", async () => {
+    const paper = await keying(study);
+    await paper.enter(1, 0);
+    await paper.enter(2, 0, { name: "佐藤", alone: true });
+    await paper.enter(3, 0);
+    expect(paper.labels()).toEqual(["紙01", "佐藤", "紙01"]);
   });
 });
 
@@ -190,10 +255,13 @@ test("whichever write fails, what is shown is what is stored, and the tablet's a
     failingWrite: nat(6),
   });
   const study = readyStudy("triangle", { targetPanelists: 2, rounds: 2 });
-  const onTablet = ({ responses }) => responses.filter(({ source }) => source === "tablet");
+  const onTablet = ({ responses }) =>
+    responses
+      .filter(({ source }) => source === "tablet")
+      .map(({ id, tray, answers }) => [id, tray, answers]);
   return assert(
     asyncProperty(array(step, { minLength: 4, maxLength: 12 }), async (steps) => {
-      const paper = await keying(study, sqlRepositories);
+      const paper = await keying(study);
       for (const { action, tray, mark, named, failingWrite } of steps) {
         const before = paper.shown();
         paper.stored.failWrite(failingWrite);
@@ -202,7 +270,7 @@ test("whichever write fails, what is shown is what is stored, and the tablet's a
           continue;
         }
         const done = await paper[action](tray, mark, named ? { name: `名前${mark}` } : {});
-        if (done) expect(paper.row(tray).mark).toBe(action === "enter" ? mark : null);
+        if (done) expect(paper.row(tray).marks).toEqual(action === "enter" ? [mark] : null);
         else expect(paper.shown()).toBe(before);
         expect(await paper.stored.studies.load(study.id)).toEqual(paper.shown());
         expect(onTablet(paper.shown())).toEqual(onTablet(before));

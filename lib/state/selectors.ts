@@ -1,16 +1,18 @@
 import { lruMemoize } from "@reduxjs/toolkit";
-import { reportOf } from "@/lib/records/results";
+import { shallowEqual } from "react-redux";
 import type { StudyRecord } from "@/lib/methods/table";
+import { findingsOf, reportOf } from "@/lib/records/results";
 import { trayStatuses } from "@/lib/study/trays";
 
-/** Sessions have no part in a report. */
-export const selectReport = lruMemoize(
-  reportOf,
-  (a: StudyRecord, b: StudyRecord) => a.study === b.study && a.responses === b.responses,
+const analysed = ({ study, responses }: StudyRecord) => ({ ...study, history: null, responses });
+
+/** Noting that results were seen changes the history, and must not run the analysis again. */
+const selectFindings = lruMemoize(findingsOf, (a: StudyRecord, b: StudyRecord) =>
+  shallowEqual(analysed(a), analysed(b)),
+);
+
+export const selectReport = lruMemoize((record: StudyRecord) =>
+  reportOf(record, selectFindings(record)),
 );
 
 export const selectTrayStatuses = lruMemoize((record: StudyRecord) => trayStatuses(record));
-
-export function countedIn({ responses }: StudyRecord): number {
-  return responses.filter((response) => !response.excluded).length;
-}

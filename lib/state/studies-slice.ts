@@ -1,7 +1,9 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import equal from "fast-deep-equal";
 import type { StudyRecord } from "@/lib/methods/table";
+import { withNames } from "@/lib/records/identity";
 import type { BackupStatus, StudySummary } from "@/lib/storage/repositories";
+import { rosterStored } from "./roster-slice";
 import { allErased } from "./settings-slice";
 
 export type OpenFault = "missing" | "unreadable" | "failed";
@@ -53,7 +55,13 @@ export const studiesSlice = createSlice({
       state.current = null;
     },
   },
-  extraReducers: (builder) => builder.addCase(allErased, () => ({ ...initialState, list: [] })),
+  extraReducers: (builder) =>
+    builder
+      .addCase(allErased, () => ({ ...initialState, list: [] }))
+      .addCase(rosterStored, (state, { payload }) => {
+        const { current } = original(state);
+        if (current) hold(state, withNames(current, payload));
+      }),
 });
 
 export const { listRead, backupStatusRead, studyOpened, studyChanged, studyRemoved } =

@@ -1,28 +1,22 @@
 import { noteError } from "@/lib/error-log";
 import { phrase } from "@/lib/i18n";
 import { duplicateOf, type Origin } from "@/lib/records/drafts";
-import {
-  newRecord,
-  withClosed,
-  withoutResponse,
-  withResponseChanged,
-  withSetup,
-} from "@/lib/records/lifecycle";
-import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
-import { serialQueue } from "@/lib/storage/serial-queue";
+import { withVerdictSeen } from "@/lib/records/history";
+import { newRecord, withClosed, withSetup } from "@/lib/records/lifecycle";
+import type { Study, StudyRecord } from "@/lib/methods/table";
 import { UnreadableData } from "@/lib/storage/stored-json";
 import { NAME_LENGTH } from "@/lib/study/limits";
 import { say } from "@/lib/study/message";
-import { trimmed, withSuffix } from "@/lib/study/typed-text";
-import { attempt, eraseExports, reportFailure, type Failure } from "./attempt";
+import { withSuffix } from "@/lib/study/typed-text";
+import { attempt, eraseExports, reportFailure } from "./attempt";
 import { readBackupStatus } from "./backup-thunks";
+import { changeStudy, changeStudyQuietly, inTurn } from "./changes";
+import { rosterStored } from "./roster-slice";
+import { selectReport } from "./selectors";
 import type { Thunk } from "./store";
-import { listRead, studyChanged, studyOpened, studyRemoved, type OpenFault } from "./studies-slice";
+import { listRead, studyOpened, studyRemoved, type OpenFault } from "./studies-slice";
 
 const FIRST_SCREENFUL = 20;
-
-/** Each change must build on the one before it, however quickly it follows. */
-const inTurn = serialQueue();
 
 export const readList = () =>
   attempt("read", async (dispatch, _, { studies }) => {
@@ -58,52 +52,26 @@ export const openStudy =
       }
     });
 
-/** Gives the id of the study in memory, after reading the newest if there is none. Nobody has asked, so it fails quietly. */
-export const holdLikelyStudy =
-  (): Thunk<string | null> =>
-  (dispatch, getState, { studies }) =>
-    inTurn(async () => {
-      const { current, list } = getState().studies;
-      if (current || !list?.length) return current?.study.id ?? null;
-      const record = await studies.load(list[0].id).catch(() => null);
-      if (record) dispatch(studyOpened(record));
-      return record?.study.id ?? null;
-    });
-
-interface ChangeOptions {
-  failure?: Failure;
-  /** Runs before any screen is redrawn, so that what it dispatches shows together with the change. */
-  onStored?: (record: StudyRecord) => void;
-}
-
-/** The one way in which a stored study changes. `change` is made of the steps in lifecycle.ts. */
-export const changeStudy = (
-  id: string,
-  change: (record: StudyRecord, now: string) => StudyRecord,
-  { failure = "save", onStored }: ChangeOptions = {},
-) =>
-  attempt(failure, (dispatch, getState, services) =>
-    inTurn(async () => {
-      const { current } = getState().studies;
-      const before = current?.study.id === id ? current : await services.studies.load(id);
-      if (!before) throw new Error("The study is gone");
-      const after = change(before, services.device.now());
-      await services.studies.save(after, before);
-      if (after.study.deletedResponses.length > before.study.deletedResponses.length)
-        eraseExports(services);
-      dispatch(studyChanged(after));
-      onStored?.(after);
-    }),
-  );
-
 export const createStudy = (form: Study) =>
-  attempt("save", (_, __, { studies, device }) => studies.save(newRecord(form, device.now())));
+  attempt("save", async (_, __, { studies, device }) => {
+    await studies.save(newRecord(form, device.now()));
+  });
 
 export const saveSetup = (form: Study) =>
   changeStudy(form.id, (record, now) => withSetup(record, form, now));
 
-export const setStudyClosed = (id: string, closed: boolean) =>
-  changeStudy(id, (record, now) => withClosed(record, closed, now));
+const withResultsSeen = (record: StudyRecord, now: string) =>
+  withVerdictSeen(record, selectReport(record).verdict, now);
+
+/** For wherever a verdict is shown or exported. A disk that is full or failing does not hide the results. */
+export const noteResultsSeen = (id: string) => changeStudyQuietly(id, withResultsSeen);
+
+/** From then on the list shows the verdict. */
+export const closeStudy = (id: string) =>
+  changeStudy(id, (record, now) => withResultsSeen(withClosed(record, true, now), now));
+
+export const reopenStudy = (id: string) =>
+  changeStudy(id, (record, now) => withClosed(record, false, now));
 
 export function namedCopy(study: Study, origin: Origin): Study {
   return duplicateOf(
@@ -136,26 +104,10 @@ export const duplicateStudy =
 export const deleteStudy = (id: string) =>
   attempt("delete", (dispatch, _, services) =>
     inTurn(async () => {
-      await services.studies.remove(id);
+      const roster = await services.studies.remove(id);
       eraseExports(services);
       dispatch(studyRemoved(id));
+      dispatch(rosterStored(roster));
       await dispatch(readBackupStatus());
     }),
-  );
-
-export const excludeResponse = ({ studyId, id }: PanelResponse, reason: string) =>
-  changeStudy(studyId, (record) =>
-    withResponseChanged(record, id, { excluded: true, excludeReason: trimmed(reason) }),
-  );
-
-/** The reason is kept, so that excluding it again takes no retyping. */
-export const includeResponse = ({ studyId, id }: PanelResponse) =>
-  changeStudy(studyId, (record) => withResponseChanged(record, id, { excluded: false }));
-
-export const deleteResponse = ({ studyId, id }: PanelResponse) =>
-  changeStudy(studyId, (record) => withoutResponse(record, id), { failure: "delete" });
-
-export const relabelResponse = ({ studyId, id }: PanelResponse, label: string) =>
-  changeStudy(studyId, (record) =>
-    withResponseChanged(record, id, { panelistLabel: trimmed(label) }),
   );

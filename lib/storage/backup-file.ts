@@ -6,10 +6,13 @@ import {
   studyShapeOf,
   type StudyRecord,
 } from "@/lib/methods/table";
-import { NAME_LENGTH } from "@/lib/study/limits";
+import type { StudyAndRoster } from "@/lib/records/identity";
+import type { Roster } from "@/lib/records/roster";
+import { LABEL_LENGTH, NAME_LENGTH } from "@/lib/study/limits";
 import { say, type Message } from "@/lib/study/message";
-import { sessionShape } from "@/lib/study/shapes";
-import { innerObjects } from "./json-slices";
+import { personShape, sessionShape } from "@/lib/study/shapes";
+import { checkText } from "@/lib/study/problems";
+import { objectsUnder } from "./json-slices";
 import { DATA_VERSION, upgraded, type RawRecord } from "./upgrades";
 
 // The one format of backups, of a single study's file, and of what tablets that share a study exchange.
@@ -29,17 +32,38 @@ export class BackupRefused extends Error {
   }
 }
 
-export function checkBackupSize(bytes: number) {
+export function checkBackupSize(bytes: number, files = 1) {
   if (bytes > MAX_FILE_BYTES)
-    throw new BackupRefused(say("backup.tooLarge", { max: MAX_MEGABYTES }));
+    throw new BackupRefused(
+      say(files > 1 ? "backup.tooLargeTogether" : "backup.tooLarge", { max: MAX_MEGABYTES }),
+    );
 }
 
-export function backupText(records: readonly StudyRecord[], exportedAt: string): string {
-  return JSON.stringify({ format: FORMAT, version: DATA_VERSION, exportedAt, studies: records });
+export function backupText(
+  records: readonly StudyRecord[],
+  exportedAt: string,
+  roster: Roster = [],
+): string {
+  return JSON.stringify({
+    format: FORMAT,
+    version: DATA_VERSION,
+    exportedAt,
+    roster,
+    studies: records,
+  });
 }
 
 const headShape = z.object({ format: z.literal(FORMAT), version: z.unknown() });
-const bodyShape = z.object({ version: z.int().check(z.gte(1)), studies: z.array(z.unknown()) });
+const rosterShape = z.optional(
+  z.array(
+    personShape.check(z.refine(({ name }) => checkText("name", name, LABEL_LENGTH).length === 0)),
+  ),
+);
+const bodyShape = z.object({
+  version: z.int().check(z.gte(1)),
+  roster: rosterShape,
+  studies: z.array(z.unknown()),
+});
 const entryHeadShape = z.object({ study: z.object({ method: methodIdShape, name: z.string() }) });
 
 /** Refuses a file whose bytes or JSON cannot be read, by its likeliest cause. */
@@ -67,7 +91,8 @@ function upgradedIfWhole(entry: unknown, version: number): RawRecord | undefined
   }
 }
 
-function checkedRecord(entry: unknown, version: number, position: number): StudyRecord {
+/** The roster is of the people that an upgrade found in it. */
+function checkedRecord(entry: unknown, version: number, position: number): StudyAndRoster {
   const head = shaped(entryHeadShape, entry)?.study;
   if (!head) throw new BackupRefused(say("backup.unknownStudy", { position }));
   const name = head.name.slice(0, 2 * NAME_LENGTH);
@@ -80,17 +105,23 @@ function checkedRecord(entry: unknown, version: number, position: number): Study
   if (!study) throw refusal("design");
   const sessions = shaped(z.array(sessionShape), raw.sessions);
   const responses = shaped(z.array(responseShapeOf(head.method)), raw.responses);
-  if (!sessions || !responses) throw refusal("answers");
+  const roster = shaped(rosterShape, raw.roster ?? []);
+  if (!sessions || !responses || !roster) throw refusal("answers");
   const fault = recordFault({ study, sessions, responses });
   if (fault) throw refusal(fault);
-  return { study, sessions, responses };
+  return { record: { study, sessions, responses }, roster };
 }
 
-/** The file's studies, each parsed, upgraded and checked as it is reached. */
-export function* readBackup(
-  file: Uint8Array,
-): Generator<{ record: StudyRecord; position: number; total: number }> {
-  const slices = innerObjects(file);
+export interface BackupFile {
+  /** Empty in a file from before there was one. */
+  roster: Roster;
+  size: number;
+  /** Parses, upgrades and checks one study, and gives it with the named people that it may refer to. */
+  studyAt(index: number): StudyAndRoster;
+}
+
+export function readBackup(file: Uint8Array): BackupFile {
+  const slices = objectsUnder("studies", file);
   const first = slices.at(0)?.[0] ?? file.length;
   const last = slices.at(-1)?.[1] ?? file.length;
   const envelope = parsed(
@@ -107,15 +138,15 @@ export function* readBackup(
   const body = shaped(bodyShape, envelope);
   if (!body || body.studies.length > 0) throw new BackupRefused(say("backup.cutOff"));
 
-  for (const [index, [start, end]] of slices.entries()) {
+  const { version, roster = [] } = body;
+  function studyAt(index: number) {
+    const [start, end] = slices[index];
     const gap =
       index === 0 ? "," : new TextDecoder().decode(file.subarray(slices[index - 1][1], start));
     if (gap.trim() !== ",") throw new BackupRefused(say("backup.cutOff"));
     const entry = parsed(file, (decoder) => decoder.decode(file.subarray(start, end)));
-    yield {
-      record: checkedRecord(entry, body.version, index + 1),
-      position: index + 1,
-      total: slices.length,
-    };
+    const checked = checkedRecord(entry, version, index + 1);
+    return checked.roster.length > 0 ? checked : { ...checked, roster };
   }
+  return { roster, size: slices.length, studyAt };
 }

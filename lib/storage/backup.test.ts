@@ -4,21 +4,20 @@ import { servingPage } from "@/lib/export/print/serving-page";
 import { METHOD_IDS, methodOf } from "@/lib/methods/table";
 import { range } from "@/lib/stats/arrays";
 import { SEEDED } from "@/test/support/properties";
+import { restoreFile as restore } from "@/test/support/files";
 import { reading } from "@/test/support/reading";
 import { memoryRepositories, sqlRepositories } from "@/test/support/repositories";
-import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";
+import { listed, NOW, readyStudy, tastingRecord } from "@/test/support/studies";
 import { createBackup } from "./backup";
 import { BackupRefused, backupText } from "./backup-file";
-import { restoreBackup } from "./restore";
 
 const RECORDS = METHOD_IDS.map((method) =>
   tastingRecord(readyStudy(method, { targetPanelists: 4 }), 3),
 );
 const TEXT = backupText(RECORDS, NOW);
 const ignore = () => undefined;
-const restore = ({ studies }, file) => restoreBackup(studies, Buffer.from(file), ignore);
-const backUp = async ({ studies }, options = {}) => {
-  const written = await createBackup(studies, { now: NOW, ...options }, ignore);
+const backUp = async (stored, options = {}) => {
+  const written = await createBackup(stored, { now: NOW, ...options }, ignore);
   return { ...written, text: Buffer.from(written.contents).toString() };
 };
 const loadAll = async ({ studies }) =>
@@ -56,10 +55,12 @@ test("a BOM, CRLF, indenting, the order of keys and the time zone make no differ
   expect(await restore(stored, resaved)).toEqual({ added: 0, copied: 0, skipped: 11 });
 });
 
-test("a study that differs arrives as a copy, once, and overwrites nothing", async () => {
+test("a study with an answer that is not here arrives as a copy, once, and overwrites nothing", async () => {
   const stored = await sqlRepositories();
   await restore(stored, TEXT);
-  const changed = edited((_, of) => of("triangle").responses.pop());
+  const changed = edited((_, of) =>
+    of("triangle").responses.splice(1, 2, { ...of("triangle").responses[1], id: "new" }),
+  );
   expect(await restore(stored, changed)).toEqual({ added: 0, copied: 1, skipped: 10 });
   expect(await restore(stored, changed)).toEqual({ added: 0, copied: 0, skipped: 11 });
   const all = await loadAll(stored);
@@ -114,6 +115,7 @@ test.each([
     edited((_, of) => (of("triangle").responses[0].comment = "長".repeat(501))),
     "answersFault",
   ],
+  ["a name past its limit", edited((file) => file.roster.push(listed("名".repeat(41)))), "cutOff"],
   ["a part with no share", edited((_, of) => (of("sd").study.tablet = 2)), "designFault"],
   ["an unknown method", edited((_, of) => (of("qda").study.method = "tetrad")), "unknownStudy"],
   [
@@ -247,10 +249,12 @@ test("studies that share an id all arrive, under names of their own, and only on
   expect(load).toHaveBeenCalledTimes(120);
 });
 
-test("a study that differs only in its name arrives as a copy", async () => {
+test("a study that was renamed later arrives as a copy", async () => {
   const stored = await sqlRepositories();
   await restore(stored, TEXT);
-  const renamed = edited((_, of) => (of("sd").study.name = "別名"));
+  const renamed = edited((_, of) =>
+    Object.assign(of("sd").study, { name: "別名", updatedAt: "2027-02-01T00:00:00.000Z" }),
+  );
   expect(await restore(stored, renamed)).toEqual({ added: 0, copied: 1, skipped: 10 });
 });
 

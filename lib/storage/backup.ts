@@ -29,7 +29,7 @@ function joined(chunks: readonly Uint8Array[], size: number) {
  * A damaged study is named rather than allowed to block the others.
  */
 export async function createBackup(
-  studies: Studies,
+  { studies, roster }: Pick<Repositories, "studies" | "roster">,
   {
     now,
     skipped = 0,
@@ -40,7 +40,7 @@ export async function createBackup(
   const summaries = (await studies.list()).reverse();
   const encoder = new TextEncoder();
   // Each study becomes bytes as soon as it is read: as objects, it takes twenty times the room.
-  const empty = encoder.encode(backupText([], now));
+  const empty = encoder.encode(backupText([], now, await roster.load()));
   const [opening, closing] = [empty.subarray(0, -2), empty.subarray(-2)];
   const chunks: Uint8Array[] = [];
   let size = empty.length;
@@ -57,11 +57,11 @@ export async function createBackup(
       if (chunks.length > 0 && size + chunk.length > maxBytes) break;
       chunks.push(chunk);
       size += chunk.length;
+      ids.push(id);
     }
-    ids.push(id);
-    onProgress(skipped + ids.length, summaries.length);
+    await onProgress(skipped + ids.length + unreadable.length, summaries.length);
   }
   checkBackupSize(size);
-  const left = summaries.length - skipped - ids.length;
+  const left = summaries.length - skipped - ids.length - unreadable.length;
   return { contents: joined([opening, ...chunks, closing], size), ids, unreadable, left };
 }

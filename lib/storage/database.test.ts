@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { withoutResponse, withSheetOpened } from "@/lib/records/lifecycle";
+import { withoutResponse } from "@/lib/records/answers";
+import { withSheetOpened } from "@/lib/records/desk";
 import { sqlRepositories } from "@/test/support/repositories";
 import { openSqlJs } from "@/test/support/sql-js";
 import { readyStudy, tastingRecord } from "@/test/support/studies";

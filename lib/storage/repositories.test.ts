@@ -1,9 +1,5 @@
-import {
-  newRecord,
-  withoutResponse,
-  withResponseChanged,
-  withSetup,
-} from "@/lib/records/lifecycle";
+import { newRecord, withSetup } from "@/lib/records/lifecycle";
+import { withoutResponse, withResponseChanged } from "@/lib/records/answers";
 import { METHOD_IDS } from "@/lib/methods/table";
 import { memoryRepositories, sqlRepositories } from "@/test/support/repositories";
 import { NOW, readyStudy, tastingRecord } from "@/test/support/studies";
@@ -85,7 +81,7 @@ describe.each([
   });
 
   test("remove one response, or a study with all of its own", async () => {
-    await stored.studies.save(withoutResponse(record, responses[1].id), record);
+    await stored.studies.save(withoutResponse(record, responses[1].id, NOW), record);
     expect((await stored.studies.load(study.id)).responses).toEqual([responses[0], responses[2]]);
     await stored.studies.remove(study.id);
     expect(await stored.studies.load(study.id)).toBeNull();

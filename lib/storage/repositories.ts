@@ -1,11 +1,13 @@
 import * as z from "zod/mini";
 import type { MethodId, StudyRecord } from "@/lib/methods/table";
+import type { Roster } from "@/lib/records/roster";
 import { PANELISTS } from "@/lib/study/limits";
 import {
   alphaShape,
   idShape,
   timeShape,
   wholeNumberShape,
+  type Person,
   type StudyState,
 } from "@/lib/study/shapes";
 
@@ -15,7 +17,13 @@ export const settingsShape = z.object({
   theme: z.enum(["system", "light", "dark"]),
 });
 
-const panelLockShape = z.object({ studyId: idShape, sessionId: idShape, startedAt: timeShape });
+const panelLockShape = z.object({
+  studyId: idShape,
+  sessionId: idShape,
+  startedAt: timeShape,
+  /** What the locked tablet shows, where that is not the hand-back screen. */
+  mode: z.optional(z.enum(["booth", "keying"])),
+});
 
 /** One record, so that a lock can never outlive the PIN that opens it. */
 export const pinRecordShape = z.object({
@@ -55,23 +63,49 @@ export interface BackupStatus {
   writtenAt: string | null;
 }
 
+export interface Attendance {
+  personId: string;
+  studies: number;
+  lastAt: string;
+}
+
+export type StudyAttended = Pick<StudySummary, "id" | "name" | "method"> & { lastAt: string };
+
 /** Work that never waits for anything else awaits this, which lets the screen draw. */
 export type Progress = (done: number, total: number) => unknown;
 
-/** Every write is all or nothing. */
+/** Every write is all or nothing. One that may change the roster gives it as it then is. */
 export interface Repositories {
   studies: {
     /** Newest first. */
     list(limit?: number): Promise<StudySummary[]>;
     /** Null where there is no such study; throws UnreadableData where it is damaged. */
     load(id: string): Promise<StudyRecord | null>;
-    /** `before` is what is stored now, and is left out for a new study. */
-    save(record: StudyRecord, before?: StudyRecord): Promise<void>;
+    /** `before` is what is stored now, and is left out for a new study. `people` are new or changed entries. */
+    save(
+      record: StudyRecord,
+      before?: StudyRecord,
+      people?: readonly Person[],
+    ): Promise<Roster | undefined>;
     /** Studies from a backup. They are taken one at a time, so that they need not all be in memory. */
-    addAll(records: Iterable<StudyRecord>, onAdded: (count: number) => void): Promise<void>;
-    backupStatus(): Promise<BackupStatus>;
+    addAll(
+      records: Iterable<StudyRecord>,
+      onAdded: (count: number) => void,
+      people?: readonly Person[],
+    ): Promise<Roster>;
+    /** Of one study, or of all. */
+    backupStatus(id?: string): Promise<BackupStatus>;
     markBackedUp(ids: readonly string[], time: string): Promise<void>;
-    remove(id: string): Promise<void>;
+    remove(id: string): Promise<Roster>;
+  };
+  roster: {
+    load(): Promise<Roster>;
+    /** New or changed entries. Every study follows a new name, and an entry that one of them absorbed goes. */
+    save(people: readonly Person[]): Promise<Roster>;
+    /** Of everybody who has answered. */
+    attendance(): Promise<Attendance[]>;
+    /** Newest first. */
+    studiesOf(personId: string): Promise<StudyAttended[]>;
   };
   settings: {
     load(): Promise<Settings>;
@@ -82,6 +116,6 @@ export interface Repositories {
     /** Reads, changes and writes with nothing in between. */
     update(change: (current: PinRecord | null) => PinRecord): Promise<PinRecord>;
   };
-  /** Studies, settings and the PIN. */
+  /** Studies, the roster, settings and the PIN. */
   eraseAll(): Promise<void>;
 }

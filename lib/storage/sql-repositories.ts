@@ -5,6 +5,7 @@ import { MIGRATIONS } from "./migrations";
 import { DEFAULT_SETTINGS, pinRecordShape, settingsShape, type Repositories } from "./repositories";
 import { serialQueue } from "./serial-queue";
 import type { SqlConnection } from "./sql-connection";
+import { sqlRoster } from "./sql-roster";
 import { sqlStudies } from "./sql-studies";
 import { parseStored } from "./stored-json";
 
@@ -53,6 +54,7 @@ export async function openRepositories(
 
   return {
     studies: sqlStudies(database),
+    roster: sqlRoster(database),
     settings: {
       async load() {
         const text = await read((sql) => getPreference(sql, "settings"));
@@ -81,7 +83,7 @@ export async function openRepositories(
     },
     async eraseAll() {
       databaseId = await write(async (sql) => {
-        await sql.execAsync("DELETE FROM studies; DELETE FROM preferences");
+        await sql.execAsync("DELETE FROM studies; DELETE FROM people; DELETE FROM preferences");
         return renewId(sql);
       });
       // The new id has disowned the PIN already, so a failure here leaves nothing half done.

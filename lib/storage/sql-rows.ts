@@ -18,8 +18,9 @@ const STATEMENTS = {
      ON CONFLICT (study_id, id) DO UPDATE SET body = excluded.body`,
   removals: (values: string) => `DELETE FROM responses WHERE (study_id, id) IN (VALUES ${values})`,
   responses: (values: string) =>
-    `INSERT INTO responses (study_id, id, session_id, excluded, backed_up, body) VALUES ${values}
+    `INSERT INTO responses (study_id, id, session_id, person_id, submitted_at, excluded, backed_up, body) VALUES ${values}
      ON CONFLICT (study_id, id) DO UPDATE SET
+       person_id = excluded.person_id, submitted_at = excluded.submitted_at,
        excluded = excluded.excluded, backed_up = excluded.backed_up, body = excluded.body`,
 };
 
@@ -74,11 +75,13 @@ export function addRows(
     else rows.removals.push([study.id, response.id]);
   }
   for (const response of changed(responses, inPlace)) {
-    const { id, sessionId, excluded } = response;
+    const { id, sessionId, personId, submittedAt, excluded } = response;
     rows.responses.push([
       study.id,
       id,
       sessionId,
+      personId,
+      submittedAt,
       Number(excluded),
       Number(backedUp),
       JSON.stringify(response),

@@ -10,6 +10,7 @@ import { sessionShape } from "@/lib/study/shapes";
 import type { Database } from "./database";
 import type { BackupStatus, Repositories, StudySummary } from "./repositories";
 import type { SqlConnection } from "./sql-connection";
+import { prunedRoster, putPeople } from "./sql-roster";
 import { addRows, noRows, putRows } from "./sql-rows";
 import { parseStored, readStored, UnreadableData } from "./stored-json";
 
@@ -64,13 +65,22 @@ export function sqlStudies({ read, write, writeOnce }: Database): Repositories["
         ),
       ),
     load: (id) => read((sql) => getRecord(sql, id)),
-    save(record, before) {
+    async save(record, before, people = []) {
       const rows = addRows(noRows(), record, { before, backedUp: false });
+      const answering = new Set(record.responses.map(({ personId }) => personId));
+      if (people.length > 0 || before?.responses.some(({ personId }) => !answering.has(personId))) {
+        return write(async (sql) => {
+          await putPeople(sql, people);
+          await putRows(sql, rows);
+          return prunedRoster(sql);
+        });
+      }
       const isOneRow = Object.values(rows).flat().length <= 1;
-      return (isOneRow ? writeOnce : write)((sql) => putRows(sql, rows));
+      await (isOneRow ? writeOnce : write)((sql) => putRows(sql, rows));
     },
-    addAll: (records, onAdded) =>
+    addAll: (records, onAdded, people = []) =>
       write(async (sql) => {
+        await putPeople(sql, people);
         let [rows, added] = [noRows(), 0];
         for (const record of records) {
           addRows(rows, record, { backedUp: true });
@@ -85,13 +95,14 @@ export function sqlStudies({ read, write, writeOnce }: Database): Repositories["
           onAdded(added);
         }
         await putRows(sql, rows);
+        return prunedRoster(sql);
       }),
-    backupStatus: () =>
+    backupStatus: (id = "") =>
       read(async (sql) => {
         const [status] = await sql.getAllAsync<BackupStatus>(
-          `SELECT (SELECT count(*) FROM responses WHERE backed_up = 0) AS answersLeftOut,
+          `SELECT (SELECT count(*) FROM responses WHERE backed_up = 0 AND ? IN ('', study_id)) AS answersLeftOut,
              (SELECT value FROM preferences WHERE key = 'backedUpAt') AS writtenAt`,
-          [],
+          [id],
         );
         return status;
       }),
@@ -106,8 +117,10 @@ export function sqlStudies({ read, write, writeOnce }: Database): Repositories["
           [time],
         );
       }),
-    async remove(id) {
-      await write((sql) => sql.runAsync("DELETE FROM studies WHERE id = ?", [id]));
-    },
+    remove: (id) =>
+      write(async (sql) => {
+        await sql.runAsync("DELETE FROM studies WHERE id = ?", [id]);
+        return prunedRoster(sql);
+      }),
   };
 }

@@ -7,6 +7,7 @@ export const NAME_LENGTH = 60;
 export const LABEL_LENGTH = 40;
 export const REMARK_LENGTH = 500;
 export const MAX_TRAYS = 250;
+export const MAX_NAMES = 2000;
 export const PANELISTS: Bounds = { min: 1, max: 200 };
 export const ROUNDS: Bounds = { min: 1, max: 10 };
 export const TABLETS: Bounds = { min: 2, max: 10 };

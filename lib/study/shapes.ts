@@ -43,6 +43,47 @@ const shareShape = z.object({
   takenBack: z.boolean(),
 });
 
+/** A ballot that was handed out. With rounds it is dealt to a person, whose `mark` stands in for a name. */
+const handoutShape = z.object({
+  tray: indexShape,
+  personId: z.nullable(idShape),
+  mark: z.string(),
+});
+
+/** The verdicts that rest on answers. They are stored, so none may be renamed. */
+export const verdictShape = z.enum([
+  "verdict.significant",
+  "verdict.notSignificant",
+  "verdict.similar",
+  "verdict.notShownSimilar",
+  "verdict.needsChecking",
+  "verdict.estimated",
+  "verdict.noImportance",
+]);
+
+/** `at` is null for what happened before the app kept a history. */
+const eventOf = <Kind extends string, Fields extends z.core.$ZodShape>(
+  kind: Kind,
+  fields: Fields,
+) => z.object({ kind: z.literal(kind), at: z.nullable(timeShape), ...fields });
+const progress = { counted: indexShape, planned: indexShape };
+
+const eventShape = z.discriminatedUnion("kind", [
+  eventOf("seen", {}),
+  eventOf("result", {
+    ...progress,
+    /** Every answer so far, the excluded and deleted ones too. */
+    given: indexShape,
+    verdict: verdictShape,
+    p: z.nullable(z.number().check(z.gte(0), z.lte(1))),
+  }),
+  eventOf("target", { from: indexShape, to: indexShape }),
+  eventOf("closed", progress),
+  eventOf("reopened", {}),
+  eventOf("deleted", { response: idShape }),
+  eventOf("restored", { response: idShape }),
+]);
+
 /** How often a side of a response was changed, and whether on this tablet. A merge goes by these. */
 const editShape = z.optional(z.object({ count: indexShape, here: z.boolean() }));
 
@@ -54,8 +95,6 @@ export const commonStudyShape = z.object({
   closedAt: z.nullable(timeShape),
   alpha: alphaShape,
   targetPanelists: wholeNumberShape(PANELISTS),
-  /** The target as it stood at the first response. */
-  firstTarget: wholeNumberShape(PANELISTS),
   /** Trays for each person. */
   rounds: wholeNumberShape(ROUNDS),
   orderMode: z.enum(["balanced", "random"]),
@@ -71,6 +110,11 @@ export const commonStudyShape = z.object({
   shares: z.array(shareShape),
   /** Ids alone, so that no file can bring a deleted response back. */
   deletedResponses: z.array(idShape),
+  handouts: listShape(handoutShape, { min: 0, max: MAX_TRAYS }),
+  /** Whether the study has changed in a way that its printed ballots do not show. */
+  ballotsOutdated: z.boolean(),
+  /** Oldest first. */
+  history: z.array(eventShape),
   createdAt: timeShape,
   updatedAt: timeShape,
 });
@@ -83,7 +127,14 @@ export const sessionShape = z.object({
   /** The trays whose sheets were opened, each once, the latest last. */
   openedTrays: z.array(indexShape),
   /** What the leader has picked and typed for the next sheet; null leaves it to the app. */
-  desk: z.object({ tray: z.nullable(indexShape), label: z.nullable(z.string()) }),
+  desk: z.object({
+    tray: z.nullable(indexShape),
+    label: z.nullable(z.string()),
+    /** That person's sheet for that tray was opened, and never sent. */
+    unfinished: z.boolean(),
+  }),
+  /** Who may tap their name, null for the whole active roster, and the trays opened since the leader left. */
+  booth: z.object({ people: z.nullable(z.array(idShape)), openedTrays: z.array(indexShape) }),
 });
 
 export const commonResponseShape = z.object({
@@ -92,13 +143,28 @@ export const commonResponseShape = z.object({
   sessionId: idShape,
   source: z.enum(["tablet", "paper"]),
   tray: indexShape,
+  personId: idShape,
+  /** What that person is called, the same on all their responses. It never decides who they are. */
   panelistLabel: z.string(),
   presentation: z.array(z.string()),
   comment: z.string(),
   excluded: z.boolean(),
   excludeReason: z.string(),
+  /** For an excluded mix-up, the tray whose cups were really tasted. */
+  tastedTray: z.nullable(indexShape),
   submittedAt: timeShape,
-  edits: z.object({ label: editShape, exclusion: editShape, content: editShape }),
+  edits: z.object({ person: editShape, exclusion: editShape, content: editShape }),
+  /** The same ballot as other tablets keyed it, each with the number of its edits when last compared. */
+  twins: z.array(z.object({ id: idShape, edits: indexShape })),
+});
+
+/** A named person. One who is only `typed` goes with their last answer; an `erased` one has a stand-in name. */
+export const personShape = z.object({
+  id: idShape,
+  name: z.string(),
+  standing: z.enum(["typed", "listed", "retired", "erased"]),
+  /** Ids under which files and other tablets may still know this person. */
+  formerIds: z.array(idShape),
 });
 
 export type Sample = z.infer<typeof sampleShape>;
@@ -106,6 +172,9 @@ export type Tray = z.infer<typeof trayShape>;
 export type Cup = Tray["cups"][number];
 export type Session = z.infer<typeof sessionShape>;
 export type Share = z.infer<typeof shareShape>;
+export type Handout = z.infer<typeof handoutShape>;
+export type StudyEvent = z.infer<typeof eventShape>;
+export type Person = z.infer<typeof personShape>;
 export type Desk = Session["desk"];
 export type CommonStudy = z.infer<typeof commonStudyShape>;
 export type CommonResponse = z.infer<typeof commonResponseShape>;

@@ -1,10 +1,16 @@
 import { range } from "@/lib/stats/arrays";
+import { groupsOf } from "./people";
 import type { CommonStudy, Share } from "./shapes";
 
 /** The tablet that split the study, and holds every tray that it has not handed on. */
 export const HOME_TABLET = 1;
 
 export type Sharing = Pick<CommonStudy, "tablet" | "shares">;
+
+/** The id that a study has in common with its restored copies. */
+export function familyOf(id: string): string {
+  return id.split("~")[0];
+}
 
 export function isPart({ tablet }: Sharing): boolean {
   return tablet !== HOME_TABLET;
@@ -33,49 +39,15 @@ export function withTrayHome<Study extends Sharing>(study: Study, tray: number):
   return { ...study, shares };
 }
 
-/** Trays after which the balanced orders begin again. */
-function blockSize({ orderMode, trays }: CommonStudy): number {
-  if (orderMode === "random") return 1;
-  const orders = trays.map(({ references, cups }) =>
-    String([...references, ...cups].map(({ sample }) => sample)),
-  );
-  return new Set(orders).size;
-}
-
-/** Runs as even as they can be with every cut between two units of `size` trays. */
-function cutBetween(size: number, numbers: readonly number[], tablets: number): number[][] {
-  const runs = range(tablets).map((): number[] => []);
-  let dealt = 0;
-  for (const unit of new Set(numbers.map((number) => Math.ceil(number / size)))) {
-    const trays = numbers.filter((number) => Math.ceil(number / size) === unit);
-    runs[Math.floor(((dealt + trays.length / 2) * tablets) / numbers.length)].push(...trays);
-    dealt += trays.length;
-  }
-  return runs;
-}
-
 /**
- * Cuts ascending tray numbers into a run for each tablet: between blocks, or with rounds between
- * people, where there are enough of those to go round. Blocks never leave one booth with more people than it need have.
+ * Cuts ascending tray numbers into a run for each tablet, as even as they can be. With rounds the
+ * cuts fall between people, where there are enough of those to go round.
  */
-export function splitTrays(
-  study: CommonStudy,
-  numbers: readonly number[],
-  tablets: number,
-): number[][] {
-  const { rounds } = study;
-  const block = blockSize(study);
-  const both =
-    range(block)
-      .map((index) => (index + 1) * rounds)
-      .find((size) => size % block === 0) ?? 1;
-  const [byBlocks, byPeople, byTrays] = [both, rounds, 1].map((size) =>
-    cutBetween(size, numbers, tablets),
-  );
-  const longest = (runs: number[][]) => Math.max(...runs.map((run) => run.length));
-  const wanted =
-    rounds === 1 || longest(byBlocks) <= longest(byPeople) ? [byBlocks, byPeople] : [byPeople];
-  return wanted.find((runs) => runs.every((run) => run.length > 0)) ?? byTrays;
+export function splitTrays({ rounds }: CommonStudy, numbers: readonly number[], tablets: number) {
+  const people = groupsOf(numbers, (number) => Math.ceil(number / rounds));
+  const units = people.length >= tablets ? people : numbers.map((number) => [number]);
+  const cut = (tablet: number) => Math.ceil((tablet * units.length) / tablets);
+  return range(tablets).map((tablet) => units.slice(cut(tablet), cut(tablet + 1)).flat());
 }
 
 /** `1〜6, 9`: ascending numbers with their runs drawn together, as [first, last]. */

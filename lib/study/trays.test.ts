@@ -10,7 +10,12 @@ const statuses = (letters) =>
 
 const statusesOf = (count, responses, openedTrays = []) =>
   trayStatuses({
-    study: { trays: range(count).map((index) => ({ number: index + 1 })), tablet: 1, shares: [] },
+    study: {
+      trays: range(count).map((index) => ({ number: index + 1 })),
+      tablet: 1,
+      shares: [],
+      handouts: [],
+    },
     sessions: [{ openedTrays }],
     responses,
   });

@@ -1,19 +1,25 @@
 import { sum } from "@/lib/stats/arrays";
 import { MAX_TRAYS } from "./limits";
+import { isCounted } from "./people";
 import type { CommonResponse, CommonStudy, Cup, Session, Tray } from "./shapes";
 import { isPart, servesTray, type Sharing } from "./shares";
 
 /**
- * `opened`: its sheet was shown, but it has no response. `excluded`: it has only excluded ones.
- * `elsewhere`: another tablet is to serve it.
+ * `opened`: somebody may have tasted it, but it has no response. `excluded`: it has only excluded
+ * ones. `paper`: its ballot was handed out. `elsewhere`: another tablet is to serve it.
  */
-export type TrayStatus = "free" | "opened" | "excluded" | "elsewhere" | "served";
+export type TrayStatus = "free" | "opened" | "excluded" | "paper" | "elsewhere" | "served";
+
+type TrayUse = Pick<CommonResponse, "tray" | "excluded" | "tastedTray">;
 
 interface TrayHistory {
-  study: Pick<CommonStudy, "trays"> & Sharing;
+  study: Pick<CommonStudy, "trays" | "handouts"> & Sharing;
   sessions: readonly Pick<Session, "openedTrays">[];
-  responses: readonly Pick<CommonResponse, "tray" | "excluded">[];
+  responses: readonly TrayUse[];
 }
+
+/** The highest tray that a response names, which the study must go on holding. */
+export const lastTrayOf = ({ tray, tastedTray }: TrayUse) => Math.max(tray, tastedTray ?? 0);
 
 export function plannedTrays(study: Pick<CommonStudy, "targetPanelists" | "rounds">): number {
   return study.targetPanelists * study.rounds;
@@ -49,15 +55,28 @@ export function codesInOrder(tray: Tray): string[] {
 /** The status of each tray, in the order of the study's trays. */
 export function trayStatuses({ study, sessions, responses }: TrayHistory): TrayStatus[] {
   const opened = new Set(sessions.flatMap(({ openedTrays }) => openedTrays));
-  const answered = new Set(responses.map(({ tray }) => tray));
-  const counted = new Set(responses.flatMap(({ tray, excluded }) => (excluded ? [] : [tray])));
+  const onPaper = new Set(study.handouts.map(({ tray }) => tray));
+  const counted = new Set(responses.filter(isCounted).map(({ tray }) => tray));
+  const spoilt = new Set(responses.map(({ tray, tastedTray }) => tastedTray ?? tray));
   return study.trays.map(({ number }) => {
     if (counted.has(number)) return "served";
     if (!servesTray(study, number)) return "elsewhere";
-    if (answered.has(number)) return "excluded";
+    if (spoilt.has(number)) return "excluded";
+    if (onPaper.has(number)) return "paper";
     return opened.has(number) ? "opened" : "free";
   });
 }
+
+/** Those of the trays that have no counted answer. */
+export function unansweredTrays(
+  { responses }: Pick<TrayHistory, "responses">,
+  among: readonly Tray[],
+): Tray[] {
+  const counted = new Set(responses.filter(isCounted).map(({ tray }) => tray));
+  return among.filter(({ number }) => !counted.has(number));
+}
+
+export const numbersOf = (trays: readonly Tray[]) => trays.map(({ number }) => number);
 
 /** Somebody may have tasted from its cups, and it still needs an answer. */
 export function needsPouringAgain(status: TrayStatus | undefined) {
@@ -79,20 +98,20 @@ export function offeredTray(
   planned: number,
   lastOpened: number,
 ): number | null {
-  const numbersOf = (...wanted: TrayStatus[]) =>
+  const having = (...wanted: TrayStatus[]) =>
     statuses.flatMap((status, index) => (wanted.includes(status) ? [index + 1] : []));
-  for (const numbers of [numbersOf("free", "opened"), numbersOf("excluded")]) {
+  for (const numbers of [having("free", "opened"), having("excluded")]) {
     const gaps = numbers.filter((number) => number <= planned);
     if (gaps.length > 0) return gaps.find((number) => number > lastOpened) ?? gaps[0];
   }
   const mayAdd = statuses.length < MAX_TRAYS && !statuses.includes("elsewhere");
   const added = mayAdd ? statuses.length + 1 : null;
-  return numbersOf("free", "opened", "excluded").at(0) ?? added;
+  return having("free", "opened", "excluded").at(0) ?? added;
 }
 
 /** The trays that have more than one counted response. */
 export function doubledTrays(responses: TrayHistory["responses"]): number[] {
-  const counted = responses.flatMap(({ tray, excluded }) => (excluded ? [] : [tray]));
+  const counted = responses.filter(isCounted).map(({ tray }) => tray);
   const repeats = counted.filter((tray, index) => counted.indexOf(tray) < index);
   return [...new Set(repeats)].sort((a, b) => a - b);
 }

@@ -1,4 +1,4 @@
-import { personKey } from "./people";
+import { nameKey } from "./people";
 import { checkDistinct, checkText } from "./problems";
 import { parseWholeNumber, searchKey, textLength, trimmed, withSuffix } from "./typed-text";
 
@@ -40,11 +40,11 @@ test("every character that Unicode calls ignorable or a control is, alone, no te
 test("a name of only invisible characters is missing, and is nobody", () => {
   const name = "\u200b \u3164\u202e";
   expect(checkText("name", name)).toMatchObject([{ message: { key: "problem.required" } }]);
-  expect(personKey(name)).toBe("");
+  expect(nameKey(name)).toBe("");
 });
 
 test("an invisible character tells no names apart, and stays in a name that needs it", () => {
   expect(checkDistinct("samples", ["現行品", "現行\u200b品"])).toHaveLength(1);
-  expect(personKey("P\u206001")).toBe(personKey("P01"));
+  expect(nameKey("P\u206001")).toBe(nameKey("P01"));
   expect(trimmed(" 👩‍🍳葛\u{e0100} ")).toBe("👩‍🍳葛\u{e0100}");
 });

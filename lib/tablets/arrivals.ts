@@ -1,70 +1,99 @@
-import { LABEL_LENGTH } from "@/lib/study/limits";
-import { isSuggestedOn } from "@/lib/study/panelist-labels";
-import { groupByPerson, personKey } from "@/lib/study/people";
-import { seededDraw } from "@/lib/study/random";
-import { HOME_TABLET } from "@/lib/study/shares";
-import { withSuffix } from "@/lib/study/typed-text";
-import { turnOf } from "@/lib/paper/ballots";
-import { editedElsewhere } from "@/lib/records/edits";
-import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
+import type { PanelResponse, StudyRecord } from "@/lib/methods/table";
+import { takenIn, type StudyAndRoster } from "@/lib/records/identity";
+import { idsOf, peopleById, type Roster } from "@/lib/records/roster";
+import { namesakeLabel } from "@/lib/study/panelist-labels";
+import { nameKey } from "@/lib/study/people";
+import type { Person } from "@/lib/study/shapes";
 
-const TAG_LENGTH = 4;
+// Who the people in a file are here. A known id or a known name is that person, and nobody here is renamed.
 
 export const byId = (responses: readonly PanelResponse[]) =>
   new Map(responses.map((response) => [response.id, response]));
-export const labelOf = ({ panelistLabel }: PanelResponse) => panelistLabel;
 
-/** Whether the app gave the response its label, at the desk or as the mark on a run of ballots. */
-function hasAutomaticLabel({ panelistLabel, source, tray }: PanelResponse, study: Study): boolean {
-  const isMark =
-    source === "paper" &&
-    study.rounds > 1 &&
-    Number(/\d+$/.exec(panelistLabel)?.[0]) === turnOf(study, tray).person;
-  return isMark || isSuggestedOn(study.tablet, panelistLabel);
+/** The roster with each of a file's people in it, as a new entry or as more ids of a known one. */
+export function withArrivals(roster: Roster, arriving: readonly Person[]): Roster {
+  const people = new Map(roster.map((person) => [person.id, person]));
+  const owners = new Map(roster.flatMap((person) => idsOf(person).map((id) => [id, person.id])));
+  const named = new Map(roster.map(({ id, name }) => [nameKey(name), id]));
+  // Somebody whom the file knows by id under another name is not also its person of the name that they have here.
+  const namesInFile = new Map(arriving.map(({ id, name }) => [owners.get(id), nameKey(name)]));
+  namesInFile.delete(undefined);
+
+  for (const person of arriving) {
+    const key = nameKey(person.name);
+    const namesake = named.get(key);
+    const knownId =
+      owners.get(person.id) ??
+      ((namesInFile.get(namesake) ?? key) === key ? namesake : undefined) ??
+      person.formerIds.map((id) => owners.get(id)).find(Boolean);
+    const known = people.get(knownId ?? "");
+    const newIds = [...new Set(idsOf(person))].filter((id) => !owners.has(id));
+    if (newIds.length === 0) continue;
+
+    const name = namesake
+      ? namesakeLabel((label) => named.has(nameKey(label)), person.name)
+      : person.name;
+    const entry = known
+      ? { ...known, formerIds: [...known.formerIds, ...newIds] }
+      : { ...person, name, formerIds: newIds.slice(1) };
+    people.set(entry.id, entry);
+    named.set(nameKey(entry.name), entry.id);
+    for (const id of newIds) owners.set(id, entry.id);
+  }
+  return [...people.values()];
 }
 
-/** Whether an automatic label from that tablet may be somebody else's here. */
-function mayBeAnother(label: string, ours: StudyRecord, { tablet }: Study): boolean {
-  // Every whole copy of a study suggests P01. A share's labels repeat only if two tablets opened its file.
-  if (tablet === HOME_TABLET) return true;
-  const trays = ours.study.shares.flatMap((share) => (share.tablet === tablet ? share.trays : []));
-  return ours.responses.some(
-    ({ tray, panelistLabel }) =>
-      trays.includes(tray) && personKey(panelistLabel) === personKey(label),
+/** Those of the roster whom the record names. With no answers here, they are of no more use than a typed name. */
+export function rosterOf({ study, responses }: StudyRecord, roster: Roster): Person[] {
+  const ids = [...responses, ...study.handouts].map(({ personId }) => personId ?? "");
+  return [...new Set(ids.flatMap((id) => peopleById(roster).get(id) ?? []))].map((person) =>
+    person.standing === "erased" ? person : { ...person, standing: "typed" },
   );
 }
 
-/** The label here of a person in the file, going by those of their responses that have arrived before. */
-function knownLabel(own: PanelResponse[], known: Map<string, PanelResponse>, isAutomatic: boolean) {
-  const met = own.flatMap(({ id, edits }) => (edits.label ? [] : (known.get(id) ?? [])));
-  // A number that was given a name is that person's from then on. A changed name is a slip mended in one answer.
-  const named = isAutomatic && groupByPerson(met, labelOf).length === 1 ? met[0] : undefined;
-  return (met.find(({ edits }) => !edits.label) ?? named)?.panelistLabel;
+/**
+ * Copies that were upgraded apart may hold one person under two ids. A stranger in the file who
+ * gave one of the responses here is that response's person, unless it was since given to another.
+ */
+export function linkedTo(ours: StudyAndRoster, theirs: StudyAndRoster): StudyAndRoster {
+  const held = byId(ours.record.responses);
+  const idsHere = new Set(ours.record.responses.map(({ personId }) => personId));
+  const links = new Map<string, string>();
+  for (const { id, personId, edits } of theirs.record.responses) {
+    const own = held.get(id);
+    const isStranger = !idsHere.has(personId) && !peopleById(ours.roster).has(personId);
+    if (own && isStranger && !edits.person && !own.edits.person) links.set(personId, own.personId);
+  }
+  if (links.size === 0) return theirs;
+  const responses = theirs.record.responses.map((response) => ({
+    ...response,
+    personId: links.get(response.personId) ?? response.personId,
+  }));
+  const roster = theirs.roster.map((person) => {
+    const id = links.get(person.id);
+    return id === undefined ? person : { ...person, id, formerIds: idsOf(person) };
+  });
+  return { record: { ...theirs.record, responses }, roster };
 }
 
-/** The file's responses as this tablet would hold them, each person under the label that they have or get here. */
-export function arriving(ours: StudyRecord, theirs: StudyRecord): PanelResponse[] {
-  const known = byId(ours.responses);
-  const offered = byId(theirs.responses);
-  const others = { ...ours, responses: ours.responses.filter(({ id }) => !offered.has(id)) };
-  return groupByPerson(theirs.responses, labelOf).flatMap((own) => {
-    const [{ id, panelistLabel: label }] = own;
-    const isAutomatic = hasAutomaticLabel(own[0], theirs.study);
-    const tag = seededDraw(
-      0,
-      id,
-    )(36 ** TAG_LENGTH)
-      .toString(36)
-      .padStart(TAG_LENGTH, "0");
-    const apart =
-      isAutomatic && mayBeAnother(label, others, theirs.study)
-        ? withSuffix(label, `-${tag}`, LABEL_LENGTH)
-        : label;
-    const chosen = knownLabel(own, known, isAutomatic) ?? apart;
-    return own.map((response) => ({
-      ...editedElsewhere(response),
-      studyId: ours.study.id,
-      ...(personKey(chosen) !== personKey(label) && { panelistLabel: chosen }),
-    }));
-  });
+/** Gives a file's response the label that its person has here, or else one that is nobody else's. */
+export function labeller(ours: StudyAndRoster) {
+  const { study, responses } = ours.record;
+  const labels = new Map([
+    ...study.handouts.map(({ personId, mark }) => [personId, mark] as const),
+    ...responses.map(({ personId, panelistLabel }) => [personId, panelistLabel] as const),
+  ]);
+  const [isTakenHere, given] = [takenIn(ours), new Set<string>()];
+  const isTaken = (label: string) => isTakenHere(label) || given.has(nameKey(label));
+
+  return (response: PanelResponse): PanelResponse => {
+    const { personId, panelistLabel: label } = response;
+    if (peopleById(ours.roster).has(personId)) return response;
+    const panelistLabel =
+      labels.get(personId) ??
+      (label !== "" && isTaken(label) ? namesakeLabel(isTaken, label) : label);
+    labels.set(personId, panelistLabel);
+    given.add(nameKey(panelistLabel));
+    return { ...response, panelistLabel };
+  };
 }

@@ -1,18 +1,16 @@
 import equal from "fast-deep-equal";
-import { groupByPerson, personKey } from "@/lib/study/people";
-import { isPart } from "@/lib/study/shares";
-import { doubledTrays } from "@/lib/study/trays";
-import { arriving, byId, labelOf } from "./arrivals";
-import { reconciled, wasEditedHere } from "@/lib/records/edits";
-import { insist, isDesignLocked, withCurrentState, takesAnswers } from "@/lib/records/lifecycle";
-import { morePeopleCautions } from "@/lib/records/results";
 import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
+import { editedElsewhere, isOverruled, reconciled, wasEditedHere } from "@/lib/records/edits";
+import { joinedHistories } from "@/lib/records/history";
+import { withNames, type StudyAndRoster } from "@/lib/records/identity";
+import { insist } from "@/lib/records/insist";
+import { takesAnswers, withCurrentState } from "@/lib/records/lifecycle";
+import { cleared } from "@/lib/records/sessions";
 import { withTrays } from "@/lib/records/tray-plan";
-
-/** The id that a study shares with its restored copies. */
-export function familyOf(id: string): string {
-  return id.split("~")[0];
-}
+import { familyOf, isPart } from "@/lib/study/shares";
+import { lastTrayOf } from "@/lib/study/trays";
+import { byId, labeller, linkedTo, rosterOf, withArrivals } from "./arrivals";
+import { areDisputed, asOneBallot, idsOfBallot, isSecondTasting, twinsOf } from "./twins";
 
 /** Whether an answer to one means the same in the other. */
 export function sameDesign(ours: Study, theirs: Study): boolean {
@@ -30,87 +28,106 @@ export function sameDesign(ours: Study, theirs: Study): boolean {
   return shared > 0 && equal(meaningOf(ours), meaningOf(theirs));
 }
 
-const inOrderGiven = (a: PanelResponse, b: PanelResponse) =>
+export const inOrderGiven = (a: PanelResponse, b: PanelResponse) =>
   Date.parse(a.submittedAt) - Date.parse(b.submittedAt) ||
   a.tray - b.tray ||
   (a.id < b.id ? -1 : 1);
 
-/** Adds another copy's answers. Doing it again, or with an older copy, changes nothing. */
-export function withMerged(ours: StudyRecord, theirs: StudyRecord): StudyRecord {
-  const { study } = ours;
+/** One ballot, as it was keyed here and on another tablet. */
+export interface Twins {
+  ours: PanelResponse;
+  theirs: PanelResponse;
+}
+
+/** What a merge met that the leader must be told of, or asked. */
+export interface Encounters {
+  /** Responses that keep an edit made here against the file's exclusion, correction or deletion. */
+  overruled: PanelResponse[];
+  sameBallots: Twins[];
+  disputes: Twins[];
+}
+
+function mergedResponses(ours: StudyRecord, theirs: StudyRecord, taken: ReadonlySet<string>) {
+  const held = byId(ours.responses);
+  const deleted = new Set(ours.study.deletedResponses);
+  const met: Encounters = { overruled: [], sameBallots: [], disputes: [] };
+  for (const id of theirs.study.deletedResponses) {
+    const own = held.get(id);
+    if (own && wasEditedHere(own)) met.overruled.push(own);
+    else for (const gone of own ? idsOfBallot(own) : [id]) deleted.add(gone);
+    if (deleted.has(id)) held.delete(id);
+  }
+
+  const arriving = theirs.responses.filter(
+    (other) => held.has(other.id) || !idsOfBallot(other).some((id) => deleted.has(id)),
+  );
+  const twins = twinsOf([...held.values()], arriving);
+  for (const other of arriving) {
+    const [own, twin] = [held.get(other.id), twins.get(other.id)];
+    const takesTheirs = twin !== undefined && areDisputed(twin, other) && taken.has(other.id);
+    if (own && isOverruled(other, own)) met.overruled.push(own);
+    if (twin)
+      met[areDisputed(twin, other) ? "disputes" : "sameBallots"].push({
+        ours: twin,
+        theirs: other,
+      });
+
+    if (twin && !(takesTheirs && isSecondTasting(twin, other)))
+      held.set(twin.id, asOneBallot(twin, other, takesTheirs));
+    else held.set(other.id, own ? reconciled(own, other) : other);
+  }
+  return { responses: [...held.values()], deleted, met };
+}
+
+/** Of a part, whose plan and state are not the study's, only what became of its answers. */
+function eventsToTake({ study }: StudyRecord, deleted: ReadonlySet<string>) {
+  return study.history.filter((event) =>
+    event.kind === "deleted" ? deleted.has(event.response) : !isPart(study),
+  );
+}
+
+/**
+ * Adds another copy's answers and people. Doing it again, or with an older copy, changes nothing.
+ * A disputed ballot stays as it was keyed here, unless the file's is among the `taken`.
+ */
+export function withMerged(
+  ours: StudyAndRoster,
+  file: StudyAndRoster,
+  taken: ReadonlySet<string> = new Set(),
+): StudyAndRoster & { met: Encounters } {
+  const { study } = ours.record;
   insist(takesAnswers(study) && !isPart(study), "the study takes no answers");
   insist(
-    familyOf(study.id) === familyOf(theirs.study.id) && sameDesign(study, theirs.study),
+    familyOf(study.id) === familyOf(file.record.study.id) && sameDesign(study, file.record.study),
     "another study",
   );
 
-  const held = byId(ours.responses);
-  const deleted = new Set(study.deletedResponses);
-  for (const id of theirs.study.deletedResponses) {
-    const response = held.get(id);
-    if (response && wasEditedHere(response)) continue;
-    deleted.add(id);
-    held.delete(id);
-  }
-  for (const response of arriving({ ...ours, responses: [...held.values()] }, theirs)) {
-    const present = held.get(response.id);
-    if (!deleted.has(response.id))
-      held.set(response.id, present ? reconciled(present, response) : response);
-  }
-
-  const merged = [...held.values()];
-  const responses = equal(merged, ours.responses) ? ours.responses : merged.sort(inOrderGiven);
-  const sessions = theirs.sessions
-    .filter(({ id }) => !ours.sessions.some((session) => session.id === id))
-    .map((session) => ({ ...session, studyId: study.id }));
-  return withCurrentState({
-    study: {
-      ...withTrays(study, Math.max(0, ...responses.map(({ tray }) => tray))),
-      firstTarget:
-        isDesignLocked(ours) || !isDesignLocked(theirs)
-          ? study.firstTarget
-          : theirs.study.firstTarget,
-      deletedResponses: [...deleted],
-    },
-    sessions: [...ours.sessions, ...sessions],
-    responses,
-  });
-}
-
-/** What a merge would do, for the leader to see first. */
-export function mergePreview(ours: StudyRecord, copies: readonly StudyRecord[]) {
-  const { study, responses } = copies.reduce(withMerged, ours);
-  const [before, after] = [byId(ours.responses), byId(responses)];
-  const offered = byId(copies.flatMap((copy) => copy.responses));
-  const added = responses.filter(({ id }) => !before.has(id));
-  // Somebody whose earlier answers came from the same file is no news.
-  const namesHere = new Set(
-    ours.responses
-      .filter(({ id }) => !offered.has(id))
-      .map(labelOf)
-      .map(personKey),
+  const theirs = linkedTo(ours, file);
+  const roster = withArrivals(ours.roster, rosterOf(theirs.record, theirs.roster));
+  const here = withNames(ours.record, roster);
+  const labelled = labeller({ record: here, roster });
+  const arriving = withNames(theirs.record, roster).responses.map((response) =>
+    labelled({ ...editedElsewhere(response), studyId: study.id }),
   );
-  const newPeople = groupByPerson(added, labelOf).map(([first]) => first);
-  return {
-    changesAnything:
-      responses !== ours.responses ||
-      study.deletedResponses.length > ours.study.deletedResponses.length,
-    added: added.length,
-    addedExcluded: added.filter(({ excluded }) => excluded).length,
-    changed: responses.filter(
-      (response) => before.has(response.id) && before.get(response.id) !== response,
-    ).length,
-    removed: ours.responses.filter(({ id }) => !after.has(id)).length,
-    keptOut: [...offered.keys()].filter((id) => !after.has(id)).length,
-    samePeople: newPeople
-      .map(labelOf)
-      .filter((label) => label !== "" && namesHere.has(personKey(label))),
-    relabelled: newPeople
-      .filter(({ id, panelistLabel }) => offered.get(id)?.panelistLabel !== panelistLabel)
-      .map(labelOf),
-    doubledTrays: doubledTrays(responses),
-    cautions: morePeopleCautions(study, responses),
-  };
-}
+  const { responses, deleted, met } = mergedResponses(
+    here,
+    { ...theirs.record, responses: arriving },
+    taken,
+  );
+  const sessions = theirs.record.sessions
+    .filter(({ id }) => !here.sessions.some((session) => session.id === id))
+    .map((session) => ({ ...cleared(session), studyId: study.id }));
 
-export type MergePreview = ReturnType<typeof mergePreview>;
+  const record = withCurrentState({
+    study: {
+      ...withTrays(study, Math.max(0, ...responses.map(lastTrayOf))),
+      deletedResponses: [...deleted],
+      history: joinedHistories(study.history, eventsToTake(theirs.record, deleted)),
+    },
+    sessions: [...here.sessions, ...sessions],
+    responses: equal(responses, ours.record.responses)
+      ? ours.record.responses
+      : responses.sort(inOrderGiven),
+  });
+  return { record, roster, met };
+}

@@ -1,20 +1,27 @@
-import { isWholeWithin, TABLETS } from "@/lib/study/limits";
-import { HOME_TABLET, isPart, sharesInForce, splitTrays } from "@/lib/study/shares";
-import { plannedTrays, trayStatuses } from "@/lib/study/trays";
-import { insist, withCurrentState, takesAnswers } from "@/lib/records/lifecycle";
 import type { StudyRecord } from "@/lib/methods/table";
-
-function unanswered(record: StudyRecord, numbers: readonly number[]): number[] {
-  const statuses = trayStatuses(record);
-  return numbers.filter((number) => statuses[number - 1] !== "served");
-}
+import type { StudyAndRoster } from "@/lib/records/identity";
+import { isActive } from "@/lib/records/roster";
+import type { Person } from "@/lib/study/shapes";
+import { insist } from "@/lib/records/insist";
+import { takesAnswers, withCurrentState } from "@/lib/records/lifecycle";
+import { isWholeWithin, TABLETS } from "@/lib/study/limits";
+import { HOME_TABLET, holderOf, isPart, sharesInForce, splitTrays } from "@/lib/study/shares";
+import { numbersOf, plannedTrays, unansweredTrays } from "@/lib/study/trays";
 
 export function traysToSplit(record: StudyRecord): number[] {
-  const planned = record.study.trays.slice(0, plannedTrays(record.study));
-  return unanswered(
-    record,
-    planned.map(({ number }) => number),
-  );
+  const { study } = record;
+  return numbersOf(unansweredTrays(record, study.trays.slice(0, plannedTrays(study))));
+}
+
+/** The trays of a tablet's share whose answers have not come back. */
+export function traysOutOn(record: StudyRecord, tablet: number): number[] {
+  const open = numbersOf(unansweredTrays(record, record.study.trays));
+  return open.filter((number) => holderOf(record.study, number) === tablet);
+}
+
+export function tabletsStillOut(record: StudyRecord): number[] {
+  const tablets = sharesInForce(record.study).map(({ tablet }) => tablet);
+  return tablets.filter((tablet) => traysOutOn(record, tablet).length > 0);
 }
 
 /** What each tablet would get, this one first. A number is never given twice, so neither are its labels. */
@@ -48,12 +55,36 @@ export function withShareTakenBack(record: StudyRecord, tablet: number): StudyRe
   return { ...record, study: { ...study, shares } };
 }
 
-/** What another tablet is given: the design and its trays that still need an answer, but nobody's answers. */
+/**
+ * What another tablet is given: the design and its trays that still need an answer, but nobody's
+ * answers. It knows of the other shares, in case it has to take over.
+ */
 export function partFor(record: StudyRecord, tablet: number): StudyRecord {
-  const share = sharesInForce(record.study).find((candidate) => candidate.tablet === tablet);
-  const trays = unanswered(record, share?.trays ?? []);
-  insist(trays.length > 0, "that tablet has nothing to serve");
-  const shares = [{ tablet, trays, takenBack: false }];
-  const study = { ...record.study, tablet, shares, closedAt: null, deletedResponses: [] };
+  const trays = traysOutOn(record, tablet);
+  insist(tablet !== HOME_TABLET && trays.length > 0, "that tablet has nothing to serve");
+  const others = record.study.shares.filter((share) => share.tablet !== tablet);
+  const study = {
+    ...record.study,
+    tablet,
+    shares: [...others, { tablet, trays, takenBack: false }],
+    closedAt: null,
+    deletedResponses: [],
+    history: record.study.history.filter((event) => !("response" in event)),
+  };
   return withCurrentState({ study, sessions: [], responses: [] });
+}
+
+/** A part with the active roster, which the other tablet is to keep though nobody has answered there yet. */
+export function shareFor({ record, roster }: StudyAndRoster, tablet: number): StudyAndRoster {
+  const listed = roster
+    .filter(isActive)
+    .map((person): Person => ({ ...person, standing: "listed" }));
+  return { record: partFor(record, tablet), roster: listed };
+}
+
+/** Makes a part the first tablet, in place of one that is lost, whose trays it takes on. */
+export function withTakenOver(record: StudyRecord): StudyRecord {
+  const { study } = record;
+  insist(isPart(study), "the first tablet has nothing to take over");
+  return withShareTakenBack({ ...record, study: { ...study, tablet: HOME_TABLET } }, study.tablet);
 }

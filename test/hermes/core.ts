@@ -9,7 +9,7 @@ import { summaryText } from "@/lib/export/summary";
 import { takesBallots } from "@/lib/paper/ballots";
 import { METHOD_IDS, methodOf } from "@/lib/methods/table";
 import { createBackup } from "@/lib/storage/backup";
-import { restoreBackup } from "@/lib/storage/restore";
+import { restoreFile } from "../support/files";
 import { closedRecord, labelledRecord, NOW, readyStudy, tastingRecord } from "../support/studies";
 
 /** Four people, as they might be typed from one round to the next. */
@@ -41,26 +41,28 @@ function outputsOf(record) {
     fileName: fileName(study.name, "回答", "csv"),
     servingCsv: servingCsv(study),
     responsesCsv: responsesCsv(study, responses, true),
-    summary: summaryText({ study, responses }, NOW),
+    summary: summaryText(record, NOW),
     report: reportPage(record, "namedHandout", NOW).html,
     serving: servingPage(record).html,
-    ballots: takesBallots(study) && ballotPage(study, study.trays.slice(0, 2)).html,
+    ballots:
+      takesBallots(study) && ballotPage({ record, roster: [] }, study.trays.slice(0, 2)).html,
     labels: labelPage(study, study.trays.slice(0, 2)).html,
   };
 }
 
 function shelfOf(records) {
-  return {
+  const studies = {
     list: async () => records.map(({ study }) => study).reverse(),
     load: async (id) => records.find(({ study }) => study.id === id) ?? null,
     addAll: async (added) => void records.push(...added),
   };
+  return { studies, roster: { load: async () => [] } };
 }
 
 async function roundTrip(originals) {
   const restored = [];
   const { contents } = await createBackup(shelfOf(originals), { now: NOW }, () => undefined);
-  await restoreBackup(shelfOf(restored), contents, () => undefined);
+  await restoreFile(shelfOf(restored), contents);
   return { backup: new TextDecoder().decode(contents), restored };
 }
 

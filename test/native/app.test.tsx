@@ -47,6 +47,7 @@ test("a triangle test runs from an empty app to p = 0.019, and survives restarts
       await restart("/settings");
       await see("タブレットを実施者に返してください");
       await typePin();
+      await tap("次の人・次のトレイ");
     }
     await tap("中身を表示");
     const letters = screen.getAllByText(/^[AB] /).map((cup) => cup.props.children[0]);

@@ -9,7 +9,7 @@ import { pickFiles } from "@/lib/device/files";
 import { sendFile } from "@/lib/device/send-file";
 import { StorageFull } from "@/lib/device/storage-full";
 import { servingPage } from "@/lib/export/print/serving-page";
-import { restoreFromFile } from "@/lib/state/backup-thunks";
+import { restoreFromFiles } from "@/lib/state/restore-thunks";
 import { exportResponses } from "@/lib/state/export-thunks";
 import { admitLeader, endSession, startSession } from "@/lib/state/panel-thunks";
 import { setPin } from "@/lib/state/pin-thunks";
@@ -149,9 +149,12 @@ describe("picking", () => {
 
   test("cancelling says nothing, and a failure says that nothing changed", async () => {
     tablet.cancels = true;
-    expect([await run(restoreFromFile(jest.fn())), toasts()]).toEqual([null, []]);
+    expect([await run(restoreFromFiles({ progress: jest.fn() })), toasts()]).toEqual([
+      undefined,
+      [],
+    ]);
     getDocumentAsync.mockRejectedValueOnce(new Error("Failed to read the document"));
-    await run(restoreFromFile(jest.fn()));
+    await run(restoreFromFiles({ progress: jest.fn() }));
     expect(toasts()).toEqual(["復元に失敗しました。データは変更されていません"]);
   });
 });

@@ -15,12 +15,12 @@ const dusted = (values) => values.map((value) => (Math.abs(value) < 1e-12 ? 0 : 
 const expectFound = (findings, ps) =>
   expect(findings.map(({ found }) => found)).toEqual(ps.map((p) => p <= 0.05));
 
-/** A counted response for each sheet, labelled with its person. */
+/** A counted response for each sheet, with its person. */
 function sheets(people, samples, answersOf, pairs = []) {
   const cups = range(samples).map((sample) => ({ code: codeOf(sample), sample }));
   return people.map((person, sheet) => ({
     tray: { cups, pairs },
-    response: { panelistLabel: `P${person}`, answers: answersOf(sheet) },
+    response: { personId: `P${person}`, answers: answersOf(sheet) },
   }));
 }
 

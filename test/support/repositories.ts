@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { withNames } from "@/lib/records/identity";
 import { DEFAULT_SETTINGS } from "@/lib/storage/repositories";
 import { openRepositories } from "@/lib/storage/sql-repositories";
 import { expectedAnswers } from "@/lib/study/trays";
@@ -27,6 +28,19 @@ export async function memoryRepositories() {
   const records = new Map();
   let settings = DEFAULT_SETTINGS;
   let pin = null;
+  let roster = [];
+  function keepPeople(people = []) {
+    const absorbed = new Set(people.flatMap(({ formerIds }) => formerIds));
+    const all = [...new Map([...roster, ...people].map((person) => [person.id, person])).values()];
+    roster = all.filter(({ id }) => !absorbed.has(id));
+    for (const [id, record] of records) records.set(id, withNames(record, roster));
+    const answering = new Set(
+      [...records.values()].flatMap(({ responses }) => responses.map(({ personId }) => personId)),
+    );
+    return (roster = roster.filter(
+      ({ id, standing }) => standing !== "typed" || answering.has(id),
+    ));
+  }
   const writing =
     (change) =>
     async (...args) => {
@@ -53,19 +67,25 @@ export async function memoryRepositories() {
             counted: responses.filter(({ excluded }) => !excluded).length,
           })),
       load: async (id) => copy(records.get(id) ?? null),
-      save: writing((record) => void records.set(record.study.id, copy(record))),
-      addAll: writing((added) => {
+      save: writing((record, _, people) => {
+        records.set(record.study.id, copy(record));
+        return keepPeople(people);
+      }),
+      addAll: writing((added, _, people) => {
         for (const record of added) records.set(record.study.id, copy(record));
+        return keepPeople(people);
       }),
       // Which answers are in no backup is tested on real SQL.
       backupStatus: async () => ({ answersLeftOut: 0, writtenAt: null }),
       markBackedUp: writing(() => undefined),
-      remove: writing((id) => void records.delete(id)),
+      remove: writing((id) => (records.delete(id), keepPeople())),
     },
+    roster: { load: async () => roster, save: writing(keepPeople) },
     settings: { load: async () => settings, save: writing((next) => void (settings = copy(next))) },
     pin: { load: async () => copy(pin), update: writing((change) => (pin = change(pin))) },
     eraseAll: writing(() => {
       records.clear();
+      roster = [];
       settings = DEFAULT_SETTINGS;
       pin = null;
     }),

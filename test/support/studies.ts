@@ -5,6 +5,7 @@ import { methodOf } from "@/lib/methods/table";
 import { withTrays } from "@/lib/records/tray-plan";
 import { range } from "@/lib/stats/arrays";
 import { withDealtCodes } from "@/lib/study/codes";
+import { derivedId, nameKey } from "@/lib/study/people";
 import { seededDraw } from "@/lib/study/random";
 
 export const NOW = "2027-01-06T01:00:00.000Z";
@@ -96,7 +97,8 @@ export function answeredRecord(ready, count, mark) {
     startedAt: NOW,
     endedAt: NOW,
     openedTrays: range(count).map((index) => index + 1),
-    desk: { tray: null, label: null },
+    desk: { tray: null, label: null, unfinished: false },
+    booth: { people: null, openedTrays: [] },
   };
   const responses = study.trays.slice(0, count).map((tray, panelist) =>
     buildResponse(study, {
@@ -104,6 +106,7 @@ export function answeredRecord(ready, count, mark) {
       sessionId: session.id,
       source: "tablet",
       tray: tray.number,
+      personId: derivedId(`${study.id} ${panelist}`),
       panelistLabel: `P${String(panelist + 1).padStart(2, "0")}`,
       marks: mark(tray, method.sheet(study.config, tray), panelist),
       comment: "",
@@ -115,12 +118,31 @@ export function answeredRecord(ready, count, mark) {
 
 export const closedRecord = (record) => withClosed(record, true, NOW);
 
-/** The same record, with response i given by `labelOf(i)`. */
+/** The same record, with response i given by `labelOf(i)`: one person of this study for each label. */
 export const labelledRecord = (record, labelOf) => ({
   ...record,
   responses: record.responses.map((response, index) => ({
     ...response,
+    personId: derivedId(`${record.study.id} ${nameKey(labelOf(index)) || `#${index}`}`),
     panelistLabel: labelOf(index),
+  })),
+});
+
+/** A roster entry, whose id is the same wherever the name is. */
+export const listed = (name, standing = "listed") => ({
+  id: derivedId(`roster ${name}`),
+  name,
+  standing,
+  formerIds: [],
+});
+
+/** The same record, with response i given by the roster's `listed(nameOf(i))`. */
+export const namedRecord = (record, nameOf) => ({
+  ...record,
+  responses: record.responses.map((response, index) => ({
+    ...response,
+    personId: listed(nameOf(index)).id,
+    panelistLabel: nameOf(index),
   })),
 });
 

@@ -6,7 +6,7 @@ import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
 import { takesAnswers } from "@/lib/records/lifecycle";
 import { designFacts } from "@/lib/records/results";
-import { countedIn } from "@/lib/state/selectors";
+import { answersMissing, progressOf } from "@/lib/records/history";
 import { duplicateStudy } from "@/lib/state/study-thunks";
 import { sampleLetter } from "@/lib/study/samples";
 import { isPart, sharesInForce } from "@/lib/study/shares";
@@ -20,6 +20,7 @@ import { goBack, Page } from "../basics/page";
 import { FactRow } from "../basics/rows";
 import { DeleteStudyPrompt } from "../list/delete-study-prompt";
 import { StateTag } from "../list/state-tag";
+import { OutdatedBallots } from "../paper/outdated-ballots";
 import type { StudyScreenProps } from "../shell/study-route";
 import { MergeButton, PartCallout } from "../tablets/exchange-buttons";
 import { CloseButton } from "./close-button";
@@ -32,7 +33,7 @@ export function DetailScreen({ record }: StudyScreenProps) {
   const { study } = record;
   const { state } = study;
   const target = expectedAnswers(study);
-  const counted = countedIn(record);
+  const { counted } = progressOf(record);
 
   async function duplicate() {
     const id = await dispatch(duplicateStudy(study.id));
@@ -73,15 +74,18 @@ export function DetailScreen({ record }: StudyScreenProps) {
         </View>
         <Meter label={t("result.responses")} done={counted} total={target} />
         {state === "draft" && <Callout text={t("detail.draft")} />}
+        {study.ballotsOutdated && takesAnswers(study) && <OutdatedBallots studyId={study.id} />}
         {isPart(study) && <PartCallout record={record} />}
-        {!isPart(study) && state === "running" && counted >= target && (
+        {!isPart(study) && state === "running" && answersMissing(record) === 0 && (
           <Callout tone="accent" text={t("detail.targetReached")} />
         )}
         <Button
           icon="play"
           label={t("detail.start")}
           disabled={!takesAnswers(study)}
-          onPress={() => router.navigate(`/study/${study.id}/start`)}
+          onPress={() =>
+            router.navigate({ pathname: "/study/[id]/start", params: { id: study.id } })
+          }
         />
         {!isPart(study) && takesAnswers(study) && sharesInForce(study).length > 0 && (
           <MergeButton record={record} />

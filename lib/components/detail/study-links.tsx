@@ -53,7 +53,9 @@ export function StudyLinks({ study }: { study: Study }) {
         label={t(path === "edit" ? "setup.editTitle" : `${path}.title`)}
         detail={t(`${path}.summary`)}
         disabled={study.state === "draft" && path !== "edit"}
-        onPress={() => router.navigate(`/study/${study.id}/${path}`)}
+        onPress={() =>
+          router.navigate({ pathname: `/study/[id]/${path}`, params: { id: study.id } })
+        }
       />
     );
   return (

@@ -2,7 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
-import type { FileJob, Notice } from "@/lib/state/backup-thunks";
+import type { FileJob, Notice, Reply } from "@/lib/state/file-job";
+import type { Message } from "@/lib/study/message";
 import { AppText } from "../basics/app-text";
 import { Meter } from "../basics/meter";
 import { Prompt } from "../basics/prompt";
@@ -10,53 +11,61 @@ import { showStudy } from "../shell/show-study";
 
 const REDRAW_MS = 200;
 
-/** Runs work with a file. Render `dialog`, which shows its progress and then what it has to say. */
+interface Question {
+  notice: Notice;
+  onReply: (reply: Reply) => void;
+}
+
+function NoticePrompt({ notice, onReply }: Question) {
+  const { title, lines, action, alternative, close } = notice;
+  const button = (label: Message | undefined, reply: Reply) =>
+    label && { label: phrase(label), onPress: () => onReply(reply) };
+  return (
+    <Prompt
+      title={phrase(title)}
+      action={button(action, "action")}
+      alternative={button(alternative, "alternative")}
+      closeLabel={close && phrase(close)}
+      onClose={() => onReply("close")}
+    >
+      {lines.map((line) => (
+        <AppText key={line.key}>{phrase(line)}</AppText>
+      ))}
+    </Prompt>
+  );
+}
+
+/** Runs work with files. Render `dialog`, which shows its progress and whatever it has to say. */
 export function useFileJob() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
-  const [notice, setNotice] = useState<Notice | null>(null);
+  const [shown, setShown] = useState<Question | { done: number; total: number } | null>(null);
 
   async function run(job: FileJob) {
-    setNotice(null);
-    let shownAt = -Infinity;
-    async function report(done: number, total: number) {
-      if (performance.now() - shownAt < REDRAW_MS) return;
-      shownAt = performance.now();
-      setProgress({ done, total });
+    let drawnAt = -Infinity;
+    async function progress(done: number, total: number) {
+      if (performance.now() - drawnAt < REDRAW_MS) return;
+      drawnAt = performance.now();
+      setShown({ done, total });
       await new Promise((resolve) => setTimeout(resolve));
     }
-    setNotice(await dispatch(job(report)));
-    setProgress(null);
+    async function show(notice: Notice) {
+      const reply = await new Promise<Reply>((onReply) => setShown({ notice, onReply }));
+      setShown({ done: 0, total: 1 });
+      return reply;
+    }
+    await dispatch(job({ progress, show, goToStudy: showStudy }));
+    setShown(null);
   }
 
-  function actionOf({ next, studyId }: Notice) {
-    if (next) return { label: phrase(next.label), onPress: () => run(next.job) };
-    if (studyId === undefined) return undefined;
-    const open = () => {
-      setNotice(null);
-      showStudy(studyId);
-    };
-    return { label: t("tablets.open"), onPress: open };
-  }
-
-  const dialog = progress ? (
-    <Prompt title={t("backup.working")}>
-      <Meter label={t("backup.working")} {...progress} />
-    </Prompt>
-  ) : (
-    notice && (
-      <Prompt
-        title={phrase(notice.title)}
-        action={actionOf(notice)}
-        closeLabel={t(notice.next ? "common.cancel" : "common.close")}
-        onClose={() => setNotice(null)}
-      >
-        {notice.lines.map((line) => (
-          <AppText key={line.key}>{phrase(line)}</AppText>
-        ))}
+  const dialog =
+    shown &&
+    ("notice" in shown ? (
+      <NoticePrompt {...shown} />
+    ) : (
+      <Prompt title={t("backup.working")}>
+        <Meter label={t("backup.working")} {...shown} />
       </Prompt>
-    )
-  );
+    ));
   return { run, dialog };
 }

@@ -1,14 +1,18 @@
-import { useState } from "react";
+import { useState, type PropsWithChildren } from "react";
 import { phrase } from "@/lib/i18n";
-import type { Problem } from "@/lib/study/problems";
+import type { Message } from "@/lib/study/message";
 import { Prompt } from "../basics/prompt";
 import { TextField, type EntryProps } from "./entry";
+import { LeaveGuard } from "./leave-guard";
 
-interface Props extends Pick<EntryProps, "label" | "initial" | "placeholder" | "inputMode"> {
+interface Props extends Pick<
+  EntryProps,
+  "label" | "initial" | "placeholder" | "inputMode" | "multiline"
+> {
   title: string;
   body?: string;
   actionLabel: string;
-  check: (text: string) => Problem[];
+  faultOf: (text: string) => Message | undefined;
   /** The dialog closes if this gives true, and otherwise keeps what was typed. */
   onAccept: (text: string) => Promise<boolean>;
   onClose: () => void;
@@ -19,34 +23,39 @@ export function EntryPrompt({
   title,
   body,
   actionLabel,
-  check,
+  faultOf,
   onAccept,
   onClose,
+  children,
   ...entry
-}: Props) {
+}: PropsWithChildren<Props>) {
   const [text, setText] = useState(entry.initial);
   const [tried, setTried] = useState(false);
-  const problem = check(text).at(0);
+  const fault = faultOf(text);
 
   async function accept() {
     setTried(true);
-    if (!problem && (await onAccept(text))) onClose();
+    if (!fault && (await onAccept(text))) onClose();
   }
 
   return (
-    <Prompt
-      title={title}
-      body={body}
-      onClose={onClose}
-      action={{ label: actionLabel, onPress: accept }}
-    >
-      <TextField
-        {...entry}
-        autoFocus
-        onChange={setText}
-        onSubmitEditing={() => void accept()}
-        error={tried && problem ? phrase(problem.message) : undefined}
-      />
-    </Prompt>
+    <>
+      <Prompt
+        title={title}
+        body={body}
+        onClose={onClose}
+        action={{ label: actionLabel, onPress: accept }}
+      >
+        <TextField
+          {...entry}
+          autoFocus
+          onChange={setText}
+          onSubmitEditing={entry.multiline ? undefined : () => void accept()}
+          error={tried && fault ? phrase(fault) : undefined}
+        />
+        {children}
+      </Prompt>
+      <LeaveGuard unsaved={text !== entry.initial} />
+    </>
   );
 }

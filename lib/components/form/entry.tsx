@@ -15,7 +15,7 @@ import { ReadOnlyContext, useProblem } from "./form-context";
 
 export interface EntryProps extends Pick<
   TextInputProps,
-  "placeholder" | "multiline" | "inputMode" | "autoFocus" | "onSubmitEditing"
+  "placeholder" | "multiline" | "inputMode" | "autoFocus" | "selectTextOnFocus" | "onSubmitEditing"
 > {
   label: string;
   /** Read once. There is no maxLength either, which would break Japanese composition on iOS. */

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
 import { readBackupStatus, exportBackup } from "@/lib/state/backup-thunks";
-import { localTime } from "@/lib/study/figures";
+import { toTheDay } from "@/lib/study/times";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Hairline, layout } from "../basics/layout";
@@ -28,7 +28,7 @@ export function BackupReminder() {
             <AppText size="small" colour="softInk" style={layout.column}>
               {writtenAt === null
                 ? t("backup.leftOut", { n })
-                : t("backup.leftOutSince", { n, day: localTime(writtenAt).slice(0, 10) })}
+                : t("backup.leftOutSince", { n, day: toTheDay(writtenAt) })}
             </AppText>
             <Button
               look="plain"

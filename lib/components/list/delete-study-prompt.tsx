@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { deleteStudy } from "@/lib/state/study-thunks";
 import { Prompt } from "../basics/prompt";
+import { UnsavedAnswers } from "../files/unsaved-answers";
 
 interface Props {
   study: { id: string; name: string };
@@ -22,6 +23,8 @@ export function DeleteStudyPrompt({ study, onClose, onDeleted }: Props) {
       body={t("list.deleteBody", { name: study.name || t("list.untitled") })}
       onClose={onClose}
       action={{ label: t("common.confirmDelete"), danger: true, onPress: remove }}
-    />
+    >
+      <UnsavedAnswers studyId={study.id} />
+    </Prompt>
   );
 }

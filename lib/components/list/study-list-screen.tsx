@@ -1,24 +1,27 @@
 import { router, useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
+import { useCallback, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
+import { openFiles } from "@/lib/state/open-files";
 import { duplicateStudy, openStudy, readList } from "@/lib/state/study-thunks";
 import type { StudySummary } from "@/lib/storage/repositories";
 import { searchKey } from "@/lib/study/typed-text";
 import { Button, IconAction } from "../basics/button";
 import { Drawer } from "../basics/drawer";
 import { Explanation } from "../basics/explanation";
+import { layout } from "../basics/layout";
 import { Page, pageStyles } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 import { SearchField } from "../basics/search-field";
+import { useFileJob } from "../files/use-file-job";
 import { InstallNotice } from "../shell/install-notice";
 import { OpenFailure } from "../shell/open-failure";
 import { BackupReminder } from "./backup-reminder";
 import { DeleteStudyPrompt } from "./delete-study-prompt";
 import { StudyRow, type RowAction } from "./study-row";
 
-function Studies({ studies }: { studies: StudySummary[] }) {
+function Studies({ studies, links }: { studies: StudySummary[]; links: ReactNode }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [query, setQuery] = useState("");
@@ -34,7 +37,8 @@ function Studies({ studies }: { studies: StudySummary[] }) {
       }
       setOpen(action === "duplicate" ? null : { action, study });
       const copyId = action === "duplicate" ? await dispatch(duplicateStudy(study.id)) : null;
-      if (copyId !== null) router.navigate(`/study/${copyId}/edit`);
+      if (copyId !== null)
+        router.navigate({ pathname: "/study/[id]/edit", params: { id: copyId } });
     },
     [dispatch],
   );
@@ -53,6 +57,7 @@ function Studies({ studies }: { studies: StudySummary[] }) {
       <View style={[pageStyles.column, styles.tools]}>
         <InstallNotice />
         <Button icon="plus" label={t("list.create")} onPress={() => router.navigate("/methods")} />
+        {links}
         <SearchField onChange={setQuery} />
       </View>
       <FlatList
@@ -99,6 +104,18 @@ export function StudyListScreen() {
   );
   useFocusEffect(refresh);
 
+  const { run, dialog } = useFileJob();
+  const links = (
+    <View style={[layout.wrap, styles.links]}>
+      <Button
+        look="plain"
+        icon="folder-open-outline"
+        label={t("list.openFiles")}
+        onPress={() => run(openFiles)}
+      />
+    </View>
+  );
+
   const hasStudies = studies !== null && studies.length > 0;
   return (
     <Page
@@ -113,7 +130,7 @@ export function StudyListScreen() {
         />
       }
     >
-      {hasStudies && <Studies studies={studies} />}
+      {hasStudies && <Studies studies={studies} links={links} />}
       {studies?.length === 0 && <InstallNotice />}
       {studies?.length === 0 && (
         <Explanation icon="tea-outline" title={t("list.emptyTitle")} body={t("list.emptyBody")}>
@@ -126,11 +143,14 @@ export function StudyListScreen() {
           />
         </Explanation>
       )}
+      {studies?.length === 0 && links}
+      {dialog}
       {studies === null && failed && <OpenFailure fault="failed" onRetry={refresh} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { gap: 12, paddingBottom: 12 },
+  tools: { gap: 4, paddingBottom: 12 },
+  links: { justifyContent: "center", gap: 0 },
 });

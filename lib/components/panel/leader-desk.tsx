@@ -1,4 +1,4 @@
-import { useCallback } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAbsence } from "@/lib/hooks/use-absence";
 import { useOpenStudy } from "@/lib/hooks/use-open-study";
@@ -18,6 +18,7 @@ export function LeaderDesk({ lock }: { lock: PanelLock }) {
   const dispatch = useAppDispatch();
   const { record, fault, retry } = useOpenStudy(lock.studyId);
   const noteActivity = useAbsence(useCallback(() => dispatch(leaderLeft()), [dispatch]));
+  const [timesCleared, setTimesCleared] = useState(0);
 
   return (
     <ActivityContext value={noteActivity}>
@@ -25,7 +26,13 @@ export function LeaderDesk({ lock }: { lock: PanelLock }) {
         {/* Whatever is wrong with the study, the PIN must still lead out of panel mode. */}
         <CrashGuard footer={<EndButton main />}>
           {record && (
-            <NextPanelist record={record} sessionId={lock.sessionId} onActivity={noteActivity} />
+            <NextPanelist
+              key={timesCleared}
+              record={record}
+              lock={lock}
+              onActivity={noteActivity}
+              onCleared={() => setTimesCleared(timesCleared + 1)}
+            />
           )}
         </CrashGuard>
         {!record && fault && (

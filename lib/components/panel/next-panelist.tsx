@@ -2,71 +2,72 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useLandscape } from "@/lib/hooks/use-landscape";
+import { useNameEntry } from "@/lib/hooks/use-name-entry";
 import { useAppDispatch } from "@/lib/hooks/use-store";
+import { useStudyAndRoster } from "@/lib/hooks/use-study-and-roster";
 import { phrase } from "@/lib/i18n";
-import { nextPeople } from "@/lib/records/desk";
-import { deskOf } from "@/lib/records/lifecycle";
 import type { StudyRecord } from "@/lib/methods/table";
-import { changeDesk, openSheet } from "@/lib/state/panel-thunks";
-import { countedIn, selectTrayStatuses } from "@/lib/state/selectors";
-import { LABEL_LENGTH, MAX_TRAYS } from "@/lib/study/limits";
-import { countedFor } from "@/lib/study/panelist-labels";
-import { personKey } from "@/lib/study/people";
-import { lengthFault } from "@/lib/study/problems";
+import { deskOf, NEXT_OF_BOTH, questionBeforeSheet, whoIsToCome } from "@/lib/records/desk";
+import { progressOf } from "@/lib/records/history";
+import { labelFault } from "@/lib/records/identity";
+import { changeDesk, openSheet, startOf } from "@/lib/state/panel-thunks";
+import type { PanelLock } from "@/lib/storage/repositories";
+import { MAX_TRAYS } from "@/lib/study/limits";
+import { nameKey } from "@/lib/study/people";
 import { sharesInForce } from "@/lib/study/shares";
-import { expectedAnswers, lastOpenedTray, offeredTray, plannedTrays } from "@/lib/study/trays";
+import { expectedAnswers } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
 import { layout, Surface } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { Page } from "../basics/page";
+import { Prompt } from "../basics/prompt";
 import { TextField } from "../form/entry";
 import { HintButton } from "../hints/hint-button";
+import { NameChoices } from "../people/name-choices";
+import { SamePersonPrompt } from "../people/same-person-prompt";
 import { EndButton } from "./end-button";
 import { NextTray } from "./next-tray";
-import { SamePersonPrompt } from "./same-person-prompt";
-import { WhoIsNext } from "./who-is-next";
 
 interface Props {
   record: StudyRecord;
-  sessionId: string;
+  lock: PanelLock;
   onActivity: () => void;
+  /** The desk has been cleared, and its fields are to start afresh. */
+  onCleared: () => void;
 }
 
-export function NextPanelist({ record, sessionId, onActivity }: Props) {
+export function NextPanelist({ record, lock, onActivity, onCleared }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const landscape = useLandscape();
-  const { study, responses } = record;
-  const desk = deskOf(record, sessionId);
-  const planned = expectedAnswers(study);
-  const people = useMemo(() => nextPeople(record), [record]);
-  // Fixed on arrival: opening a sheet moves the last tray on, and the offer must not move with it.
-  const [lastOpened] = useState(() => lastOpenedTray(record));
-  const tray =
-    desk.tray ?? offeredTray(selectTrayStatuses(record), plannedTrays(study), lastOpened);
+  const held = useStudyAndRoster(record);
+  const { study } = record;
+  const desk = useMemo(() => deskOf(held, startOf(lock)), [held, lock]);
+  const { tray, needsLabel } = desk;
   // Held here as well as stored, so that a sheet opens with the last letter typed.
-  const [label, setLabel] = useState(desk.label ?? people.suggested);
-  // The field reads its text once, so a tapped name has to start it afresh.
-  const [namesPicked, setNamesPicked] = useState(0);
-  const [asking, setAsking] = useState(false);
-  const tooLong = lengthFault(label, LABEL_LENGTH);
-  const hasRounds = people.rounds > 1;
-  const unnamed = hasRounds && personKey(label) === "";
-  const counted = countedIn(record);
+  const name = useNameEntry(desk.label, (label) => {
+    onActivity();
+    if (!labelFault(held, label)) void dispatch(changeDesk({ label }));
+  });
+  const { label } = name;
+  const [question, setQuestion] = useState<ReturnType<typeof questionBeforeSheet>>(null);
+  const fault = labelFault(held, label);
+  const [{ counted }, planned] = [progressOf(record), expectedAnswers(study)];
   const reached = counted >= planned;
   const done = reached || tray === null;
-
-  function changeLabel(text: string) {
-    onActivity();
-    setLabel(text);
-    if (!lengthFault(text, LABEL_LENGTH)) void dispatch(changeDesk({ label: text }));
-  }
+  const unfinished = t(label === "" ? "panel.unfinished.blank" : "panel.unfinished.body", {
+    label,
+    tray,
+  });
 
   const open = (who: string) => tray !== null && dispatch(openSheet(tray, who));
-  const begin = () =>
-    countedFor(label, responses) >= people.rounds ? setAsking(true) : open(label);
+  const goOnToNext = async () => (await dispatch(changeDesk(NEXT_OF_BOTH))) && onCleared();
+  function begin() {
+    const asked = questionBeforeSheet(held, desk, label);
+    return asked ? setQuestion(asked) : open(label);
+  }
 
   return (
     <Page
@@ -80,7 +81,7 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
             large={!done}
             look={done ? "outlined" : "main"}
             label={t("panel.next")}
-            disabled={tray === null || tooLong !== undefined || unnamed}
+            disabled={tray === null || fault !== undefined || (needsLabel && nameKey(label) === "")}
             onPress={begin}
             style={landscape && styles.main}
           />
@@ -89,11 +90,21 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
       }
     >
       <Surface style={styles.progress}>
-        <AppText>
-          {t(reached ? "panel.reached" : "panel.progress", { n: counted, planned })}
-        </AppText>
+        <View style={layout.wrap}>
+          <AppText bold numberOfLines={1} style={layout.column}>
+            {study.name}
+          </AppText>
+          <AppText>
+            {t(reached ? "panel.reached" : "panel.progress", { n: counted, planned })}
+          </AppText>
+        </View>
         <Meter label={t("result.responses")} done={counted} total={planned} />
       </Surface>
+      {desk.unfinished && (
+        <Callout text={unfinished}>
+          <Button look="outlined" label={t("panel.unfinished.next")} onPress={goOnToNext} />
+        </Callout>
+      )}
       <View style={[layout.stack, landscape && styles.columns]}>
         <View style={landscape && layout.fill}>
           {tray === null ? (
@@ -109,40 +120,43 @@ export function NextPanelist({ record, sessionId, onActivity }: Props) {
             <NextTray
               record={record}
               number={tray}
-              lastOpened={lastOpened}
+              desk={desk}
               onPick={(picked) => dispatch(changeDesk({ tray: picked }))}
             />
           )}
         </View>
         <Surface style={landscape && layout.fill}>
           <TextField
-            key={namesPicked}
-            label={t(hasRounds ? "panel.labelRequired" : "panel.label")}
-            placeholder={hasRounds ? t("panel.labelPlaceholder") : undefined}
-            help={hasRounds && study.shares.length > 0 ? t("panel.sameNameEverywhere") : undefined}
-            initial={label}
-            error={tooLong && phrase(tooLong)}
-            onChange={changeLabel}
+            key={name.key}
+            label={t(needsLabel ? "panel.labelRequired" : "panel.label")}
+            placeholder={needsLabel ? t("panel.labelPlaceholder") : undefined}
+            help={needsLabel && study.shares.length > 0 ? t("panel.sameNameEverywhere") : undefined}
+            error={fault && phrase(fault)}
+            {...name.field}
           />
         </Surface>
       </View>
-      <WhoIsNext
+      <NameChoices
+        title={t("panel.whoIsNext")}
         label={label}
-        people={people}
-        onPick={(name) => {
-          changeLabel(name);
-          setNamesPicked(namesPicked + 1);
-        }}
+        {...whoIsToCome(held, desk, name.query)}
+        onPick={name.pick}
       />
-      {asking && (
+      {question === "unfinished" && (
+        <Prompt
+          title={t("panel.unfinished.title")}
+          body={unfinished}
+          onClose={() => setQuestion(null)}
+          alternative={{ label: t("panel.unfinished.next"), onPress: goOnToNext }}
+          action={{ label: t("panel.unfinished.same"), onPress: () => open(label) }}
+        />
+      )}
+      {question === "samePerson" && (
         <SamePersonPrompt
           label={label}
-          responses={responses}
-          onClose={() => setAsking(false)}
-          onChosen={(who) => {
-            void dispatch(changeDesk({ label: who }));
-            return open(who);
-          }}
+          held={held}
+          onClose={() => setQuestion(null)}
+          onChosen={open}
         />
       )}
     </Page>

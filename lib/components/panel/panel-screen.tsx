@@ -1,8 +1,24 @@
+import { useOpenStudy } from "@/lib/hooks/use-open-study";
 import { useStayAwake } from "@/lib/hooks/use-stay-awake";
 import { useAppSelector } from "@/lib/hooks/use-store";
+import type { PanelLock } from "@/lib/storage/repositories";
+import { CrashGuard } from "../shell/crash-guard";
 import { HandBack } from "./hand-back";
 import { LeaderDesk } from "./leader-desk";
+import { LockedKeying } from "./locked-keying";
 import { SheetPage } from "./sheet-page";
+
+/** The locked screens that need the study. Whatever is wrong with that, the PIN must still lead out. */
+function Unattended({ lock }: { lock: PanelLock }) {
+  const { record, fault } = useOpenStudy(lock.studyId);
+  const handBack = <HandBack thanks={false} />;
+  if (!record) return fault && handBack;
+  return (
+    <CrashGuard fallback={handBack}>
+      <LockedKeying record={record} />
+    </CrashGuard>
+  );
+}
 
 export function PanelScreen() {
   const lock = useAppSelector(({ panel }) => panel.lock);
@@ -15,5 +31,6 @@ export function PanelScreen() {
 
   if (!lock) return null;
   if (phase.name === "sheet") return <SheetPage />;
-  return phase.name === "leader" ? <LeaderDesk lock={lock} /> : <HandBack thanks={phase.thanks} />;
+  if (phase.name === "leader") return <LeaderDesk lock={lock} />;
+  return lock.mode ? <Unattended lock={lock} /> : <HandBack thanks={phase.thanks} />;
 }

@@ -5,11 +5,10 @@ import { useSheet } from "@/lib/hooks/use-sheet";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
 import { commentTyped, itemMarked } from "@/lib/state/panel-slice";
-import { admitLeader } from "@/lib/state/panel-thunks";
 import { REMARK_LENGTH } from "@/lib/study/limits";
 import { lengthFault } from "@/lib/study/problems";
 import { AppText } from "../basics/app-text";
-import { Button, IconAction } from "../basics/button";
+import { IconAction } from "../basics/button";
 import { Hairline } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { Page } from "../basics/page";
@@ -17,8 +16,7 @@ import { TextField } from "../form/entry";
 import { SampleCode } from "../methods/shared/instruction";
 import { SoughtItemContext } from "../methods/shared/sought-item";
 import { componentsOf } from "../methods/table";
-import { PinCheck } from "../pin/pin-check";
-import { PinLayout } from "../pin/pin-layout";
+import { LeaderGate } from "./leader-gate";
 import { NoteLayout } from "./note-layout";
 import { SheetFooter } from "./sheet-footer";
 
@@ -54,28 +52,6 @@ function Comment() {
   );
 }
 
-function AbandonPage({ onResume }: { onResume: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <Page
-      title={t("sheet.abandonTitle")}
-      onBack={null}
-      // In the bar, where a second tap can neither mark the sheet nor submit it.
-      actions={<Button label={t("sheet.resume")} onPress={onResume} />}
-    >
-      <PinLayout
-        intro={
-          <AppText centred colour="softInk">
-            {t("sheet.abandonBody")}
-          </AppText>
-        }
-      >
-        <PinCheck title={t("pin.leaderEnter")} judge={admitLeader} />
-      </PinLayout>
-    </Page>
-  );
-}
-
 export function SheetPage() {
   const { t } = useTranslation();
   const { method, tray, blind, page, note } = useSheet(({ method, tray, blind, page, note }) => ({
@@ -88,7 +64,7 @@ export function SheetPage() {
   const [abandoning, setAbandoning] = useState(false);
   const [sought, setSought] = useState<{ page: number; item: number } | null>(null);
   if (sought && sought.page !== page) setSought(null);
-  if (abandoning) return <AbandonPage onResume={() => setAbandoning(false)} />;
+  if (abandoning) return <LeaderGate topic="sheet" onResume={() => setAbandoning(false)} />;
 
   const pages = blind.pageSizes.length;
   const { pinnedCode } = componentsOf(method);

@@ -1,8 +1,9 @@
-import { Redirect } from "expo-router";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
 import { takesAnswers } from "@/lib/records/lifecycle";
+import { takesBallots } from "@/lib/paper/ballots";
 import { startSession } from "@/lib/state/panel-thunks";
 import { AppText } from "../basics/app-text";
 import { Page } from "../basics/page";
@@ -17,18 +18,18 @@ export function StartScreen({ record: { study } }: StudyScreenProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [hadPin] = useState(useAppSelector((state) => state.pin.exists));
-  const start = () => dispatch(startSession(study.id));
+  const isKeying = useLocalSearchParams().mode === "keying" && takesBallots(study);
+  const start = () => dispatch(startSession(study.id, isKeying ? "keying" : undefined));
 
   if (!takesAnswers(study)) return <Redirect href={`/study/${study.id}`} />;
   return (
     <Page
-      title={t("start.title")}
+      title={t(isKeying ? "entry.handOver" : "start.title")}
       actions={<HintButton id="panel-session" topic={t("start.hintTopic")} />}
     >
       <PinLayout
         intro={
           <>
-            {" "}
             <AppText centred colour="softInk">
               {t(hadPin ? "start.lockBody" : "start.newPinBody")}
             </AppText>

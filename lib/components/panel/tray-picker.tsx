@@ -1,6 +1,7 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { canBePicked } from "@/lib/records/desk";
 import { needsPouringAgain, type TrayStatus } from "@/lib/study/trays";
 import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
@@ -22,17 +23,17 @@ function TrayCell({ number, status, chosen, onPress }: CellProps) {
   const palette = usePalette();
   const view = useRef<View>(null);
   const reveal = useReveal();
-  const [taken, repour] = [
-    status === "served" || status === "elsewhere",
-    needsPouringAgain(status),
-  ];
+  const [taken, repour] = [!canBePicked(status), needsPouringAgain(status)];
   const fill = chosen ? "accent" : taken ? "inactive" : repour ? "cautionWash" : "surface";
   const ink = chosen ? "onAccent" : taken ? "softInk" : "ink";
   return (
     <View ref={view} onLayout={chosen ? () => reveal(view.current) : undefined}>
       <Tappable
         role="radio"
-        aria-label={t(repour ? "panel.trayToRepour" : "panel.tray", { n: number })}
+        aria-label={t(
+          repour ? "panel.trayToRepour" : status === "paper" ? "panel.trayOnPaper" : "panel.tray",
+          { n: number },
+        )}
         aria-checked={chosen}
         disabled={taken}
         onPress={onPress}
@@ -45,6 +46,7 @@ function TrayCell({ number, status, chosen, onPress }: CellProps) {
           {number}
         </AppText>
         {repour && <Icon name="refresh" size={16} colour={ink} />}
+        {status === "paper" && <Icon name="ballot-outline" size={16} colour={ink} />}
       </Tappable>
     </View>
   );
@@ -59,14 +61,12 @@ interface Props {
 
 export function TrayPicker({ statuses, current, onPick, onClose }: Props) {
   const { t } = useTranslation();
-  // The tray on offer may be one that is dealt only when its sheet opens.
-  const shown: readonly TrayStatus[] = current > statuses.length ? [...statuses, "free"] : statuses;
   return (
     <Drawer title={t("panel.pickTray")} onClose={onClose}>
       <View style={[layout.stack, styles.content]}>
         <AppText colour="softInk">{t("panel.pickTrayHelp")}</AppText>
         <View role="radiogroup" aria-label={t("panel.pickTray")} style={layout.wrap}>
-          {shown.map((status, index) => (
+          {statuses.map((status, index) => (
             <TrayCell
               key={index}
               number={index + 1}

@@ -4,11 +4,21 @@ import type { DiscriminationView } from "@/lib/methods/discrimination";
 import { CORNER, TOUCH_SIZE, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { Tappable } from "../basics/tappable";
-import type { KeyPress } from "./row-keys";
 
-interface Props extends Pick<ViewProps, "onBlur" | "style"> {
+export interface KeyPress {
+  key: string;
+  repeat?: boolean;
+  shiftKey?: boolean;
+  ctrlKey?: boolean;
+  metaKey?: boolean;
+  altKey?: boolean;
+  preventDefault(): void;
+  stopPropagation(): void;
+}
+
+interface Props extends Pick<ViewProps, "onFocus" | "style"> {
   label: string;
-  view: DiscriminationView;
+  view: Pick<DiscriminationView, "reference" | "codes" | "offersNoPreference">;
   mark: number | null;
   onMark: (mark: number) => void;
   disabled?: boolean;
@@ -44,7 +54,8 @@ export function BallotChoices({ label, view, mark, onMark, disabled, keyboard, .
           {...(keyboard && {
             id: keyboard.idOf(place),
             tabIndex: place === (mark ?? 0) && !disabled ? 0 : -1,
-            onKeyDown: (event) => keyboard.onKey(event, place),
+            // Ahead of the control's own handler, to which Enter is a press.
+            onKeyDownCapture: (event: KeyPress) => keyboard.onKey(event, place),
           })}
           onPress={() => onMark(place)}
           style={[styles.choice, mark === place ? chosen : resting]}

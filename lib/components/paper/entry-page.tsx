@@ -1,5 +1,5 @@
 import equal from "fast-deep-equal";
-import { createContext, memo, useContext, useDeferredValue } from "react";
+import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   FlatList,
@@ -9,15 +9,14 @@ import {
   View,
   type CellRendererProps,
 } from "react-native";
-import { shallowEqual } from "react-redux";
+import { useStore } from "react-redux";
 import { isKeyboardInUse } from "@/lib/device/focus";
 import { useAppSelector } from "@/lib/hooks/use-store";
-import { phrase } from "@/lib/i18n";
-import { ballotView, turnOf, unnamedLabel } from "@/lib/paper/ballots";
-import { takesAnswers } from "@/lib/records/lifecycle";
-import { paperRow } from "@/lib/paper/rows";
 import type { Study, StudyRecord } from "@/lib/methods/table";
-import { ownTrays } from "@/lib/study/trays";
+import { ballotView } from "@/lib/paper/ballots";
+import { takesAnswers } from "@/lib/records/lifecycle";
+import type { State } from "@/lib/state/store";
+import { numbersOf, ownTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Callout } from "../basics/callout";
 import { Page, pageStyles } from "../basics/page";
@@ -25,44 +24,7 @@ import { EntryRow, type RowActions } from "./entry-row";
 import { MissingTrays } from "./missing-trays";
 
 const NARROWEST_ONE_LINE_ROW = 600;
-
-interface Props {
-  record: StudyRecord;
-  actions: RowActions;
-}
-
-/** The record reaches the footer past the page and its list, which a tap need not redraw. */
-const RecordContext = createContext<StudyRecord | null>(null);
-
-interface RowProps {
-  study: Study;
-  tray: number;
-  narrow: boolean;
-  actions: RowActions;
-}
-
-/** Follows its own person's responses in the store, so that a tap leaves the other rows alone. */
-function TrayRow({ study, tray, narrow, actions }: RowProps) {
-  const { person, round } = turnOf(study, tray);
-  const responses = useAppSelector(
-    ({ studies: { current } }) =>
-      current?.study.id === study.id
-        ? current.responses.filter((response) => turnOf(study, response.tray).person === person)
-        : [],
-    shallowEqual,
-  );
-  const unnamed = phrase(unnamedLabel(study, tray));
-  return (
-    <EntryRow
-      row={paperRow({ study, responses }, tray, unnamed)}
-      unnamed={unnamed}
-      startsRun={study.rounds > 1 && tray > 1 && round === 1}
-      closed={!takesAnswers(study)}
-      narrow={narrow}
-      actions={actions}
-    />
-  );
-}
+const CHOICES_IN_VIEW = 15;
 
 /** A list keeps its focused row drawn, but hears of it by an event that react-native-web drops. */
 function Cell({ onFocusCapture, onLayout, style, children }: CellRendererProps<number>) {
@@ -95,39 +57,98 @@ function Introduction({ study }: { study: Study }) {
 }
 
 /** Follows a tap by a frame, so that the tap itself shows first. */
-function Footer() {
-  const record = useContext(RecordContext);
-  return useDeferredValue(record && <MissingTrays record={record} />);
+function Footer({ record }: { record: StudyRecord }) {
+  const { t } = useTranslation();
+  const stop = useAppSelector(({ keying: { cursor } }) => (cursor?.stop ? cursor : null));
+  const progress = useDeferredValue(<MissingTrays record={record} />);
+  if (!stop?.stop) return progress;
+  return (
+    <View role="alert">
+      <Callout
+        tone="danger"
+        text={t(`entry.stop.${stop.stop}`, { tray: stop.tray, code: stop.typed })}
+      />
+    </View>
+  );
 }
 
-const Frame = memo(function Frame({ study, actions }: Pick<RowProps, "study" | "actions">) {
-  const { t } = useTranslation();
-  const narrow = useWindowDimensions().width < NARROWEST_ONE_LINE_ROW;
-  return (
-    <Page unscrolled title={t("entry.title")} footer={<Footer />}>
+/** Past many of the tablet's trays, the row that the keyboard has moved to may not be drawn yet. */
+function useFollowedCursor(trays: readonly number[]) {
+  const list = useRef<FlatList<number>>(null);
+  const store = useStore<State>();
+  useEffect(() => {
+    let last = -1;
+    return store.subscribe(() => {
+      const { cursor } = store.getState().keying;
+      const index = cursor ? trays.indexOf(cursor.tray) : -1;
+      if (cursor && last >= 0 && Math.abs(index - last) > 1 && isKeyboardInUse())
+        list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+      last = index;
+    });
+  }, [store, trays]);
+  return list;
+}
+
+/** Handouts and the history change with a tap, and the rows follow those by themselves. */
+const drawnPart = ({ handouts: _, history: __, deletedResponses: ___, ...study }: Study) => study;
+
+const Rows = memo(
+  function Rows({ study, actions }: { study: Study; actions: RowActions }) {
+    const narrow = useWindowDimensions().width < NARROWEST_ONE_LINE_ROW;
+    const trays = numbersOf(ownTrays(study));
+    const list = useFollowedCursor(trays);
+    const view = ballotView(study, study.trays[0]);
+    const row = {
+      studyId: study.id,
+      view,
+      hasRounds: study.rounds > 1,
+      closed: !takesAnswers(study),
+      narrow,
+      actions,
+    };
+    return (
       <FlatList
+        ref={list}
         tabIndex={0}
-        data={ownTrays(study).map(({ number }) => number)}
+        data={trays}
         keyExtractor={String}
         CellRendererComponent={Cell}
-        initialNumToRender={15}
+        initialNumToRender={Math.ceil(CHOICES_IN_VIEW / view.questions.length)}
         windowSize={3}
+        onScrollToIndexFailed={({ index, averageItemLength }) =>
+          list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
+        }
         contentContainerStyle={pageStyles.list}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={<Introduction study={study} />}
-        renderItem={({ item }) => (
-          <TrayRow study={study} tray={item} narrow={narrow} actions={actions} />
-        )}
+        renderItem={({ index }) => <EntryRow index={index} {...row} />}
       />
-    </Page>
-  );
-}, equal);
+    );
+  },
+  (a, b) => a.actions === b.actions && equal(drawnPart(a.study), drawnPart(b.study)),
+);
 
-export function EntryPage({ record, actions }: Props) {
+interface Props {
+  record: StudyRecord;
+  actions: RowActions;
+  /** Under the lock there is no way back. */
+  locked: boolean;
+  /** For the top bar. */
+  lockAction: ReactNode;
+}
+
+export function EntryPage({ record, actions, locked, lockAction }: Props) {
+  const { t } = useTranslation();
   return (
-    <RecordContext value={record}>
-      <Frame study={record.study} actions={actions} />
-    </RecordContext>
+    <Page
+      unscrolled
+      title={t("entry.title")}
+      {...(locked && { onBack: null })}
+      actions={lockAction}
+      footer={<Footer record={record} />}
+    >
+      <Rows study={record.study} actions={actions} />
+    </Page>
   );
 }
 

@@ -1,123 +1,156 @@
 import equal from "fast-deep-equal";
-import { memo, useState } from "react";
+import { memo, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { focusOn } from "@/lib/device/focus";
-import type { PaperRow } from "@/lib/paper/rows";
+import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
+import { phrase } from "@/lib/i18n";
+import type { DiscriminationView } from "@/lib/methods/discrimination";
+import { placedAt, type Place } from "@/lib/paper/keys";
+import { cursorMoved } from "@/lib/state/keying-slice";
+import { selectPaperRows } from "@/lib/state/keying-thunks";
 import { joinNames } from "@/lib/study/bidi";
 import { TOUCH_SIZE } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { IconAction } from "../basics/button";
 import { layout, Surface } from "../basics/layout";
-import { BallotChoices } from "./ballot-choices";
-import { keyEffect, type KeyEffect, type KeyPress } from "./row-keys";
+import { BallotChoices, type KeyPress } from "./ballot-choices";
 
 export interface RowActions {
-  mark(this: void, tray: number, mark: number): void;
+  mark(this: void, place: Place, mark: number): void;
+  press(this: void, event: KeyPress, focused: number): void;
   clear(this: void, tray: number): void;
   edit(this: void, tray: number): void;
-  move(this: void, tray: number, step: -1 | 1): void;
 }
 
 interface Props {
-  row: PaperRow;
-  /** The person's mark, where there are rounds. */
-  unnamed: string;
-  /** The first of a person's several rows. */
-  startsRun: boolean;
+  studyId: string;
+  index: number;
+  /** What every ballot of the study shows, apart from its codes. */
+  view: DiscriminationView;
+  hasRounds: boolean;
   closed: boolean;
   narrow: boolean;
   actions: RowActions;
 }
 
-/** One object, so that a tap with nothing typed does not redraw the row before its write. */
-const NOTHING_KEYED: KeyEffect = {};
+const choiceId = ({ tray, question }: Place, choice: number) =>
+  `tray-${tray}-${question}-choice-${choice}`;
 
-export const choiceId = (tray: number, place: number) => `tray-${tray}-choice-${place}`;
+/** Follows its own part of the store, so that a tap leaves the other rows alone. */
+function useRow(studyId: string, index: number) {
+  return useAppSelector((state) => {
+    const rows = selectPaperRows(state, studyId);
+    const row = rows.at(index);
+    const { cursor, drafts } = state.keying;
+    return (
+      row && {
+        row,
+        startsRun: index > 0 && rows[index - 1].personId !== row.personId,
+        draft: drafts[row.tray],
+        cursor: cursor?.tray === row.tray ? cursor : null,
+      }
+    );
+  }, equal);
+}
 
-function Row({ row, unnamed, startsRun, closed, narrow, actions }: Props) {
+export const EntryRow = memo(function EntryRow({
+  studyId,
+  index,
+  view,
+  hasRounds,
+  closed,
+  narrow,
+  actions,
+}: Props) {
   const { t } = useTranslation();
-  const [{ typed = "", unknown }, setKeyed] = useState(NOTHING_KEYED);
-  const { tray, view, mark, name, comment, besides } = row;
-  const title = t("panel.tray", { n: tray });
-  const locked = closed || besides === "tablet";
-  const own = besides === "tablet" ? [] : [unnamed, name, typed, comment];
-  const remark = joinNames([besides ? t(`entry.${besides}`) : "", ...own].filter(Boolean), "　");
+  const dispatch = useAppDispatch();
+  const { row, startsRun, draft, cursor } = useRow(studyId, index) ?? {};
+  const marks = draft ?? row?.marks;
+  const focused = cursor ? choiceId(cursor, marks?.[cursor.question] ?? 0) : null;
+  useEffect(() => void (focused !== null && focusOn(focused)), [focused]);
+  if (!row) return null;
 
-  function onKey(event: KeyPress, place: number) {
-    const effect = keyEffect(view, { place, typed }, event);
-    if (!effect) return;
-    event.preventDefault();
-    if (locked && (!effect.move || effect.mark !== undefined)) return;
-    setKeyed(effect);
-    if (effect.mark !== undefined) actions.mark(tray, effect.mark);
-    if (effect.clear) actions.clear(tray);
-    if (effect.move) actions.move(tray, effect.move);
-    else if (effect.mark !== undefined) focusOn(choiceId(tray, effect.mark));
-  }
+  const { tray, codes, label, comment, taken, besides } = row;
+  const title = t("panel.tray", { n: tray });
+  const locked = closed || taken !== null;
+  const status = draft?.includes(null) ? "partial" : (taken ?? besides);
+  const remark = joinNames(
+    [status ? t(`entry.${status}`) : "", label, cursor?.typed ?? "", comment].filter(Boolean),
+    "　",
+  );
+  const isMany = view.questions.length > 1;
 
   // A row keeps its height whatever it shows, so that nothing shifts under a quick finger.
   return (
-    <Surface flush style={[styles.row, narrow && styles.wrapped, startsRun && styles.run]}>
+    <Surface
+      flush
+      style={[styles.row, narrow && styles.wrapped, hasRounds && startsRun && styles.run]}
+    >
       <View style={narrow ? styles.wordsAbove : styles.wordsBeside}>
-        <AppText bold size="large">
+        <AppText bold size="large" colour={cursor?.stop ? "danger" : "ink"}>
           {title}
         </AppText>
-        {unknown !== undefined ? (
-          <AppText role="alert" size="small" colour="danger" numberOfLines={1}>
-            {t("entry.unknownCode", { code: unknown })}
+        {remark !== "" && (
+          <AppText
+            size="small"
+            colour={status && !taken ? "caution" : "softInk"}
+            numberOfLines={1}
+            style={narrow && layout.fill}
+          >
+            {remark}
           </AppText>
-        ) : (
-          remark !== "" && (
-            <AppText
-              size="small"
-              colour={besides === "another" || besides === "excluded" ? "caution" : "softInk"}
-              numberOfLines={1}
-              style={narrow && layout.fill}
-            >
-              {remark}
-            </AppText>
-          )
         )}
       </View>
-      <BallotChoices
-        label={title}
-        view={view}
-        mark={mark}
-        disabled={locked}
-        keyboard={{ idOf: (place) => choiceId(tray, place), onKey }}
-        onMark={(chosen) => {
-          setKeyed(NOTHING_KEYED);
-          actions.mark(tray, chosen);
-        }}
-        onBlur={() => typed !== "" && setKeyed(NOTHING_KEYED)}
-        style={layout.fill}
-      />
+      <View style={styles.questions}>
+        {view.questions.map(({ name }, question) => (
+          <View key={question} style={layout.row}>
+            {isMany && (
+              <AppText size="small" numberOfLines={2} style={styles.question}>
+                {phrase(name)}
+              </AppText>
+            )}
+            <BallotChoices
+              label={isMany ? `${title} ${phrase(name)}` : title}
+              view={{ ...view, codes }}
+              mark={marks?.[question] ?? null}
+              disabled={locked}
+              keyboard={{
+                idOf: (choice) => choiceId({ tray, question }, choice),
+                onKey: actions.press,
+              }}
+              onFocus={() =>
+                !locked &&
+                cursor?.question !== question &&
+                dispatch(cursorMoved(placedAt({ tray, question })))
+              }
+              onMark={(mark) => actions.mark({ tray, question }, mark)}
+              style={layout.fill}
+            />
+          </View>
+        ))}
+      </View>
       <View style={styles.actions}>
         {!locked && (
-          <>
-            <IconAction
-              icon="pencil-outline"
-              size={24}
-              label={t("entry.details", { n: tray })}
-              onPress={() => actions.edit(tray)}
-            />
-            {mark !== null && (
-              <IconAction
-                icon="close"
-                size={24}
-                label={t("entry.clear", { n: tray })}
-                onPress={() => actions.clear(tray)}
-              />
-            )}
-          </>
+          <IconAction
+            icon="pencil-outline"
+            size={24}
+            label={t("entry.details", { n: tray })}
+            onPress={() => actions.edit(tray)}
+          />
+        )}
+        {!locked && marks && (
+          <IconAction
+            icon="close"
+            size={24}
+            label={t("entry.clear", { n: tray })}
+            onPress={() => actions.clear(tray)}
+          />
         )}
       </View>
     </Surface>
   );
-}
-
-export const EntryRow = memo(Row, equal);
+}, equal);
 
 const styles = StyleSheet.create({
   row: {
@@ -133,5 +166,7 @@ const styles = StyleSheet.create({
   run: { marginTop: 14 },
   wordsBeside: { width: "28%", minHeight: 52, justifyContent: "center" },
   wordsAbove: { width: "100%", flexDirection: "row", alignItems: "center", gap: 12 },
+  questions: { flex: 1, minWidth: 0, gap: 6 },
+  question: { width: "28%" },
   actions: { flexDirection: "row", width: 2 * TOUCH_SIZE },
 });

@@ -2,6 +2,8 @@ import { Redirect } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { traysToPour } from "@/lib/export/pour-table";
 import { labelPage, labelSheets } from "@/lib/export/print/label-page";
+import { useAppDispatch } from "@/lib/hooks/use-store";
+import { print } from "@/lib/state/print-thunks";
 import { hasCups } from "@/lib/paper/ballots";
 import type { Tray } from "@/lib/study/shapes";
 import { cupsInOrder } from "@/lib/study/trays";
@@ -10,6 +12,7 @@ import { PrintScreen } from "./print-screen";
 
 export function LabelsScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { study } = record;
   if (!hasCups(study)) return <Redirect href={`/study/${study.id}`} />;
   const amount = (trays: Tray[]) =>
@@ -23,7 +26,7 @@ export function LabelsScreen({ record }: StudyScreenProps) {
       kind="labels"
       all={traysToPour(study)}
       amount={amount}
-      compose={labelPage}
+      onPrint={(trays) => dispatch(print(() => labelPage(study, trays)))}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { unansweredTrays } from "@/lib/paper/ballots";
-import { ownTrays } from "@/lib/study/trays";
+import { numbersOf, ownTrays, unansweredTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Prompt } from "../basics/prompt";
 import { Tappable } from "../basics/tappable";
@@ -12,8 +11,8 @@ import { trayRuns } from "../tablets/tray-runs";
 export function MissingTrays({ record }: StudyScreenProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const total = ownTrays(record.study).length;
-  const missing = unansweredTrays(record).map(({ number }) => number);
+  const own = ownTrays(record.study);
+  const [total, missing] = [own.length, numbersOf(unansweredTrays(record, own))];
   const trays = trayRuns(missing);
   return (
     <>

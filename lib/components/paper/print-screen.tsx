@@ -1,12 +1,9 @@
 import { useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { Printout } from "@/lib/device/printout";
-import { useAppDispatch } from "@/lib/hooks/use-store";
-import { unansweredTrays } from "@/lib/paper/ballots";
-import type { Study, StudyRecord } from "@/lib/methods/table";
-import { print } from "@/lib/state/print-thunks";
+import type { StudyRecord } from "@/lib/methods/table";
 import type { Tray } from "@/lib/study/shapes";
+import { unansweredTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { layout, Section, Surface } from "../basics/layout";
@@ -22,7 +19,7 @@ interface Props {
   all: Tray[];
   /** How much will come out of the printer. */
   amount: (trays: Tray[]) => string;
-  compose: (study: Study, trays: Tray[]) => Printout;
+  onPrint: (trays: Tray[]) => unknown;
 }
 
 /** Prints something for each tray. A reprint leaves out the answered trays unless it is told otherwise. */
@@ -31,13 +28,11 @@ export function PrintScreen({
   kind,
   all,
   amount,
-  compose,
+  onPrint,
   children,
 }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [wantsAll, setWantsAll] = useState(false);
-  const { study } = record;
   const unanswered = unansweredTrays(record, all);
   const isPartlyAnswered = unanswered.length > 0 && unanswered.length < all.length;
   const trays = isPartlyAnswered && !wantsAll ? unanswered : all;
@@ -46,11 +41,7 @@ export function PrintScreen({
     <Page
       title={t(`${kind}.title`)}
       footer={
-        <Button
-          icon="printer-outline"
-          label={t("serving.print")}
-          onPress={() => dispatch(print(() => compose(study, trays)))}
-        />
+        <Button icon="printer-outline" label={t("serving.print")} onPress={() => onPrint(trays)} />
       }
     >
       <Surface>
@@ -80,9 +71,9 @@ export function PrintScreen({
               <AppText style={layout.fill}>{t(`${kind}.step${step}`)}</AppText>
             </View>
           ))}
-          {children}
         </Surface>
       </Section>
+      {children}
     </Page>
   );
 }

@@ -1,55 +1,96 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useNameEntry } from "@/lib/hooks/use-name-entry";
 import { useAppDispatch } from "@/lib/hooks/use-store";
-import { expectedRounds } from "@/lib/records/desk";
-import type { PanelResponse, StudyRecord } from "@/lib/methods/table";
-import { relabelResponse } from "@/lib/state/study-thunks";
-import { countedFor, shownLabel } from "@/lib/study/panelist-labels";
-import { personKey } from "@/lib/study/people";
-import { checkOptionalText, checkText } from "@/lib/study/problems";
-import { EntryPrompt } from "../form/entry-prompt";
-import { SamePersonPrompt } from "../panel/same-person-prompt";
+import { useStudyAndRoster } from "@/lib/hooks/use-study-and-roster";
+import { traysThatFit } from "@/lib/records/answers";
+import { labelFault } from "@/lib/records/identity";
+import { sheetsOf, wouldExceedRounds } from "@/lib/records/rounds";
+import { moveResponse, reassignAnswer, reassignPerson } from "@/lib/state/response-thunks";
+import { say } from "@/lib/study/message";
+import { shownLabel } from "@/lib/study/panelist-labels";
+import { nameKey } from "@/lib/study/people";
+import { AppText } from "../basics/app-text";
+import { Prompt } from "../basics/prompt";
+import { Toggle } from "../basics/toggle";
+import { LeaveGuard } from "../form/leave-guard";
+import { NameField } from "../people/name-field";
+import { SamePersonPrompt } from "../people/same-person-prompt";
+import type { ResponsePromptProps } from "./exclude-prompt";
+import { TrayChoice } from "./tray-choice";
 
-interface Props {
-  record: StudyRecord;
-  response: PanelResponse;
-  onClose: () => void;
-}
-
-export function RelabelPrompt({ record, response, onClose }: Props) {
-  const { study, responses } = record;
+/** Names the person, unless the leader chooses to move the one answer. It can also move that to another tray. */
+export function RelabelPrompt({ record, response, onClose }: ResponsePromptProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [doubted, setDoubted] = useState<string | null>(null);
-  const store = (label: string) => dispatch(relabelResponse(response, label));
+  const held = useStudyAndRoster(record);
+  const name = useNameEntry(response.panelistLabel);
+  const [alone, setAlone] = useState(false);
+  const [tray, setTray] = useState<number | null>(null);
+  const [tried, setTried] = useState(false);
+  const [doubting, setDoubting] = useState(false);
+  const { personId } = response;
+  const label = shownLabel(response);
+  const answers = record.responses.filter((other) => other.personId === personId).length;
+  const isRenamed = name.label !== response.panelistLabel;
+  const needsLabel = isRenamed && (record.study.rounds > 1 || (answers > 1 && !alone));
+  const fault =
+    tried && needsLabel && nameKey(name.label) === ""
+      ? say("problem.required")
+      : labelFault(held, name.label);
 
-  async function accept(label: string) {
-    const isNew = personKey(label) !== personKey(response.panelistLabel);
-    if (!isNew || countedFor(label, responses) < expectedRounds(record)) return store(label);
-    setDoubted(label);
-    return false;
+  async function store(text: string) {
+    const reassign = alone ? reassignAnswer : reassignPerson;
+    if (isRenamed && !(await dispatch(reassign(response, text)))) return;
+    if (tray === null || (await dispatch(moveResponse(response, tray)))) onClose();
   }
 
-  if (doubted !== null) {
+  async function save() {
+    setTried(true);
+    if (fault || (needsLabel && nameKey(name.label) === "")) return;
+    const moved = alone ? Number(!response.excluded) : sheetsOf(held, personId);
+    if (wouldExceedRounds(held, name.label, { from: personId, moved })) setDoubting(true);
+    else await store(name.label);
+  }
+
+  if (doubting)
     return (
       <SamePersonPrompt
-        label={doubted}
-        responses={responses}
-        onChosen={async (label) => (await store(label)) && onClose()}
-        onClose={onClose}
+        label={name.label}
+        held={held}
+        onChosen={store}
+        onClose={() => setDoubting(false)}
       />
     );
-  }
   return (
-    <EntryPrompt
-      title={t("responses.relabelSpoken", { label: shownLabel(response) })}
-      body={t("responses.relabelBody")}
-      label={t("panel.labelRequired")}
-      initial={response.panelistLabel}
-      actionLabel={t("common.save")}
-      check={(label) => (study.rounds > 1 ? checkText : checkOptionalText)("label", label)}
-      onAccept={accept}
-      onClose={onClose}
-    />
+    <>
+      <Prompt
+        title={t("responses.relabelSpoken", { label })}
+        onClose={onClose}
+        action={{ label: t("common.save"), onPress: save }}
+      >
+        <AppText aria-live="polite">
+          {t(alone || answers === 1 ? "responses.movesAnswer" : "responses.namesPerson", {
+            label,
+            n: answers,
+          })}
+        </AppText>
+        {answers > 1 && <Toggle label={t("responses.alone")} on={alone} onChange={setAlone} />}
+        <NameField
+          held={held}
+          entry={name}
+          label={t("panel.labelRequired")}
+          fault={fault}
+          onSubmitEditing={() => void save()}
+        />
+        <TrayChoice
+          label={t("responses.moveToTray")}
+          trays={traysThatFit(record, response)}
+          value={tray}
+          onChange={setTray}
+        />
+      </Prompt>
+      <LeaveGuard unsaved={isRenamed} />
+    </>
   );
 }

@@ -47,16 +47,6 @@ function Answer({ study, response }: Omit<Props, "onAction">) {
             style={styles.more}
           />
         )}
-        {response.comment !== "" && (
-          <AppText size="small" colour="softInk">
-            {t("responses.comment", { comment: response.comment })}
-          </AppText>
-        )}
-        {response.excluded && (
-          <AppText bold size="small" colour="caution">
-            {t("responses.reasonShown", { reason: response.excludeReason })}
-          </AppText>
-        )}
       </View>
     </View>
   );
@@ -101,6 +91,17 @@ export const ResponseRow = memo(function ResponseRow({ study, response, onAction
           onPress={() => onAction("delete", response)}
         />
       </View>
+      {response.comment !== "" && (
+        <AppText size="small" colour="softInk" style={styles.remark}>
+          {t("responses.comment", { comment: response.comment })}
+        </AppText>
+      )}
+      {response.excluded && (
+        <AppText bold size="small" colour="caution" style={styles.remark}>
+          {t("responses.reasonShown", { reason: response.excludeReason })}
+          {response.tastedTray !== null && t("responses.tasted", { tray: response.tastedTray })}
+        </AppText>
+      )}
     </View>
   );
 });
@@ -117,6 +118,7 @@ const styles = StyleSheet.create({
   tray: { minWidth: 78 },
   label: { width: 104, paddingVertical: 4 },
   answer: { flexGrow: 1, flexShrink: 1, flexBasis: 220, paddingVertical: 6 },
+  remark: { width: "100%", paddingRight: 12, paddingBottom: 8 },
   more: { alignSelf: "flex-start", minHeight: 48, paddingHorizontal: 0 },
   actions: { flexDirection: "row", alignItems: "center", marginLeft: "auto" },
   when: { minWidth: 104, textAlign: "right" },

@@ -1,14 +1,14 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
+import { useLatest } from "@/lib/hooks/use-latest";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
+import { wouldCountTwice } from "@/lib/records/rounds";
 import { turnoutLine } from "@/lib/records/results";
 import type { PanelResponse } from "@/lib/methods/table";
-import { deleteResponse, excludeResponse, includeResponse } from "@/lib/state/study-thunks";
-import { REMARK_LENGTH } from "@/lib/study/limits";
+import { deleteResponse, excludeResponse, includeResponse } from "@/lib/state/response-thunks";
 import { shownLabel } from "@/lib/study/panelist-labels";
-import { checkText } from "@/lib/study/problems";
 import { doubledTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
@@ -17,8 +17,9 @@ import { Explanation } from "../basics/explanation";
 import { layout } from "../basics/layout";
 import { Page, pageStyles } from "../basics/page";
 import { Prompt } from "../basics/prompt";
-import { EntryPrompt } from "../form/entry-prompt";
 import type { StudyScreenProps } from "../shell/study-route";
+import { ExcludePrompt } from "./exclude-prompt";
+import { IncludePrompt } from "./include-prompt";
 import { RelabelPrompt } from "./relabel-prompt";
 import { ResponseRow, type ResponseAction } from "./response-row";
 
@@ -35,17 +36,20 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
   // The response as it was before it was last included, for as long as that is the last thing done.
   const [included, setIncluded] = useState<PanelResponse | null>(null);
 
+  const latest = useLatest(record);
   const act = useCallback(
     async (action: ResponseAction, response: PanelResponse) => {
       setIncluded(null);
-      if (action !== "include") setAsking({ action, response });
+      if (action !== "include" || wouldCountTwice(latest.current, response))
+        setAsking({ action, response });
       else if (await dispatch(includeResponse(response))) setIncluded(response);
     },
-    [dispatch],
+    [dispatch, latest],
   );
 
   async function undo(response: PanelResponse) {
-    if (await dispatch(excludeResponse(response, response.excludeReason))) setIncluded(null);
+    if (await dispatch(excludeResponse(response, response.excludeReason, response.tastedTray)))
+      setIncluded(null);
   }
 
   return (
@@ -71,7 +75,7 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
         renderItem={({ item }) => <ResponseRow study={study} response={item} onAction={act} />}
         ListHeaderComponent={
           doubled.length > 0 ? (
-            <Callout text={t("responses.doubled", { trays: doubled.join(", ") })} />
+            <Callout text={t("result.doubled", { trays: doubled.join(", ") })} />
           ) : null
         }
         ListHeaderComponentStyle={doubled.length > 0 && styles.counts}
@@ -87,17 +91,10 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
         }
       />
       {asking?.action === "exclude" && (
-        <EntryPrompt
-          title={t("responses.excludeTitle", { label: shownLabel(asking.response) })}
-          body={t("responses.excludeBody")}
-          label={t("responses.reason")}
-          placeholder={t("responses.reasonPlaceholder")}
-          initial={asking.response.excludeReason}
-          actionLabel={t("responses.confirmExclude")}
-          check={(reason) => checkText("reason", reason, REMARK_LENGTH)}
-          onAccept={(reason) => dispatch(excludeResponse(asking.response, reason))}
-          onClose={close}
-        />
+        <ExcludePrompt record={record} response={asking.response} onClose={close} />
+      )}
+      {asking?.action === "include" && (
+        <IncludePrompt record={record} response={asking.response} onClose={close} />
       )}
       {asking?.action === "relabel" && (
         <RelabelPrompt record={record} response={asking.response} onClose={close} />

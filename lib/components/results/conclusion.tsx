@@ -3,11 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { textWidth } from "@/lib/charts/text";
 import { phrase } from "@/lib/i18n";
 import type { StudyRecord } from "@/lib/methods/table";
-import type { Report } from "@/lib/study/report";
+import type { StudyReport } from "@/lib/records/results";
 import { AppText } from "../basics/app-text";
 import { Callout } from "../basics/callout";
 import { layout, Surface } from "../basics/layout";
-import { CloseButton } from "../detail/close-button";
 
 const PADDING = 20;
 /** The verdict's size at its largest, for a screen shown on a projector. The other sizes follow it. */
@@ -21,7 +20,7 @@ const sized = (fontSize: number, leading = 1.2) => ({ fontSize, lineHeight: lead
 
 interface Props {
   record: StudyRecord;
-  report: Report & { interim: boolean };
+  report: StudyReport;
   width: number;
 }
 
@@ -30,7 +29,7 @@ export function Conclusion({ record, report, width }: Props) {
   const { study } = record;
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const { lead, interim, cautions } = report;
+  const { lead, interim, cautions, notes } = report;
   const verdict = phrase(report.verdict.label);
   const [headline, ...explanation] = report.conclusion.map(phrase);
   const room = (width - 2 * PADDING) / fontScale;
@@ -80,14 +79,9 @@ export function Conclusion({ record, report, width }: Props) {
         {headline}
       </AppText>
       <AppText>{explanation.join("\n")}</AppText>
+      {notes.length > 0 && <AppText colour="softInk">{notes.map(phrase).join("\n")}</AppText>}
       {cautions.map((caution, index) => (
-        <Callout key={index} text={phrase(caution)}>
-          {caution.key === "result.interim" && (
-            <View style={layout.row}>
-              <CloseButton record={record} />
-            </View>
-          )}
-        </Callout>
+        <Callout key={index} text={phrase(caution)} />
       ))}
     </Surface>
   );

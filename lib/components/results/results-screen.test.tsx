@@ -11,7 +11,7 @@ import { reading } from "@/test/support/reading";
 import { correctRecord, NOW, readyStudy, tastingRecord } from "@/test/support/studies";
 import { ResultsScreen } from "./results-screen";
 
-jest.mock("expo-router", () => ({ useIsFocused: () => true }));
+jest.mock("expo-router", () => ({ useFocusEffect: () => undefined }));
 
 /** The screen, on a store that only runs thunks. `print()` taps 報告書 and gives the document. */
 function show(record) {

@@ -1,9 +1,9 @@
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import { useDeferredValue, useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { phrase } from "@/lib/i18n";
-import { selectReport } from "@/lib/state/selectors";
+import { useShownReport } from "@/lib/hooks/use-shown-report";
 import type { Figure } from "@/lib/study/report";
 import { isPart } from "@/lib/study/shares";
 import { WIDE_WIDTH } from "@/lib/theme";
@@ -54,16 +54,14 @@ function Figures({ figures }: { figures: Figure[] }) {
 
 /** Draws its content once the screen has appeared, so that it does not hold up the conclusion. */
 function Afterwards({ children }: PropsWithChildren) {
-  const [shown, setShown] = useState(false);
-  if (useIsFocused() && !shown) setShown(true);
-  return useDeferredValue(shown ? children : null, null);
+  return useDeferredValue(children, null);
 }
 
 export function ResultsScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const { study } = record;
-  const report = selectReport(record);
+  const report = useShownReport(record);
 
   const whole = Math.min(windowWidth, WIDE_WIDTH) - 2 * PAGE_PADDING;
   const twoColumns = windowWidth / fontScale >= TWO_COLUMN_WIDTH && report.charts.length > 0;
@@ -92,12 +90,16 @@ export function ResultsScreen({ record }: StudyScreenProps) {
           <IconAction
             icon="format-list-checks"
             label={t("responses.title")}
-            onPress={() => router.navigate(`/study/${study.id}/responses`)}
+            onPress={() =>
+              router.navigate({ pathname: "/study/[id]/responses", params: { id: study.id } })
+            }
           />
           <IconAction
             icon="export-variant"
             label={t("export.title")}
-            onPress={() => router.navigate(`/study/${study.id}/export`)}
+            onPress={() =>
+              router.navigate({ pathname: "/study/[id]/export", params: { id: study.id } })
+            }
           />
         </>
       }

@@ -3,6 +3,8 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { holderMark, pourTable, traysToPour } from "@/lib/export/pour-table";
 import { servingPage } from "@/lib/export/print/serving-page";
 import { useAppDispatch } from "@/lib/hooks/use-store";
+import { useStudyAndRoster } from "@/lib/hooks/use-study-and-roster";
+import { recipientsOf } from "@/lib/paper/handouts";
 import { phrase } from "@/lib/i18n";
 import { exportServingSheet } from "@/lib/state/export-thunks";
 import { print } from "@/lib/state/print-thunks";
@@ -22,6 +24,8 @@ export function ServingScreen({ record }: StudyScreenProps) {
   const dispatch = useAppDispatch();
   const { study } = record;
   const trays = traysToPour(study);
+  const held = useStudyAndRoster(record);
+  const recipients = recipientsOf(held);
   const statuses = selectTrayStatuses(record);
 
   return (
@@ -33,7 +37,7 @@ export function ServingScreen({ record }: StudyScreenProps) {
           <Button
             icon="printer-outline"
             label={t("serving.print")}
-            onPress={() => dispatch(print(() => servingPage(record)))}
+            onPress={() => dispatch(print(() => servingPage(record, held.roster)))}
             style={layout.fill}
           />
           <Button
@@ -61,7 +65,7 @@ export function ServingScreen({ record }: StudyScreenProps) {
           </>
         }
         renderItem={({ item: tray }) => {
-          const holder = holderMark(study, tray.number);
+          const holder = recipients.get(tray.number) ?? holderMark(study, tray.number);
           return (
             <Surface style={styles.tray}>
               <View style={styles.number}>

@@ -1,8 +1,9 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
-import { readBackupStatus, restoreFromFile, exportBackup } from "@/lib/state/backup-thunks";
-import { localTime } from "@/lib/study/figures";
+import { exportBackup, readBackupStatus } from "@/lib/state/backup-thunks";
+import { restoreFromFiles } from "@/lib/state/restore-thunks";
+import { toTheMinute } from "@/lib/study/times";
 import { Divided, Section } from "../basics/layout";
 import { ActionRow, FactRow } from "../basics/rows";
 import { useFileJob } from "../files/use-file-job";
@@ -25,11 +26,11 @@ export function BackupSection() {
         <ActionRow
           label={t("settings.restore")}
           detail={t("settings.restoreDetail")}
-          onPress={() => run(restoreFromFile)}
+          onPress={() => run(restoreFromFiles)}
         />
         <FactRow
           label={t("backup.lastWritten")}
-          value={writtenAt === null ? t("backup.never") : localTime(writtenAt).slice(0, 16)}
+          value={writtenAt === null ? t("backup.never") : toTheMinute(writtenAt)}
         />
       </Divided>
       {dialog}

@@ -15,6 +15,7 @@ import { Prompt } from "../basics/prompt";
 import { ActionRow, FactRow } from "../basics/rows";
 import { EntryPrompt } from "../form/entry-prompt";
 import { namedOptions } from "../form/named-options";
+import { UnsavedAnswers } from "../files/unsaved-answers";
 import { BackupSection } from "./backup-section";
 import { ChoiceRow } from "./choice-row";
 
@@ -99,7 +100,9 @@ export function SettingsScreen() {
           inputMode="numeric"
           initial={String(defaultPanelists)}
           actionLabel={t("common.save")}
-          check={(text) => checkNumber("panelists", parseWholeNumber(text), PANELISTS)}
+          faultOf={(text) =>
+            checkNumber("panelists", parseWholeNumber(text), PANELISTS).at(0)?.message
+          }
           onAccept={(text) =>
             dispatch(changeSettings({ defaultPanelists: parseWholeNumber(text) }))
           }
@@ -112,7 +115,9 @@ export function SettingsScreen() {
           body={t(`settings.${asking}.body`)}
           onClose={close}
           action={{ label: t("settings.confirmErase"), danger: true, onPress: erase }}
-        />
+        >
+          <UnsavedAnswers />
+        </Prompt>
       )}
     </Page>
   );

@@ -1,9 +1,8 @@
 import equal from "fast-deep-equal";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useLeaveGuard } from "@/lib/hooks/use-leave-guard";
 import { useAppDispatch } from "@/lib/hooks/use-store";
-import { isDesignLocked, withSetup } from "@/lib/records/lifecycle";
+import { isDesignLocked, outdatesBallots, withSetup } from "@/lib/records/lifecycle";
 import { studyProblems } from "@/lib/records/readiness";
 import type { Study, StudyRecord } from "@/lib/methods/table";
 import { changesTrays } from "@/lib/records/tray-plan";
@@ -14,6 +13,7 @@ import { Page } from "../basics/page";
 import { Prompt } from "../basics/prompt";
 import { FieldError } from "../form/field";
 import { ProblemsContext, RefusalsContext } from "../form/form-context";
+import { LeaveGuard } from "../form/leave-guard";
 import { showStudy } from "../shell/show-study";
 import { StudyFields, usePlanBeside } from "./study-fields";
 
@@ -33,9 +33,8 @@ export function StudyForm({ original, typed = original, stored, onDuplicate }: P
   const [study, setStudy] = useState(typed);
   const [refusals, setRefusals] = useState(0);
   const checked = stored !== undefined || refusals > 0;
-  const [question, setQuestion] = useState<"draft" | "trays" | null>(null);
+  const [question, setQuestion] = useState<"draft" | "trays" | "ballots" | null>(null);
   const [saved, setSaved] = useState(false);
-  const guard = useLeaveGuard(!saved && !equal(study, original));
   const wide = usePlanBeside(study);
 
   // Leaving waits for a render, by which time the guard has stood down.
@@ -55,8 +54,10 @@ export function StudyForm({ original, typed = original, stored, onDuplicate }: P
   async function save() {
     if (problems.length > 0) setRefusals(refusals + 1);
     if (problems.some(({ refused }) => refused)) return;
-    if (stored && changesTrays(stored.study, withSetup(stored, study, study.updatedAt).study))
-      setQuestion("trays");
+    const before = stored?.study;
+    const after = stored && withSetup(stored, study, study.updatedAt).study;
+    if (before && after && changesTrays(before, after)) setQuestion("trays");
+    else if (before && after && outdatesBallots(before, after)) setQuestion("ballots");
     else if (problems.length > 0) setQuestion("draft");
     else await store();
   }
@@ -106,15 +107,7 @@ export function StudyForm({ original, typed = original, stored, onDuplicate }: P
           }}
         />
       )}
-      {guard.asking && (
-        <Prompt
-          title={t("setup.unsaved.title")}
-          body={t("setup.unsaved.body")}
-          closeLabel={t("setup.keepEditing")}
-          onClose={guard.stay}
-          action={{ label: t("setup.discard"), danger: true, onPress: guard.leave }}
-        />
-      )}
+      <LeaveGuard unsaved={!saved && !equal(study, original)} />
     </Page>
   );
 }

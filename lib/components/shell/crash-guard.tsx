@@ -9,6 +9,8 @@ interface Props {
   /** Left out in panel mode, where there is no way out. */
   onBack?: () => void;
   footer?: ReactNode;
+  /** Shown in place of the usual page. */
+  fallback?: ReactNode;
 }
 
 /** It says nothing of the error itself, because a panelist may be the one reading. */
@@ -36,6 +38,10 @@ export class CrashGuard extends Component<PropsWithChildren<Props>, { crashed: b
 
   override render() {
     if (!this.state.crashed) return this.props.children;
-    return <CrashPage {...this.props} onRetry={() => this.setState({ crashed: false })} />;
+    return (
+      this.props.fallback ?? (
+        <CrashPage {...this.props} onRetry={() => this.setState({ crashed: false })} />
+      )
+    );
   }
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import type { StudyRecord } from "@/lib/methods/table";
-import { previewMerge, exportStudy } from "@/lib/state/tablet-thunks";
-import { ownTrays } from "@/lib/study/trays";
+import { mergeFromFiles } from "@/lib/state/merge-thunks";
+import { exportStudy } from "@/lib/state/tablet-thunks";
+import { numbersOf, ownTrays } from "@/lib/study/trays";
 import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
 import { useFileJob } from "../files/use-file-job";
@@ -17,7 +18,7 @@ export function MergeButton({ record }: { record: StudyRecord }) {
         look="outlined"
         icon="import"
         label={t("merge.open")}
-        onPress={() => run(previewMerge(record))}
+        onPress={() => run(mergeFromFiles(record.study))}
       />
       {dialog}
     </>
@@ -29,7 +30,7 @@ export function PartCallout({ record }: { record: StudyRecord }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { study, responses } = record;
-  const trays = trayRuns(ownTrays(study).map(({ number }) => number));
+  const trays = trayRuns(numbersOf(ownTrays(study)));
   return (
     <Callout tone="accent" text={t("tablets.part", { tablet: study.tablet, trays })}>
       <Button

@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import type { StudyRecord } from "@/lib/methods/table";
-import { selectTrayStatuses } from "@/lib/state/selectors";
 import { exportShare, takeShareBack } from "@/lib/state/tablet-thunks";
 import { HOME_TABLET, sharesInForce } from "@/lib/study/shares";
-import { ownTrays } from "@/lib/study/trays";
+import { numbersOf, ownTrays, unansweredTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
 import { Divided, layout } from "../basics/layout";
@@ -39,10 +38,9 @@ export function ShareList({ record }: { record: StudyRecord }) {
   const dispatch = useAppDispatch();
   const [takingBack, setTakingBack] = useState<number | null>(null);
   const { study } = record;
-  const statuses = selectTrayStatuses(record);
-  const answeredOf = (trays: number[]) =>
-    trays.filter((number) => statuses[number - 1] === "served").length;
-  const own = ownTrays(study).map(({ number }) => number);
+  const open = new Set(numbersOf(unansweredTrays(record, study.trays)));
+  const answeredOf = (trays: number[]) => trays.filter((number) => !open.has(number)).length;
+  const own = numbersOf(ownTrays(study));
   const close = () => setTakingBack(null);
 
   return (

@@ -10,6 +10,7 @@ import type { StudyScreenProps } from "../shell/study-route";
 import { MergeButton, PartCallout } from "./exchange-buttons";
 import { ShareList } from "./share-list";
 import { SplitForm } from "./split-form";
+import { TakeOver } from "./take-over";
 
 export function TabletsScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function TabletsScreen({ record }: StudyScreenProps) {
     return (
       <Page title={t("tablets.title")}>
         <PartCallout record={record} />
+        <TakeOver studyId={record.study.id} />
       </Page>
     );
   }

@@ -1,5 +1,7 @@
 import type { Printout } from "@/lib/device/printout";
-import { ballotView, personMark, turnOf } from "@/lib/paper/ballots";
+import { ballotView } from "@/lib/paper/ballots";
+import { plannedTurns, type Turn } from "@/lib/paper/handouts";
+import type { StudyAndRoster } from "@/lib/records/identity";
 import type { DiscriminationView } from "@/lib/methods/discrimination";
 import type { Study } from "@/lib/methods/table";
 import { say } from "@/lib/study/message";
@@ -16,7 +18,7 @@ const STYLE = `
   section { display: flex; flex-direction: column; gap: 1mm; min-height: 68.5mm; padding: 3.5mm 0; border-bottom: 0.2mm dashed #555; break-inside: avoid; }
   header, .line { display: flex; align-items: baseline; gap: 4mm; white-space: nowrap; }
   header b { font-size: 15pt; }
-  header .line { width: 78mm; margin-left: auto; }
+  header .line { flex: 0 1 78mm; min-width: 30mm; margin-left: auto; }
   .line::after { content: ""; flex: 1; border-bottom: 0.2mm solid #000; }
   h2 { margin: 0; font-size: 12pt; }
   p { font-size: 9pt; }
@@ -26,6 +28,11 @@ const STYLE = `
   .choices b { font-size: 28pt; line-height: 1.1; }
   .reference { color: #555; font-size: 9pt; }
   .reference b { display: block; font-weight: normal; }
+  .whose { overflow: hidden; text-overflow: ellipsis; }
+  .added { min-height: 10mm; border-top: 0.2mm solid #bbb; }
+  .added h2 { flex: 3; font-size: 10pt; text-align: left; }
+  .added b { font-size: 18pt; }
+  .added .neither { font-size: 10pt; }
   .neither { font-size: 14pt; font-weight: bold; }`;
 
 function shownNote(note: string): string {
@@ -42,26 +49,35 @@ function choices({ reference, codes, offersNoPreference }: DiscriminationView) {
   ];
 }
 
-function ballot(study: Study, tray: Tray) {
+function addedQuestions(view: DiscriminationView) {
+  return view.questions
+    .slice(1)
+    .map(
+      ({ instruction }) =>
+        markup`<div class="choices added"><h2>${instruction}</h2>${choices(view)}</div>`,
+    );
+}
+
+function whose({ rounds }: Study, { panelistLabel: person, round }: Turn) {
+  return markup`<span class="whose">${rounds > 1 ? say("ballots.turn", { person, round, rounds }) : person}</span>`;
+}
+
+function ballot(study: Study, tray: Tray, turn: Turn | undefined) {
   const view = ballotView(study, tray);
-  const { task, attribute, offersNoPreference } = view;
-  const { rounds, note } = study;
-  const turn = say("ballots.turn", {
-    person: personMark(study, tray.number),
-    round: turnOf(study, tray.number).round,
-    rounds,
-  });
+  const { task, questions, offersNoPreference } = view;
+  const { note } = study;
   return markup`<section>
-<header><b>${say("panel.tray", { n: tray.number })}</b>${rounds > 1 && markup`<span>${turn}</span>`}<span class="line">${say("ballots.name")}</span></header>
-<h2>${say(`sheet.${task}.instruction`, { attribute })}</h2>
+<header><b>${say("panel.tray", { n: tray.number })}</b>${turn && whose(study, turn)}<span class="line">${say("ballots.name")}</span></header>
+<h2>${questions[0].instruction}</h2>
 <p>${say(`sheet.${task}.order`)}${say(offersNoPreference ? "sheet.mayAbstain" : "sheet.mustGuess")}<br><b>${say("ballots.circle")}</b></p>
 ${note !== "" && markup`<p class="note">${shownNote(note)}</p>`}
-<div class="choices">${choices(view)}</div>
+<div class="choices">${choices(view)}</div>${addedQuestions(view)}
 <div class="line">${say("ballots.comment")}</div></section>`;
 }
 
 /** Ballots to cut apart. Not even the title names the study, since a browser may print it. */
-export function ballotPage(study: Study, trays: readonly Tray[]): Printout {
-  const body = markup`${trays.map((tray) => ballot(study, tray))}`;
+export function ballotPage(held: StudyAndRoster, trays: readonly Tray[]): Printout {
+  const turns = plannedTurns(held);
+  const body = markup`${trays.map((tray) => ballot(held.record.study, tray, turns.get(tray.number)))}`;
   return framed({ title: say("ballots.title"), style: STYLE, body, margins: MARGINS });
 }

@@ -1,8 +1,9 @@
-import { hasCups, takesBallots, unansweredTrays } from "@/lib/paper/ballots";
-import { withResponseChanged, withSheetOpened } from "@/lib/records/lifecycle";
+import { hasCups, takesBallots } from "@/lib/paper/ballots";
+import { withResponseChanged } from "@/lib/records/answers";
+import { withSheetOpened } from "@/lib/records/desk";
 import { partFor, withShares } from "@/lib/tablets/shares";
 import { METHOD_IDS } from "@/lib/methods/table";
-import { cupsInOrder } from "@/lib/study/trays";
+import { cupsInOrder, ownTrays, unansweredTrays } from "@/lib/study/trays";
 import { correctRecord, NOW, readyStudy } from "@/test/support/studies";
 import { ballotPage } from "./ballot-page";
 import { labelPage, labelSheets } from "./label-page";
@@ -11,6 +12,7 @@ import { servingPage } from "./serving-page";
 const HOSTILE = `<img src="x">&'`;
 const ESCAPED = "&#60;img src=&#34;x&#34;&#62;&#38;&#39;";
 const methodsThat = (apply) => METHOD_IDS.filter((method) => apply(readyStudy(method)));
+const unanswered = (study) => ({ record: { study, sessions: [], responses: [] }, roster: [] });
 const partsOf = ({ html }, tag) => html.match(new RegExp(`<${tag}[ >].*?</${tag}>`, "gs"));
 
 test("the four discrimination tests have ballots, and every method but conjoint has labels", () => {
@@ -32,7 +34,7 @@ test("users' text is never markup on paper", () => {
   });
   for (const { html } of [
     servingPage({ study, sessions: [], responses: [] }),
-    ballotPage(study, study.trays),
+    ballotPage(unanswered(study), study.trays),
     labelPage(study, study.trays),
   ]) {
     expect(html).not.toContain("<img");
@@ -46,23 +48,35 @@ test.each(methodsThat(takesBallots))("%s ballots differ in nothing but their num
     remarks: "秘密の備考",
     samples: ["秘密A", "秘密B"],
   });
-  const page = ballotPage(study, study.trays);
+  const page = ballotPage(unanswered(study), study.trays);
   expect(page.html).not.toContain("秘密");
   const ballots = partsOf(page, "section");
   expect(ballots).toHaveLength(12);
   expect(new Set(ballots.map((ballot) => ballot.replace(/\d+/g, ""))).size).toBe(1);
 });
 
-test("with rounds, a person's ballots come together under one mark, also in a reprint", () => {
+test("with rounds, a person's ballots come together under one label, which is theirs if they began on the tablet", () => {
   const record = correctRecord(readyStudy("triangle", { targetPanelists: 2, rounds: 3 }), 1, 1);
-  const { html } = ballotPage(record.study, unansweredTrays(record));
-  expect(html.match(/紙\d+　\d回目/g)).toEqual([
-    "紙01　2回目",
-    "紙01　3回目",
+  const { html } = ballotPage({ record, roster: [] }, unansweredTrays(record, record.study.trays));
+  expect(html.match(/(P|紙)\d+　\d回目/g)).toEqual([
+    "P01　2回目",
+    "P01　3回目",
     "紙02　1回目",
     "紙02　2回目",
     "紙02　3回目",
   ]);
+});
+
+test("a ballot prints every question", () => {
+  const addedQuestions = ["甘味", "香り"].map((attribute) => ({
+    id: `q${attribute.charCodeAt(0)}`,
+    task: "stronger",
+    attribute,
+  }));
+  const study = readyStudy("paired_preference", { config: { addedQuestions } });
+  const [ballot] = partsOf(ballotPage(unanswered(study), study.trays), "section");
+  expect(ballot).toMatch(/好きな方.*「甘味」が強い方.*「香り」が強い方/s);
+  expect(ballot.split(study.trays[0].cups[0].code)).toHaveLength(4);
 });
 
 test.each(methodsThat(hasCups))(
@@ -100,7 +114,8 @@ test("a reprinted serving sheet marks the trays that are answered and those to p
 test("of a study that is split, each tablet prints its own trays, and the first one's serving sheet says whose each is", () => {
   const home = withShares({ study: readyStudy("triangle"), sessions: [], responses: [] }, 2);
   const part = partFor(home, 2);
-  const numbers = (record) => unansweredTrays(record).map(({ number }) => number);
+  const numbers = (record) =>
+    unansweredTrays(record, ownTrays(record.study)).map(({ number }) => number);
   expect([home, part].map(numbers)).toEqual([
     [1, 2, 3, 4, 5, 6],
     [7, 8, 9, 10, 11, 12],

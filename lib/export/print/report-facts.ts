@@ -1,5 +1,6 @@
 import { textWidth } from "@/lib/charts/text";
 import { phrase } from "@/lib/i18n";
+import { historyLines } from "@/lib/records/history-words";
 import { designFacts } from "@/lib/records/results";
 import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
 import { say } from "@/lib/study/message";
@@ -52,6 +53,14 @@ export function exclusionsSection(responses: readonly PanelResponse[]): Markup {
     (line) => markup`<li>${line}</li>`,
   );
   return markup`<section class="note"><h2>${say("summary.exclusions")}</h2><ul class="run-on">${items}</ul></section>`;
+}
+
+export function historySection(study: Study): Markup | false {
+  const items = historyLines(study).map((line) => markup`<li>${line}</li>`);
+  return (
+    items.length > 0 &&
+    markup`<section class="note"><h2>${say("history.title")}</h2><ul class="run-on">${items}</ul></section>`
+  );
 }
 
 /** Many short lines are run together, or they would take the page. */

@@ -1,13 +1,18 @@
 import type { Printout } from "@/lib/device/printout";
-import { reportOf } from "@/lib/records/results";
+import { reportOf, type StudyReport } from "@/lib/records/results";
 import type { StudyRecord } from "@/lib/methods/table";
 import { say } from "@/lib/study/message";
-import type { Report } from "@/lib/study/report";
 import { version } from "@/package.json";
-import { toTheMinute } from "../conduct";
+import { toTheMinute } from "@/lib/study/times";
 import { framed } from "./frame";
 import { markup, type Markup } from "./markup";
-import { designSection, exclusionsSection, remarksSection, samplesSection } from "./report-facts";
+import {
+  designSection,
+  exclusionsSection,
+  historySection,
+  remarksSection,
+  samplesSection,
+} from "./report-facts";
 import { findingsSections } from "./report-findings";
 import { reportStyle } from "./report-style";
 import { handoutTables, tableSection } from "./report-tables";
@@ -44,13 +49,13 @@ function heading(name: string, isRecord: boolean, interim: boolean, now: string)
 <h1>${name}</h1><small>${say("report.madeWith", made)}</small></div>${isRecord && seals}</header>`;
 }
 
-function conclusionBox({ lead, verdict, conclusion, cautions }: Report): Markup {
+function conclusionBox({ lead, verdict, conclusion, cautions, notes }: StudyReport): Markup {
   const [headline, ...explanation] = conclusion;
   return markup`<section class="conclusion"><p class="lead">
 ${lead && markup`<span>${lead.label}<b>${lead.count}</b>${lead.outOf}</span>`}
 <span>${say("summary.verdict")}<b>${verdict.label}</b></span></p>
 <p class="headline">${headline}</p>
-<p>${explanation}</p>
+<p>${explanation}${notes}</p>
 ${cautions.map((caution) => markup`<p class="caution">${caution}</p>`)}</section>`;
 }
 
@@ -65,7 +70,7 @@ export function reportPage(record: StudyRecord, edition: Edition, now: string): 
     conclusionBox(report),
     designSection(record),
     samplesSection(study),
-    isRecord && [exclusionsSection(responses), remarksSection(study)],
+    isRecord && [exclusionsSection(responses), historySection(study), remarksSection(study)],
     findingsSections(report),
     !isRecord && handoutTables(record, report.tables, edition === "namedHandout").map(tableSection),
   ];

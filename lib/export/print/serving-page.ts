@@ -1,5 +1,7 @@
 import type { Printout } from "@/lib/device/printout";
 import type { Study, StudyRecord } from "@/lib/methods/table";
+import { recipientsOf } from "@/lib/paper/handouts";
+import type { Roster } from "@/lib/records/roster";
 import { say, type Wording } from "@/lib/study/message";
 import { letteredLabel } from "@/lib/study/samples";
 import type { Cup, Tray } from "@/lib/study/shapes";
@@ -28,7 +30,7 @@ const STYLE = `
   .many span { text-align: center; }
   .many b { display: block; margin: 0; font-size: 10pt; white-space: nowrap; }`;
 
-function trayRow(study: Study, tray: Tray, status: TrayStatus) {
+function trayRow(study: Study, tray: Tray, status: TrayStatus, person?: string) {
   const { samples } = study;
   const cups = cupsInOrder(tray);
   const labelled =
@@ -39,7 +41,7 @@ function trayRow(study: Study, tray: Tray, status: TrayStatus) {
   const columns = cups.length > CUPS_PER_LINE ? Math.ceil(cups.length / 2) : cups.length;
   return markup`<tr class="${status}">
     <th class="number">${tray.number}<small>${holderMark(study, tray.number)}</small></th>
-    <td><div class="cups ${cups.length > MOST_LABELLED_CUPS && "many"}" style="grid-template-columns: repeat(${columns}, 1fr)">${cups.map(cell)}</div></td>
+    <td><div class="cups ${cups.length > MOST_LABELLED_CUPS && "many"}" style="grid-template-columns: repeat(${columns}, 1fr)">${cups.map(cell)}</div>${person && markup`<small>${person}</small>`}</td>
     <td>${status === "served" && say("serving.served")}${needsPouringAgain(status) && markup`<b>${say("serving.repour")}</b>`}</td></tr>`;
 }
 
@@ -47,7 +49,8 @@ const cells = (tag: "th" | "td", row: Wording[]) =>
   row.map((cell) => markup`<${tag}>${cell}</${tag}>`);
 
 /** The sheet for whoever pours. A reprint marks the trays that are answered, and those to pour again. */
-export function servingPage(record: StudyRecord): Printout {
+export function servingPage(record: StudyRecord, roster: Roster = []): Printout {
+  const recipients = recipientsOf({ record, roster });
   const { study } = record;
   const pour = pourTable(study);
   const statuses = trayStatuses(record);
@@ -59,6 +62,6 @@ export function servingPage(record: StudyRecord): Printout {
 <tbody>${pour.rows.map((row) => markup`<tr>${cells("td", row)}</tr>`)}</tbody></table>
 <h2>${say("serving.trays")}</h2>
 <table><thead><tr><th class="number">${say("serving.tray")}</th>${cells("th", [say("serving.leftToRight"), say("serving.tick")])}</tr></thead>
-<tbody>${traysToPour(study).map((tray) => trayRow(study, tray, statuses[tray.number - 1]))}</tbody></table>`;
+<tbody>${traysToPour(study).map((tray) => trayRow(study, tray, statuses[tray.number - 1], recipients.get(tray.number)))}</tbody></table>`;
   return framed({ title, style: STYLE, body });
 }

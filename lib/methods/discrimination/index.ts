@@ -33,7 +33,6 @@ import { twoSidedReport } from "./two-sided-report";
  */
 export interface DiscriminationView {
   task: Task["name"];
-  attribute: string;
   reference: string | null;
   codes: string[];
   /** For every question alike. */
@@ -92,7 +91,6 @@ export function discrimination(
       return {
         view: {
           task: task.name,
-          attribute: config.directionAttribute,
           reference: tray.references.at(0)?.code ?? null,
           codes: tray.cups.map((cup) => cup.code),
           offersNoPreference: takesNoPreference(task, config),

@@ -15,14 +15,14 @@ test.each([
     36,
     2,
     {},
-    "予定の36人×2回では、25人以上が同じ試料に集まると有意になります。",
+    "予定の36人×2回では、25人以上が一方の試料に集まると有意になります。",
   ],
   [
     "paired_preference",
     1,
     10,
     {},
-    "予定の1人×10回では、9回以上が同じ試料に集まると有意になります。",
+    "予定の1人×10回では、9回以上が一方の試料に集まると有意になります。",
   ],
 ])("what a %s of %i people × %i needs, %j", (method, targetPanelists, rounds, config, sentence) => {
   const study = readyStudy(method, { targetPanelists, rounds, config });
