@@ -60,8 +60,9 @@ export function blankStudy(
   });
 }
 
+/** The remarks stay behind, since they tell of the lot and the day of the original. */
 export function duplicateOf(study: Study, name: string, origin: Origin): Study {
-  return { ...study, ...fresh(origin, study.method, study.samples), name };
+  return { ...study, ...fresh(origin, study.method, study.samples), name, remarks: "" };
 }
 
 /** The study with any choice of these samples to be made again, since they are no longer what was chosen. */

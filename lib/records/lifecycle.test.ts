@@ -1,4 +1,5 @@
 import { constantFrom, integer } from "fast-check";
+import { NO_TARGET } from "@/lib/study/limits";
 import { codesInOrder } from "@/lib/study/trays";
 import { anySeed, forAll } from "@/test/support/properties";
 import { closedRecord, NOW, readyStudy, tastingRecord } from "@/test/support/studies";
@@ -202,4 +203,19 @@ test("an opened tray is no longer marked once it has been dealt anew", () => {
     [2],
     [],
   ]);
+});
+
+test("an empty target makes a draft, unless the study has answers", () => {
+  const form = { ...readyStudy("triangle"), targetPanelists: NO_TARGET };
+  expect([fieldsOf(form), fieldsOf(form, true)]).toEqual([
+    ["targetPanelists"],
+    ["targetPanelists!"],
+  ]);
+  const draft = newRecord(form, NOW);
+  expect([draft.study.state, recordFault(draft)]).toEqual(["draft", null]);
+});
+
+test("a duplicate keeps the note for the panel, and leaves the remarks behind", () => {
+  const study = readyStudy("triangle", { note: "乳成分を含みます", remarks: "ロット3" });
+  expect(duplicateOf(study, "写し", ORIGIN)).toMatchObject({ note: study.note, remarks: "" });
 });

@@ -1,6 +1,7 @@
 import {
   MAX_TRAYS,
   NAME_LENGTH,
+  NO_TARGET,
   PANELISTS,
   REMARK_LENGTH,
   ROUNDS,
@@ -35,7 +36,10 @@ function checkSamples({ samples, method }: Study): Problem[] {
 function checkPlan(study: Study): Problem[] {
   const { rounds, targetPanelists, method } = study;
   const unreadable = [
-    ...checkNumber("targetPanelists", targetPanelists, PANELISTS),
+    ...checkNumber("targetPanelists", targetPanelists, PANELISTS).map((problem) => ({
+      ...problem,
+      refused: targetPanelists !== NO_TARGET,
+    })),
     ...checkNumber("rounds", rounds, methodOf(method).takesRounds ? ROUNDS : { min: 1, max: 1 }),
   ];
   if (unreadable.length > 0 || plannedTrays(study) <= MAX_TRAYS) return unreadable;

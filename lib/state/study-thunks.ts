@@ -1,13 +1,8 @@
 import { noteError } from "@/lib/error-log";
-import { phrase } from "@/lib/i18n";
-import { duplicateOf, type Origin } from "@/lib/records/drafts";
 import { withVerdictSeen } from "@/lib/records/history";
 import { newRecord, withClosed, withSetup } from "@/lib/records/lifecycle";
 import type { Study, StudyRecord } from "@/lib/methods/table";
 import { UnreadableData } from "@/lib/storage/stored-json";
-import { NAME_LENGTH } from "@/lib/study/limits";
-import { say } from "@/lib/study/message";
-import { withSuffix } from "@/lib/study/typed-text";
 import { attempt, eraseExports, reportFailure } from "./attempt";
 import { readBackupStatus } from "./backup-thunks";
 import { changeStudy, changeStudyQuietly, inTurn } from "./changes";
@@ -72,34 +67,6 @@ export const closeStudy = (id: string) =>
 
 export const reopenStudy = (id: string) =>
   changeStudy(id, (record, now) => withClosed(record, false, now));
-
-export function namedCopy(study: Study, origin: Origin): Study {
-  return duplicateOf(
-    study,
-    withSuffix(study.name, phrase(say("list.copySuffix")), NAME_LENGTH),
-    origin,
-  );
-}
-
-/** Gives the copy's id, or null. */
-export const duplicateStudy =
-  (id: string): Thunk<string | null> =>
-  async (dispatch, _, services) => {
-    const { studies, device } = services;
-    try {
-      const original = (await studies.load(id))?.study;
-      if (!original) return null;
-      const copy = namedCopy(original, {
-        id: device.newId(),
-        seed: device.newSeed(),
-        now: device.now(),
-      });
-      return (await dispatch(createStudy(copy))) ? copy.id : null;
-    } catch (error) {
-      reportFailure(services, "read", error);
-      return null;
-    }
-  };
 
 export const deleteStudy = (id: string) =>
   attempt("delete", (dispatch, _, services) =>

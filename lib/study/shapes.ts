@@ -1,5 +1,5 @@
 import * as z from "zod/mini";
-import { ALPHAS, MAX_TRAYS, PANELISTS, ROUNDS, SEEDS, type Bounds } from "./limits";
+import { ALPHAS, MAX_TRAYS, NO_TARGET, PANELISTS, ROUNDS, SEEDS, type Bounds } from "./limits";
 
 // These shapes are structural. Whether a study is ready to run is a separate
 // check, so that drafts can be stored and a tighter rule never hides old data.
@@ -94,7 +94,7 @@ export const commonStudyShape = z.object({
   /** Kept apart from the state, so that a closed study stays closed through a spell as a draft. */
   closedAt: z.nullable(timeShape),
   alpha: alphaShape,
-  targetPanelists: wholeNumberShape(PANELISTS),
+  targetPanelists: wholeNumberShape({ ...PANELISTS, min: NO_TARGET }),
   /** Trays for each person. */
   rounds: wholeNumberShape(ROUNDS),
   orderMode: z.enum(["balanced", "random"]),

@@ -15,7 +15,11 @@ export function Meter({ label, done, total }: { label: string; done: number; tot
       style={[styles.track, { backgroundColor: palette.inactive }]}
     >
       <View
-        style={{ flex: 1, width: `${(100 * shown) / total}%`, backgroundColor: palette.accent }}
+        style={{
+          flex: 1,
+          width: `${(100 * shown) / Math.max(1, total)}%`,
+          backgroundColor: palette.accent,
+        }}
       />
     </View>
   );

@@ -2,12 +2,10 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useAppDispatch } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
 import { takesAnswers } from "@/lib/records/lifecycle";
 import { designFacts } from "@/lib/records/results";
 import { answersMissing, progressOf } from "@/lib/records/history";
-import { duplicateStudy } from "@/lib/state/study-thunks";
 import { sampleLetter } from "@/lib/study/samples";
 import { isPart, sharesInForce } from "@/lib/study/shares";
 import { expectedAnswers } from "@/lib/study/trays";
@@ -28,17 +26,11 @@ import { StudyLinks } from "./study-links";
 
 export function DetailScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [deleting, setDeleting] = useState(false);
   const { study } = record;
   const { state } = study;
   const target = expectedAnswers(study);
   const { counted } = progressOf(record);
-
-  async function duplicate() {
-    const id = await dispatch(duplicateStudy(study.id));
-    if (id !== null) router.replace(`/study/${id}`);
-  }
 
   return (
     <Page
@@ -49,7 +41,9 @@ export function DetailScreen({ record }: StudyScreenProps) {
             icon="content-copy"
             size={26}
             label={t("common.duplicate")}
-            onPress={duplicate}
+            onPress={() =>
+              router.navigate({ pathname: "/study/[id]/copy", params: { id: study.id } })
+            }
           />
           <IconAction
             icon="trash-can-outline"

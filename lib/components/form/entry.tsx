@@ -78,16 +78,18 @@ interface NumberProps extends FieldProps {
   /** Gets NaN for anything but a whole number. */
   onChange: (value: number) => void;
   signed?: boolean;
+  /** What an empty field stands for. */
+  blank?: number;
 }
 
-export function NumberField({ initial, onChange, signed, ...rest }: NumberProps) {
+export function NumberField({ initial, onChange, signed, blank = NaN, ...rest }: NumberProps) {
   return (
     <TextField
       {...rest}
       // The numeric keypad has no minus sign.
       inputMode={signed ? "text" : "numeric"}
-      initial={Number.isNaN(initial) ? "" : String(initial)}
-      onChange={(text) => onChange(parseWholeNumber(text))}
+      initial={Number.isNaN(initial) || (initial === 0 && blank === 0) ? "" : String(initial)}
+      onChange={(text) => onChange(text.trim() === "" ? blank : parseWholeNumber(text))}
     />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
 import { openFiles } from "@/lib/state/open-files";
-import { duplicateStudy, openStudy, readList } from "@/lib/state/study-thunks";
+import { openStudy, readList } from "@/lib/state/study-thunks";
 import type { StudySummary } from "@/lib/storage/repositories";
 import { searchKey } from "@/lib/study/typed-text";
 import { Button, IconAction } from "../basics/button";
@@ -30,15 +30,15 @@ function Studies({ studies, links }: { studies: StudySummary[]; links: ReactNode
 
   const act = useCallback(
     async (action: RowAction, study: StudySummary) => {
-      if (action === "open") {
-        // Read first, so that its screen is drawn once. That screen explains a failure.
-        await dispatch(openStudy(study.id));
-        return router.navigate(`/study/${study.id}`);
-      }
-      setOpen(action === "duplicate" ? null : { action, study });
-      const copyId = action === "duplicate" ? await dispatch(duplicateStudy(study.id)) : null;
-      if (copyId !== null)
-        router.navigate({ pathname: "/study/[id]/edit", params: { id: copyId } });
+      const leaves = action === "open" || action === "duplicate";
+      setOpen(leaves ? null : { action, study });
+      if (!leaves) return;
+      // Read first, so that its screen is drawn once. That screen explains a failure.
+      await dispatch(openStudy(study.id));
+      router.navigate({
+        pathname: action === "open" ? "/study/[id]" : "/study/[id]/copy",
+        params: { id: study.id },
+      });
     },
     [dispatch],
   );

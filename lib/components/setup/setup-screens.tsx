@@ -3,7 +3,10 @@ import { newId, newSeed } from "@/lib/device/crypto";
 import { useAppSelector } from "@/lib/hooks/use-store";
 import { blankStudy, duplicateOf } from "@/lib/records/drafts";
 import type { MethodId, Study } from "@/lib/methods/table";
-import { namedCopy } from "@/lib/state/study-thunks";
+import { phrase } from "@/lib/i18n";
+import { NAME_LENGTH } from "@/lib/study/limits";
+import { say } from "@/lib/study/message";
+import { withSuffix } from "@/lib/study/typed-text";
 import type { StudyScreenProps } from "../shell/study-route";
 import { StudyForm } from "./study-form";
 
@@ -22,27 +25,30 @@ export function NewStudyScreen({ method, preset }: { method: MethodId; preset?: 
   return <StudyForm original={study} />;
 }
 
-export function EditStudyScreen({ record }: StudyScreenProps) {
-  const { study } = record;
-  // The copy is stored only when it is saved, so backing out leaves nothing behind.
-  const [copy, setCopy] = useState<{ original: Study; typed: Study } | null>(null);
-  const { id } = copy?.original ?? study;
-
-  function duplicate(form: Study) {
+/** A copy is stored only when it is saved, so backing out leaves nothing behind. `typed` has edits to carry over. */
+export function CopyStudyScreen({
+  record: { study },
+  typed = study,
+}: StudyScreenProps & { typed?: Study }) {
+  const [copy] = useState(() => {
     const origin = newOrigin();
-    const original = namedCopy(study, origin);
-    const name = form.name === study.name ? original.name : form.name;
-    setCopy({ original, typed: duplicateOf(form, name, origin) });
-  }
+    const name = withSuffix(study.name, phrase(say("list.copySuffix")), NAME_LENGTH);
+    const edited = duplicateOf(typed, typed.name === study.name ? name : typed.name, origin);
+    const remarks = typed.remarks === study.remarks ? "" : typed.remarks;
+    return { original: duplicateOf(study, name, origin), typed: { ...edited, remarks } };
+  });
+  return <StudyForm {...copy} />;
+}
 
-  if (copy) return <StudyForm key={id} {...copy} />;
+export function EditStudyScreen({ record }: StudyScreenProps) {
+  const [toCopy, setToCopy] = useState<Study | null>(null);
+  if (toCopy) return <CopyStudyScreen record={record} typed={toCopy} />;
   return (
     <StudyForm
-      key={id}
-      original={study}
+      key={record.study.id}
+      original={record.study}
       stored={record}
-
-      onDuplicate={duplicate}
+      onDuplicate={setToCopy}
     />
   );
 }

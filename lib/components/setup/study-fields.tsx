@@ -5,7 +5,7 @@ import { useLandscape } from "@/lib/hooks/use-landscape";
 import { renamedSamples, withMethod, withoutChoicesOf, withSeed } from "@/lib/records/drafts";
 import { asStudy, methodOf, type ConfigOf, type MethodId, type Study } from "@/lib/methods/table";
 import { percent } from "@/lib/study/figures";
-import { ALPHAS } from "@/lib/study/limits";
+import { ALPHAS, NO_TARGET } from "@/lib/study/limits";
 import type { CommonStudy, Sample } from "@/lib/study/shapes";
 import { Button } from "../basics/button";
 import { layout, Surface } from "../basics/layout";
@@ -22,6 +22,8 @@ const FOLDED_FIELDS = ["constantReference", "seed", "note", "remarks"];
 interface Props {
   study: Study;
   locked: boolean;
+  /** A new study that has a note is a copy, whose note must not reach the panel unread. */
+  isStored?: boolean;
   onChange: (study: Study) => void;
 }
 
@@ -30,10 +32,10 @@ export function usePlanBeside({ method }: Study): boolean {
   return useLandscape() && componentsOf(method).Planner !== undefined;
 }
 
-export function StudyFields({ study, locked, onChange }: Props) {
+export function StudyFields({ study, locked, isStored, onChange }: Props) {
   const { t } = useTranslation();
   const mustShow = useContext(ProblemsContext).some(({ field }) => FOLDED_FIELDS.includes(field));
-  const [showsMore, setShowsMore] = useState(mustShow);
+  const [showsMore, setShowsMore] = useState(mustShow || (!isStored && study.note !== ""));
   if (mustShow && !showsMore) setShowsMore(true);
   const { Fields, MoreFields, Planner } = componentsOf(study.method);
   const beside = usePlanBeside(study);
@@ -99,6 +101,7 @@ export function StudyFields({ study, locked, onChange }: Props) {
                 field="targetPanelists"
                 label={t("field.target")}
                 hint="setup-target"
+                blank={NO_TARGET}
                 initial={study.targetPanelists}
                 onChange={(targetPanelists) => change({ targetPanelists })}
               />
@@ -110,6 +113,7 @@ export function StudyFields({ study, locked, onChange }: Props) {
                     field="rounds"
                     label={t("field.rounds")}
                     hint="setup-rounds"
+                    blank={1}
                     initial={study.rounds}
                     onChange={(rounds) => change({ rounds })}
                   />

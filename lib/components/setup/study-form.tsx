@@ -92,7 +92,12 @@ export function StudyForm({ original, typed = original, stored, onDuplicate }: P
       )}
       <ProblemsContext value={shown}>
         <RefusalsContext value={refusals}>
-          <StudyFields study={study} locked={locked} onChange={setStudy} />
+          <StudyFields
+            study={study}
+            locked={locked}
+            isStored={stored !== undefined}
+            onChange={setStudy}
+          />
         </RefusalsContext>
       </ProblemsContext>
       {question && (
