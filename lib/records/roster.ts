@@ -110,3 +110,8 @@ export function changedPeople(before: Roster, after: Roster): Person[] {
   const untouched = new Set(before);
   return after.filter((person) => !untouched.has(person));
 }
+
+export function peopleMatching(people: Roster, typed: string): Roster {
+  const key = nameKey(typed);
+  return key === "" ? people : people.filter(({ name }) => nameKey(name).includes(key));
+}

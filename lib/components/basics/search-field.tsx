@@ -1,19 +1,23 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useKeptText } from "@/lib/hooks/use-kept-text";
 import { FONTS, TOUCH_SIZE, usePalette } from "@/lib/theme";
 import { Icon } from "./icon";
 
-export function SearchField({ onChange }: { onChange: (text: string) => void }) {
-  const { t } = useTranslation();
+export function SearchField({
+  label,
+  onChange,
+}: {
+  label: string;
+  onChange: (text: string) => void;
+}) {
   const palette = usePalette();
   const text = useKeptText("", [palette.ink, palette.surface], onChange);
   return (
     <View style={styles.frame}>
       <TextInput
         role="searchbox"
-        aria-label={t("list.search")}
-        placeholder={t("list.search")}
+        aria-label={label}
+        placeholder={label}
         placeholderTextColor={palette.placeholder}
         clearButtonMode="always"
         enterKeyHint="search"

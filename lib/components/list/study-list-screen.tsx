@@ -6,7 +6,6 @@ import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
 import { openFiles } from "@/lib/state/open-files";
 import { openStudy, readList } from "@/lib/state/study-thunks";
 import type { StudySummary } from "@/lib/storage/repositories";
-import { searchKey } from "@/lib/study/typed-text";
 import { Button, IconAction } from "../basics/button";
 import { Drawer } from "../basics/drawer";
 import { Explanation } from "../basics/explanation";
@@ -20,6 +19,7 @@ import { OpenFailure } from "../shell/open-failure";
 import { BackupReminder } from "./backup-reminder";
 import { DeleteStudyPrompt } from "./delete-study-prompt";
 import { StudyRow, type RowAction } from "./study-row";
+import { studiesMatching } from "./study-search";
 
 function Studies({ studies, links }: { studies: StudySummary[]; links: ReactNode }) {
   const { t } = useTranslation();
@@ -43,14 +43,14 @@ function Studies({ studies, links }: { studies: StudySummary[]; links: ReactNode
     [dispatch],
   );
 
-  const words = searchKey(query).split(/\s+/);
-  const found = studies.filter(({ name, method, sampleLabels }) => {
-    if (query === "") return true;
-    const text = searchKey(
-      `${name} ${sampleLabels} ${t(`method.${method}.name`)} ${t(`method.${method}.summary`)}`,
-    );
-    return words.every((word) => text.includes(word));
-  });
+  // A search that was left in the field must not hide a study that has just been made.
+  const [seen, setSeen] = useState({ count: studies.length, additions: 0 });
+  if (seen.count !== studies.length) {
+    const isAdded = studies.length > seen.count;
+    setSeen({ count: studies.length, additions: seen.additions + Number(isAdded && query !== "") });
+    if (isAdded) setQuery("");
+  }
+  const found = studiesMatching(studies, query);
 
   return (
     <>
@@ -58,7 +58,7 @@ function Studies({ studies, links }: { studies: StudySummary[]; links: ReactNode
         <InstallNotice />
         <Button icon="plus" label={t("list.create")} onPress={() => router.navigate("/methods")} />
         {links}
-        <SearchField onChange={setQuery} />
+        <SearchField key={seen.additions} label={t("list.search")} onChange={setQuery} />
       </View>
       <FlatList
         data={found}
@@ -107,6 +107,12 @@ export function StudyListScreen() {
   const { run, dialog } = useFileJob();
   const links = (
     <View style={[layout.wrap, styles.links]}>
+      <Button
+        look="plain"
+        icon="account-group-outline"
+        label={t("people.title")}
+        onPress={() => router.navigate("/roster")}
+      />
       <Button
         look="plain"
         icon="folder-open-outline"

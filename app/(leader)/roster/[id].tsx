@@ -1,0 +1,1 @@
+export { PersonScreen as default } from "@/lib/components/roster/person-screen";

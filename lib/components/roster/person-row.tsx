@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { Attendance } from "@/lib/storage/repositories";
+import type { Person } from "@/lib/study/shapes";
+import { toTheDay } from "@/lib/study/times";
+import { CORNER, usePalette } from "@/lib/theme";
+import { AppText } from "../basics/app-text";
+import { Tag } from "../basics/callout";
+import { layout } from "../basics/layout";
+import { Tappable } from "../basics/tappable";
+
+interface Props {
+  person: Person;
+  attendance?: Attendance;
+  onPress: () => unknown;
+}
+
+export function PersonRow({ person, attendance, onPress }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Tappable
+      onPress={onPress}
+      style={[layout.wrap, styles.row, { backgroundColor: usePalette().surface }]}
+    >
+      <AppText size="large" style={layout.shrink}>
+        {person.name}
+      </AppText>
+      {person.standing === "retired" && <Tag tone="quiet" text={t("people.retired")} />}
+      {attendance && (
+        <AppText size="small" colour="softInk" style={styles.attendance}>
+          {t("people.attendance", { n: attendance.studies, day: toTheDay(attendance.lastAt) })}
+        </AppText>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    alignContent: "center",
+    marginBottom: 4,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+    borderRadius: CORNER,
+  },
+  attendance: { marginLeft: "auto" },
+});
