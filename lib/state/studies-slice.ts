@@ -42,6 +42,10 @@ export const studiesSlice = createSlice({
         return before && equal(before, summary) ? before : summary;
       });
     },
+    verdictRead(state, { payload }: PayloadAction<Pick<StudySummary, "id" | "verdict">>) {
+      const index = original(state).list?.findIndex(({ id }) => id === payload.id) ?? -1;
+      if (state.list && index >= 0) state.list[index].verdict = payload.verdict;
+    },
     backupStatusRead(state, { payload }: PayloadAction<BackupStatus>) {
       if (!equal(state.backup, payload)) state.backup = payload;
     },
@@ -64,5 +68,5 @@ export const studiesSlice = createSlice({
       }),
 });
 
-export const { listRead, backupStatusRead, studyOpened, studyChanged, studyRemoved } =
+export const { listRead, verdictRead, backupStatusRead, studyOpened, studyChanged, studyRemoved } =
   studiesSlice.actions;

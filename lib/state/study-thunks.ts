@@ -2,14 +2,15 @@ import { noteError } from "@/lib/error-log";
 import { withVerdictSeen } from "@/lib/records/history";
 import { newRecord, withClosed, withSetup } from "@/lib/records/lifecycle";
 import type { Study, StudyRecord } from "@/lib/methods/table";
+import { serialQueue } from "@/lib/storage/serial-queue";
 import { UnreadableData } from "@/lib/storage/stored-json";
 import { attempt, eraseExports, reportFailure } from "./attempt";
 import { readBackupStatus } from "./backup-thunks";
-import { changeStudy, changeStudyQuietly, inTurn } from "./changes";
+import { changeStudy, changeStudyQuietly, inTurn, readStudy } from "./changes";
 import { rosterStored } from "./roster-slice";
 import { selectReport } from "./selectors";
 import type { Thunk } from "./store";
-import { listRead, studyOpened, studyRemoved, type OpenFault } from "./studies-slice";
+import { listRead, studyOpened, studyRemoved, verdictRead, type OpenFault } from "./studies-slice";
 
 const FIRST_SCREENFUL = 20;
 
@@ -60,6 +61,24 @@ const withResultsSeen = (record: StudyRecord, now: string) =>
 
 /** For wherever a verdict is shown or exported. A disk that is full or failing does not hide the results. */
 export const noteResultsSeen = (id: string) => changeStudyQuietly(id, withResultsSeen);
+
+/** One study at a time, so that a tap never waits for more than one. */
+const oneVerdictAtATime = serialQueue();
+
+/** Works out the verdict for a closed study's row. Nobody has asked, so it fails quietly. */
+export const readVerdict =
+  (id: string): Thunk<void> =>
+  (dispatch, _, { studies }) =>
+    oneVerdictAtATime(async () => {
+      await dispatch(noteResultsSeen(id));
+      await inTurn(async () => {
+        const { record } = await dispatch(readStudy(id));
+        if (record.study.state !== "closed") return;
+        const verdict = selectReport(record).verdict.label.key;
+        dispatch(verdictRead({ id, verdict }));
+        await studies.keepVerdict(id, verdict);
+      }).catch((error: unknown) => noteError("verdict", error));
+    });
 
 /** From then on the list shows the verdict. */
 export const closeStudy = (id: string) =>

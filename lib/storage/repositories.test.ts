@@ -36,7 +36,7 @@ describe.each([
     await stored.studies.save(withResponseChanged(record, "r1", { excluded: true }), record);
     const createdAt = "2027-02-01T00:00:00.000Z";
     await stored.studies.save(unanswered("duo_trio", { id: "later", createdAt, rounds: 2 }));
-    const common = { name: study.name, sampleLabels: "現行品\n減塩品" };
+    const common = { verdict: null, name: study.name, sampleLabels: "現行品\n減塩品" };
     expect(await stored.studies.list()).toEqual([
       {
         ...common,

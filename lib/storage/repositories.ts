@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 import type { MethodId, StudyRecord } from "@/lib/methods/table";
 import type { Roster } from "@/lib/records/roster";
 import { PANELISTS } from "@/lib/study/limits";
+import type { MessageKey } from "@/lib/study/message";
 import {
   alphaShape,
   idShape,
@@ -55,6 +56,8 @@ export interface StudySummary {
   sampleLabels: string;
   planned: number;
   counted: number;
+  /** Of a closed study, once the list has worked it out. Any change to the study drops it. */
+  verdict: MessageKey | null;
 }
 
 export interface BackupStatus {
@@ -93,6 +96,7 @@ export interface Repositories {
       onAdded: (count: number) => void,
       people?: readonly Person[],
     ): Promise<Roster>;
+    keepVerdict(id: string, verdict: MessageKey): Promise<void>;
     /** Of one study, or of all. */
     backupStatus(id?: string): Promise<BackupStatus>;
     markBackedUp(ids: readonly string[], time: string): Promise<void>;

@@ -10,7 +10,7 @@ const STATEMENTS = {
   studies: (values: string) =>
     `INSERT INTO studies (id, name, method, state, planned_trays, sample_labels, created_at, body) VALUES ${values}
      ON CONFLICT (id) DO UPDATE SET
-       name = excluded.name, method = excluded.method, state = excluded.state,
+       name = excluded.name, method = excluded.method, state = excluded.state, verdict = NULL,
        planned_trays = excluded.planned_trays, sample_labels = excluded.sample_labels, body = excluded.body`,
   trays: (values: string) => `INSERT OR REPLACE INTO trays (study_id, body) VALUES ${values}`,
   sessions: (values: string) =>
@@ -51,7 +51,8 @@ export function addRows(
   { before, backedUp }: { before?: StudyRecord; backedUp: boolean },
 ): Rows {
   const body = withoutTrays(study);
-  if (!before || !equal(body, withoutTrays(before.study))) {
+  // Writing its row drops the verdict that the list keeps of a closed study.
+  if (!before || study.state === "closed" || !equal(body, withoutTrays(before.study))) {
     rows.studies.push([
       study.id,
       study.name,

@@ -58,7 +58,7 @@ export function sqlStudies({ read, write, writeOnce }: Database): Repositories["
       read((sql) =>
         sql.getAllAsync<StudySummary>(
           `SELECT id, name, method, state, planned_trays AS planned, sample_labels AS sampleLabels,
-             created_at AS createdAt,
+             created_at AS createdAt, verdict,
              (SELECT count(*) FROM responses WHERE study_id = studies.id AND excluded = 0) AS counted
            FROM studies ORDER BY created_at DESC, rowid DESC LIMIT ?`,
           [limit],
@@ -97,6 +97,11 @@ export function sqlStudies({ read, write, writeOnce }: Database): Repositories["
         await putRows(sql, rows);
         return prunedRoster(sql);
       }),
+    async keepVerdict(id, verdict) {
+      await writeOnce((sql) =>
+        sql.runAsync("UPDATE studies SET verdict = ? WHERE id = ?", [verdict, id]),
+      );
+    },
     backupStatus: (id = "") =>
       read(async (sql) => {
         const [status] = await sql.getAllAsync<BackupStatus>(

@@ -63,6 +63,7 @@ export async function memoryRepositories() {
             state: study.state,
             createdAt: study.createdAt,
             sampleLabels: study.samples.map(({ label }) => label).join("\n"),
+            verdict: null,
             planned: expectedAnswers(study),
             counted: responses.filter(({ excluded }) => !excluded).length,
           })),
@@ -77,6 +78,7 @@ export async function memoryRepositories() {
       }),
       // Which answers are in no backup is tested on real SQL.
       backupStatus: async () => ({ answersLeftOut: 0, writtenAt: null }),
+      keepVerdict: writing(() => undefined),
       markBackedUp: writing(() => undefined),
       remove: writing((id) => (records.delete(id), keepPeople())),
     },

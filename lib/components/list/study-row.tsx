@@ -1,8 +1,10 @@
-import { memo } from "react";
+import { memo, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import { useAppDispatch } from "@/lib/hooks/use-store";
+import { readVerdict } from "@/lib/state/study-thunks";
 import { phrase } from "@/lib/i18n";
 import type { StudySummary } from "@/lib/storage/repositories";
-import { localTime } from "@/lib/study/figures";
+import { toTheDay } from "@/lib/study/times";
 import { say } from "@/lib/study/message";
 import { usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
@@ -27,6 +29,10 @@ interface Props {
 
 export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
   const palette = usePalette();
+  const dispatch = useAppDispatch();
+  const { id, state, verdict } = study;
+  const lacksVerdict = state === "closed" && verdict === null;
+  useEffect(() => void (lacksVerdict && dispatch(readVerdict(id))), [dispatch, id, lacksVerdict]);
   const name = study.name || phrase(say("list.untitled"));
 
   // The menu offers the same actions to keyboards and screen readers.
@@ -62,9 +68,10 @@ export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
           >
             <AppText size="large">{name}</AppText>
             <View style={layout.wrap}>
-              <StateTag state={study.state} />
+              <StateTag state={state} />
+              {verdict && <AppText bold>{phrase(say(verdict))}</AppText>}
               <AppText size="small" colour="softInk">
-                {`${phrase(say(`method.${study.method}.name`))}　${localTime(study.createdAt).slice(0, 10)}`}
+                {`${phrase(say(`method.${study.method}.name`))}　${toTheDay(study.createdAt)}`}
               </AppText>
               <AppText colour="softInk" style={styles.count}>
                 {phrase(say("list.progress", { n: study.counted, target: study.planned }))}
