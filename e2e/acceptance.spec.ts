@@ -41,7 +41,9 @@ test("acceptance 3: twelve panelists get each order twice, though tray 5 is aban
       await expect(app.heading("トレイ 5")).toBeVisible();
       await app.tap("回答を中断（実施者用）");
       await app.unlock();
-      await app.sees("前回のトレイ 5 には回答がありません");
+      await app.sees("トレイ 5 の回答は、送信されていません");
+      await app.tap("次の人・次のトレイ");
+      await expect(app.heading("トレイ 6")).toBeVisible();
     }
     const cups = await app.runPanelist((tray) => app.pickOdd(tray, panelist < 8));
     expect(new Set(cups.map(([code]) => code)).size).toBe(3);

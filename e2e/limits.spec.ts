@@ -1,11 +1,12 @@
 import { AT_THE_LIMITS } from "./support/showcase";
 import { expect, test } from "./support/test";
 
-/** Text that runs off the side of the screen. Tables may, since they scroll. */
+/** Text that runs off the side of the screen. Tables may, since they scroll, and so may a line that ends in an ellipsis. */
 const clippedText = (page) =>
   page.evaluate(() =>
     [...document.querySelectorAll("[dir], svg text")]
       .filter((element) => !element.closest('[role="table"]'))
+      .filter((element) => getComputedStyle(element).textOverflow !== "ellipsis")
       .filter((element) => {
         const range = document.createRange();
         range.selectNodeContents(element);

@@ -55,8 +55,9 @@ test("Back, a reload and every address end on a locked screen that names nothing
   await app.tap("印刷・PDF");
   await app.tap("戻る");
   await app.startSession();
-  const leaks = await watchForSecrets(page);
   await app.tap("回答を始める");
+  await expect(app.button("回答を送信")).toBeVisible();
+  const leaks = await watchForSecrets(page);
   await page.getByRole("radio").first().click();
 
   for (let presses = 0; presses < 2; presses++) {

@@ -76,6 +76,7 @@ test("with the quota used up, the leader is told, gets out, backs up, and delete
   await app.open("/settings");
   const larger = [1, 2].map((n) => tastingRecord(largestQda({ id: `more${n}` }), 200));
   await app.chooseBackup(backupText(larger, NOW));
+  await app.tap("復元する");
   await app.sees("空き容量が足りず、復元できません");
 });
 

@@ -64,6 +64,7 @@ test("three tablets with a drop-out and a file taken in twice give the result of
       await second.tap("回答を始める");
       await second.tap("回答を中断（実施者用）");
       await second.unlock();
+      await second.tap("次の人・次のトレイ");
       await serve(second, [...from(14, 11), 13]);
     }),
     booth(third, shares[1], () => serve(third, from(25, 12))),
