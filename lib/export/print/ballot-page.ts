@@ -8,6 +8,7 @@ import { say } from "@/lib/study/message";
 import type { Tray } from "@/lib/study/shapes";
 import { framed } from "./frame";
 import { markup } from "./markup";
+import { studyMark } from "./study-mark";
 
 const MARGINS = { vertical: 10, horizontal: 12 };
 /** A note of more lines than this is run together, so that a ballot never outgrows its page. */
@@ -67,7 +68,7 @@ function ballot(study: Study, tray: Tray, turn: Turn | undefined) {
   const { task, questions, offersNoPreference } = view;
   const { note } = study;
   return markup`<section>
-<header><b>${say("panel.tray", { n: tray.number })}</b>${turn && whose(study, turn)}<span class="line">${say("ballots.name")}</span></header>
+<header><b>${say("panel.tray", { n: tray.number })}</b><small>${studyMark(study)}</small>${turn && whose(study, turn)}<span class="line">${say("ballots.name")}</span></header>
 <h2>${questions[0].instruction}</h2>
 <p>${say(`sheet.${task}.order`)}${say(offersNoPreference ? "sheet.mayAbstain" : "sheet.mustGuess")}<br><b>${say("ballots.circle")}</b></p>
 ${note !== "" && markup`<p class="note">${shownNote(note)}</p>`}

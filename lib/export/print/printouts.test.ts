@@ -8,6 +8,7 @@ import { correctRecord, NOW, readyStudy } from "@/test/support/studies";
 import { ballotPage } from "./ballot-page";
 import { labelPage, labelSheets } from "./label-page";
 import { servingPage } from "./serving-page";
+import { studyMark } from "./study-mark";
 
 const HOSTILE = `<img src="x">&'`;
 const ESCAPED = "&#60;img src=&#34;x&#34;&#62;&#38;&#39;";
@@ -65,6 +66,16 @@ test("with rounds, a person's ballots come together under one label, which is th
     "紙02　2回目",
     "紙02　3回目",
   ]);
+});
+
+test("each ballot and the serving sheet carry the mark of the cups' labels", () => {
+  const held = unanswered(readyStudy("triangle"));
+  const { study } = held.record;
+  for (const paper of [
+    ...partsOf(ballotPage(held, study.trays), "section"),
+    servingPage(held.record).html,
+  ])
+    expect(paper).toContain(studyMark(study));
 });
 
 test("a ballot prints every question", () => {

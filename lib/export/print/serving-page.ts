@@ -10,6 +10,7 @@ import { textLength } from "@/lib/study/typed-text";
 import { holderMark, pourTable, traysToPour } from "../pour-table";
 import { framed } from "./frame";
 import { markup } from "./markup";
+import { studyMark } from "./study-mark";
 
 /** With more cups or longer names than this, a row has room only for each sample's letter. */
 const MOST_LABELLED_CUPS = 4;
@@ -56,7 +57,7 @@ export function servingPage(record: StudyRecord, roster: Roster = []): Printout 
   const statuses = trayStatuses(record);
   const title = say("serving.pageTitle", { name: study.name });
   const body = markup`<h1>${title}</h1>
-<p>${say(`method.${study.method}.name`)}　${say("serving.leaderOnly")}</p>
+<p>${studyMark(study)}　${say(`method.${study.method}.name`)}　${say("serving.leaderOnly")}</p>
 <h2>${pour.title}</h2>
 <table class="pour"><thead><tr>${cells("th", pour.columns)}</tr></thead>
 <tbody>${pour.rows.map((row) => markup`<tr>${cells("td", row)}</tr>`)}</tbody></table>
