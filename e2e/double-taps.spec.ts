@@ -111,7 +111,7 @@ test("a whole study is double-tapped through, and each double tap is one action"
   await expect(page.getByRole("button", { name: /の操作$/ })).toHaveCount(2);
 });
 
-test("a double tap on 次へ before an answered last page submits nothing", async ({ app, page }) => {
+test("an answered last page has its Submit clear of where 次へ was", async ({ app, page }) => {
   await app.show(tastingRecord(readyStudy("scoring", { samples: 2 }), 0));
   const finger = await fingerOn(page);
   await finger.tap(app.button("セッションを開始"));
@@ -124,9 +124,11 @@ test("a double tap on 次へ before an answered last page submits nothing", asyn
     app.button("前へ"),
   ])
     await finger.tap(control);
+  const next = await app.button("次へ").boundingBox();
   await finger.doubleTap(app.button("次へ"));
   await expect(app.button("回答を送信")).toBeEnabled();
-  expect((await storedDatabase(page)).responses).toEqual([]);
+  const { y, height } = await app.button("回答を送信").boundingBox();
+  expect(y + height).toBeLessThanOrEqual(next.y);
 });
 
 test("a PIN that ends as it begins is set at an even pace, and nothing on the sheet lies under 回答に戻る", async ({

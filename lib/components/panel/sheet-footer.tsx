@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSheet } from "@/lib/hooks/use-sheet";
@@ -17,6 +18,10 @@ export function SheetFooter({ onSeek }: { onSeek: (item: number) => void }) {
   const sheet = useSheet((whole) => whole);
   const { blind, page, marks } = sheet;
   const { missing, repeated, finished } = pageGaps(blind, marks[page]);
+  // On the way back to an answered last page, Submit must not come up under the finger.
+  const [isReturning, setReturning] = useState(false);
+  const isLast = page === marks.length - 1;
+  const stacked = isLast && isReturning;
   const hasMany = marks[page].length > 1;
   const unanswered = hasMany ? t("sheet.missing", { n: missing }) : t("sheet.chooseOne");
   // The comment's own error may be below the fold, and it alone would keep Submit disabled.
@@ -44,7 +49,7 @@ export function SheetFooter({ onSeek }: { onSeek: (item: number) => void }) {
           />
         )}
       </View>
-      <View style={layout.row}>
+      <View style={stacked ? styles.stacked : layout.row}>
         {page > 0 && (
           <Button
             large
@@ -53,12 +58,15 @@ export function SheetFooter({ onSeek }: { onSeek: (item: number) => void }) {
             onPress={() => dispatch(pageTurned(page - 1))}
           />
         )}
-        {page < marks.length - 1 ? (
+        {!isLast ? (
           <Button
             large
             label={t("sheet.next")}
             disabled={!finished}
-            onPress={() => dispatch(pageTurned(page + 1))}
+            onPress={() => {
+              setReturning(isSendable(sheet));
+              dispatch(pageTurned(page + 1));
+            }}
             style={layout.fill}
           />
         ) : (
@@ -67,7 +75,7 @@ export function SheetFooter({ onSeek }: { onSeek: (item: number) => void }) {
             label={t("sheet.submit")}
             disabled={!isSendable(sheet)}
             onPress={() => dispatch(submitSheet())}
-            style={layout.fill}
+            style={!stacked && layout.fill}
           />
         )}
       </View>
@@ -77,6 +85,7 @@ export function SheetFooter({ onSeek }: { onSeek: (item: number) => void }) {
 
 const styles = StyleSheet.create({
   status: { justifyContent: "center" },
+  stacked: { flexDirection: "column-reverse", gap: 12 },
   // As tall as its button, so that the footer does not move when the last answer is given.
   roomToSeek: { minHeight: 52, marginVertical: -8 },
 });
