@@ -1,5 +1,5 @@
 import equal from "fast-deep-equal";
-import { memo, useDeferredValue, useEffect, useRef, type ReactNode } from "react";
+import { memo, useDeferredValue, useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   FlatList,
@@ -25,12 +25,18 @@ import { MissingTrays } from "./missing-trays";
 
 const NARROWEST_ONE_LINE_ROW = 600;
 const CHOICES_IN_VIEW = 15;
+const USUAL_ROW_HEIGHT = 68;
+/**
+ * Near an end of its rows a list adds more at once, and otherwise when the browser is idle. If such
+ * an urgent pass finds none to add, the list makes no other, so "near" must lie well inside its window.
+ */
+const WINDOW = { windowSize: 3, onStartReachedThreshold: 0.5, onEndReachedThreshold: 0.5 };
 
 /** A list keeps its focused row drawn, but hears of it by an event that react-native-web drops. */
-function Cell({ onFocusCapture, onLayout, style, children }: CellRendererProps<number>) {
+function Cell({ onFocusCapture, style, children }: CellRendererProps<number>) {
   const noteFocus = onFocusCapture as (() => void) | undefined;
   return (
-    <View style={style} onLayout={onLayout} onFocus={() => isKeyboardInUse() && noteFocus?.()}>
+    <View style={style} onFocus={() => isKeyboardInUse() && noteFocus?.()}>
       {children}
     </View>
   );
@@ -97,6 +103,7 @@ const Rows = memo(
     const narrow = useWindowDimensions().width < NARROWEST_ONE_LINE_ROW;
     const trays = numbersOf(ownTrays(study));
     const list = useFollowedCursor(trays);
+    const [rowHeight, setRowHeight] = useState(USUAL_ROW_HEIGHT);
     const view = ballotView(study, study.trays[0]);
     const row = {
       studyId: study.id,
@@ -114,14 +121,14 @@ const Rows = memo(
         keyExtractor={String}
         CellRendererComponent={Cell}
         initialNumToRender={Math.ceil(CHOICES_IN_VIEW / view.questions.length)}
-        windowSize={3}
-        onScrollToIndexFailed={({ index, averageItemLength }) =>
-          list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
-        }
+        {...WINDOW}
+        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         contentContainerStyle={pageStyles.list}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={<Introduction study={study} />}
-        renderItem={({ index }) => <EntryRow index={index} {...row} />}
+        renderItem={({ index }) => (
+          <EntryRow index={index} onHeight={index === 0 ? setRowHeight : undefined} {...row} />
+        )}
       />
     );
   },

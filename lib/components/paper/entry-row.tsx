@@ -10,7 +10,7 @@ import { placedAt, type Place } from "@/lib/paper/keys";
 import { cursorMoved } from "@/lib/state/keying-slice";
 import { selectPaperRows } from "@/lib/state/keying-thunks";
 import { joinNames } from "@/lib/study/bidi";
-import { TOUCH_SIZE } from "@/lib/theme";
+import { TOUCH_SIZE, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { IconAction } from "../basics/button";
 import { layout, Surface } from "../basics/layout";
@@ -32,6 +32,7 @@ interface Props {
   closed: boolean;
   narrow: boolean;
   actions: RowActions;
+  onHeight?: (height: number) => void;
 }
 
 const choiceId = ({ tray, question }: Place, choice: number) =>
@@ -62,9 +63,11 @@ export const EntryRow = memo(function EntryRow({
   closed,
   narrow,
   actions,
+  onHeight,
 }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const palette = usePalette();
   const { row, startsRun, draft, cursor } = useRow(studyId, index) ?? {};
   const marks = draft ?? row?.marks;
   const focused = cursor ? choiceId(cursor, marks?.[cursor.question] ?? 0) : null;
@@ -81,74 +84,76 @@ export const EntryRow = memo(function EntryRow({
   );
   const isMany = view.questions.length > 1;
 
-  // A row keeps its height whatever it shows, so that nothing shifts under a quick finger.
+  // All rows have one height whatever they show, so that nothing shifts under a quick finger.
   return (
-    <Surface
-      flush
-      style={[styles.row, narrow && styles.wrapped, hasRounds && startsRun && styles.run]}
-    >
-      <View style={narrow ? styles.wordsAbove : styles.wordsBeside}>
-        <AppText bold size="large" colour={cursor?.stop ? "danger" : "ink"}>
-          {title}
-        </AppText>
-        {remark !== "" && (
-          <AppText
-            size="small"
-            colour={status && !taken ? "caution" : "softInk"}
-            numberOfLines={1}
-            style={narrow && layout.fill}
-          >
-            {remark}
+    <View onLayout={onHeight && (({ nativeEvent }) => onHeight(nativeEvent.layout.height))}>
+      {hasRounds && (
+        <View style={[styles.runRule, startsRun && { backgroundColor: palette.outline }]} />
+      )}
+      <Surface flush style={[styles.row, narrow && styles.wrapped]}>
+        <View style={narrow ? styles.wordsAbove : styles.wordsBeside}>
+          <AppText bold size="large" colour={cursor?.stop ? "danger" : "ink"}>
+            {title}
           </AppText>
-        )}
-      </View>
-      <View style={styles.questions}>
-        {view.questions.map(({ name }, question) => (
-          <View key={question} style={layout.row}>
-            {isMany && (
-              <AppText size="small" numberOfLines={2} style={styles.question}>
-                {phrase(name)}
-              </AppText>
-            )}
-            <BallotChoices
-              label={isMany ? `${title} ${phrase(name)}` : title}
-              view={{ ...view, codes }}
-              mark={marks?.[question] ?? null}
-              disabled={locked}
-              keyboard={{
-                idOf: (choice) => choiceId({ tray, question }, choice),
-                onKey: actions.press,
-              }}
-              onFocus={() =>
-                !locked &&
-                cursor?.question !== question &&
-                dispatch(cursorMoved(placedAt({ tray, question })))
-              }
-              onMark={(mark) => actions.mark({ tray, question }, mark)}
-              style={layout.fill}
+          {remark !== "" && (
+            <AppText
+              size="small"
+              colour={status && !taken ? "caution" : "softInk"}
+              numberOfLines={1}
+              style={narrow && layout.fill}
+            >
+              {remark}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.questions}>
+          {view.questions.map(({ name }, question) => (
+            <View key={question} style={layout.row}>
+              {isMany && (
+                <AppText size="small" numberOfLines={2} style={styles.question}>
+                  {phrase(name)}
+                </AppText>
+              )}
+              <BallotChoices
+                label={isMany ? `${title} ${phrase(name)}` : title}
+                view={{ ...view, codes }}
+                mark={marks?.[question] ?? null}
+                disabled={locked}
+                keyboard={{
+                  idOf: (choice) => choiceId({ tray, question }, choice),
+                  onKey: actions.press,
+                }}
+                onFocus={() =>
+                  !locked &&
+                  cursor?.question !== question &&
+                  dispatch(cursorMoved(placedAt({ tray, question })))
+                }
+                onMark={(mark) => actions.mark({ tray, question }, mark)}
+                style={layout.fill}
+              />
+            </View>
+          ))}
+        </View>
+        <View style={styles.actions}>
+          {!locked && (
+            <IconAction
+              icon="pencil-outline"
+              size={24}
+              label={t("entry.details", { n: tray })}
+              onPress={() => actions.edit(tray)}
             />
-          </View>
-        ))}
-      </View>
-      <View style={styles.actions}>
-        {!locked && (
-          <IconAction
-            icon="pencil-outline"
-            size={24}
-            label={t("entry.details", { n: tray })}
-            onPress={() => actions.edit(tray)}
-          />
-        )}
-        {!locked && marks && (
-          <IconAction
-            icon="close"
-            size={24}
-            label={t("entry.clear", { n: tray })}
-            onPress={() => actions.clear(tray)}
-          />
-        )}
-      </View>
-    </Surface>
+          )}
+          {!locked && marks && (
+            <IconAction
+              icon="close"
+              size={24}
+              label={t("entry.clear", { n: tray })}
+              onPress={() => actions.clear(tray)}
+            />
+          )}
+        </View>
+      </Surface>
+    </View>
   );
 }, equal);
 
@@ -163,7 +168,7 @@ const styles = StyleSheet.create({
     paddingRight: 4,
   },
   wrapped: { flexWrap: "wrap", paddingLeft: 8 },
-  run: { marginTop: 14 },
+  runRule: { height: 2, marginBottom: 4 },
   wordsBeside: { width: "28%", minHeight: 52, justifyContent: "center" },
   wordsAbove: { width: "100%", flexDirection: "row", alignItems: "center", gap: 12 },
   questions: { flex: 1, minWidth: 0, gap: 6 },
