@@ -1,5 +1,5 @@
 import { sum } from "./arrays";
-import { binomialChances, binomialLower, firstCount, type Interval } from "./binomial";
+import { binomialChances, binomialLower, firstCount, termsFrom, type Interval } from "./binomial";
 import { totalChances, type Outcome } from "./distributions";
 import { solveIncreasing } from "./solve";
 
@@ -40,13 +40,12 @@ function lowerTail(guessed: readonly number[], chance: number, correct: number):
   const wrong = guessed.length - 1 - correct;
   if (wrong <= 0) return 1;
   // The chances that the wrong answers reach their number at the m-th guess, and by it.
-  let atGuess = (1 - chance) ** wrong;
+  const atGuess = termsFrom(1 - chance, wrong, correct, (k) => (chance * (wrong + k)) / (k + 1));
   let byGuess = 0;
   let tail = 0;
   for (let m = wrong; m < guessed.length; m++) {
-    byGuess += atGuess;
+    byGuess += atGuess[m - wrong];
     tail += guessed[m] * byGuess;
-    atGuess *= (chance * m) / (m - wrong + 1);
   }
   return Math.min(1, tail);
 }

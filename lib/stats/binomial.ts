@@ -3,12 +3,33 @@ import { betaLower } from "./special-functions";
 
 export type Interval = [low: number, high: number];
 
-/** P(X = k) for every k, worked from the likelier end so that the first term cannot underflow. */
+const LOG_OF_NEGLIGIBLE = -650;
+
+/**
+ * `base ** power` and `steps` more terms, each `ratio(k)` times term k. With pooled studies' thousands
+ * of trials the first ones underflow, so they are zero here and followed on the log scale.
+ */
+export function termsFrom(
+  base: number,
+  power: number,
+  steps: number,
+  ratio: (k: number) => number,
+) {
+  const terms: number[] = [];
+  let log = power * Math.log(base);
+  while (log < LOG_OF_NEGLIGIBLE && terms.length < steps) {
+    log += Math.log(ratio(terms.length));
+    terms.push(0);
+  }
+  terms.push(terms.length === 0 ? base ** power : Math.exp(log));
+  for (let k = terms.length - 1; k < steps; k++) terms.push(terms[k] * ratio(k));
+  return terms;
+}
+
+/** P(X = k) for every k, worked from the likelier end. */
 export function binomialChances(n: number, p: number): number[] {
   if (p > 0.5) return binomialChances(n, 1 - p).reverse();
-  const chances = [(1 - p) ** n];
-  for (let k = 0; k < n; k++) chances.push((chances[k] * p * (n - k)) / ((1 - p) * (k + 1)));
-  return chances;
+  return termsFrom(1 - p, n, n, (k) => (p * (n - k)) / ((1 - p) * (k + 1)));
 }
 
 /** P(X ≥ x). */

@@ -33,6 +33,7 @@ export function totalChances(draws: readonly Outcome[][]): number[] {
   for (const outcomes of draws) {
     const next = zeros(chances.length + Math.max(...outcomes.map(([score]) => score)));
     for (const [score, chance] of outcomes) {
+      if (chance === 0) continue;
       for (let total = 0; total < chances.length; total++)
         next[total + score] += chances[total] * chance;
     }
