@@ -31,6 +31,7 @@ export const ICON_NAMES = [
   "folder-open-outline",
   "format-list-checks",
   "heart-outline",
+  "image-outline",
   "import",
   "information-outline",
   "label-outline",

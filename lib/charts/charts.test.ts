@@ -7,6 +7,7 @@ import { forAll } from "@/test/support/properties";
 import { drawChart } from ".";
 import { ticksOf } from "./axis";
 import { swatchOf } from "./series";
+import { drawStandalone } from "./standalone";
 import { boundsOf, collide, textWidth, wrap } from "./text";
 
 const CANVAS = { width: 600, height: 500, size: 16, words: phrase };
@@ -232,5 +233,44 @@ describe("whatever the labels, values, width and text size", () => {
       const written = textsOf(drawing).join("").replaceAll(" ", "");
       expect(texts.filter((text) => !written.includes(text.replaceAll(" ", "")))).toEqual([]);
     });
+  });
+});
+
+describe("a chart by itself", () => {
+  const share = { value: 0.5, interval: [0.25, 0.75], chance: 1 / 3 };
+  const intervals = {
+    kind: "intervals",
+    title: "題",
+    axis: axisOf(0, 100),
+    rows: ["短", "長".repeat(60)].map((label) => ({ label, share })),
+    key: { estimate: "結果", chance: "偶然" },
+  };
+  const radar = {
+    kind: "radar",
+    title: "題",
+    axis: axisOf(0, 100),
+    scales: ["塩味", "甘味", "酸味"].map((name) => ({ name, low: "", high: "" })),
+    series: ["現行品", "減塩品"].map((label) => ({ label, values: [20, 40, 60] })),
+  };
+
+  test.each([
+    [intervals, ["結果", "偶然"]],
+    [radar, ["現行品", "減塩品"]],
+  ])("has its ground, subject, title and legend, all in view (%#)", (chart, legend) => {
+    const drawing = drawStandalone(chart, "試験", CANVAS);
+    expect(drawing.shapes[0].fill).toBe("surface");
+    expect(textsOf(drawing)).toEqual(expect.arrayContaining(["試験", "題", ...legend]));
+    expect(collide(labelsOf(drawing))).toBe(false);
+    const isOut = ({ left, right, top, bottom }) =>
+      left < 0 || top < 0 || right > drawing.width || bottom > drawing.height;
+    expect(labelsOf(drawing).map(boundsOf).filter(isOut)).toEqual([]);
+  });
+
+  test("an interval is drawn to its axis", () => {
+    const drawing = drawChart(intervals, CANVAS);
+    const [zero, hundred] = ["0", "100"].map((text) => labelOf(drawing, text).x);
+    const [run] = drawing.shapes.find(({ weight }) => weight === 1.5).runs;
+    const limits = spanOf(run).map((x) => (x - zero) / (hundred - zero));
+    expect(limits).toEqual(share.interval.map((limit) => expect.closeTo(limit)));
   });
 });

@@ -1,6 +1,7 @@
 import type { Chart } from "@/lib/study/report";
 import { drawBars } from "./bars";
 import { drawChance } from "./chance";
+import { drawIntervals } from "./intervals";
 import { drawNumberLine } from "./number-line";
 import { drawProfile } from "./profile";
 import { drawRadar } from "./radar";
@@ -15,6 +16,8 @@ function bandOf(chart: Chart, canvas: Canvas): Band {
       return drawBars(chart, canvas);
     case "chance":
       return drawChance(chart, canvas);
+    case "intervals":
+      return drawIntervals(chart, canvas);
     case "numberLine":
       return drawNumberLine(chart, canvas);
     case "profile":

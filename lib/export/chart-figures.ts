@@ -1,4 +1,5 @@
 import { barValue } from "@/lib/charts/bars";
+import { shareFigures } from "@/lib/charts/intervals";
 import { rankedPoints } from "@/lib/charts/number-line";
 import { phrase } from "@/lib/i18n";
 import { say, type Wording } from "@/lib/study/message";
@@ -8,6 +9,8 @@ import type { Chart } from "@/lib/study/report";
 export function chartFigures(chart: Chart): { label: Wording; figures: string }[] {
   if (chart.kind === "numberLine")
     return rankedPoints(chart).map(({ label, figure }) => ({ label, figures: figure }));
+  if (chart.kind === "intervals")
+    return chart.rows.map(({ label, share }) => ({ label, figures: phrase(shareFigures(share)) }));
   if (chart.kind !== "bars") return [];
   const named = (value: number, series: number) =>
     `${chart.series ? `${phrase(chart.series[series])} ` : ""}${barValue(chart, value, series)}`;

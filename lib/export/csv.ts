@@ -1,5 +1,7 @@
 import { unparse } from "papaparse";
+import { answersOnce, type Chosen } from "@/lib/overview/answers";
 import { servedOf } from "@/lib/records/results";
+import { askedOf } from "@/lib/methods/discrimination/questions";
 import {
   methodOf,
   type Answers,
@@ -11,6 +13,7 @@ import type { Cell, CsvLayout } from "@/lib/study/method";
 import { shownLabel } from "@/lib/study/panelist-labels";
 import { cupsInOrder } from "@/lib/study/trays";
 
+const TEST_NAMES = { upper: "difference", lower: "similarity", both: "two_sided" };
 const FORMULA_START = /^[=+\-@＝＋－−＠\t\r]/;
 
 /** With a BOM and CRLF, which Japanese Excel needs. Only strings are escaped, so −3 stays a number. */
@@ -44,6 +47,31 @@ export function responsesCsv(
       rows.push(who.concat(cells.slice(0, columns.length), exclusion, cells.slice(columns.length)));
   }
   return csvText(rows);
+}
+
+/** A row for each counted answer to a discrimination test's first question. */
+export function overviewCsv({ records, roster }: Chosen): string {
+  // The four tests share their columns.
+  const { columns } = methodOf("triangle");
+  const design = ["study", "study_id", "method", "test", "attribute", "sample_a", "sample_b"];
+  return csvText([
+    [...design, "panelist", "person_id", "named", ...columns, "source"],
+    ...answersOnce(records, roster).flatMap(({ study, task, answers }) =>
+      answers.map(({ served, personId, person }) => [
+        study.name,
+        study.id,
+        study.method,
+        TEST_NAMES[task.tail(study.config)],
+        askedOf(task, study.config)[0].attribute,
+        ...study.samples.map(({ label }) => label),
+        shownLabel(served.response),
+        personId,
+        Number(person !== undefined),
+        ...methodOf(study.method).rows(study, served)[0].slice(0, columns.length),
+        served.response.source,
+      ]),
+    ),
+  ]);
 }
 
 export function servingCsv({ name, trays, samples }: Study): string {

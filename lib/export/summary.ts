@@ -1,11 +1,12 @@
 import { phrase } from "@/lib/i18n";
 import { historyLines } from "@/lib/records/history-words";
-import { designFacts, reportOf } from "@/lib/records/results";
+import type { Overview } from "@/lib/overview";
+import { designFacts, reportOf, type StudyReport } from "@/lib/records/results";
 import type { StudyRecord } from "@/lib/methods/table";
 import { localTime } from "@/lib/study/figures";
 import { say, type Wording } from "@/lib/study/message";
 import { shownLabel } from "@/lib/study/panelist-labels";
-import type { Chart, Table } from "@/lib/study/report";
+import type { Chart, ReportBody, Table } from "@/lib/study/report";
 import { chartFigures } from "./chart-figures";
 import { conductOf, onPaper } from "./conduct";
 import { pourTable } from "./pour-table";
@@ -32,6 +33,40 @@ function chartSection(chart: Chart): string[] {
   );
 }
 
+function conclusionLines(report: ReportBody | StudyReport): Wording[] {
+  const lines = [...report.conclusion, ...report.cautions];
+  if (!("verdict" in report)) return lines;
+  const name = say(report.interim ? "summary.interimVerdict" : "summary.verdict");
+  return [entry(name, report.verdict.label), ...lines, ...report.notes];
+}
+
+function findingsSections({ figures, charts, tables }: ReportBody): string[] {
+  return [
+    ...section(
+      say("result.figures"),
+      figures.map(({ label, value }) => entry(label, value)),
+    ),
+    ...charts.flatMap(chartSection),
+    ...tables.flatMap(tableSection),
+  ];
+}
+
+function textFile(name: Wording, now: string, sections: string[]): string {
+  const heading = [say("summary.title", { name }), entry(say("summary.written"), localTime(now))];
+  return `\uFEFF${[...heading.map(oneLine), ...sections].join("\r\n")}\r\n`;
+}
+
+export function overviewText({ title, parts }: Overview, now: string): string {
+  return textFile(
+    title,
+    now,
+    parts.flatMap((part) => [
+      ...section(part.title, conclusionLines(part.report)),
+      ...findingsSections(part.report),
+    ]),
+  );
+}
+
 /** A record fit for filing, from the same report that the results screen shows. */
 export function summaryText(record: StudyRecord, now: string): string {
   const { study, responses } = record;
@@ -50,18 +85,8 @@ export function summaryText(record: StudyRecord, now: string): string {
       }),
     );
 
-  const lines = [
-    oneLine(say("summary.title", { name: study.name })),
-    oneLine(entry(say("summary.written"), localTime(now))),
-    ...section(say("summary.conclusion"), [
-      entry(
-        say(report.interim ? "summary.interimVerdict" : "summary.verdict"),
-        report.verdict.label,
-      ),
-      ...report.conclusion,
-      ...report.cautions,
-      ...report.notes,
-    ]),
+  return textFile(study.name, now, [
+    ...section(say("summary.conclusion"), conclusionLines(report)),
     ...section(say("detail.design"), [
       ...[...designFacts(study), ...conductOf(study, responses)].map(({ label, value }) =>
         entry(label, value),
@@ -70,17 +95,11 @@ export function summaryText(record: StudyRecord, now: string): string {
     ]),
     ...section(say("field.remarks"), study.remarks === "" ? [] : [study.remarks]),
     ...tableSection({ ...pourTable(study), title: say("summary.codeKey") }),
-    ...section(
-      say("result.figures"),
-      report.figures.map(({ label, value }) => entry(label, value)),
-    ),
-    ...report.charts.flatMap(chartSection),
-    ...report.tables.flatMap(tableSection),
+    ...findingsSections(report),
     ...section(
       say("summary.exclusions"),
       exclusions.length > 0 ? exclusions : [say("summary.none")],
     ),
     ...section(say("history.title"), historyLines(study)),
-  ];
-  return `\uFEFF${lines.join("\r\n")}\r\n`;
+  ]);
 }

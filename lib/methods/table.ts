@@ -9,7 +9,7 @@ import {
 } from "@/lib/study/shapes";
 import { conjoint } from "./conjoint";
 import { discrimination } from "./discrimination";
-import { LIKE_REFERENCE, ODD, PREFERRED, STRONGER } from "./discrimination/tasks";
+import { LIKE_REFERENCE, ODD, PREFERRED, STRONGER, type Task } from "./discrimination/tasks";
 import { matching } from "./matching";
 import { pairedComparison } from "./paired-comparison";
 import { qda } from "./qda";
@@ -53,6 +53,12 @@ export const methodIdShape = z.enum(METHOD_IDS);
 /** Pass the result only a study of that method: the types cannot tie the two together. */
 export function methodOf(id: MethodId): Method<ConfigOf, Answers, ViewOf> {
   return METHODS[id];
+}
+
+/** Null for a method that is not one of the four discrimination tests. */
+export function taskOf(id: MethodId): Task | null {
+  const method = METHODS[id];
+  return "task" in method ? method.task : null;
 }
 
 /** The one place where a method's id and its settings are vouched to belong together. */

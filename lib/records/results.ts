@@ -2,7 +2,7 @@ import { percent } from "@/lib/study/figures";
 import { say, type Message } from "@/lib/study/message";
 import type { Served, DesignFact } from "@/lib/study/method";
 import { headcount, isCounted } from "@/lib/study/people";
-import type { Figure, Report } from "@/lib/study/report";
+import { EMPTY_BODY, type Figure, type Report } from "@/lib/study/report";
 import { HOME_TABLET, isPart } from "@/lib/study/shares";
 import { doubledTrays, expectedAnswers, plannedTrays, trayOf } from "@/lib/study/trays";
 import {
@@ -73,7 +73,7 @@ export function morePeopleCautions(study: Study, responses: readonly PanelRespon
 
 function withoutVerdict(label: Message, conclusion: Message[]): Report {
   const verdict = { found: false, label };
-  return { verdict, conclusion, cautions: [], charts: [], figures: [], tables: [] };
+  return { ...EMPTY_BODY, verdict, conclusion };
 }
 
 /** A verdict on one tablet's share would be mistaken for the study's. */

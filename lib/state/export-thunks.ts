@@ -11,19 +11,19 @@ import type { Thunk } from "./store";
 import { noteResultsSeen } from "./study-thunks";
 
 // The share sheet does not say whether it was cancelled, so success is never announced.
-const exportText = (
+export const exportFile = (
   title: string,
   kind: MessageKey,
   type: OutgoingFile["type"],
-  write: (now: string) => string,
+  write: (now: string) => OutgoingFile["contents"] | Promise<OutgoingFile["contents"]>,
 ) =>
   attempt("export", async (_, __, { device }) => {
     const name = fileName(title, phrase(say(kind)), type);
-    await device.sendFile({ name, type, contents: write(device.now()) });
+    await device.sendFile({ name, type, contents: await write(device.now()) });
   });
 
 export const exportResponses = ({ study, responses }: StudyRecord, withExcluded: boolean) =>
-  exportText(study.name, "file.responses", "csv", () =>
+  exportFile(study.name, "file.responses", "csv", () =>
     responsesCsv(study, responses, withExcluded),
   );
 
@@ -31,7 +31,7 @@ export const exportResponsesWithSamples = (
   { study, responses }: StudyRecord,
   withExcluded: boolean,
 ) =>
-  exportText(study.name, "export.withSamplesFile", "csv", () =>
+  exportFile(study.name, "export.withSamplesFile", "csv", () =>
     responsesCsv(study, responses, withExcluded, methodOf(study.method).csvWithSamples),
   );
 
@@ -40,11 +40,11 @@ export const exportSummary =
   (dispatch) => {
     void dispatch(noteResultsSeen(record.study.id));
     return dispatch(
-      exportText(record.study.name, "file.summary", "txt", (now) => summaryText(record, now)),
+      exportFile(record.study.name, "file.summary", "txt", (now) => summaryText(record, now)),
     );
   };
 
 export const exportServingSheet = (study: Study) =>
-  exportText(study.name, "file.serving", "csv", () => servingCsv(study));
+  exportFile(study.name, "file.serving", "csv", () => servingCsv(study));
 
-export const exportLog = () => exportText("", "file.log", "txt", readLog);
+export const exportLog = () => exportFile("", "file.log", "txt", readLog);

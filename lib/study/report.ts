@@ -1,8 +1,26 @@
 import type { HintId } from "@/assets/hints";
 import type { Message, Wording } from "./message";
 
-/** An analysis put into words. The results screen, the text summary and the printed report render it. */
-export interface Report {
+/** What the screen, the text summary and the printed report all render. */
+export interface ReportBody {
+  /** Under a verdict, the first sentence is the headline. */
+  conclusion: Message[];
+  cautions: Message[];
+  charts: Chart[];
+  figures: Figure[];
+  tables: Table[];
+}
+
+export const EMPTY_BODY: ReportBody = {
+  conclusion: [],
+  cautions: [],
+  charts: [],
+  figures: [],
+  tables: [],
+};
+
+/** An analysis put into words. */
+export interface Report extends ReportBody {
   verdict: {
     label: Message;
     found: boolean;
@@ -10,12 +28,6 @@ export interface Report {
     p?: number;
   };
   lead?: Lead;
-  /** The first sentence is the headline. */
-  conclusion: Message[];
-  cautions: Message[];
-  charts: Chart[];
-  figures: Figure[];
-  tables: Table[];
 }
 
 /** The count that the verdict rests on, set large beside it. */
@@ -24,6 +36,17 @@ export interface Lead {
   count: number;
   /** What follows the count: the total that it is out of, with its unit. */
   outOf: Message;
+  share?: Share;
+}
+
+/** A discrimination test's count as a proportion, which can stand beside other studies'. */
+export interface Share {
+  value: number;
+  /** Left out where the report gives none. */
+  interval?: [low: number, high: number];
+  chance: number;
+  /** The sample that was chosen, where no answer is right or wrong. */
+  sample?: string;
 }
 
 export interface Figure {
@@ -106,4 +129,14 @@ export interface NumberLineChart {
   yardstick?: { length: number; label: Message };
 }
 
-export type Chart = BarChart | ChanceChart | NumberLineChart | LineChart;
+/** A share in each row, with its interval and what guessing would give. */
+export interface IntervalChart {
+  kind: "intervals";
+  hint: HintId;
+  title: Wording;
+  axis: Axis;
+  rows: { label: Wording; share: Share }[];
+  key: { estimate: Message; chance: Message };
+}
+
+export type Chart = BarChart | IntervalChart | ChanceChart | NumberLineChart | LineChart;

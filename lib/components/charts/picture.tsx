@@ -1,3 +1,4 @@
+import type { Ref } from "react";
 import { View } from "react-native";
 import Svg, { Path, Text } from "react-native-svg";
 import type { Drawing } from "@/lib/charts/shapes";
@@ -10,15 +11,22 @@ interface Props {
   drawing: Drawing;
   /** The series brought forward, if any. */
   focus?: number | null;
+  scale?: number;
+  ref?: Ref<Svg>;
 }
 
 /** A drawing as one SVG, which shrinks where it has a little less room than it was drawn for. */
-export function Picture({ drawing: { width, height, shapes }, focus = null }: Props) {
+export function Picture({
+  drawing: { width, height, shapes },
+  focus = null,
+  scale = 1,
+  ref,
+}: Props) {
   const palette = usePalette();
   const isFaded = (series?: number) => focus !== null && series !== undefined && series !== focus;
   return (
-    <View style={{ width, maxWidth: "100%", height }}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+    <View style={{ width: scale * width, maxWidth: "100%", height: scale * height }}>
+      <Svg ref={ref} width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         {shapes.map((shape, index) =>
           shape.kind === "path" ? (
             <Path

@@ -8,6 +8,7 @@ import { Section, Surface } from "../basics/layout";
 import { HintButton } from "../hints/hint-button";
 import { Legend } from "./legend";
 import { Picture } from "./picture";
+import { SavePicture } from "./save-picture";
 
 const PADDING = 16;
 /** The top bar, the footer, and a chart's own heading, padding and legend. */
@@ -15,8 +16,15 @@ const HEIGHT_AROUND = 320;
 const TALLEST = 520;
 const TABLET_WIDTH = 500;
 
+interface Props {
+  chart: Chart;
+  /** What the chart is of, which a saved picture must say by itself. */
+  subject: string;
+  width: number;
+}
+
 /** The width is given and not measured, so that the chart is there in the screen's first frame. */
-export function ReportChart({ chart, width }: { chart: Chart; width: number }) {
+export function ReportChart({ chart, subject, width }: Props) {
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const [focus, setFocus] = useState<number | null>(null);
   const height = Math.min(TALLEST, windowHeight - HEIGHT_AROUND);
@@ -31,7 +39,15 @@ export function ReportChart({ chart, width }: { chart: Chart; width: number }) {
   const hint = "hint" in chart ? chart.hint : undefined;
 
   return (
-    <Section title={title} beside={hint && <HintButton id={hint} topic={title} />}>
+    <Section
+      title={title}
+      beside={
+        <>
+          {hint && <HintButton id={hint} topic={title} />}
+          <SavePicture chart={chart} subject={subject} />
+        </>
+      }
+    >
       <Surface flush style={styles.chart}>
         {hasLines && (
           <Legend

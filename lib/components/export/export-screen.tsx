@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { methodOf } from "@/lib/methods/table";
+import { hasBlankChoices } from "@/lib/overview/answers";
 import {
   exportResponses,
   exportResponsesWithSamples,
@@ -23,6 +24,7 @@ export function ExportScreen({ record }: StudyScreenProps) {
       <Section title={t("export.csvTitle")}>
         <Surface>
           <AppText>{t("export.csvBody")}</AppText>
+          {hasBlankChoices(record.study) && <AppText>{t("csv.blankChoice")}</AppText>}
           <Toggle label={t("export.withExcluded")} on={withExcluded} onChange={setWithExcluded} />
           <Button
             icon="export-variant"

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { textWidth } from "@/lib/charts/text";
 import { phrase } from "@/lib/i18n";
-import type { StudyRecord } from "@/lib/methods/table";
 import type { StudyReport } from "@/lib/records/results";
 import { AppText } from "../basics/app-text";
 import { Callout } from "../basics/callout";
@@ -19,14 +18,14 @@ const LONGEST_LARGE_HEADLINE = 60;
 const sized = (fontSize: number, leading = 1.2) => ({ fontSize, lineHeight: leading * fontSize });
 
 interface Props {
-  record: StudyRecord;
+  /** What the verdict is of. */
+  subjects?: string[];
   report: StudyReport;
   width: number;
 }
 
 /** The count, the verdict and what they mean, as large as the width allows. */
-export function Conclusion({ record, report, width }: Props) {
-  const { study } = record;
+export function Conclusion({ subjects = [], report, width }: Props) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { lead, interim, cautions, notes } = report;
@@ -43,10 +42,11 @@ export function Conclusion({ record, report, width }: Props) {
   return (
     <Surface style={styles.surface}>
       <View style={[styles.line, styles.names]}>
-        <AppText colour="softInk" style={layout.shrink}>
-          {study.name}
-        </AppText>
-        <AppText colour="softInk">{t(`method.${study.method}.name`)}</AppText>
+        {subjects.map((subject, index) => (
+          <AppText key={index} colour="softInk" style={layout.shrink}>
+            {subject}
+          </AppText>
+        ))}
       </View>
       {lead && (
         <AppText colour="softInk" style={sized(Math.max(17, 0.3 * size), 1.4)}>

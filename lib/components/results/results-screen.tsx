@@ -1,61 +1,22 @@
 import { router } from "expo-router";
-import { useDeferredValue, useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { phrase } from "@/lib/i18n";
 import { useShownReport } from "@/lib/hooks/use-shown-report";
-import type { Figure } from "@/lib/study/report";
 import { isPart } from "@/lib/study/shares";
-import { WIDE_WIDTH } from "@/lib/theme";
-import { Button, IconAction } from "../basics/button";
+import { IconAction } from "../basics/button";
 import { DataTable } from "../basics/data-table";
-import { Divided, layout, Section } from "../basics/layout";
+import { layout } from "../basics/layout";
 import { Page } from "../basics/page";
-import { FactRow } from "../basics/rows";
 import { ReportChart } from "../charts/report-chart";
-import { HintButton } from "../hints/hint-button";
 import type { StudyScreenProps } from "../shell/study-route";
+import { Afterwards } from "./afterwards";
 import { Conclusion } from "./conclusion";
+import { Figures } from "./figures";
 import { ReportBar } from "./report-bar";
+import { reportWidth } from "./report-width";
 
 const TWO_COLUMN_WIDTH = 1000;
-const PAGE_PADDING = 16;
 const COLUMN_GAP = 16;
-
-function Figures({ figures }: { figures: Figure[] }) {
-  const { t } = useTranslation();
-  const [unfolded, setUnfolded] = useState(false);
-  return (
-    <Section title={t("result.figures")}>
-      <Divided>
-        {figures
-          .filter(({ folded }) => unfolded || !folded)
-          .map(({ label, value, hint }, index) => (
-            <FactRow
-              key={index}
-              label={phrase(label)}
-              value={phrase(value)}
-              beside={<HintButton id={hint} topic={phrase(label)} />}
-            />
-          ))}
-      </Divided>
-      {figures.some(({ folded }) => folded) && (
-        <Button
-          look="plain"
-          expanded={unfolded}
-          icon={unfolded ? "chevron-up" : "chevron-down"}
-          label={t("chart.details")}
-          onPress={() => setUnfolded(!unfolded)}
-        />
-      )}
-    </Section>
-  );
-}
-
-/** Draws its content once the screen has appeared, so that it does not hold up the conclusion. */
-function Afterwards({ children }: PropsWithChildren) {
-  return useDeferredValue(children, null);
-}
 
 export function ResultsScreen({ record }: StudyScreenProps) {
   const { t } = useTranslation();
@@ -63,16 +24,20 @@ export function ResultsScreen({ record }: StudyScreenProps) {
   const { study } = record;
   const report = useShownReport(record);
 
-  const whole = Math.min(windowWidth, WIDE_WIDTH) - 2 * PAGE_PADDING;
+  const whole = reportWidth(windowWidth);
   const twoColumns = windowWidth / fontScale >= TWO_COLUMN_WIDTH && report.charts.length > 0;
   const column = twoColumns ? (whole - COLUMN_GAP) / 2 : whole;
   // A count leads across the whole width. Without one the chart is the news, and moves up beside the verdict.
   const chartBesideVerdict = twoColumns && !report.lead;
   const conclusion = (
-    <Conclusion record={record} report={report} width={chartBesideVerdict ? column : whole} />
+    <Conclusion
+      subjects={[study.name, t(`method.${study.method}.name`)]}
+      report={report}
+      width={chartBesideVerdict ? column : whole}
+    />
   );
   const charts = report.charts.map((chart, index) => (
-    <ReportChart key={index} chart={chart} width={column} />
+    <ReportChart key={index} chart={chart} subject={study.name} width={column} />
   ));
   const figures = (
     <Afterwards>

@@ -13,7 +13,7 @@ const COLOURS = { ...LIGHT, accent: "#cf94ff", onAccent: LIGHT.ink };
 const PIXELS_PER_MM = 96 / 25.4;
 const TEXT_SIZE = 12;
 /** In pixels. Bars stay slim, so that they leave the page to the figures. */
-const HEIGHTS = { bars: 130, chance: 150, numberLine: 130, profile: 150, radar: 340 };
+const HEIGHTS = { bars: 130, chance: 150, intervals: 0, numberLine: 130, profile: 150, radar: 340 };
 
 function element(shape: Shape): Markup {
   const attributes =

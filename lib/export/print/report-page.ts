@@ -1,11 +1,13 @@
 import type { Printout } from "@/lib/device/printout";
+import type { Overview, Part } from "@/lib/overview";
 import { reportOf, type StudyReport } from "@/lib/records/results";
 import type { StudyRecord } from "@/lib/methods/table";
-import { say } from "@/lib/study/message";
+import { say, type Wording } from "@/lib/study/message";
 import { version } from "@/package.json";
 import { toTheMinute } from "@/lib/study/times";
 import { framed } from "./frame";
 import { markup, type Markup } from "./markup";
+import { chartSection } from "./report-chart";
 import {
   designSection,
   exclusionsSection,
@@ -14,7 +16,7 @@ import {
   samplesSection,
 } from "./report-facts";
 import { findingsSections } from "./report-findings";
-import { reportStyle } from "./report-style";
+import { BODY_WIDTH, REPORT_STYLE } from "./report-style";
 import { handoutTables, tableSection } from "./report-tables";
 
 /**
@@ -25,21 +27,7 @@ export type Edition = "record" | "handout" | "namedHandout";
 
 const SEALS = ["prepared", "checked", "approved"] as const;
 
-const USUAL_POINTS = 9;
-/** So many characters of text fit one page in type of so many points, with room for any typeface. */
-const PAGE_CAPACITY = [
-  { characters: 1150, points: USUAL_POINTS },
-  { characters: 1650, points: 8 },
-];
-const SMALLEST_POINTS = 7;
-
-/** Long names, notes and remarks take smaller type, and not a second page. */
-function pointsForOnePage({ html }: Markup): number {
-  const { length } = html.replace(/<[^>]*>|\s/g, "");
-  return PAGE_CAPACITY.find(({ characters }) => length <= characters)?.points ?? SMALLEST_POINTS;
-}
-
-function heading(name: string, isRecord: boolean, interim: boolean, now: string): Markup {
+function heading(name: Wording, isRecord: boolean, interim: boolean, now: string): Markup {
   const made = { time: toTheMinute(now), app: say("app.name"), version };
   const seals = markup`<table class="seals">
 <tr>${SEALS.map((seal) => markup`<th>${say(`report.${seal}`)}</th>`)}</tr>
@@ -49,15 +37,20 @@ function heading(name: string, isRecord: boolean, interim: boolean, now: string)
 <h1>${name}</h1><small>${say("report.madeWith", made)}</small></div>${isRecord && seals}</header>`;
 }
 
+const sentences = (lines: Wording[], cautions: Wording[]) =>
+  markup`${lines.map((line) => markup`<p>${line}</p>`)}${cautions.map((caution) => markup`<p class="caution">${caution}</p>`)}`;
+
 function conclusionBox({ lead, verdict, conclusion, cautions, notes }: StudyReport): Markup {
   const [headline, ...explanation] = conclusion;
   return markup`<section class="conclusion"><p class="lead">
 ${lead && markup`<span>${lead.label}<b>${lead.count}</b>${lead.outOf}</span>`}
 <span>${say("summary.verdict")}<b>${verdict.label}</b></span></p>
 <p class="headline">${headline}</p>
-<p>${explanation}${notes}</p>
-${cautions.map((caution) => markup`<p class="caution">${caution}</p>`)}</section>`;
+${sentences([...explanation, ...notes], cautions)}</section>`;
 }
+
+const reportDocument = (name: Wording, body: Markup) =>
+  framed({ title: say("report.documentTitle", { name }), style: REPORT_STYLE, body });
 
 /** The report that the results screen shows, on A4. */
 export function reportPage(record: StudyRecord, edition: Edition, now: string): Printout {
@@ -74,11 +67,23 @@ export function reportPage(record: StudyRecord, edition: Edition, now: string): 
     findingsSections(report),
     !isRecord && handoutTables(record, report.tables, edition === "namedHandout").map(tableSection),
   ];
-  const body = markup`${parts}`;
-  const mustBeOnePage = isRecord && report.lead !== undefined;
-  return framed({
-    title: say("report.documentTitle", { name: study.name }),
-    style: reportStyle(mustBeOnePage ? pointsForOnePage(body) : USUAL_POINTS),
-    body,
-  });
+  return reportDocument(study.name, markup`${parts}`);
+}
+
+function partSection({ title, report }: Part): Markup {
+  const name = markup`<h2 class="part">${title}</h2>`;
+  if ("verdict" in report)
+    return markup`<div class="whole">${name}${conclusionBox(report)}</div>${findingsSections(report)}`;
+  const { conclusion, cautions, tables, charts } = report;
+  return markup`<div class="whole opening">${name}${sentences(conclusion, cautions)}</div>
+${tables.map(tableSection)}${charts.map((chart) => chartSection(chart, BODY_WIDTH))}`;
+}
+
+/** Several studies on A4, to be signed as one study's record is. */
+export function overviewPage({ title, parts }: Overview, now: string): Printout {
+  const interim = parts.some(({ report }) => "interim" in report && report.interim);
+  return reportDocument(
+    title,
+    markup`${heading(title, true, interim, now)}${parts.map(partSection)}`,
+  );
 }

@@ -2,13 +2,14 @@
 export const BODY_WIDTH = 181;
 export const CHART_COLUMN = 76;
 
-/** Every size of type follows `points`, and the space between lines shrinks faster still. */
-export const reportStyle = (points: number) => `
-  html { font-size: ${points}pt; --air: ${(points - 6) / 5}mm; }
+export const REPORT_STYLE = `
+  html { font-size: 9pt; }
   @page { @bottom-center { content: counter(page) " / " counter(pages); font: 7.5pt sans-serif; } }
   body { padding: 0 0.3mm; font-size: 1rem; }
   h1 { margin: 0.5mm 0 1mm; font-size: 1.56rem; line-height: 1.25; }
-  h2 { margin: calc(1.7mm + 3 * var(--air)) 0 1mm; font-size: 1.06rem; }
+  h2 { margin: 3.5mm 0 1mm; font-size: 1.06rem; }
+  .part { margin-top: 5mm; padding-bottom: 0.5mm; border-bottom: 0.4mm solid; font-size: 1.3rem; }
+  .opening:has(+ section) { break-after: avoid; }
   ul, dl, dd { margin: 0; padding: 0; list-style: none; }
   li, .facts div, .whole, header, .conclusion, .note { break-inside: avoid; }
   b, span, li { unicode-bidi: isolate; }
@@ -28,7 +29,7 @@ export const reportStyle = (points: number) => `
   .caution { margin-top: 1mm; padding-left: 2mm; border-left: 1mm solid; }
 
   .facts, .samples { display: flex; flex-wrap: wrap; border-top: 0.2mm solid #555; }
-  .facts div, .samples li { display: flex; flex: 1 0 50%; gap: 3mm; padding: var(--air) 2mm var(--air) 0; border-bottom: 0.2mm solid #bbb; }
+  .facts div, .samples li { display: flex; flex: 1 0 50%; gap: 3mm; padding: 0.6mm 2mm 0.6mm 0; border-bottom: 0.2mm solid #bbb; }
   .facts .long { flex-basis: 100%; }
   .facts dt { flex: none; min-width: 23mm; max-width: 50%; color: #444; }
   .samples li { flex-basis: auto; min-width: 25%; max-width: 100%; }
@@ -43,7 +44,7 @@ export const reportStyle = (points: number) => `
   .legend svg { flex: none; }
 
   .figures { border-top: 0.2mm solid #555; }
-  .figures div { display: flex; flex-wrap: wrap; gap: 0 3mm; padding: var(--air) 0; border-bottom: 0.2mm solid #bbb; break-inside: avoid; }
+  .figures div { display: flex; flex-wrap: wrap; gap: 0 3mm; padding: 0.6mm 0; border-bottom: 0.2mm solid #bbb; break-inside: avoid; }
   .figures dt { color: #444; }
   .figures dd { margin-left: auto; }
 

@@ -53,8 +53,9 @@ export function onPages<Item>([first, ...added]: readonly Item[]): Item[][] {
 
 export function discrimination(
   task: Task,
-): Method<DiscriminationConfig, DiscriminationAnswers, DiscriminationView> {
+): Method<DiscriminationConfig, DiscriminationAnswers, DiscriminationView> & { task: Task } {
   return {
+    task,
     hint: task.hint,
     configShape: isPaired(task) ? pairedConfigShape : configShape,
     answersShape,

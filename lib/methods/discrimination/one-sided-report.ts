@@ -128,9 +128,12 @@ export function oneSidedReport(task: Task, study: DiscriminationStudy, tally: Ta
   const finding = findingOf(counts);
   const { verdict, aim, decision, headline, remarks, cautions } = finding;
   const correctTotal = say("discrimination.correctTotal");
+  const { rate, belowChance } = counts.analysis;
+  const hasInterval = aim !== "margins" && !(belowChance && tally.panel === "repeats");
+  const share = { ...(hasInterval ? rate : { value: rate.value }), chance: task.protocol.chance };
   return {
     verdict,
-    lead: { label: correctTotal, count: correct, outOf: say(`tally.${unit}.outOf`, { n }) },
+    lead: { label: correctTotal, count: correct, outOf: say(`tally.${unit}.outOf`, { n }), share },
     conclusion: [
       headline,
       say(`discrimination.correctCount.${tally.panel}`, {

@@ -103,6 +103,7 @@ function decidedFindings(
       label: say(`discrimination.${aim === "adjusted" ? "adjustedCount" : rawCount}`, values),
       count: votes[leader],
       outOf: say(`tally.${unit}.outOf`, { n }),
+      share: { ...rate, chance: task.protocol.chance, sample: values.winner },
     },
     conclusion: conclusionOf(task, study, tally, cast),
     cautions: tooFewCautions(analysis, n, aim, unit),

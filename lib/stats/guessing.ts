@@ -1,0 +1,21 @@
+import { sum } from "./arrays";
+import { binomialChances } from "./binomial";
+import { totalChances, type Outcome } from "./distributions";
+import { chanceOfAtLeast } from "./divided-panels";
+
+/** What guessing gives over trials of several kinds, each with its own chance of being right. */
+export function guessing(chances: readonly number[]) {
+  const kinds = [...new Set(chances)].map((chance) => ({
+    chance,
+    trials: chances.filter((other) => other === chance).length,
+  }));
+  const totals = totalChances(
+    kinds.map(({ chance, trials }) =>
+      binomialChances(trials, chance).map((share, right): Outcome => [right, share]),
+    ),
+  );
+  return {
+    expected: sum(kinds.map(({ chance, trials }) => chance * trials)),
+    atLeast: (right: number) => chanceOfAtLeast(totals, right),
+  };
+}
