@@ -37,6 +37,14 @@ test("a swipe offers duplicate and delete, without opening the study", async ({ 
   await app.visit("/");
   await swipeAndTap("緑茶", "複製");
   await expect(app.field("試験名")).toHaveValue("緑茶（コピー）");
+  await app.fill({ 予定人数: 6 });
+  await app.tap("戻る");
+  await app.tap("破棄する");
+  await app.visit("/");
+  await expect(app.row("緑茶")).toHaveCount(1);
+  await page.getByRole("searchbox").fill("実施中");
+  await swipeAndTap("緑茶", "複製");
+  await app.saveStudy();
   await app.tap("戻る");
   await expect(app.row("緑茶（コピー）")).toHaveText(/準備完了.*0\/12件/);
   await swipeAndTap("緑茶（コピー）", "削除");
@@ -117,16 +125,23 @@ test("rows can be added up to the limit, and removing one keeps the others' text
   await expect(app.field("試料B")).toHaveValue("三");
 });
 
-test("results are interim until the study is closed, closing early from the note asks first, and it can be reopened", async ({
+test("results are interim until the study is closed, closing early asks first, and it can be reopened", async ({
   app,
 }) => {
   await app.show(TWO_STUDIES[0], "results");
   await expect(app.exactText("途中経過")).toBeVisible();
-  await app.tap("試験を終了");
-  await app.sees("予定12件のうち、回答は3件です");
-  await app.tap("終了する");
-  await expect(app.exactText("途中経過")).toBeHidden();
+  await expect(app.button("試験を終了")).toBeHidden();
   await app.visit("/study/triangle-1");
+  await app.tap("試験を終了");
+  await app.sees(/回答は3件です.*途中の結果を見て/);
+  await app.tap("終了する");
+  await app.visit("/");
+  await expect(app.row("プリンA")).toHaveText(/終了.*有意でない/);
+  await app.row("プリンA").click();
+  await app.row("結果").click();
+  await app.sees("達しないまま");
+  await expect(app.exactText("途中経過")).toBeHidden();
+  await app.tap("戻る");
   await app.tap("試験を再開");
   await expect(app.button("セッションを開始")).toBeEnabled();
 });

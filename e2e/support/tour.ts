@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { correctRecord, readyStudy } from "@/test/support/studies";
+import { beginAs, NAMES, openBooth } from "./booth";
 import { SHOWCASE } from "./showcase";
 
 const DRAWER_SETTLES_MS = 500;
@@ -98,6 +99,34 @@ export const TOUR = {
     await visit("entry-begun");
   },
 
+  async "a standing panel"(app, visit) {
+    const { at, over } = guide(app, visit);
+    await app.open();
+    await at("roster-empty", "/roster");
+    await over("roster-add", app.button("名前を追加"));
+    await openBooth(app);
+    for (const name of NAMES.slice(0, 2).flatMap((one, at) => Array(at + 1).fill(one))) {
+      await beginAs(app, name);
+      await app.page.getByRole("radio").first().click();
+      await app.submit();
+    }
+    await visit("booth");
+    await app.row(NAMES[2]).click();
+    await visit("booth-tray");
+    await app.tap("回答を始める");
+    await visit("booth-sheet");
+    await app.tap("回答を中断（実施者用）");
+    await app.unlock();
+    await visit("leader-names");
+    await over("people-picker", app.button("参加者を選ぶ"));
+    await app.endSession();
+    await at("ballots-names", "/study/triangle-1/ballots");
+    await at("roster", "/roster");
+    await app.row(NAMES[1]).click();
+    await app.sees("参加した試験");
+    await visit("person");
+  },
+
   async "sessions with every sheet"(app, visit) {
     const { page } = app;
     const { over } = guide(app, visit);
@@ -105,7 +134,7 @@ export const TOUR = {
     for (const [index, { study }] of SHOWCASE.entries()) {
       await app.visit(`/study/${study.id}`);
       await app.tap("複製");
-      await app.sees("（コピー）");
+      await app.saveStudy();
       await app.startSession({ pinIsSet: index > 0 });
       if (study.method === "triangle") {
         await app.revealTray();

@@ -20,7 +20,8 @@ export interface OpenSheet {
 
 /**
  * handBack —PIN→ leader —next→ sheet —submit→ handBack.
- * A PIN also takes sheet to leader, and idling takes leader to handBack.
+ * A PIN also takes sheet to leader, and idling takes leader to handBack. Where the lock has a
+ * mode, the booth or paper entry shows in place of the hand-back screen, and the booth opens sheets.
  */
 type Phase =
   { name: "handBack"; thanks: boolean } | { name: "leader" } | { name: "sheet"; sheet: OpenSheet };
@@ -56,6 +57,12 @@ export const panelSlice = createSlice({
     sessionEnded: ({ lock }) => ({ ...initialState, lastStudyId: lock?.studyId ?? null }),
     leaderReturned(state) {
       state.lastStudyId = null;
+    },
+    lockModeChanged({ lock }, { payload }: PayloadAction<PanelLock["mode"]>) {
+      if (lock) lock.mode = payload;
+    },
+    boothSheetLeft(state) {
+      if (state.lock?.mode === "booth" && editableSheet(state)) state.phase = initialState.phase;
     },
     leaderAdmitted(state) {
       state.phase = { name: "leader" };
@@ -97,6 +104,8 @@ export const {
   sessionStarted,
   sessionEnded,
   leaderReturned,
+  lockModeChanged,
+  boothSheetLeft,
   leaderAdmitted,
   leaderLeft,
   sheetOpened,

@@ -1,6 +1,6 @@
 import { withAnswer } from "@/lib/records/answers";
 import { withDesk, withSheetOpened } from "@/lib/records/desk";
-import { identified, labelFault } from "@/lib/records/identity";
+import { identified, labelFault, type StudyAndRoster } from "@/lib/records/identity";
 import { insist } from "@/lib/records/insist";
 import { takesAnswers } from "@/lib/records/lifecycle";
 import { withSessionEnded } from "@/lib/records/sessions";
@@ -15,6 +15,7 @@ import { trayOf } from "@/lib/study/trays";
 import { attempt } from "./attempt";
 import {
   leaderAdmitted,
+  lockModeChanged,
   sendingChanged,
   sessionEnded,
   sessionStarted,
@@ -29,7 +30,8 @@ import { changeStudy, changeStudyAndRoster } from "./changes";
 export const startOf = ({ sessionId, startedAt }: PanelLock) => ({ id: sessionId, startedAt });
 
 /** The lock, while the leader is at the desk. */
-const leadersLock = ({ panel }: State) => (panel.phase.name === "leader" ? panel.lock : null);
+export const leadersLock = ({ panel }: State) =>
+  panel.phase.name === "leader" ? panel.lock : null;
 
 export const startSession = (studyId: string, mode?: "keying") =>
   attempt("save", async (dispatch, getState, services) => {
@@ -67,12 +69,20 @@ export const changeDesk =
     );
   };
 
-/** Opens a tray's sheet once the change that marks it as opened is stored. */
+/** What the tablet shows whenever it is locked from now on. */
+export const setLockMode = (lock: PanelLock, mode: PanelLock["mode"]) =>
+  attempt("save", async (dispatch, _, services) => {
+    if (lock.mode === mode) return;
+    await amendPin(services, () => ({ lock: { ...lock, mode } }));
+    dispatch(lockModeChanged(mode));
+  });
+
+/** Shows a tray's sheet once the change that marks it as opened is stored. */
 export const openSheetAfter =
   (
     { studyId }: PanelLock,
     { tray, panelistLabel }: Pick<OpenSheet, "tray" | "panelistLabel">,
-    change: (record: StudyRecord) => StudyRecord,
+    change: (held: StudyAndRoster) => StudyRecord,
   ): Thunk =>
   (dispatch, _, { device }) => {
     const onStored = ({ study }: StudyRecord) =>
@@ -87,14 +97,7 @@ export const openSheetAfter =
         }),
       );
     return dispatch(
-      changeStudyAndRoster(
-        studyId,
-        (held) => {
-          insist(!labelFault(held, panelistLabel), "a label past a limit");
-          return { ...held, record: change(held.record) };
-        },
-        { onStored },
-      ),
+      changeStudyAndRoster(studyId, (held) => ({ ...held, record: change(held) }), { onStored }),
     );
   };
 
@@ -102,11 +105,12 @@ export const openSheet =
   (tray: number, panelistLabel: string): Thunk =>
   async (dispatch, getState) => {
     const lock = leadersLock(getState());
-    if (!lock) return false;
+    if (!lock || !(await dispatch(setLockMode(lock, undefined)))) return false;
     return dispatch(
-      openSheetAfter(lock, { tray, panelistLabel }, (record) =>
-        withSheetOpened(record, startOf(lock), tray, panelistLabel),
-      ),
+      openSheetAfter(lock, { tray, panelistLabel }, (held) => {
+        insist(!labelFault(held, panelistLabel), "a label past a limit");
+        return withSheetOpened(held.record, startOf(lock), tray, panelistLabel);
+      }),
     );
   };
 

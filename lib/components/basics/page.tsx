@@ -24,6 +24,8 @@ interface Props {
   /** Stays in view below the content. */
   footer?: ReactNode;
   wide?: boolean;
+  /** For a page that is drawn over another, which stays the main one. */
+  covering?: boolean;
   /** For content that scrolls by itself; give it `pageStyles.list`. */
   unscrolled?: boolean;
   /** A new value starts the content afresh, at its top. */
@@ -38,6 +40,7 @@ export function Page({
   header,
   footer,
   wide,
+  covering,
   unscrolled,
   contentKey,
   children,
@@ -45,7 +48,10 @@ export function Page({
   const { t } = useTranslation();
   const column = [pageStyles.column, wide && styles.wide];
   return (
-    <SafeAreaView role="main" style={[layout.fill, { backgroundColor: usePalette().page }]}>
+    <SafeAreaView
+      role={covering ? undefined : "main"}
+      style={[layout.fill, { backgroundColor: usePalette().page }]}
+    >
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <View style={[styles.bar, !onBack && styles.barWithoutBack]}>
           {onBack && <IconAction icon="arrow-left" label={t("common.back")} onPress={onBack} />}

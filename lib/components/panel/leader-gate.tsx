@@ -8,7 +8,7 @@ import { PinLayout } from "../pin/pin-layout";
 
 interface Props {
   /** The section of the strings that says what the PIN will end. */
-  topic: "sheet" | "entry";
+  topic: "sheet" | "booth" | "entry";
   judge?: typeof admitLeader;
   onResume: () => void;
 }

@@ -23,6 +23,7 @@ import { layout, Surface } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { Page } from "../basics/page";
 import { Prompt } from "../basics/prompt";
+import { BoothButtons } from "../booth/booth-buttons";
 import { TextField } from "../form/entry";
 import { HintButton } from "../hints/hint-button";
 import { NameChoices } from "../people/name-choices";
@@ -61,6 +62,20 @@ export function NextPanelist({ record, lock, onActivity, onCleared }: Props) {
     label,
     tray,
   });
+
+  const toCome = whoIsToCome(held, desk, name.query);
+
+  // In landscape it stands beside the tray, which leaves the names room for a panel of thirty.
+  const handOver = (
+    <View style={[layout.wrap, styles.toCome]}>
+      {toCome.candidates.length > 0 && !landscape && (
+        <AppText bold level={2} colour="accentInk">
+          {t(name.query === "" ? "booth.toCome" : "panel.pickName")}
+        </AppText>
+      )}
+      <BoothButtons ticked={desk.ticked} />
+    </View>
+  );
 
   const open = (who: string) => tray !== null && dispatch(openSheet(tray, who));
   const goOnToNext = async () => (await dispatch(changeDesk(NEXT_OF_BOTH))) && onCleared();
@@ -134,14 +149,11 @@ export function NextPanelist({ record, lock, onActivity, onCleared }: Props) {
             error={fault && phrase(fault)}
             {...name.field}
           />
+          {landscape && handOver}
         </Surface>
       </View>
-      <NameChoices
-        title={t("panel.whoIsNext")}
-        label={label}
-        {...whoIsToCome(held, desk, name.query)}
-        onPick={name.pick}
-      />
+      {!landscape && handOver}
+      <NameChoices title={t("panel.whoIsNext")} label={label} {...toCome} onPick={name.pick} />
       {question === "unfinished" && (
         <Prompt
           title={t("panel.unfinished.title")}
@@ -165,6 +177,7 @@ export function NextPanelist({ record, lock, onActivity, onCleared }: Props) {
 
 const styles = StyleSheet.create({
   progress: { gap: 4, paddingVertical: 10 },
+  toCome: { marginVertical: -6, paddingLeft: 4 },
   columns: { flexDirection: "row" },
   buttons: { gap: 8 },
   buttonRow: { flexDirection: "row-reverse", gap: 12 },

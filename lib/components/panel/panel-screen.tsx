@@ -2,6 +2,7 @@ import { useOpenStudy } from "@/lib/hooks/use-open-study";
 import { useStayAwake } from "@/lib/hooks/use-stay-awake";
 import { useAppSelector } from "@/lib/hooks/use-store";
 import type { PanelLock } from "@/lib/storage/repositories";
+import { Booth } from "../booth/booth";
 import { CrashGuard } from "../shell/crash-guard";
 import { HandBack } from "./hand-back";
 import { LeaderDesk } from "./leader-desk";
@@ -9,13 +10,17 @@ import { LockedKeying } from "./locked-keying";
 import { SheetPage } from "./sheet-page";
 
 /** The locked screens that need the study. Whatever is wrong with that, the PIN must still lead out. */
-function Unattended({ lock }: { lock: PanelLock }) {
+function Unattended({ lock, thanks }: { lock: PanelLock; thanks: boolean }) {
   const { record, fault } = useOpenStudy(lock.studyId);
-  const handBack = <HandBack thanks={false} />;
+  const handBack = <HandBack thanks={thanks} />;
   if (!record) return fault && handBack;
   return (
     <CrashGuard fallback={handBack}>
-      <LockedKeying record={record} />
+      {lock.mode === "booth" ? (
+        <Booth record={record} lock={lock} thanks={thanks} />
+      ) : (
+        <LockedKeying record={record} />
+      )}
     </CrashGuard>
   );
 }
@@ -32,5 +37,9 @@ export function PanelScreen() {
   if (!lock) return null;
   if (phase.name === "sheet") return <SheetPage />;
   if (phase.name === "leader") return <LeaderDesk lock={lock} />;
-  return lock.mode ? <Unattended lock={lock} /> : <HandBack thanks={phase.thanks} />;
+  return lock.mode ? (
+    <Unattended lock={lock} thanks={phase.thanks} />
+  ) : (
+    <HandBack thanks={phase.thanks} />
+  );
 }

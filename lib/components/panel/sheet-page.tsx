@@ -2,13 +2,13 @@ import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSheet } from "@/lib/hooks/use-sheet";
-import { useAppDispatch } from "@/lib/hooks/use-store";
+import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
-import { commentTyped, itemMarked } from "@/lib/state/panel-slice";
+import { boothSheetLeft, commentTyped, itemMarked } from "@/lib/state/panel-slice";
 import { REMARK_LENGTH } from "@/lib/study/limits";
 import { lengthFault } from "@/lib/study/problems";
 import { AppText } from "../basics/app-text";
-import { IconAction } from "../basics/button";
+import { Button, IconAction } from "../basics/button";
 import { Hairline } from "../basics/layout";
 import { Meter } from "../basics/meter";
 import { Page } from "../basics/page";
@@ -61,6 +61,9 @@ export function SheetPage() {
     page,
     note,
   }));
+  const dispatch = useAppDispatch();
+  const name = useSheet((sheet) => sheet.panelistLabel);
+  const inBooth = useAppSelector(({ panel }) => panel.lock?.mode === "booth");
   const [abandoning, setAbandoning] = useState(false);
   const [sought, setSought] = useState<{ page: number; item: number } | null>(null);
   if (sought && sought.page !== page) setSought(null);
@@ -73,12 +76,19 @@ export function SheetPage() {
   return (
     <Page
       wide
-      title={t("panel.tray", { n: tray })}
+      title={inBooth ? t("booth.sheet", { n: tray, name }) : t("panel.tray", { n: tray })}
       onBack={null}
       contentKey={page}
       actions={
         <>
           {pages > 1 && <AppText colour="softInk">{progress}</AppText>}
+          {inBooth && (
+            <Button
+              look="plain"
+              label={t("booth.notMe")}
+              onPress={() => dispatch(boothSheetLeft())}
+            />
+          )}
           <IconAction
             icon="lock-outline"
             size={22}

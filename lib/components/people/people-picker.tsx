@@ -24,7 +24,7 @@ interface FrameProps {
 export function PickerPage({ title, onClose, footer, children }: FrameProps) {
   return (
     <Overlay title={title} onDismiss={onClose}>
-      <Page unscrolled title={title} onBack={onClose} footer={footer}>
+      <Page covering unscrolled title={title} onBack={onClose} footer={footer}>
         {children}
       </Page>
     </Overlay>
