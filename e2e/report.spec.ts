@@ -1,6 +1,13 @@
+import { readFile } from "node:fs/promises";
 import { reportPage } from "@/lib/export/print/report-page";
 import { range } from "@/lib/stats/arrays";
-import { labelledRecord, NOW, readyStudy, tastingRecord } from "@/test/support/studies";
+import {
+  labelledRecord,
+  NOW,
+  readyStudy,
+  tastingRecord,
+  votedRecord,
+} from "@/test/support/studies";
 import { printedNumbers } from "./support/pdf";
 import { AT_THE_LIMITS, SHOWCASE } from "./support/showcase";
 import { expect, test } from "./support/test";
@@ -43,10 +50,17 @@ function crowded(method) {
   return record;
 }
 
-test("a discrimination test's report is one page, however crowded", async ({ page }) => {
+test("a discrimination test's report is one page, and a crowded one keeps its type", async ({
+  page,
+}) => {
   for (const method of ["triangle", "duo_trio", "paired_difference", "paired_preference"]) {
-    const { html } = reportPage(crowded(method), "record", NOW);
-    expect(await printedNumbers(page, html), method).toHaveLength(1);
+    const printed = (record) => printedNumbers(page, reportPage(record, "record", NOW).html);
+    const usual = await printed(showcased(method));
+    const full = await printed(crowded(method));
+    expect(usual, method).toHaveLength(1);
+    expect(full.length, method).toBeLessThanOrEqual(2);
+    const sizes = (pages) => pages.flat().map(({ points }) => points);
+    expect(Math.min(...sizes(full)), method).toBe(Math.min(...sizes(usual)));
   }
 });
 
@@ -66,4 +80,33 @@ test("nothing in any report is wider than the paper, or cut off by its chart's e
     );
     expect(overhanging, record.study.id).toEqual([]);
   }
+});
+
+test("a chart is saved as a picture on white, even in the dark", async ({ app, page }) => {
+  await page.emulateMedia({ colorScheme: "dark" });
+  await app.show(showcased("qda"), "results");
+  const [download] = await Promise.all([page.waitForEvent("download"), app.tap(/を画像で保存$/)]);
+  expect(download.suggestedFilename()).toMatch(/^しょうゆの風味プロファイル_.+\.png$/);
+  const picture = await page.evaluate(
+    async (base64) => {
+      const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+      const image = await createImageBitmap(new Blob([bytes]));
+      const pen = new OffscreenCanvas(image.width, image.height).getContext("2d");
+      pen.drawImage(image, 0, 0);
+      const pixels = new Uint32Array(pen.getImageData(0, 0, image.width, image.height).data.buffer);
+      const white = pixels.filter((pixel) => pixel === 0xffffffff).length / pixels.length;
+      return { width: image.width, white };
+    },
+    await readFile(await download.path(), "base64"),
+  );
+  expect(picture.width).toBe(1600);
+  expect(picture.white).toBeGreaterThan(0.8);
+  expect(picture.white).toBeLessThan(0.99);
+});
+
+test("the export screen says what a blank choice is, where there can be one", async ({ app }) => {
+  const study = readyStudy("paired_preference", { config: { allowNoPreference: true } });
+  await app.show(votedRecord(study, 1, 0, 1), "export");
+  await app.sees("空欄の回答は「どちらでもない」です");
+  expect((await app.downloadCsv()).rows.map((row) => row.chosen_sample)).toEqual(["現行品", ""]);
 });

@@ -27,8 +27,8 @@ export function drawIntervals({ axis, rows, key }: IntervalChart, canvas: Canvas
   let bottom = 0;
   const placed = rows.map(({ share }, row) => {
     const top = bottom;
-    bottom += (names[row].length * LINE_HEIGHT + 0.2) * size;
-    const name = paragraph(names[row], [0, top + 0.1 * size], { size });
+    bottom += (names[row].length * LINE_HEIGHT + 0.3) * size;
+    const name = paragraph(names[row], [0, top + 0.15 * size], { size });
     return { ...share, name, top, bottom, y: (top + bottom) / 2 };
   });
   const estimate: KeyEntry = {

@@ -26,7 +26,7 @@ export function drawStandalone(chart: Chart, subject: string, canvas: Canvas): D
   const entries = lines.map(({ label }, series): KeyEntry => ({
     text: words(label),
     symbol: ([x, y]) =>
-      seriesLine(series, level(x - 0.7 * size, x + 0.7 * size, y), size, { marked: [[x, y]] }),
+      seriesLine(series, level(x - 0.6 * size, x + 0.6 * size, y), size, { marked: [[x, y]] }),
   }));
   const legend = keyBand(entries, title.bottom, canvas);
   const plot = drawChart(chart, canvas);

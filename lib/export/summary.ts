@@ -34,10 +34,10 @@ function chartSection(chart: Chart): string[] {
 }
 
 function conclusionLines(report: ReportBody | StudyReport): Wording[] {
-  const lines = [...report.conclusion, ...report.cautions];
+  const lines = [...report.conclusion, ...report.cautions, ...(report.notes ?? [])];
   if (!("verdict" in report)) return lines;
   const name = say(report.interim ? "summary.interimVerdict" : "summary.verdict");
-  return [entry(name, report.verdict.label), ...lines, ...report.notes];
+  return [entry(name, report.verdict.label), ...lines];
 }
 
 function findingsSections({ figures, charts, tables }: ReportBody): string[] {

@@ -99,7 +99,7 @@ describe("pooling", () => {
       ),
     );
     const { pooled, text } = overview(studies, { roster: names(12) });
-    expect(text).toContain("3件の試験（12人・延べ36回答）");
+    expect(text).toContain("12人・延べ36回答のうち、正答は13回");
     expect(pooled.verdict).toEqual(
       reportOf(correctInRounds("triangle", correct, 3, SIMILARITY)).verdict,
     );

@@ -1,6 +1,6 @@
 import { outcome } from "@/lib/methods/discrimination/tally";
 import type { Roster } from "@/lib/records/roster";
-import { range, sum } from "@/lib/stats/arrays";
+import { chunksOf, range, sum } from "@/lib/stats/arrays";
 import { guessing } from "@/lib/stats/guessing";
 import { decimal, percent, percentBeside, pFigure, pStatement } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
@@ -115,9 +115,9 @@ export function peopleReport(
     .filter((test) => test.answers.some(({ person }) => person))
     .map((test): Column => [numberOf(test), ({ byTest }) => scoreCell(byTest.get(test))]);
   const grids = () =>
-    range(Math.ceil(byStudy.length / STUDIES_PER_TABLE))
-      .map((page) => byStudy.slice(page * STUDIES_PER_TABLE, (page + 1) * STUDIES_PER_TABLE))
-      .map((columns) => table(say("overview.people.byStudy"), columns));
+    chunksOf(byStudy, STUDIES_PER_TABLE).map((columns) =>
+      table(say("overview.people.byStudy"), columns),
+    );
   return {
     ...EMPTY_BODY,
     conclusion: [
@@ -126,8 +126,8 @@ export function peopleReport(
       }),
       ...(answers > named ? [say("overview.people.unnamed", { n: answers - named })] : []),
       ...(repeated > 0 ? [say("overview.people.repeated", { n: repeated })] : []),
-      ...(mark === null ? [] : passLines(records, mark)),
     ],
+    notes: mark === null ? [] : passLines(records, mark),
     tables:
       byStudy.length <= STUDIES_BESIDE_TOTALS
         ? [table(say("overview.people.byStudy"), [...byStudy, ...totalColumns(mark)])]

@@ -113,10 +113,6 @@ export function pooledReport(
     (other) => !families.has(familyOf(other.id)) && differences([first, other]).length === 0,
   );
   const withUnnamed = pooled.filter((test) => test.answers.some(({ person }) => !person));
-  const size = say("result.peopleAndAnswers", {
-    n: new Set(answers.map(({ response }) => response.personId)).size,
-    answers: answers.length,
-  });
   const isWithheld = report.verdict.found && unchecked.length > 0;
   return {
     ...report,
@@ -126,7 +122,7 @@ export function pooledReport(
     }),
     interim: unfinished.length > 0,
     notes: [
-      say("overview.pooled.size", { n: pooled.length, size }),
+      say("overview.pooled.size", { n: pooled.length }),
       ...(withUnnamed.length > 1 ? [say("overview.pooled.unnamed")] : []),
     ],
     cautions: [

@@ -108,7 +108,6 @@ export function findingsOf({ study, responses }: StudyRecord): Report & { isJudg
 
 export interface StudyReport extends Report {
   interim: boolean;
-  /** Facts of the study's course that call for no action. */
   notes: Message[];
 }
 

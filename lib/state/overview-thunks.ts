@@ -15,11 +15,11 @@ import { print } from "./print-thunks";
 import type { Thunk } from "./store";
 import { noteResultsSeen } from "./study-thunks";
 
-/** Gives each study as `use` makes it, and the ids of the damaged ones. Any other failure is thrown. */
+/** Gives each study as `keep` makes it, and the ids of the damaged ones. Any other failure is thrown. */
 export const readStudies =
   <Item>(
     ids: readonly string[],
-    use: (record: StudyRecord) => Item,
+    keep: (record: StudyRecord) => Item,
     onProgress?: Progress,
   ): Thunk<{ items: Item[]; damaged: string[] }> =>
   async (_, __, { studies }) => {
@@ -27,7 +27,7 @@ export const readStudies =
     const read = async (id: string) => {
       try {
         const record = await studies.load(id);
-        if (record) items.push(use(record));
+        if (record) items.push(keep(record));
       } catch (error) {
         if (!(error instanceof UnreadableData)) throw error;
         noteError("read", error);

@@ -6,6 +6,10 @@ export function range(length: number): number[] {
   return indexes;
 }
 
+export function chunksOf<Item>(items: readonly Item[], size: number): Item[][] {
+  return range(Math.ceil(items.length / size)).map((at) => items.slice(at * size, (at + 1) * size));
+}
+
 export function zeros(length: number): number[] {
   return new Array<number>(length).fill(0);
 }

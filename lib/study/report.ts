@@ -6,6 +6,8 @@ export interface ReportBody {
   /** Under a verdict, the first sentence is the headline. */
   conclusion: Message[];
   cautions: Message[];
+  /** Further facts, which call for no action. */
+  notes?: Message[];
   charts: Chart[];
   figures: Figure[];
   tables: Table[];

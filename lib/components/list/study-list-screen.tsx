@@ -1,5 +1,5 @@
 import { router, useFocusEffect } from "expo-router";
-import { useCallback, useState, type ReactNode } from "react";
+import { useCallback, useState, type Dispatch, type ReactNode, type SetStateAction } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
@@ -17,11 +17,26 @@ import { useFileJob } from "../files/use-file-job";
 import { InstallNotice } from "../shell/install-notice";
 import { OpenFailure } from "../shell/open-failure";
 import { BackupReminder } from "./backup-reminder";
+import { ChoiceBar } from "./choice-bar";
 import { DeleteStudyPrompt } from "./delete-study-prompt";
 import { StudyRow, type RowAction } from "./study-row";
 import { studiesMatching } from "./study-search";
 
-function Studies({ studies, links }: { studies: StudySummary[]; links: ReactNode }) {
+interface Props {
+  studies: StudySummary[];
+  links: ReactNode;
+  /** The ids that are ticked, while the rows are choices. */
+  chosen: ReadonlySet<string> | null;
+  setChosen: Dispatch<SetStateAction<Props["chosen"]>>;
+}
+
+function toggled(ids: Props["chosen"], id: string) {
+  const next = new Set(ids);
+  if (!next.delete(id)) next.add(id);
+  return next;
+}
+
+function Studies({ studies, links, chosen, setChosen }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [query, setQuery] = useState("");
@@ -30,6 +45,7 @@ function Studies({ studies, links }: { studies: StudySummary[]; links: ReactNode
 
   const act = useCallback(
     async (action: RowAction, study: StudySummary) => {
+      if (action === "choose") return setChosen((ids) => toggled(ids, study.id));
       const leaves = action === "open" || action === "duplicate";
       setOpen(leaves ? null : { action, study });
       if (!leaves) return;
@@ -40,7 +56,7 @@ function Studies({ studies, links }: { studies: StudySummary[]; links: ReactNode
         params: { id: study.id },
       });
     },
-    [dispatch],
+    [dispatch, setChosen],
   );
 
   // A search that was left in the field must not hide a study that has just been made.
@@ -55,14 +71,25 @@ function Studies({ studies, links }: { studies: StudySummary[]; links: ReactNode
   return (
     <>
       <View style={[pageStyles.column, styles.tools]}>
-        <InstallNotice />
-        <Button icon="plus" label={t("list.create")} onPress={() => router.navigate("/methods")} />
-        {links}
+        {!chosen && (
+          <>
+            <InstallNotice />
+            <Button
+              icon="plus"
+              label={t("list.create")}
+              onPress={() => router.navigate("/methods")}
+            />
+            {links}
+          </>
+        )}
         <SearchField key={seen.additions} label={t("list.search")} onChange={setQuery} />
       </View>
       <FlatList
         data={found}
-        renderItem={({ item }) => <StudyRow study={item} onAction={act} />}
+        renderItem={({ item }) => (
+          <StudyRow study={item} chosen={chosen?.has(item.id)} onAction={act} />
+        )}
+        extraData={chosen}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.list}
@@ -70,7 +97,11 @@ function Studies({ studies, links }: { studies: StudySummary[]; links: ReactNode
           <Explanation icon="magnify" title={t("list.noMatchTitle")} body={t("list.noMatchBody")} />
         }
       />
-      <BackupReminder />
+      {chosen ? (
+        <ChoiceBar shown={found} chosen={chosen} onChange={setChosen} />
+      ) : (
+        <BackupReminder />
+      )}
       {open?.action === "menu" && (
         <Drawer title={open.study.name || t("list.untitled")} onClose={close}>
           <ActionRow
@@ -104,6 +135,7 @@ export function StudyListScreen() {
   );
   useFocusEffect(refresh);
 
+  const [chosen, setChosen] = useState<Props["chosen"]>(null);
   const { run, dialog } = useFileJob();
   const links = (
     <View style={[layout.wrap, styles.links]}>
@@ -113,6 +145,14 @@ export function StudyListScreen() {
         label={t("people.title")}
         onPress={() => router.navigate("/roster")}
       />
+      {studies && studies.length > 1 && (
+        <Button
+          look="plain"
+          icon="chart-bar"
+          label={t("overview.title")}
+          onPress={() => setChosen(new Set())}
+        />
+      )}
       <Button
         look="plain"
         icon="folder-open-outline"
@@ -125,18 +165,22 @@ export function StudyListScreen() {
   const hasStudies = studies !== null && studies.length > 0;
   return (
     <Page
-      title={t("app.name")}
-      onBack={null}
+      title={t(chosen ? "overview.title" : "app.name")}
+      onBack={chosen && (() => setChosen(null))}
       unscrolled={hasStudies}
       actions={
-        <IconAction
-          icon="cog"
-          label={t("settings.title")}
-          onPress={() => router.navigate("/settings")}
-        />
+        !chosen && (
+          <IconAction
+            icon="cog"
+            label={t("settings.title")}
+            onPress={() => router.navigate("/settings")}
+          />
+        )
       }
     >
-      {hasStudies && <Studies studies={studies} links={links} />}
+      {hasStudies && (
+        <Studies studies={studies} links={links} chosen={chosen} setChosen={setChosen} />
+      )}
       {studies?.length === 0 && <InstallNotice />}
       {studies?.length === 0 && (
         <Explanation icon="tea-outline" title={t("list.emptyTitle")} body={t("list.emptyBody")}>

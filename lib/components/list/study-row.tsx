@@ -6,7 +6,7 @@ import { phrase } from "@/lib/i18n";
 import type { StudySummary } from "@/lib/storage/repositories";
 import { toTheDay } from "@/lib/study/times";
 import { say } from "@/lib/study/message";
-import { usePalette } from "@/lib/theme";
+import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { IconAction } from "../basics/button";
 import { Icon } from "../basics/icon";
@@ -15,7 +15,7 @@ import { Tappable } from "../basics/tappable";
 import { StateTag } from "./state-tag";
 import { Swipeable } from "./swipeable";
 
-export type RowAction = "open" | "menu" | "duplicate" | "delete";
+export type RowAction = "open" | "menu" | "duplicate" | "delete" | "choose";
 
 const SWIPE_ACTIONS = [
   { action: "duplicate", icon: "content-copy", ink: "accentInk", wash: "accentWash" },
@@ -24,16 +24,55 @@ const SWIPE_ACTIONS = [
 
 interface Props {
   study: StudySummary;
+  /** Given while the rows are choices. */
+  chosen?: boolean;
   onAction: (action: RowAction, study: StudySummary) => unknown;
 }
 
-export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
+export const StudyRow = memo(function StudyRow({ study, chosen, onAction }: Props) {
   const palette = usePalette();
   const dispatch = useAppDispatch();
   const { id, state, verdict } = study;
   const lacksVerdict = state === "closed" && verdict === null;
   useEffect(() => void (lacksVerdict && dispatch(readVerdict(id))), [dispatch, id, lacksVerdict]);
   const name = study.name || phrase(say("list.untitled"));
+
+  const facts = (
+    <>
+      <AppText size="large">{name}</AppText>
+      <View style={layout.wrap}>
+        <StateTag state={state} />
+        {verdict && <AppText bold>{phrase(say(verdict))}</AppText>}
+        <AppText size="small" colour="softInk">
+          {`${phrase(say(`method.${study.method}.name`))}　${toTheDay(study.createdAt)}`}
+        </AppText>
+        <AppText colour="softInk" style={styles.count}>
+          {phrase(say("list.progress", { n: study.counted, target: study.planned }))}
+        </AppText>
+      </View>
+    </>
+  );
+  if (chosen !== undefined) {
+    return (
+      <Tappable
+        role="checkbox"
+        aria-checked={chosen}
+        onPress={() => onAction("choose", study)}
+        style={[
+          styles.row,
+          styles.choice,
+          { backgroundColor: chosen ? palette.accentWash : palette.surface },
+        ]}
+      >
+        <Icon
+          name={chosen ? "checkbox-marked" : "checkbox-blank-outline"}
+          size={28}
+          colour={chosen ? "accentInk" : "softInk"}
+        />
+        <View style={styles.main}>{facts}</View>
+      </Tappable>
+    );
+  }
 
   // The menu offers the same actions to keyboards and screen readers.
   const swipeActions = (close: () => void) => (
@@ -66,17 +105,7 @@ export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
             onPress={() => isOut || onAction("open", study)}
             style={styles.main}
           >
-            <AppText size="large">{name}</AppText>
-            <View style={layout.wrap}>
-              <StateTag state={state} />
-              {verdict && <AppText bold>{phrase(say(verdict))}</AppText>}
-              <AppText size="small" colour="softInk">
-                {`${phrase(say(`method.${study.method}.name`))}　${toTheDay(study.createdAt)}`}
-              </AppText>
-              <AppText colour="softInk" style={styles.count}>
-                {phrase(say("list.progress", { n: study.counted, target: study.planned }))}
-              </AppText>
-            </View>
+            {facts}
           </Tappable>
           <IconAction
             icon="dots-vertical"
@@ -93,6 +122,7 @@ export const StudyRow = memo(function StudyRow({ study, onAction }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingRight: 4 },
   main: { flex: 1, gap: 4, paddingLeft: 16, paddingRight: 8, paddingVertical: 12 },
+  choice: { paddingLeft: 16, paddingRight: 8, marginBottom: 8, borderRadius: CORNER },
   count: { marginLeft: "auto" },
   actions: { flex: 1, flexDirection: "row" },
   action: { flex: 1, alignItems: "center", justifyContent: "center" },

@@ -58,6 +58,8 @@ export function PartView({
         </>
       )}
       {children}
+      {!("verdict" in report) &&
+        report.notes?.map((note, index) => <AppText key={index}>{phrase(note)}</AppText>)}
       {tables.map((table, index) => (
         <DataTable key={index} table={table} />
       ))}

@@ -4,6 +4,7 @@ import type { Drawing, Shape } from "@/lib/charts/shapes";
 import { labelAttributes, pathAttributes } from "@/lib/charts/svg";
 import { LIGHT } from "@/lib/colours";
 import { phrase } from "@/lib/i18n";
+import { chunksOf } from "@/lib/stats/arrays";
 import type { Chart } from "@/lib/study/report";
 import { chartAlternative } from "../chart-figures";
 import { markup, type Markup } from "./markup";
@@ -12,6 +13,7 @@ import { markup, type Markup } from "./markup";
 const COLOURS = { ...LIGHT, accent: "#cf94ff", onAccent: LIGHT.ink };
 const PIXELS_PER_MM = 96 / 25.4;
 const TEXT_SIZE = 12;
+const ROWS_PER_PAGE = 30;
 /** In pixels. Bars stay slim, so that they leave the page to the figures. */
 const HEIGHTS = { bars: 130, chance: 150, intervals: 0, numberLine: 130, profile: 150, radar: 340 };
 
@@ -29,6 +31,12 @@ function element(shape: Shape): Markup {
 
 function svg({ width, height, shapes }: Drawing): Markup {
   return markup`<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${shapes.map(element)}</svg>`;
+}
+
+/** A chart with a row for each study can outgrow a page. */
+export function inPages(chart: Chart): Chart[] {
+  if (chart.kind !== "intervals") return [chart];
+  return chunksOf(chart.rows, ROWS_PER_PAGE).map((rows) => ({ ...chart, rows }));
 }
 
 /** The screen's chart, drawn for so many millimetres of paper. */

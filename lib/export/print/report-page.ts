@@ -7,7 +7,7 @@ import { version } from "@/package.json";
 import { toTheMinute } from "@/lib/study/times";
 import { framed } from "./frame";
 import { markup, type Markup } from "./markup";
-import { chartSection } from "./report-chart";
+import { chartSection, inPages } from "./report-chart";
 import {
   designSection,
   exclusionsSection,
@@ -74,9 +74,9 @@ function partSection({ title, report }: Part): Markup {
   const name = markup`<h2 class="part">${title}</h2>`;
   if ("verdict" in report)
     return markup`<div class="whole">${name}${conclusionBox(report)}</div>${findingsSections(report)}`;
-  const { conclusion, cautions, tables, charts } = report;
-  return markup`<div class="whole opening">${name}${sentences(conclusion, cautions)}</div>
-${tables.map(tableSection)}${charts.map((chart) => chartSection(chart, BODY_WIDTH))}`;
+  const { conclusion, notes = [], cautions, tables, charts } = report;
+  return markup`<div class="whole opening">${name}${sentences([...conclusion, ...notes], cautions)}</div>
+${tables.map(tableSection)}${charts.flatMap(inPages).map((chart) => chartSection(chart, BODY_WIDTH))}`;
 }
 
 /** Several studies on A4, to be signed as one study's record is. */
