@@ -26,42 +26,48 @@ export interface Part {
   report: ReportBody | StudyReport;
 }
 
+const HINTS: Partial<Record<Part["id"], HintId>> = {
+  pooled: "overview-pooled",
+  people: "overview-people",
+  person: "overview-people",
+};
+
+function partOf(id: Part["id"], report: Part["report"]): Part {
+  return { id, title: say(`overview.part.${id}`), hint: HINTS[id], report };
+}
+
 export interface Overview extends Chosen {
   title: Message;
   parts: Part[];
 }
 
-/** Several studies as one report. There must be at least one row. */
-export function overviewOf(
-  { rows, unread, others }: Selection,
-  roster: Roster,
-  order: RowOrder = "date",
-  passMark: number | null = null,
-): Overview {
+/** Several studies as one report, given a pass mark, which only its last part depends on. There must be a row. */
+export function overviewOf({ rows, unread, others }: Selection, roster: Roster, order: RowOrder) {
   const shown = inOrder(rows, order);
   const records = shown.map(({ record }) => record);
   const tests = answersOnce(records, roster);
-  const people = peopleReport(tests, roster, ({ record }) => records.indexOf(record) + 1, passMark);
   const days = rows.map((row) => row.heldAt).sort();
   const [min, max] = [days[0], days[days.length - 1]].map(toTheDay);
-  const parts: Part[] = [
-    { id: "rows", title: say("overview.part.rows"), report: rowsReport(shown, unread) },
-    {
-      id: "pooled",
-      title: say("overview.part.pooled"),
-      hint: "overview-pooled",
-      report: pooledReport(shown, tests, others),
-    },
-  ];
-  if (people)
-    parts.push({
-      id: "people",
-      title: say("overview.part.people"),
-      hint: "overview-people",
-      report: people,
-    });
   const period = min === max ? min : say("design.range", { min, max });
-  return { title: say("overview.documentTitle", { period }), parts, records, roster };
+  const title = say("overview.documentTitle", { period });
+  const ofStudies = [
+    partOf("rows", rowsReport(shown, unread)),
+    partOf("pooled", pooledReport(shown, tests, others)),
+  ];
+  return (passMark: number | null): Overview => {
+    const people = peopleReport(
+      tests,
+      roster,
+      ({ record }) => records.indexOf(record) + 1,
+      passMark,
+    );
+    return {
+      title,
+      records,
+      roster,
+      parts: [...ofStudies, ...(people ? [partOf("people", people)] : [])],
+    };
+  };
 }
 
 /** One person's record over time, or null where none of their studies has a right answer. */
@@ -73,7 +79,5 @@ export function personPart({ records, roster }: Chosen, personId: string): Part 
   );
   const person = peopleById(roster).get(personId);
   const report = person && personReport(tests, person);
-  return report
-    ? { id: "person", title: say("overview.part.person"), hint: "overview-people", report }
-    : null;
+  return report ? partOf("person", report) : null;
 }

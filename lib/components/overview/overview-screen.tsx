@@ -59,10 +59,8 @@ function OverviewPage({ selection }: { selection: Selection }) {
   const roster = useAppSelector((state) => state.roster);
   const [order, setOrder] = useState<RowOrder>("date");
   const [passMark, setPassMark] = useState<number | null>(null);
-  const overview = useMemo(
-    () => overviewOf(selection, roster, order, passMark),
-    [selection, roster, order, passMark],
-  );
+  const atMark = useMemo(() => overviewOf(selection, roster, order), [selection, roster, order]);
+  const overview = useMemo(() => atMark(passMark), [atMark, passMark]);
   useEffect(() => void dispatch(noteRowsSeen(selection.rows)), [dispatch, selection]);
 
   const orders = (["date", "name"] as const).map((value) => ({

@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren } from "react";
+import { useMemo, useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { phrase } from "@/lib/i18n";
@@ -38,7 +38,8 @@ export function PartView({
   const { report, hint } = part;
   const title = phrase(part.title);
   const isLong = sum(report.tables.map(({ rows }) => rows.length)) > ROWS.most;
-  const { tables, charts } = isLong && !unfolded ? beginningOf(report) : report;
+  const isCut = isLong && !unfolded;
+  const { tables, charts } = useMemo(() => (isCut ? beginningOf(report) : report), [isCut, report]);
   return (
     <View style={[layout.stack, styles.part]}>
       <View style={layout.row}>
@@ -63,7 +64,7 @@ export function PartView({
       {tables.map((table, index) => (
         <DataTable key={index} table={table} />
       ))}
-      {isLong && !unfolded && (
+      {isCut && (
         <Button
           look="outlined"
           icon="chevron-down"
