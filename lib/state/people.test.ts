@@ -1,5 +1,5 @@
 import { responsesCsv } from "@/lib/export/csv";
-import { withRenamed, withErased, withListed } from "@/lib/records/roster";
+import { withRenamed, withErased, withJoined, withListed } from "@/lib/records/roster";
 import { labelFault } from "@/lib/records/identity";
 import { newRecord } from "@/lib/records/lifecycle";
 import { range } from "@/lib/stats/arrays";
@@ -132,4 +132,11 @@ test("the 2,001st name is refused, and a label or a known name is not", () => {
     undefined,
     undefined,
   ]);
+});
+
+test("two people who are joined are stored as one, and the other name is gone from the file", async () => {
+  const leader = await leaderWith();
+  await leader.dispatch(changeRoster(() => [listed("佐藤"), listed("さとう花子")]));
+  await leader.dispatch(changeRoster((roster) => withJoined(roster, ...roster)));
+  expect([leader.names(), holds(leader, "さとう花子")]).toEqual([["佐藤"], false]);
 });
