@@ -2,6 +2,7 @@ import { ballotPage } from "@/lib/export/print/ballot-page";
 import { labelPage } from "@/lib/export/print/label-page";
 import { servingPage } from "@/lib/export/print/serving-page";
 import { codesInOrder, cupsInOrder } from "@/lib/study/trays";
+import { addedQuestions } from "@/test/support/added-questions";
 import { readyStudy } from "@/test/support/studies";
 import { printedNumbers } from "./support/pdf";
 import { expect, test } from "./support/test";
@@ -14,7 +15,7 @@ const LARGEST = {
   rounds: 2,
   config: { codes: "perCup" },
 };
-const POINTS = { code: 28, ballotTray: 15, labelTray: 8, servingCode: 12 };
+const POINTS = { code: 28, addedCode: 18, ballotTray: 15, labelTray: 8, servingCode: 12 };
 
 const ofSize = (numbers, size) => numbers.filter(({ points }) => points === size);
 const texts = (numbers) => numbers.map(({ text }) => text);
@@ -47,6 +48,18 @@ for (const [title, study, fewestToAPage] of [
       }),
     );
     expect(ballots).toEqual(study.trays.map((tray) => [tray.number, codesInOrder(tray)]));
+  });
+}
+
+for (const added of [3, 5]) {
+  test(`no ballot with ${added} added questions is split across pages`, async ({ page }) => {
+    const config = { allowNoPreference: true, addedQuestions: addedQuestions(added) };
+    const study = readyStudy("paired_preference", { config, note: "注".repeat(100 * added) });
+    const held = { record: { study, sessions: [], responses: [] }, roster: [] };
+    for (const numbers of await printedNumbers(page, ballotPage(held, study.trays).html))
+      expect(ofSize(numbers, POINTS.addedCode)).toHaveLength(
+        2 * added * ofSize(numbers, POINTS.ballotTray).length,
+      );
   });
 }
 
