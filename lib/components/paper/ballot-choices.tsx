@@ -58,7 +58,11 @@ export function BallotChoices({ label, view, mark, onMark, disabled, keyboard, .
             onKeyDownCapture: (event: KeyPress) => keyboard.onKey(event, place),
           })}
           onPress={() => onMark(place)}
-          style={[styles.choice, mark === place ? chosen : resting]}
+          style={[
+            styles.choice,
+            place === codes.length && styles.neither,
+            mark === place ? chosen : resting,
+          ]}
         >
           <AppText
             bold
@@ -77,6 +81,7 @@ export function BallotChoices({ label, view, mark, onMark, disabled, keyboard, .
 const styles = StyleSheet.create({
   group: { flexDirection: "row", gap: 8 },
   reference: { flex: 1, alignSelf: "center" },
+  neither: { flex: 1.6 },
   choice: {
     flex: 1,
     alignItems: "center",

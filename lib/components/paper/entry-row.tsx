@@ -79,7 +79,7 @@ export const EntryRow = memo(function EntryRow({
   const locked = closed || taken !== null;
   const status = draft?.includes(null) ? "partial" : (taken ?? besides);
   const remark = joinNames(
-    [status ? t(`entry.${status}`) : "", label, cursor?.typed ?? "", comment].filter(Boolean),
+    [cursor?.typed ?? "", status ? t(`entry.${status}`) : "", label, comment].filter(Boolean),
     "　",
   );
   const isMany = view.questions.length > 1;
@@ -91,7 +91,7 @@ export const EntryRow = memo(function EntryRow({
         <View style={[styles.runRule, startsRun && { backgroundColor: palette.outline }]} />
       )}
       <Surface flush style={[styles.row, narrow && styles.wrapped]}>
-        <View style={narrow ? styles.wordsAbove : styles.wordsBeside}>
+        <View style={narrow ? styles.wordsAbove : [styles.wordsBeside, isMany && styles.slim]}>
           <AppText bold size="large" colour={cursor?.stop ? "danger" : "ink"}>
             {title}
           </AppText>
@@ -99,7 +99,7 @@ export const EntryRow = memo(function EntryRow({
             <AppText
               size="small"
               colour={status && !taken ? "caution" : "softInk"}
-              numberOfLines={1}
+              numberOfLines={isMany && !narrow ? 3 : 1}
               style={narrow && layout.fill}
             >
               {remark}
@@ -108,9 +108,9 @@ export const EntryRow = memo(function EntryRow({
         </View>
         <View style={styles.questions}>
           {view.questions.map(({ name }, question) => (
-            <View key={question} style={layout.row}>
+            <View key={question} style={!narrow && layout.row}>
               {isMany && (
-                <AppText size="small" numberOfLines={2} style={styles.question}>
+                <AppText size="small" numberOfLines={2} style={!narrow && styles.question}>
                   {phrase(name)}
                 </AppText>
               )}
@@ -129,12 +129,12 @@ export const EntryRow = memo(function EntryRow({
                   dispatch(cursorMoved(placedAt({ tray, question })))
                 }
                 onMark={(mark) => actions.mark({ tray, question }, mark)}
-                style={layout.fill}
+                style={!narrow && layout.fill}
               />
             </View>
           ))}
         </View>
-        <View style={styles.actions}>
+        <View style={isMany ? styles.actionsDown : styles.actions}>
           {!locked && (
             <IconAction
               icon="pencil-outline"
@@ -172,6 +172,8 @@ const styles = StyleSheet.create({
   wordsBeside: { width: "28%", minHeight: 52, justifyContent: "center" },
   wordsAbove: { width: "100%", flexDirection: "row", alignItems: "center", gap: 12 },
   questions: { flex: 1, minWidth: 0, gap: 6 },
-  question: { width: "28%" },
+  slim: { width: "20%" },
+  question: { width: "24%" },
+  actionsDown: { width: TOUCH_SIZE, height: 2 * TOUCH_SIZE },
   actions: { flexDirection: "row", width: 2 * TOUCH_SIZE },
 });

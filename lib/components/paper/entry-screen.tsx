@@ -1,6 +1,7 @@
 import { Redirect, router } from "expo-router";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useStore } from "react-redux";
 import { useLatest } from "@/lib/hooks/use-latest";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
@@ -112,9 +113,16 @@ export function EntryScreen({ record }: StudyScreenProps) {
       record={record}
       lockAction={
         takesAnswers(study) && (
-          <Button look="plain" icon="lock-outline" label={t("entry.handOver")} onPress={handOver} />
+          <Button
+            look="plain"
+            label={t("entry.handOver")}
+            onPress={handOver}
+            style={styles.handOver}
+          />
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ handOver: { paddingHorizontal: 4 } });

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import type { Tray } from "@/lib/study/shapes";
 import { Toggle } from "../basics/toggle";
 import { Options } from "../form/option-field";
@@ -13,13 +12,9 @@ interface Props {
 
 /** One switch until it is used, since trays are seldom mixed up. */
 export function TrayChoice({ label, trays, value, onChange }: Props) {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   if (trays.length === 0) return null;
-  const options = trays.map(({ number }) => ({
-    value: number,
-    label: t("panel.tray", { n: number }),
-  }));
+  const options = trays.map(({ number }) => ({ value: number, label: String(number) }));
   return (
     <>
       <Toggle

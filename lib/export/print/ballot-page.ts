@@ -29,7 +29,7 @@ const STYLE = `
   .choices b { font-size: 28pt; line-height: 1.1; }
   .reference { color: #555; font-size: 9pt; }
   .reference b { display: block; font-weight: normal; }
-  .whose { overflow: hidden; text-overflow: ellipsis; }
+  .whose { white-space: normal; }
   .added { min-height: 10mm; border-top: 0.2mm solid #bbb; }
   .added h2 { flex: 3; font-size: 10pt; text-align: left; }
   .added b { font-size: 18pt; }
@@ -70,7 +70,7 @@ function ballot(study: Study, tray: Tray, turn: Turn | undefined) {
   return markup`<section>
 <header><b>${say("panel.tray", { n: tray.number })}</b><small>${studyMark(study)}</small>${turn && whose(study, turn)}<span class="line">${say("ballots.name")}</span></header>
 <h2>${questions[0].instruction}</h2>
-<p>${say(`sheet.${task}.order`)}${say(offersNoPreference ? "sheet.mayAbstain" : "sheet.mustGuess")}<br><b>${say("ballots.circle")}</b></p>
+<p>${say(`sheet.${task}.order`)}${say(offersNoPreference ? "sheet.mayAbstain" : "sheet.mustGuess")}<br><b>${say(questions.length > 1 ? "ballots.circleEach" : "ballots.circle")}</b></p>
 ${note !== "" && markup`<p class="note">${shownNote(note)}</p>`}
 <div class="choices">${choices(view)}</div>${addedQuestions(view)}
 <div class="line">${say("ballots.comment")}</div></section>`;

@@ -86,7 +86,7 @@ test("a ballot prints every question", () => {
   }));
   const study = readyStudy("paired_preference", { config: { addedQuestions } });
   const [ballot] = partsOf(ballotPage(unanswered(study), study.trays), "section");
-  expect(ballot).toMatch(/好きな方.*「甘味」が強い方.*「香り」が強い方/s);
+  expect(ballot).toMatch(/好きな方.*質問ごとに1つ.*「甘味」が強い方.*「香り」が強い方/s);
   expect(ballot.split(study.trays[0].cups[0].code)).toHaveLength(4);
 });
 
