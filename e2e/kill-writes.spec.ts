@@ -1,6 +1,7 @@
 import { range } from "@/lib/stats/arrays";
 import { backupText } from "@/lib/storage/backup-file";
 import { correctRecord, largestQda, NOW, readyStudy, tastingRecord } from "@/test/support/studies";
+import { openSqlJs } from "@/test/support/sql-js";
 import { KILLS, soundDatabase, statementSent, test } from "./support/kills";
 import { oldDatabase, plantDatabase } from "./support/old-database";
 import { expect } from "./support/test";
@@ -30,10 +31,6 @@ test("killed during paper entry, the app has every answer that showed and none t
         .first();
     const [whole, cut] = [2 * round + 1, 2 * round + 2];
     for (const tray of [whole, cut]) tapped.add(firstCodeOf(tray));
-    await expect(async () => {
-      await page.getByRole("radiogroup").last().scrollIntoViewIfNeeded();
-      await expect(cell(cut)).toBeAttached({ timeout: 500 });
-    }).toPass();
     await cell(whole).click();
     await expect(cell(whole)).toBeChecked();
     shown.add(firstCodeOf(whole));
@@ -69,36 +66,42 @@ test("killed during a merge, the app has all of the file or none of it", async (
   }
 });
 
-test("killed during the upgrade, the app next opens with every study of 1.0.0 whole", async ({
-  start,
-}) => {
-  const old = await oldDatabase(20);
-  let upgraded;
-  for (let round = 0; ; round++) {
-    const { app, page, kill } = await start();
-    await app.open();
-    if (round === 0) {
-      await plantDatabase(page, old);
+for (const [release, firstStep] of [
+  ["1.0.0", "CREATE TABLE trays"],
+  ["1.1.0", "CREATE TABLE people"],
+]) {
+  test(`killed during the upgrade, the app next opens with every study of ${release} whole`, async ({
+    start,
+  }) => {
+    const old = await oldDatabase(release, 20);
+    const { length: studies } = await (await openSqlJs(old)).getAllAsync("SELECT id FROM studies");
+    let upgraded;
+    for (let round = 0; ; round++) {
+      const { app, page, kill } = await start();
       await app.open();
-    }
-    await expect(app.button("新しい試験")).toBeVisible();
-    const { sql } = await soundDatabase(page);
-    const rows = await Promise.all(
-      ["studies", "trays", "sessions", "responses"].map((table) =>
-        sql.getAllAsync(`SELECT body FROM ${table}`),
-      ),
-    );
-    expect(rows[1]).toHaveLength(220);
-    expect(rows).toEqual((upgraded ??= rows));
-    if (round === KILLS) return;
+      if (round === 0) {
+        await plantDatabase(page, old);
+        await app.open();
+      }
+      await expect(app.button("新しい試験")).toBeVisible();
+      const { sql } = await soundDatabase(page);
+      const rows = await Promise.all(
+        ["studies", "trays", "sessions", "responses", "people"].map((table) =>
+          sql.getAllAsync(`SELECT body FROM ${table}`),
+        ),
+      );
+      expect(rows[1]).toHaveLength(studies);
+      expect(rows).toEqual((upgraded ??= rows));
+      if (round === KILLS) return;
 
-    await plantDatabase(page, old);
-    // Every other kill aims at the commit, where the file itself is being changed.
-    const [words, withinMs] =
-      round % 2 === 0 ? ["PRAGMA user_version = ", 60] : ["CREATE TABLE trays", 1000];
-    const { sent } = await statementSent(page, words);
-    await page.goto("/", { waitUntil: "commit" });
-    await sent;
-    await kill(withinMs);
-  }
-});
+      await plantDatabase(page, old);
+      // Every other kill aims at the commit, where the file itself is being changed.
+      const [words, withinMs] =
+        round % 2 === 0 ? ["PRAGMA user_version = ", 60] : [firstStep, 1000];
+      const { sent } = await statementSent(page, words);
+      await page.goto("/", { waitUntil: "commit" });
+      await sent;
+      await kill(withinMs);
+    }
+  });
+}

@@ -7,7 +7,7 @@ test("a triangle test that 1.0.0 began is answered and judged", async ({ app, pa
   const { study, responses } = studies.find((record) => record.study.method === "triangle");
   const counted = responses.filter(({ excluded }) => !excluded).length;
   await app.open();
-  await plantDatabase(page, await oldDatabase());
+  await plantDatabase(page, await oldDatabase("1.0.0"));
   await app.open(`/study/${study.id}`);
   await app.startSession();
   await app.runPanelist((cups) => app.pickOdd(cups));

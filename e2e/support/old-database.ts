@@ -3,18 +3,20 @@ import { openSqlJs } from "@/test/support/sql-js";
 
 const HEADER_BYTES = 4096;
 
-/** The database that 1.0.0 wrote, with each study there `times` times. */
-export async function oldDatabase(times = 1) {
-  const sql = await openSqlJs(readFileSync("test/released/1.0.0/sensory.db"));
-  for (let copy = 1; copy < times; copy++) {
-    const [id, studyId] = ["id", "study_id"].map((column) => `${column} || '~${copy}'`);
-    await sql.execAsync(`
-      INSERT INTO studies SELECT ${id}, name, method, state, target_panelists, created_at, json_set(body, '$.id', ${id})
-        FROM studies WHERE id NOT LIKE '%~%';
-      INSERT INTO sessions SELECT ${studyId}, id, json_set(body, '$.studyId', ${studyId})
-        FROM sessions WHERE study_id NOT LIKE '%~%';
-      INSERT INTO responses SELECT ${studyId}, id, session_id, excluded, json_set(body, '$.studyId', ${studyId})
-        FROM responses WHERE study_id NOT LIKE '%~%'`);
+/** The database that a release wrote, with each study there `times` times. */
+export async function oldDatabase(release, times = 1) {
+  const sql = await openSqlJs(readFileSync(`test/released/${release}/sensory.db`));
+  const tables = await sql.getAllAsync(
+    "SELECT name FROM sqlite_master WHERE name IN ('studies', 'trays', 'sessions', 'responses') ORDER BY rowid",
+  );
+  for (const { name } of tables) {
+    const [column, key] = name === "studies" ? ["id", "id"] : ["study_id", "studyId"];
+    await sql.execAsync(`CREATE TEMP TABLE copy AS SELECT * FROM ${name}`);
+    for (let copy = 1; copy < times; copy++)
+      await sql.execAsync(`
+        UPDATE copy SET ${column} = ${column} || 'x', body = json_replace(body, '$.${key}', ${column} || 'x');
+        INSERT INTO ${name} SELECT * FROM copy`);
+    await sql.execAsync("DROP TABLE copy");
   }
   return sql.fileBytes();
 }
