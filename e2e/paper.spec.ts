@@ -1,4 +1,5 @@
 import { correctRecord, readyStudy } from "@/test/support/studies";
+import { addedQuestions } from "@/test/support/added-questions";
 import { App } from "./support/app";
 import { failNextStatement, storedDatabase } from "./support/database";
 import { violationsOn } from "./support/axe";
@@ -87,24 +88,46 @@ test("typing goes on past a long stretch of the tablet's trays", async ({ app, p
   await expect.poll(() => storedBallots(page)).toEqual([`1 ${first}`, `81 ${second}`]);
 });
 
-test("a browser that is never idle draws the rows in view, and the keyboard keeps its own", async ({
+test("a browser that is never idle draws rows to the end, and the keyboard keeps its own", async ({
   app,
   page,
 }) => {
   await page.addInitScript(() => (window.requestIdleCallback = () => 1));
-  const study = readyStudy("triangle", { targetPanelists: 200 });
-  const { code } = study.trays[11].cups[0];
-  await app.show(unanswered(study), "entry");
+  await app.createTriangle(200);
+  await app.row("まとめて入力").click();
+  const code = await rowOf(page, 12).getByRole("radio").first().innerText();
   await rowOf(page, 11).getByRole("radio").first().focus();
   await page.keyboard.press("ArrowDown");
-  await page.mouse.move(400, 600);
-  await expect(async () => {
-    await page.mouse.wheel(0, 300);
-    await expect(rowOf(page, 200)).toBeInViewport({ timeout: 1 });
-  }).toPass({ intervals: [30], timeout: 30_000 });
+  await rowOf(page, 1).evaluate((row) => {
+    let list = row;
+    while (getComputedStyle(list).overflowY !== "auto") list = list.parentElement;
+    setInterval(() => (list.scrollTop += 300), 20);
+  });
+  await expect(rowOf(page, 200)).toBeInViewport();
   await expect(rowOf(page, 60)).not.toBeAttached();
   await page.keyboard.type(code);
   await expect.poll(() => storedBallots(page)).toEqual([`12 ${code}`]);
+});
+
+test("thirty ballots of four questions take 120 taps", async ({ app, page }) => {
+  const study = readyStudy("paired_preference", {
+    targetPanelists: 30,
+    config: { addedQuestions: addedQuestions(3) },
+  });
+  await app.show(unanswered(study), "entry");
+  const placeOf = (tray, question) => (tray >> question) % 2;
+  for (const { number } of study.trays) {
+    const cups = page.locator(`[aria-label^="トレイ ${number} "] > [role=radio]`);
+    for (const question of [0, 1, 2, 3])
+      await cups.nth(2 * question + placeOf(number, question)).click({ force: true });
+  }
+  await app.sees("すべてのトレイに回答があります");
+  const { responses } = await storedDatabase(page);
+  expect(responses.map(({ answers }) => [answers.chosenCode, ...answers.addedCodes])).toEqual(
+    study.trays.map(({ number, cups }) =>
+      [0, 1, 2, 3].map((question) => cups[placeOf(number, question)].code),
+    ),
+  );
 });
 
 test("a name typed before the answer is kept, and covers that person's ballots", async ({

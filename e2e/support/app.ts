@@ -158,11 +158,18 @@ export class App {
   /** From the settings screen. */
   chooseBackup = (file) => this.chooseFile(this.row("バックアップから復元"), file);
 
-  /** `file` is the file's text or its path. */
-  async chooseFile(control, file) {
+  /** Each file is its text or its path. */
+  async chooseFile(control, ...files) {
     const [chooser] = await Promise.all([this.page.waitForEvent("filechooser"), control.click()]);
     await chooser.setFiles(
-      file.path ?? { name: "backup.json", mimeType: "application/json", buffer: Buffer.from(file) },
+      files.map(
+        (file) =>
+          file.path ?? {
+            name: "backup.json",
+            mimeType: "application/json",
+            buffer: Buffer.from(file),
+          },
+      ),
     );
   }
 
