@@ -1,5 +1,7 @@
 import { readFile } from "node:fs/promises";
-import { reportPage } from "@/lib/export/print/report-page";
+import { overviewPage, reportPage } from "@/lib/export/print/report-page";
+import { overviewOf } from "@/lib/overview";
+import { rowOf } from "@/lib/overview/rows";
 import { range } from "@/lib/stats/arrays";
 import {
   labelledRecord,
@@ -67,8 +69,18 @@ test("a discrimination test's report is one page, and a crowded one keeps its ty
 test("nothing in any report is wider than the paper, or cut off by its chart's edge", async ({
   page,
 }) => {
-  for (const record of [...SHOWCASE, ...AT_THE_LIMITS]) {
-    await page.setContent(reportPage(record, "namedHandout", NOW).html);
+  const records = [...SHOWCASE, ...AT_THE_LIMITS, crowded("paired_preference")];
+  const together = overviewOf(
+    { rows: records.map(rowOf), unread: [], others: [] },
+    [],
+    "date",
+  )(null);
+  const printouts = [
+    overviewPage(together, NOW),
+    ...records.map((record) => reportPage(record, "namedHandout", NOW)),
+  ];
+  for (const [index, { html }] of printouts.entries()) {
+    await page.setContent(html);
     const overhanging = await page.evaluate(() =>
       [...document.body.querySelectorAll("*")]
         .filter((element) => {
@@ -78,7 +90,7 @@ test("nothing in any report is wider than the paper, or cut off by its chart's e
         })
         .map((element) => element.outerHTML.slice(0, 100)),
     );
-    expect(overhanging, record.study.id).toEqual([]);
+    expect(overhanging, `printout ${index}`).toEqual([]);
   }
 });
 

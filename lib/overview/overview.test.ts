@@ -186,19 +186,19 @@ describe("rows", () => {
     ];
     const { rows, text } = overview(records);
     const ownP = (at) => pFigure(reportOf(records[at]).verdict.p);
-    expect(cells(rows).map((row) => row.slice(3))).toEqual([
-      ["12", "9／12人", ownP(0), "有意"],
-      ["12", "4／12人", ownP(1), "有意でない（途中経過）"],
-      ["48", "5／48人", "", "要確認※"],
-      ["48", "16／48人", ownP(3), "類似"],
+    expect(cells(rows).map((row) => row.slice(1, 5))).toEqual([
+      ["有意", "9／12人", ownP(0), "12"],
+      ["有意でない（途中経過）", "4／12人", ownP(1), "12"],
+      ["要確認※", "5／48人", "", "48"],
+      ["類似", "16／48人", ownP(3), "48"],
     ]);
     expect(text).toContain("試料名が試験によって違うため、合算しません。");
-    expect(text).not.toContain("偶然だけで");
+    expect(text).not.toContain("偶然で平均");
   });
 
   test("from five, a line says how many chance would make significant", () => {
     const { text } = overview(range(5).map((seed) => triangle(seed, 4 + seed, 12)));
-    expect(text).toContain("5件のうち、有意は1件です。どれにも差がなくても、偶然だけで平均0.25件");
+    expect(text).toContain("5件のうち、有意は1件です。差がなくても、偶然で平均0.25件");
   });
 
   test("by name, a series reads in order", () => {
@@ -259,7 +259,7 @@ describe("people", () => {
     const { people, text } = overview(records, { roster: names(25), mark: 75 });
     const passed = names(25).filter((_, at) => at % 5 >= 3);
     expect(text).toContain(`25人中10人です：${passed.join(" / ")}\r\n`);
-    expect(text).toContain("当てずっぽうでも31%の確率で合格します");
+    expect(text).toContain("合格する確率は、4回答えた人で31%です");
     expect(text).toContain("最大13%です");
     expect(cells(people).at(-1)).toEqual([
       "評価者25",

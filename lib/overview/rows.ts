@@ -63,12 +63,12 @@ function cellsOf(row: Row, index: number): Wording[] {
   const label = interim ? say("overview.interim", { verdict: verdict.label }) : verdict.label;
   return [
     say("overview.numbered", { n: index + 1, name: study.name }),
-    toTheDay(row.heldAt),
-    say(`method.${study.method}.name`),
-    headcount(responses),
+    isDoubted(row) ? say("overview.doubted", { verdict: label }) : label,
     countCell(row.report),
     verdict.p === undefined ? "" : pFigure(verdict.p),
-    isDoubted(row) ? say("overview.doubted", { verdict: label }) : label,
+    headcount(responses),
+    say(`method.${study.method}.name`),
+    toTheDay(row.heldAt),
   ];
 }
 
@@ -111,7 +111,8 @@ function intervalCharts(rows: readonly Row[]): Chart[] {
 }
 
 export function rowsReport(rows: readonly Row[], unread: readonly string[]): ReportBody {
-  const columns = (["study", "date", "method", "people", "count", "p", "verdict"] as const).map(
+  // The verdict comes early, since a narrow screen scrolls to the last columns.
+  const columns = (["study", "verdict", "count", "p", "people", "method", "date"] as const).map(
     (column) => say(`overview.column.${column}`),
   );
   return {
