@@ -3,6 +3,7 @@ import { overviewOf } from "@/lib/overview";
 import { rowOf } from "@/lib/overview/rows";
 import { PANEL, panelStudies } from "@/test/support/standing-panel";
 import { correctRecord, NOW, readyStudy } from "@/test/support/studies";
+import { violationsOn } from "./support/axe";
 import { printedNumbers } from "./support/pdf";
 import { expect, test } from "./support/test";
 
@@ -16,9 +17,11 @@ test("two classes are found on the list, pooled, printed and exported", async ({
   await expect(app.button("集計する")).toBeDisabled();
   await page.getByRole("searchbox").or(page.getByRole("textbox")).fill("組");
   await app.tap("すべて選択");
+  expect(await violationsOn(page)).toEqual([]);
   await app.tap("集計する");
   await app.sees("78人中35人が正答しました（p = 0.022");
   await app.sees("合算に入れていない試験があります：予備");
+  expect(await violationsOn(page)).toEqual([]);
   expect((await app.downloadCsv()).rows).toHaveLength(78);
   await app.tap("報告書");
   await expect(page.locator("iframe")).toHaveAttribute("srcdoc", /承認.+合算.+78人中35人/s);
