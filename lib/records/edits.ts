@@ -4,7 +4,7 @@ import type { PanelResponse } from "@/lib/methods/table";
 type Side = keyof PanelResponse["edits"];
 
 /** What can change in a stored response. Sides change apart, so a label mended here does not keep out an exclusion made elsewhere. */
-const SIDES: Record<Side, (response: PanelResponse) => Partial<PanelResponse>> = {
+export const SIDES: Record<Side, (response: PanelResponse) => Partial<PanelResponse>> = {
   person: ({ personId, panelistLabel }) => ({ personId, panelistLabel }),
   exclusion: ({ excluded, excludeReason, tastedTray }) => ({ excluded, excludeReason, tastedTray }),
   content: ({ tray, presentation, answers, comment }) => ({ tray, presentation, answers, comment }),

@@ -12,20 +12,30 @@ import { lastTrayOf } from "@/lib/study/trays";
 import { byId, labeller, linkedTo, rosterOf, withArrivals } from "./arrivals";
 import { areDisputed, asOneBallot, idsOfBallot, isSecondTasting, twinsOf } from "./twins";
 
+export const DESIGN = [
+  "method",
+  "samples",
+  "config",
+  "alpha",
+  "orderMode",
+  "seed",
+  "rounds",
+] as const;
+
 /** Whether an answer to one means the same in the other. */
 export function sameDesign(ours: Study, theirs: Study): boolean {
   const shared = Math.min(ours.trays.length, theirs.trays.length);
-  const meaningOf = ({ method, samples, config, alpha, orderMode, seed, rounds, trays }: Study) => [
-    method,
-    samples,
-    config,
-    alpha,
-    orderMode,
-    seed,
-    rounds,
-    trays.slice(0, shared),
-  ];
-  return shared > 0 && equal(meaningOf(ours), meaningOf(theirs));
+  return (
+    shared > 0 &&
+    DESIGN.every((field) => equal(ours[field], theirs[field])) &&
+    equal(ours.trays.slice(0, shared), theirs.trays.slice(0, shared))
+  );
+}
+
+/** A file's sessions come without what was typed at their desks. */
+export function joinedSessions({ study, sessions }: StudyRecord, theirs: StudyRecord) {
+  const missing = theirs.sessions.filter(({ id }) => !sessions.some((own) => own.id === id));
+  return [...sessions, ...missing.map((session) => ({ ...cleared(session), studyId: study.id }))];
 }
 
 export const inOrderGiven = (a: PanelResponse, b: PanelResponse) =>
@@ -114,9 +124,6 @@ export function withMerged(
     { ...theirs.record, responses: arriving },
     taken,
   );
-  const sessions = theirs.record.sessions
-    .filter(({ id }) => !here.sessions.some((session) => session.id === id))
-    .map((session) => ({ ...cleared(session), studyId: study.id }));
 
   const record = withCurrentState({
     study: {
@@ -124,7 +131,7 @@ export function withMerged(
       deletedResponses: [...deleted],
       history: joinedHistories(study.history, eventsToTake(theirs.record, deleted)),
     },
-    sessions: [...here.sessions, ...sessions],
+    sessions: joinedSessions(here, theirs.record),
     responses: equal(responses, ours.record.responses)
       ? ours.record.responses
       : responses.sort(inOrderGiven),

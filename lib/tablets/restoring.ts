@@ -2,15 +2,13 @@ import equal from "fast-deep-equal";
 import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
 import { editedHere, sidesAhead } from "@/lib/records/edits";
 import { withEvent } from "@/lib/records/history";
-import type { StudyAndRoster } from "@/lib/records/identity";
-import { withNames } from "@/lib/records/identity";
+import { withNames, type StudyAndRoster } from "@/lib/records/identity";
 import { takesAnswers, withCurrentState } from "@/lib/records/lifecycle";
-import { cleared } from "@/lib/records/sessions";
 import { withTrays } from "@/lib/records/tray-plan";
 import { isPart, servesTray } from "@/lib/study/shares";
 import { lastTrayOf, ownTrays } from "@/lib/study/trays";
 import { byId, labeller, linkedTo, rosterOf, withArrivals } from "./arrivals";
-import { inOrderGiven, sameDesign } from "./merge";
+import { DESIGN, inOrderGiven, joinedSessions, sameDesign } from "./merge";
 import { idsOfBallot } from "./twins";
 
 // What a restore makes of a study in a file, given one of its family that is here.
@@ -21,17 +19,8 @@ export const isNewShare = ({ study, responses }: StudyRecord) =>
 
 function hasSetupOf(here: Study, file: Study): boolean {
   if (here.updatedAt !== file.updatedAt) return here.updatedAt > file.updatedAt;
-  const setup = (study: Study) => [
-    study.remarks,
-    study.note,
-    study.targetPanelists,
-    study.method,
-    study.seed,
-    study.alpha,
-    study.samples,
-    study.config,
-  ];
-  return equal(setup(here), setup(file));
+  const fields = ["remarks", "note", "targetPanelists", ...DESIGN] as const;
+  return fields.every((field) => equal(here[field], file[field]));
 }
 
 function hasAnswersOf(here: StudyRecord, file: StudyRecord): boolean {
@@ -92,14 +81,13 @@ export function withBroughtBack(
   const theirs = linkedTo(ours, file);
   const back = { ...theirs.record, responses: deletedHere(ours.record, theirs.record) };
   const roster = withArrivals(ours.roster, rosterOf(back, theirs.roster));
-  const { study, sessions, responses } = withNames(ours.record, roster);
+  const { study, responses } = withNames(ours.record, roster);
   const labelled = labeller({ record: ours.record, roster });
   const added = withNames(back, roster).responses.map((response) => {
     const here = labelled({ ...response, studyId: study.id });
     return editedHere({ ...here, excluded: !here.excluded }, here);
   });
   const ids = new Set(added.flatMap(idsOfBallot));
-  const missing = back.sessions.filter(({ id }) => !sessions.some((session) => session.id === id));
   const record = withCurrentState({
     study: added.reduce(
       (changed, { id }) => withEvent(changed, { kind: "restored", at, response: id }),
@@ -108,10 +96,7 @@ export function withBroughtBack(
         deletedResponses: study.deletedResponses.filter((id) => !ids.has(id)),
       },
     ),
-    sessions: [
-      ...sessions,
-      ...missing.map((session) => ({ ...cleared(session), studyId: study.id })),
-    ],
+    sessions: joinedSessions(ours.record, back),
     responses: [...responses, ...added].sort(inOrderGiven),
   });
   return { record, roster };

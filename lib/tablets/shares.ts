@@ -1,7 +1,6 @@
 import type { StudyRecord } from "@/lib/methods/table";
 import type { StudyAndRoster } from "@/lib/records/identity";
 import { isActive } from "@/lib/records/roster";
-import type { Person } from "@/lib/study/shapes";
 import { insist } from "@/lib/records/insist";
 import { takesAnswers, withCurrentState } from "@/lib/records/lifecycle";
 import { isWholeWithin, TABLETS } from "@/lib/study/limits";
@@ -14,7 +13,7 @@ export function traysToSplit(record: StudyRecord): number[] {
 }
 
 /** The trays of a tablet's share whose answers have not come back. */
-export function traysOutOn(record: StudyRecord, tablet: number): number[] {
+function traysOutOn(record: StudyRecord, tablet: number): number[] {
   const open = numbersOf(unansweredTrays(record, record.study.trays));
   return open.filter((number) => holderOf(record.study, number) === tablet);
 }
@@ -76,9 +75,7 @@ export function partFor(record: StudyRecord, tablet: number): StudyRecord {
 
 /** A part with the active roster, which the other tablet is to keep though nobody has answered there yet. */
 export function shareFor({ record, roster }: StudyAndRoster, tablet: number): StudyAndRoster {
-  const listed = roster
-    .filter(isActive)
-    .map((person): Person => ({ ...person, standing: "listed" }));
+  const listed = roster.filter(isActive).map((one) => ({ ...one, standing: "listed" as const }));
   return { record: partFor(record, tablet), roster: listed };
 }
 

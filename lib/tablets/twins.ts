@@ -1,6 +1,6 @@
 import equal from "fast-deep-equal";
 import type { PanelResponse } from "@/lib/methods/table";
-import { editCount, editedHere } from "@/lib/records/edits";
+import { editCount, editedHere, SIDES } from "@/lib/records/edits";
 
 // One tray's ballot is one answer, on however many tablets it was keyed.
 
@@ -46,25 +46,19 @@ export const isSecondTasting = (ours: PanelResponse, theirs: PanelResponse) =>
 
 /** The two as one response, which gains any name or comment that only the other tablet typed. */
 export function asOneBallot(ours: PanelResponse, theirs: PanelResponse, takesTheirs: boolean) {
-  const { tray, presentation, answers, excluded, excludeReason, tastedTray } = theirs;
   const { personId, panelistLabel } =
     ours.panelistLabel === "" && theirs.panelistLabel !== "" ? theirs : ours;
   const edits = new Map(ours.twins.map((twin) => [twin.id, twin.edits]));
   for (const twin of [...theirs.twins, { id: theirs.id, edits: editCount(theirs) }])
     if (twin.id !== ours.id) edits.set(twin.id, Math.max(twin.edits, edits.get(twin.id) ?? 0));
-  const chosen = takesTheirs
-    ? editedHere(ours, {
-        ...ours,
-        tray,
-        presentation,
-        answers,
-        excluded,
-        excludeReason,
-        tastedTray,
-      })
-    : ours;
+  const taken = {
+    ...ours,
+    ...SIDES.content(theirs),
+    ...SIDES.exclusion(theirs),
+    comment: ours.comment,
+  };
   return {
-    ...chosen,
+    ...(takesTheirs ? editedHere(ours, taken) : ours),
     personId,
     panelistLabel,
     comment: ours.comment || theirs.comment,

@@ -3,13 +3,7 @@ import { useLeaveGuard } from "@/lib/hooks/use-leave-guard";
 import { useAppSelector } from "@/lib/hooks/use-store";
 import { Prompt } from "../basics/prompt";
 
-export function DiscardPrompt({
-  onKeep,
-  onDiscard,
-}: {
-  onKeep: () => void;
-  onDiscard: () => void;
-}) {
+export function DiscardPrompt({ onKeep, onDiscard }: Record<"onKeep" | "onDiscard", () => void>) {
   const { t } = useTranslation();
   return (
     <Prompt

@@ -55,16 +55,8 @@ function useRow(studyId: string, index: number) {
   }, equal);
 }
 
-export const EntryRow = memo(function EntryRow({
-  studyId,
-  index,
-  view,
-  hasRounds,
-  closed,
-  narrow,
-  actions,
-  onHeight,
-}: Props) {
+export const EntryRow = memo(function EntryRow(props: Props) {
+  const { studyId, index, view, hasRounds, closed, narrow, actions, onHeight } = props;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const palette = usePalette();

@@ -34,10 +34,8 @@ export function RelabelPrompt({ record, response, onClose }: ResponsePromptProps
   const answers = record.responses.filter((other) => other.personId === personId).length;
   const isRenamed = name.label !== response.panelistLabel;
   const needsLabel = isRenamed && (record.study.rounds > 1 || (answers > 1 && !alone));
-  const fault =
-    tried && needsLabel && nameKey(name.label) === ""
-      ? say("problem.required")
-      : labelFault(held, name.label);
+  const isBlank = needsLabel && nameKey(name.label) === "";
+  const fault = tried && isBlank ? say("problem.required") : labelFault(held, name.label);
 
   async function store(text: string) {
     const reassign = alone ? reassignAnswer : reassignPerson;
@@ -47,7 +45,7 @@ export function RelabelPrompt({ record, response, onClose }: ResponsePromptProps
 
   async function save() {
     setTried(true);
-    if (fault || (needsLabel && nameKey(name.label) === "")) return;
+    if (fault || isBlank) return;
     const moved = alone ? Number(!response.excluded) : sheetsOf(held, personId);
     if (wouldExceedRounds(held, name.label, { from: personId, moved })) setDoubting(true);
     else await store(name.label);

@@ -12,12 +12,9 @@ import { Divided, layout } from "../basics/layout";
 import { Prompt } from "../basics/prompt";
 import { trayRuns } from "./tray-runs";
 
-function Holder({
-  name,
-  trays,
-  answered,
-  children,
-}: PropsWithChildren<{ name: string; trays: number[]; answered: number }>) {
+type HolderProps = PropsWithChildren<{ name: string; trays: number[]; answered: number }>;
+
+function Holder({ name, trays, answered, children }: HolderProps) {
   const { t } = useTranslation();
   return (
     <View style={[layout.wrap, styles.holder]}>
