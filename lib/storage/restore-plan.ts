@@ -92,7 +92,8 @@ export async function planRestore(
     plan.arriving.push(text);
     people.push(...rosterOf(record, linked.roster));
     relatives.push(record);
-    addMember(id, () => revived(text));
+    // An arrow here would keep `found` alive, and with it every study of the file as objects.
+    addMember(id, revived.bind(null, text));
     ids.add(record.study.id);
     names.add(record.study.name);
     return record.study.id;
