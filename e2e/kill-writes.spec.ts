@@ -84,10 +84,14 @@ for (const [release, firstStep] of [
         await app.open();
       }
       await expect(app.button("新しい試験")).toBeVisible();
-      const { sql } = await soundDatabase(page);
+      // The list is meanwhile noting, in their histories, that it has shown closed studies' verdicts.
+      let sql;
+      await expect(async () => ({ sql } = await soundDatabase(page))).toPass();
       const rows = await Promise.all(
-        ["studies", "trays", "sessions", "responses", "people"].map((table) =>
-          sql.getAllAsync(`SELECT body FROM ${table}`),
+        ["studies", "trays", "sessions", "responses", "people"].map(async (table) =>
+          (
+            await sql.getAllAsync(`SELECT json_remove(body, '$.history') AS body FROM ${table}`)
+          ).map(({ body }) => JSON.parse(body)),
         ),
       );
       expect(rows[1]).toHaveLength(studies);
