@@ -106,6 +106,8 @@ test("a whole study is double-tapped through, and each double tap is one action"
   await expect(app.button("試験を再開")).toBeVisible();
   await app.sees("2/2件");
   await twice("複製");
+  await expect(app.field("試験名")).toHaveValue("しょうゆ（コピー）");
+  await twice("保存");
   await app.sees("しょうゆ（コピー）");
   await twice("戻る");
   await expect(page.getByRole("button", { name: /の操作$/ })).toHaveCount(2);
