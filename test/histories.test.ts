@@ -49,6 +49,10 @@ async function studiesOn({ stored: { studies } }) {
   return Promise.all((await studies.list()).map(({ id }) => studies.load(id)));
 }
 
+const nameless = (stored) => ({
+  ...stored,
+  responses: stored.responses.map(({ personId: _, panelistLabel: __, ...rest }) => rest),
+});
 const answersIn = ({ responses }) => responses.map(({ id }) => id);
 const idsKnownTo = ({ study, responses }) => [
   ...responses.flatMap(idsOfBallot),
@@ -135,8 +139,9 @@ async function live(way, steps, splitAt) {
       const before = await studiesOn(tablet);
       await tablet.run(restoreFromFiles, [file]);
       const after = await studiesOn(tablet);
-      // Nothing here changes. Only another tablet's backup may add a copy, and none of it is passed over.
-      expect(from === index ? after : after.slice(-before.length)).toEqual(before);
+      // Only another tablet's backup may add a copy, or bring the name of somebody who had none here.
+      if (from === index) expect(after).toEqual(before);
+      else expect(after.slice(-before.length).map(nameless)).toEqual(before.map(nameless));
       expect(after.flatMap(idsKnownTo)).toEqual(
         expect.arrayContaining(JSON.parse(file).studies.flatMap(answersIn)),
       );
