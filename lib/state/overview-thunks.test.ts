@@ -14,9 +14,14 @@ const three = () => leaderWith([1, 2, 3].map((seed) => triangle(seed)));
 
 test("a damaged study is named and left out, and any other failure is not taken for damage", async () => {
   const { stored, dispatch } = await three();
-  const { load } = stored.studies;
-  const failWith = (error) =>
-    (stored.studies.load = (id) => (id === IDS[1] ? Promise.reject(error) : load(id)));
+  const { loadMany } = stored.studies;
+  function failWith(error) {
+    const parse = () => {
+      throw error;
+    };
+    stored.studies.loadMany = async (ids) =>
+      (await loadMany(ids)).map((one) => (one.id === IDS[1] ? { ...one, parse } : one));
+  }
   failWith(new UnreadableData());
   expect(await dispatch(readSelection(IDS))).toMatchObject({ rows: [{}], unread: ["試験2"] });
   failWith(new Error("disk"));

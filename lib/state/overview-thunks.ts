@@ -8,12 +8,15 @@ import type { Overview, Selection } from "@/lib/overview";
 import { answeredRows, poolingObstacle, samplesKey } from "@/lib/overview/pooled";
 import { rowOf, type Row } from "@/lib/overview/rows";
 import { withVerdictSeen } from "@/lib/records/history";
+import { chunksOf } from "@/lib/stats/arrays";
 import type { Progress, StudySummary } from "@/lib/storage/repositories";
 import { UnreadableData } from "@/lib/storage/stored-json";
 import { exportFile } from "./export-thunks";
 import { print } from "./print-thunks";
 import type { Thunk } from "./store";
 import { noteResultsSeen } from "./study-thunks";
+
+const STUDIES_PER_READ = 60;
 
 /** Gives each study as `keep` makes it, and the ids of the damaged ones. Any other failure is thrown. */
 export const readStudies =
@@ -24,19 +27,20 @@ export const readStudies =
   ): Thunk<{ items: Item[]; damaged: string[] }> =>
   async (_, __, { studies }) => {
     const [items, damaged]: [Item[], string[]] = [[], []];
-    const read = async (id: string) => {
-      try {
-        const record = await studies.load(id);
-        if (record) items.push(keep(record));
-      } catch (error) {
-        if (!(error instanceof UnreadableData)) throw error;
-        noteError("read", error);
-        damaged.push(id);
+    const read = async (batch: string[]) => {
+      for (const { id, parse } of await studies.loadMany(batch)) {
+        try {
+          items.push(keep(parse()));
+        } catch (error) {
+          if (!(error instanceof UnreadableData)) throw error;
+          noteError("read", error);
+          damaged.push(id);
+        }
       }
       onProgress?.(items.length + damaged.length, ids.length);
     };
-    // Asked for together, so that the database reads the next while this one is analysed.
-    await Promise.all(ids.map(read));
+    // Asked for together, so that the database reads the next while these are analysed.
+    await Promise.all(chunksOf(ids, STUDIES_PER_READ).map(read));
     return { items, damaged };
   };
 

@@ -84,6 +84,8 @@ export interface Repositories {
     list(limit?: number): Promise<StudySummary[]>;
     /** Null where there is no such study; throws UnreadableData where it is damaged. */
     load(id: string): Promise<StudyRecord | null>;
+    /** Those that exist, in no order. A damaged one throws UnreadableData only as it is parsed. */
+    loadMany(ids: readonly string[]): Promise<{ id: string; parse: () => StudyRecord }[]>;
     /** `before` is what is stored now, and is left out for a new study. `people` are new or changed entries. */
     save(
       record: StudyRecord,

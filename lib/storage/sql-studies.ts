@@ -23,32 +23,33 @@ export function parseResponses(method: MethodId, bodies: readonly string[]): Pan
   return bodies.map((body) => parseStored(shape, body, "response"));
 }
 
-/** One statement, since each costs a browser five messages to SQLite's worker. */
-const RECORD_QUERY = `
-  SELECT 'method' AS part, method AS body, 0 AS place FROM studies WHERE id = ?1
-  UNION ALL SELECT 'study', body, 0 FROM studies WHERE id = ?1
-  UNION ALL SELECT 'trays', body, 0 FROM trays WHERE study_id = ?1
-  UNION ALL SELECT 'session', body, rowid FROM sessions WHERE study_id = ?1
-  UNION ALL SELECT 'response', body, rowid FROM responses WHERE study_id = ?1`;
+/** Sessions and responses are one to a line, which JSON allows. Null where there are none. */
+type RecordRow = Record<"id" | "method" | "body" | "trays", string> &
+  Record<"sessions" | "responses", string | null>;
 
-async function getRecord(sql: SqlConnection, id: string): Promise<StudyRecord | null> {
-  const rows = await sql.getAllAsync<{ part: string; body: string; place: number }>(RECORD_QUERY, [
-    id,
-  ]);
-  if (rows.length === 0) return null;
-  rows.sort((a, b) => a.place - b.place);
-  const bodies = (name: string) => rows.filter(({ part }) => part === name).map(({ body }) => body);
-  const method = methodIdShape.safeParse(bodies("method")[0]).data;
+/** One statement for any number of studies, since each costs a browser five messages to SQLite's worker. */
+const recordRows = (sql: SqlConnection, ids: readonly string[]) =>
+  sql.getAllAsync<RecordRow>(
+    `SELECT id, method, body, (SELECT body FROM trays WHERE study_id = studies.id) AS trays,
+       (SELECT group_concat(body, char(10) ORDER BY rowid) FROM sessions WHERE study_id = studies.id) AS sessions,
+       (SELECT group_concat(body, char(10) ORDER BY rowid) FROM responses WHERE study_id = studies.id) AS responses
+     FROM studies WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+
+function parseRecord(row: RecordRow): StudyRecord {
+  const method = methodIdShape.safeParse(row.method).data;
   if (!method) throw new UnreadableData("A stored study has an unknown method");
+  const lines = (text: string | null) => text?.split("\n") ?? [];
   return {
     study: readStored("study", () =>
       studyShapeOf(method).parse({
-        ...JSON.parse(bodies("study")[0]),
-        trays: JSON.parse(bodies("trays")[0]) as unknown,
+        ...JSON.parse(row.body),
+        trays: JSON.parse(row.trays) as unknown,
       }),
     ),
-    sessions: bodies("session").map((body) => parseStored(sessionShape, body, "session")),
-    responses: parseResponses(method, bodies("response")),
+    sessions: lines(row.sessions).map((body) => parseStored(sessionShape, body, "session")),
+    responses: parseResponses(method, lines(row.responses)),
   };
 }
 
@@ -64,7 +65,12 @@ export function sqlStudies({ read, write, writeOnce }: Database): Repositories["
           [limit],
         ),
       ),
-    load: (id) => read((sql) => getRecord(sql, id)),
+    load: async (id) => (await read((sql) => recordRows(sql, [id]))).map(parseRecord).at(0) ?? null,
+    loadMany: async (ids) =>
+      (await read((sql) => recordRows(sql, ids))).map((row) => ({
+        id: row.id,
+        parse: () => parseRecord(row),
+      })),
     async save(record, before, people = []) {
       const rows = addRows(noRows(), record, { before, backedUp: false });
       const answering = new Set(record.responses.map(({ personId }) => personId));

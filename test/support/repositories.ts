@@ -68,6 +68,10 @@ export async function memoryRepositories() {
             counted: responses.filter(({ excluded }) => !excluded).length,
           })),
       load: async (id) => copy(records.get(id) ?? null),
+      loadMany: async (ids) =>
+        ids
+          .filter((id) => records.has(id))
+          .map((id) => ({ id, parse: () => copy(records.get(id)) })),
       save: writing((record, _, people) => {
         records.set(record.study.id, copy(record));
         return keepPeople(people);
