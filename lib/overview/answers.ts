@@ -4,6 +4,7 @@ import { takesNoPreference, type Task } from "@/lib/methods/discrimination/tasks
 import { taskOf, type Study, type StudyRecord } from "@/lib/methods/table";
 import { servedOf } from "@/lib/records/results";
 import { peopleById, type Roster } from "@/lib/records/roster";
+import { isCounted } from "@/lib/study/people";
 import type { Person } from "@/lib/study/shapes";
 import { familyOf } from "@/lib/study/shares";
 
@@ -64,7 +65,7 @@ export function answersOnce(records: readonly StudyRecord[], roster: Roster): An
     if (!test) return [];
     const family = familyOf(test.study.id);
     const answers = record.responses
-      .filter(({ id, excluded }) => !excluded && holders.get(family)?.get(id) === test.study.id)
+      .filter((one) => isCounted(one) && holders.get(family)?.get(one.id) === test.study.id)
       .map((response) => {
         const person = people.get(response.personId);
         const personId = person?.id ?? `${family}/${response.personId}`;

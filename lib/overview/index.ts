@@ -1,12 +1,12 @@
 import type { HintId } from "@/assets/hints";
 import type { Study } from "@/lib/methods/table";
 import type { StudyReport } from "@/lib/records/results";
-import { peopleById, type Roster } from "@/lib/records/roster";
+import type { Roster } from "@/lib/records/roster";
 import { say, type Message } from "@/lib/study/message";
 import type { ReportBody } from "@/lib/study/report";
 import { toTheDay } from "@/lib/study/times";
-import { answersOnce, heldAt, type Chosen } from "./answers";
-import { peopleReport, personReport } from "./people";
+import { answersOnce, type Chosen } from "./answers";
+import { peopleReport } from "./people";
 import { pooledReport } from "./pooled";
 import { inOrder, rowsReport, type Row, type RowOrder } from "./rows";
 
@@ -20,7 +20,7 @@ export interface Selection {
 }
 
 export interface Part {
-  id: "rows" | "pooled" | "people" | "person";
+  id: "rows" | "pooled" | "people";
   title: Message;
   hint?: HintId;
   report: ReportBody | StudyReport;
@@ -29,7 +29,6 @@ export interface Part {
 const HINTS: Partial<Record<Part["id"], HintId>> = {
   pooled: "overview-pooled",
   people: "overview-people",
-  person: "overview-people",
 };
 
 function partOf(id: Part["id"], report: Part["report"]): Part {
@@ -68,16 +67,4 @@ export function overviewOf({ rows, unread, others }: Selection, roster: Roster, 
       parts: [...ofStudies, ...(people ? [partOf("people", people)] : [])],
     };
   };
-}
-
-/** One person's record over time, or null where none of their studies has a right answer. */
-export function personPart({ records, roster }: Chosen, personId: string): Part | null {
-  const dated = records.map((record) => ({ record, heldAt: heldAt(record) }));
-  const tests = answersOnce(
-    inOrder(dated, "date").map(({ record }) => record),
-    roster,
-  );
-  const person = peopleById(roster).get(personId);
-  const report = person && personReport(tests, person);
-  return report ? partOf("person", report) : null;
 }

@@ -7,8 +7,7 @@ import { say, type Message, type Wording } from "@/lib/study/message";
 import { groupsOf, isCounted } from "@/lib/study/people";
 import { EMPTY_BODY, type ReportBody, type Table } from "@/lib/study/report";
 import type { Person } from "@/lib/study/shapes";
-import { toTheDay } from "@/lib/study/times";
-import { heldAt, type AnsweredTest } from "./answers";
+import { answersOnce, type AnsweredTest, type Chosen } from "./answers";
 import { nameList } from "./lists";
 
 /** In percent. */
@@ -135,30 +134,19 @@ export function peopleReport(
   };
 }
 
-/** One person's record, a row for each test in the order given. Null where they had none with a right answer. */
-export function personReport(tests: readonly AnsweredTest[], person: Person): ReportBody | null {
-  const own = recordsOf(tests.filter(hasRightAnswer), [person]).at(0);
+/** One person's total in words, and their score by study id. Null where no study has a right answer. */
+export function personRecord({ records, roster }: Chosen, person: Person) {
+  const own = recordsOf(answersOnce(records, roster).filter(hasRightAnswer), [person]).at(0);
   if (!own) return null;
   const { right, trials } = own;
-  const sofar = { right: 0, trials: 0 };
-  const rows = [...own.byTest].map(([{ study, record }, score]) => {
-    sofar.right += score.right;
-    sofar.trials += score.trials;
-    const method = say(`method.${study.method}.name`);
-    return [toTheDay(heldAt(record)), study.name, method, scoreCell(score), scoreCell(sofar)];
-  });
-  const columns = (["date", "study", "method", "right", "sofar"] as const).map((column) =>
-    say(`overview.column.${column}`),
-  );
   return {
-    ...EMPTY_BODY,
-    conclusion: [
+    summary: [
       say("overview.person.total", { right, trials, rate: percent(right / trials) }),
       say("overview.person.byGuessing", {
         expected: decimal(own.expected, 1),
         p: pStatement(own.atLeast(right)),
       }),
     ],
-    tables: [{ title: say("overview.person.byStudy"), columns, rows, textColumns: 3 }],
+    scores: new Map([...own.byTest].map(([{ study }, score]) => [study.id, score])),
   };
 }

@@ -6,19 +6,14 @@ import { peopleById, renameFault, type Roster } from "@/lib/records/roster";
 import { eraseName, readStudiesOf, renamePerson, setRetired } from "@/lib/state/roster-thunks";
 import type { StudyAttended } from "@/lib/storage/repositories";
 import type { Person } from "@/lib/study/shapes";
-import { toTheDay } from "@/lib/study/times";
-import { AppText } from "../basics/app-text";
-import { Button } from "../basics/button";
-import { Divided, Section } from "../basics/layout";
+import { Divided } from "../basics/layout";
 import { goBack, Page } from "../basics/page";
 import { Prompt } from "../basics/prompt";
 import { ActionRow } from "../basics/rows";
 import { EntryPrompt } from "../form/entry-prompt";
 import { JoinFlow } from "./join-flow";
+import { PersonStudies } from "./person-studies";
 import { SplitPrompt } from "./split-prompt";
-
-/** A lab's assessor has hundreds. */
-const STUDIES_AT_FIRST = 10;
 
 /** Read again when the page comes into view, and whenever a dialog may have changed them. */
 function useStudiesOf(id: string) {
@@ -38,7 +33,6 @@ function PersonPage({ person, roster }: { person: Person; roster: Roster }) {
   const { id, name, standing } = person;
   const { studies, refresh } = useStudiesOf(id);
   const [dialog, setDialog] = useState<"rename" | "join" | "erase" | StudyAttended | null>(null);
-  const [showsAll, setShowsAll] = useState(false);
   const isRetired = standing === "retired";
 
   function close() {
@@ -65,30 +59,7 @@ function PersonPage({ person, roster }: { person: Person; roster: Roster }) {
         </Divided>
       )}
       {studies && (
-        <Section title={t("people.studies")}>
-          {studies.length === 0 && <AppText colour="softInk">{t("responses.emptyTitle")}</AppText>}
-          <Divided>
-            {studies.slice(0, showsAll ? undefined : STUDIES_AT_FIRST).map((study) => (
-              <ActionRow
-                key={study.id}
-                label={study.name}
-                detail={`${toTheDay(study.lastAt)}　${t(`method.${study.method}.name`)}`}
-                onPress={() => router.navigate(`/study/${study.id}`)}
-                beside={
-                  <Button
-                    look="plain"
-                    label={t("people.split")}
-                    spokenLabel={t("people.splitSpoken", { study: study.name })}
-                    onPress={() => setDialog(study)}
-                  />
-                }
-              />
-            ))}
-          </Divided>
-          {!showsAll && studies.length > STUDIES_AT_FIRST && (
-            <Button look="plain" label={t("responses.showAll")} onPress={() => setShowsAll(true)} />
-          )}
-        </Section>
+        <PersonStudies person={person} roster={roster} studies={studies} onSplit={setDialog} />
       )}
 
       {dialog === "rename" && (

@@ -3,6 +3,7 @@ import { servedOf } from "@/lib/records/results";
 import { methodOf, type StudyRecord } from "@/lib/methods/table";
 import { say, type Wording } from "@/lib/study/message";
 import { shownLabel } from "@/lib/study/panelist-labels";
+import { isCounted } from "@/lib/study/people";
 import type { Table } from "@/lib/study/report";
 import { onPaper } from "../conduct";
 import { markup, type Markup } from "./markup";
@@ -35,7 +36,7 @@ function withoutNames(table: Table): Table {
 }
 
 function answersTable({ study, responses }: StudyRecord, withNames: boolean): Table {
-  const counted = responses.filter(({ excluded }) => !excluded).sort((a, b) => a.tray - b.tray);
+  const counted = responses.filter(isCounted).sort((a, b) => a.tray - b.tray);
   const paper = counted.filter(onPaper).length;
   const method = methodOf(study.method);
   const between = phrase(say("report.between"));
