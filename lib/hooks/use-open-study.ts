@@ -1,5 +1,5 @@
-import { useFocusEffect, useIsFocused } from "expo-router";
-import { useCallback, useState } from "react";
+import { useIsFocused } from "expo-router";
+import { useCallback, useEffect, useState } from "react";
 import type { OpenFault } from "@/lib/state/studies-slice";
 import { openStudy } from "@/lib/state/study-thunks";
 import { useAppDispatch, useAppSelector } from "./use-store";
@@ -16,6 +16,6 @@ export function useOpenStudy(id: string) {
   const record = held?.study.id === id ? held : null;
   const [fault, setFault] = useState<OpenFault | null>(null);
   const open = useCallback(() => void dispatch(openStudy(id)).then(setFault), [dispatch, id]);
-  useFocusEffect(open);
+  useEffect(() => void (inView && open()), [inView, open]);
   return { record, fault, retry: open };
 }

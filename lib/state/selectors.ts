@@ -1,4 +1,5 @@
 import { lruMemoize } from "@reduxjs/toolkit";
+import equal from "fast-deep-equal";
 import { shallowEqual } from "react-redux";
 import type { StudyRecord } from "@/lib/methods/table";
 import { findingsOf, reportOf } from "@/lib/records/results";
@@ -11,8 +12,10 @@ const selectFindings = lruMemoize(findingsOf, (a: StudyRecord, b: StudyRecord) =
   shallowEqual(analysed(a), analysed(b)),
 );
 
-export const selectReport = lruMemoize((record: StudyRecord) =>
-  reportOf(record, selectFindings(record)),
+/** Nor draw the same report again. */
+export const selectReport = lruMemoize(
+  (record: StudyRecord) => reportOf(record, selectFindings(record)),
+  { resultEqualityCheck: equal },
 );
 
 export const selectTrayStatuses = lruMemoize((record: StudyRecord) => trayStatuses(record));

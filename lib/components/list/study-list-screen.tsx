@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import { useCallback, useState, type Dispatch, type ReactNode, type SetStateAction } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
@@ -16,6 +16,7 @@ import { SearchField } from "../basics/search-field";
 import { useFileJob } from "../files/use-file-job";
 import { InstallNotice } from "../shell/install-notice";
 import { OpenFailure } from "../shell/open-failure";
+import { WhenShown } from "../shell/when-shown";
 import { BackupReminder } from "./backup-reminder";
 import { ChoiceBar } from "./choice-bar";
 import { DeleteStudyPrompt } from "./delete-study-prompt";
@@ -90,6 +91,7 @@ function Studies({ studies, links, chosen, setChosen }: Props) {
           <StudyRow study={item} chosen={chosen?.has(item.id)} onAction={act} />
         )}
         extraData={chosen}
+        maxToRenderPerBatch={3}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.list}
@@ -133,7 +135,6 @@ export function StudyListScreen() {
     () => void dispatch(readList()).then((read) => setFailed(!read)),
     [dispatch],
   );
-  useFocusEffect(refresh);
 
   const [chosen, setChosen] = useState<Props["chosen"]>(null);
   const { run, dialog } = useFileJob();
@@ -164,39 +165,42 @@ export function StudyListScreen() {
 
   const hasStudies = studies !== null && studies.length > 0;
   return (
-    <Page
-      title={t(chosen ? "overview.title" : "app.name")}
-      onBack={chosen && (() => setChosen(null))}
-      unscrolled={hasStudies}
-      actions={
-        !chosen && (
-          <IconAction
-            icon="cog"
-            label={t("settings.title")}
-            onPress={() => router.navigate("/settings")}
-          />
-        )
-      }
-    >
-      {hasStudies && (
-        <Studies studies={studies} links={links} chosen={chosen} setChosen={setChosen} />
-      )}
-      {studies?.length === 0 && <InstallNotice />}
-      {studies?.length === 0 && (
-        <Explanation icon="tea-outline" title={t("list.emptyTitle")} body={t("list.emptyBody")}>
-          <Button label={t("list.createFirst")} onPress={() => router.navigate("/methods")} />
-          <Button
-            look="plain"
-            icon="compass-outline"
-            label={t("wizard.link")}
-            onPress={() => router.navigate("/wizard")}
-          />
-        </Explanation>
-      )}
-      {studies?.length === 0 && links}
-      {dialog}
-      {studies === null && failed && <OpenFailure fault="failed" onRetry={refresh} />}
-    </Page>
+    <>
+      <WhenShown run={refresh} />
+      <Page
+        title={t(chosen ? "overview.title" : "app.name")}
+        onBack={chosen && (() => setChosen(null))}
+        unscrolled={hasStudies}
+        actions={
+          !chosen && (
+            <IconAction
+              icon="cog"
+              label={t("settings.title")}
+              onPress={() => router.navigate("/settings")}
+            />
+          )
+        }
+      >
+        {hasStudies && (
+          <Studies studies={studies} links={links} chosen={chosen} setChosen={setChosen} />
+        )}
+        {studies?.length === 0 && <InstallNotice />}
+        {studies?.length === 0 && (
+          <Explanation icon="tea-outline" title={t("list.emptyTitle")} body={t("list.emptyBody")}>
+            <Button label={t("list.createFirst")} onPress={() => router.navigate("/methods")} />
+            <Button
+              look="plain"
+              icon="compass-outline"
+              label={t("wizard.link")}
+              onPress={() => router.navigate("/wizard")}
+            />
+          </Explanation>
+        )}
+        {studies?.length === 0 && links}
+        {dialog}
+        {studies === null && failed && <OpenFailure fault="failed" onRetry={refresh} />}
+      </Page>
+    </>
   );
 }
 
