@@ -42,7 +42,10 @@ function PersonPage({ person, roster }: { person: Person; roster: Roster }) {
 
   return (
     <Page title={name}>
-      {standing !== "erased" && (
+      {studies && (
+        <PersonStudies person={person} roster={roster} studies={studies} onSplit={setDialog} />
+      )}
+      {studies && standing !== "erased" && (
         <Divided>
           <ActionRow label={t("people.rename")} onPress={() => setDialog("rename")} />
           <ActionRow
@@ -50,16 +53,9 @@ function PersonPage({ person, roster }: { person: Person; roster: Roster }) {
             detail={t(isRetired ? "people.retired" : "people.retireDetail")}
             onPress={() => dispatch(setRetired(id, !isRetired))}
           />
-          <ActionRow
-            label={t("people.join")}
-            disabled={!studies}
-            onPress={() => setDialog("join")}
-          />
+          <ActionRow label={t("people.join")} onPress={() => setDialog("join")} />
           <ActionRow danger label={t("people.erase")} onPress={() => setDialog("erase")} />
         </Divided>
-      )}
-      {studies && (
-        <PersonStudies person={person} roster={roster} studies={studies} onSplit={setDialog} />
       )}
 
       {dialog === "rename" && (
