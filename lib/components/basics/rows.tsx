@@ -28,27 +28,31 @@ export function ActionRow({
   beside,
 }: ActionRowProps) {
   const quietOrDanger = danger ? "danger" : "softInk";
-  return (
-    <View style={styles.outer}>
-      <Tappable
-        disabled={disabled}
-        onPress={onPress}
-        style={[styles.action, disabled && styles.disabled]}
-      >
-        {icon && <Icon name={icon} size={28} colour={quietOrDanger} />}
-        <View style={layout.fill}>
-          <AppText size="large" colour={danger ? "danger" : "ink"}>
-            {label}
+  const row = (
+    <Tappable
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.action, disabled && styles.disabled, beside !== undefined && layout.fill]}
+    >
+      {icon && <Icon name={icon} size={28} colour={quietOrDanger} />}
+      <View style={layout.fill}>
+        <AppText size="large" colour={danger ? "danger" : "ink"}>
+          {label}
+        </AppText>
+        {detail !== undefined && (
+          <AppText size="small" colour="softInk">
+            {detail}
           </AppText>
-          {detail !== undefined && (
-            <AppText size="small" colour="softInk">
-              {detail}
-            </AppText>
-          )}
-        </View>
-        {value !== undefined && <AppText colour="softInk">{value}</AppText>}
-      </Tappable>
-      {beside !== undefined && <View style={styles.beside}>{beside}</View>}
+        )}
+      </View>
+      {value !== undefined && <AppText colour="softInk">{value}</AppText>}
+    </Tappable>
+  );
+  if (beside === undefined) return row;
+  return (
+    <View style={[styles.outer, styles.beside]}>
+      {row}
+      {beside}
     </View>
   );
 }
@@ -61,16 +65,20 @@ interface FactRowProps {
 }
 
 export const FactRow = memo(function FactRow({ label, value, prominent, beside }: FactRowProps) {
+  const row = (
+    <View style={[styles.fact, beside !== undefined && styles.tight]}>
+      <AppText colour="softInk" style={layout.shrink}>
+        {label}
+      </AppText>
+      <AppText bold={prominent} size={prominent ? "title" : "body"} style={styles.value}>
+        {value}
+      </AppText>
+    </View>
+  );
+  if (beside === undefined) return row;
   return (
     <View style={styles.outer}>
-      <View style={[styles.fact, beside !== undefined && styles.tight]}>
-        <AppText colour="softInk" style={layout.shrink}>
-          {label}
-        </AppText>
-        <AppText bold={prominent} size={prominent ? "title" : "body"} style={styles.value}>
-          {value}
-        </AppText>
-      </View>
+      {row}
       {beside}
     </View>
   );
@@ -79,7 +87,6 @@ export const FactRow = memo(function FactRow({ label, value, prominent, beside }
 const styles = StyleSheet.create({
   outer: { flexDirection: "row", alignItems: "center" },
   action: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: 16,
@@ -90,7 +97,6 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.5 },
   beside: { paddingRight: 4 },
   fact: {
-    flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
@@ -98,6 +104,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 11,
   },
-  tight: { paddingRight: 0 },
+  tight: { flex: 1, paddingRight: 0 },
   value: { flexShrink: 1, marginLeft: "auto" },
 });
