@@ -52,7 +52,8 @@ export const panelSlice = createSlice({
     sessionStarted: (_, { payload }: PayloadAction<PanelLock>): PanelState => ({
       ...initialState,
       lock: payload,
-      phase: { name: "leader" },
+      // Whoever is handed the keying must not see the desk.
+      phase: payload.mode ? initialState.phase : { name: "leader" },
     }),
     sessionEnded: ({ lock }) => ({ ...initialState, lastStudyId: lock?.studyId ?? null }),
     leaderReturned(state) {
