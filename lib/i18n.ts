@@ -2,7 +2,7 @@ import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { isolated } from "@/lib/study/bidi";
 import type { Message, Wording } from "@/lib/study/message";
-import ja from "@/locales";
+import ja from "@/locales/ja.json";
 
 declare module "i18next" {
   interface CustomTypeOptions {

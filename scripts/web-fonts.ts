@@ -4,7 +4,7 @@ import glyphs from "@react-native-vector-icons/material-design-icons/glyphmaps/M
 import subsetFont from "subset-font";
 import { ICON_NAMES } from "@/assets/icons";
 import { range } from "@/lib/stats/arrays";
-import strings from "@/locales";
+import strings from "@/locales/ja.json";
 
 const FOLDER = "assets/web-fonts";
 const TEXT_FONTS = {

@@ -1,4 +1,4 @@
-import type strings from "@/locales";
+import type strings from "@/locales/ja.json";
 
 type Paths<Tree> = {
   [Key in keyof Tree & string]: Tree[Key] extends string ? Key : `${Key}.${Paths<Tree[Key]>}`;
