@@ -10,6 +10,7 @@ import { Button, IconAction } from "../basics/button";
 import { Drawer } from "../basics/drawer";
 import { Explanation } from "../basics/explanation";
 import { layout } from "../basics/layout";
+import { LIST_WINDOW } from "../basics/list-window";
 import { Page, pageStyles } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 import { SearchField } from "../basics/search-field";
@@ -92,7 +93,7 @@ function Studies({ studies, links, chosen, setChosen }: Props) {
         )}
         extraData={chosen}
         maxToRenderPerBatch={3}
-        windowSize={3}
+        {...LIST_WINDOW}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.list}
         ListEmptyComponent={

@@ -19,6 +19,7 @@ import type { State } from "@/lib/state/store";
 import { numbersOf, ownTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Callout } from "../basics/callout";
+import { LIST_WINDOW } from "../basics/list-window";
 import { Page, pageStyles } from "../basics/page";
 import { EntryRow, type RowActions } from "./entry-row";
 import { MissingTrays } from "./missing-trays";
@@ -26,11 +27,6 @@ import { MissingTrays } from "./missing-trays";
 const NARROWEST_ONE_LINE_ROW = 600;
 const CHOICES_IN_VIEW = 15;
 const USUAL_ROW_HEIGHT = 68;
-/**
- * Near an end of its rows a list adds more at once, and otherwise when the browser is idle. If such
- * an urgent pass finds none to add, the list makes no other, so "near" must lie well inside its window.
- */
-const WINDOW = { windowSize: 3, onStartReachedThreshold: 0.5, onEndReachedThreshold: 0.5 };
 
 /** A list keeps its focused row drawn, but hears of it by an event that react-native-web drops. */
 function Cell({ onFocusCapture, style, children }: CellRendererProps<number>) {
@@ -121,7 +117,7 @@ const Rows = memo(
         keyExtractor={String}
         CellRendererComponent={Cell}
         initialNumToRender={Math.ceil(CHOICES_IN_VIEW / view.questions.length)}
-        {...WINDOW}
+        {...LIST_WINDOW}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         contentContainerStyle={pageStyles.list}
         ListHeaderComponentStyle={styles.header}

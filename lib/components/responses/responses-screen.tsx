@@ -15,6 +15,7 @@ import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
 import { Explanation } from "../basics/explanation";
 import { layout } from "../basics/layout";
+import { LIST_WINDOW } from "../basics/list-window";
 import { Page, pageStyles } from "../basics/page";
 import { Prompt } from "../basics/prompt";
 import type { StudyScreenProps } from "../shell/study-route";
@@ -80,7 +81,7 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
         }
         ListHeaderComponentStyle={doubled.length > 0 && styles.counts}
         initialNumToRender={20}
-        windowSize={5}
+        {...LIST_WINDOW}
         contentContainerStyle={pageStyles.list}
         ListEmptyComponent={
           <Explanation

@@ -6,6 +6,7 @@ import { useLateParts } from "@/lib/hooks/use-late-parts";
 import { AppText } from "../basics/app-text";
 import { Drawer } from "../basics/drawer";
 import { Surface } from "../basics/layout";
+import { LIST_WINDOW } from "../basics/list-window";
 import { Page, pageStyles } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 
@@ -21,6 +22,7 @@ export function LicencesScreen() {
         data={packages}
         keyExtractor={({ name }) => name}
         initialNumToRender={16}
+        {...LIST_WINDOW}
         contentContainerStyle={pageStyles.list}
         renderItem={({ item }) => (
           <Surface flush style={styles.row}>

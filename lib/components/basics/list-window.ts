@@ -1,0 +1,9 @@
+/**
+ * For every FlatList. Near an end of its rows a list adds more at once, and otherwise when the browser is
+ * idle. If such an urgent pass finds none to add, the list makes no other, so "near" lies well inside the window.
+ */
+export const LIST_WINDOW = {
+  windowSize: 3,
+  onStartReachedThreshold: 0.5,
+  onEndReachedThreshold: 0.5,
+};
