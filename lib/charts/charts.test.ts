@@ -174,7 +174,7 @@ describe("whatever the labels, values, width and text size", () => {
     kind: "bars",
     axis,
     digits,
-    series: digits.length > 1 ? [say("results.title"), say("results.summary")] : undefined,
+    series: digits.length > 1 ? [say("results.title"), say("serving.summary")] : undefined,
     rows: labels.map((label, row) => ({
       label,
       values: digits.map((_, series) => on(axis, at[2 * row + series])),

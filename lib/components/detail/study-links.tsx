@@ -8,7 +8,7 @@ import { Divided, Section } from "../basics/layout";
 import { ActionRow } from "../basics/rows";
 
 interface Link {
-  /** Also names the row's strings: its `title` and `summary`. */
+  /** Also names the row's title. */
   path:
     | "edit"
     | "serving"
@@ -51,7 +51,8 @@ export function StudyLinks({ study }: { study: Study }) {
         key={path}
         icon={icon}
         label={t(path === "edit" ? "setup.editTitle" : `${path}.title`)}
-        detail={t(`${path}.summary`)}
+        // Only these two names leave a newcomer guessing.
+        detail={path === "serving" || path === "entry" ? t(`${path}.summary`) : undefined}
         disabled={study.state === "draft" && path !== "edit"}
         onPress={() =>
           router.navigate({ pathname: `/study/[id]/${path}`, params: { id: study.id } })
