@@ -93,6 +93,19 @@ export default defineConfig(
     rules: onlyImports("^(?!\\./)", "Statistics import nothing."),
   },
   hermes,
+  {
+    files: ["{app,lib}/**/*.tsx"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-syntax": [
+        ...hermes.rules["no-restricted-syntax"],
+        {
+          selector: 'TemplateLiteral[quasis.0.value.raw="/study/"][quasis.1.value.raw=/^\\u002F/]',
+          message: "tsc cannot check this address. Write { pathname, params }.",
+        },
+      ],
+    },
+  },
   { files: TESTS, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   { files: ["{scripts,plugins}/**", "*.config.*"], languageOptions: { globals: globals.node } },
 );
