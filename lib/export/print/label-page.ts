@@ -73,7 +73,7 @@ export function labelPage(study: Study, trays: readonly Tray[]): Printout {
   const mark = studyMark(study);
   const sheet = ({ sample, labels }: LabelSheet) => markup`<section>
 <svg viewBox="0 0 ${A4_MM.width} ${SHEET_HEIGHT}"><path d="${cutMarks(labels.length)}"/></svg>
-<header><b>${say("labels.pour", { sample: letteredLabel(sample, study.samples[sample].label), n: labels.length })}</b>　${mark} ${study.name}</header>
+<header><b>${say("labels.pour", { sample: letteredLabel(sample, study.samples[sample].label), n: labels.length })}</b>&#x3000;${mark} ${study.name}</header>
 ${labels.map(label)}</section>`;
   return framed({
     title: say("labels.title"),

@@ -57,7 +57,7 @@ export function servingPage(record: StudyRecord, roster: Roster = []): Printout 
   const statuses = trayStatuses(record);
   const title = say("serving.pageTitle", { name: study.name });
   const body = markup`<h1>${title}</h1>
-<p>${studyMark(study)}　${say(`method.${study.method}.name`)}　${say("serving.leaderOnly")}</p>
+<p>${studyMark(study)}&#x3000;${say(`method.${study.method}.name`)}&#x3000;${say("serving.leaderOnly")}</p>
 <h2>${pour.title}</h2>
 <table class="pour"><thead><tr>${cells("th", pour.columns)}</tr></thead>
 <tbody>${pour.rows.map((row) => markup`<tr>${cells("td", row)}</tr>`)}</tbody></table>
