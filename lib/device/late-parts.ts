@@ -4,8 +4,8 @@ import type * as Gestures from "react-native-gesture-handler";
 import type * as Markdown from "react-native-markdown-display";
 import type Licences from "@/assets/licences.json";
 
-// Nearly half of the code, which no first screen needs. A browser fetches this file late, so nothing
-// else may import these packages. It is one file, as Metro would put what two share into the first.
+// Nearly half of the code, which no first screen needs. A browser fetches this file when it is first used, so
+// nothing else may import these packages. It is one file, as Metro would put what two share into the first.
 
 export const lateParts = {
   get sheets() {

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { latePartsIfLoaded, loadLateParts } from "@/lib/device/late-loading";
 
 /**
- * Null only in the moment after a browser's first screen. A failure goes to `onFailure`, or else to
+ * Null only while a browser fetches them for their first use. A failure goes to `onFailure`, or else to
  * the screen's crash guard, which offers another try.
  */
 export function useLateParts(onFailure?: (error: unknown) => void) {

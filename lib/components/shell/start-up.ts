@@ -1,20 +1,16 @@
 // Runs ahead of the router, to be the first to hear of Back and to open the storage meanwhile.
 import "@/lib/device/browser-history";
 import { keepOffline } from "@/lib/device/host";
-import { loadLateParts } from "@/lib/device/late-loading";
 import { noteError } from "@/lib/error-log";
 import { launcher } from "@/lib/hooks/use-launch";
 
 /** Leaves the first screen time to be painted. */
 const FIRST_PAINT_MS = 200;
 
-function prepareTheRest() {
-  for (const prepare of [keepOffline, loadLateParts])
-    prepare().catch((error: unknown) => noteError("start-up", error));
-}
+const fillCache = () => void keepOffline().catch((error: unknown) => noteError("start-up", error));
 
 const stopListening = launcher.subscribe(() => {
   stopListening();
   // The first timer waits out the render, which may take longer than the second.
-  setTimeout(() => setTimeout(prepareTheRest, FIRST_PAINT_MS));
+  setTimeout(() => setTimeout(fillCache, FIRST_PAINT_MS));
 });
