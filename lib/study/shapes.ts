@@ -104,7 +104,8 @@ export const commonStudyShape = z.object({
   /** For the record, and never shown to a panelist. */
   remarks: z.string(),
   samples: z.array(sampleShape),
-  trays: z.array(trayShape),
+  // Compiled when first used, since they are most of a study.
+  trays: z.lazy(() => z.compile(z.array(trayShape))),
   /** 1 where the study is whole; any other number holds only that tablet's share. */
   tablet: indexShape,
   shares: z.array(shareShape),
