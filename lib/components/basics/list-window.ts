@@ -4,6 +4,8 @@
  */
 export const LIST_WINDOW = {
   windowSize: 3,
+  // A tap waits for the batch that is being drawn.
+  maxToRenderPerBatch: 3,
   onStartReachedThreshold: 0.5,
   onEndReachedThreshold: 0.5,
 };

@@ -1,5 +1,7 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSteady } from "@/lib/hooks/use-steady";
 import type { Roster } from "@/lib/records/roster";
 import type { roundsOf } from "@/lib/records/rounds";
 import type { Person } from "@/lib/study/shapes";
@@ -10,6 +12,37 @@ import { PeopleList } from "../people/people-list";
 
 const NARROWEST_NAME = 230;
 
+interface NameProps {
+  person: Person;
+  counted: number;
+  left: number;
+  columns: number;
+  onPick: (person: Person) => unknown;
+}
+
+const Name = memo(function Name({ person, counted, left, columns, onPick }: NameProps) {
+  const { t } = useTranslation();
+  const { surface, inactive } = usePalette();
+  return (
+    <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+      <Tappable
+        disabled={left === 0}
+        onPress={() => onPick(person)}
+        style={[styles.name, { backgroundColor: left === 0 ? inactive : surface }]}
+      >
+        <AppText bold centred size="title" colour={left === 0 ? "softInk" : "ink"}>
+          {person.name}
+        </AppText>
+        {counted > 0 && (
+          <AppText centred size="small" colour="softInk">
+            {left === 0 ? t("serving.served") : t("booth.left", { n: left })}
+          </AppText>
+        )}
+      </Tappable>
+    </View>
+  );
+});
+
 interface Props {
   people: Roster;
   roundsOfPerson: ReturnType<typeof roundsOf>;
@@ -18,8 +51,7 @@ interface Props {
 
 /** Names keep their places as people finish, so that nobody taps a neighbour's. */
 export function BoothNames({ people, roundsOfPerson, onPick }: Props) {
-  const { t } = useTranslation();
-  const { surface, inactive } = usePalette();
+  const pick = useSteady(onPick);
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(
     1,
@@ -27,27 +59,9 @@ export function BoothNames({ people, roundsOfPerson, onPick }: Props) {
   );
   return (
     <PeopleList people={people} columns={columns}>
-      {(person) => {
-        const { counted, left } = roundsOfPerson(person.id);
-        return (
-          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-            <Tappable
-              disabled={left === 0}
-              onPress={() => onPick(person)}
-              style={[styles.name, { backgroundColor: left === 0 ? inactive : surface }]}
-            >
-              <AppText bold centred size="title" colour={left === 0 ? "softInk" : "ink"}>
-                {person.name}
-              </AppText>
-              {counted > 0 && (
-                <AppText centred size="small" colour="softInk">
-                  {left === 0 ? t("serving.served") : t("booth.left", { n: left })}
-                </AppText>
-              )}
-            </Tappable>
-          </View>
-        );
-      }}
+      {(person) => (
+        <Name person={person} {...roundsOfPerson(person.id)} columns={columns} onPick={pick} />
+      )}
     </PeopleList>
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { drawChart } from "@/lib/charts";
 import { chartAlternative } from "@/lib/export/chart-figures";
@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** The width is given and not measured, so that the chart is there in the screen's first frame. */
-export function ReportChart({ chart, subject, width }: Props) {
+export const ReportChart = memo(function ReportChart({ chart, subject, width }: Props) {
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const [focus, setFocus] = useState<number | null>(null);
   const height = Math.min(TALLEST, windowHeight - HEIGHT_AROUND);
@@ -62,7 +62,7 @@ export function ReportChart({ chart, subject, width }: Props) {
       </Surface>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chart: { padding: PADDING, gap: 4 },

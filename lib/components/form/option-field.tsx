@@ -1,5 +1,6 @@
-import { useContext } from "react";
+import { memo, useContext } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSteady } from "@/lib/hooks/use-steady";
 import { CORNER, TOUCH_SIZE, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { Icon } from "../basics/icon";
@@ -15,37 +16,53 @@ export interface OptionsProps<Value> {
   onChange: (value: Value) => unknown;
 }
 
-export function Options<Value>({ label, options, value, onChange }: OptionsProps<Value>) {
+interface OptionProps {
+  index: number;
+  label: string;
+  chosen: boolean;
+  onPick: (index: number) => unknown;
+}
+
+const Option = memo(function Option({ index, label, chosen, onPick }: OptionProps) {
   const palette = usePalette();
   const readOnly = useContext(ReadOnlyContext);
+  const live = chosen && !readOnly;
+  const fill = live ? palette.accentWash : readOnly ? palette.page : palette.surface;
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      disabled={readOnly}
+      onPress={() => onPick(index)}
+      style={[
+        styles.option,
+        { borderColor: live ? palette.accent : palette.hairline, backgroundColor: fill },
+      ]}
+    >
+      <Icon
+        name={chosen ? "radiobox-marked" : "radiobox-blank"}
+        colour={live ? "accentInk" : "softInk"}
+      />
+      <AppText colour={readOnly && !chosen ? "softInk" : "ink"} style={layout.shrink}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+});
+
+export function Options<Value>({ label, options, value, onChange }: OptionsProps<Value>) {
+  const pick = useSteady((index: number) => onChange(options[index].value));
   return (
     <View role="radiogroup" aria-label={label} style={layout.wrap}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        const live = chosen && !readOnly;
-        const fill = live ? palette.accentWash : readOnly ? palette.page : palette.surface;
-        return (
-          <Tappable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            disabled={readOnly}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.option,
-              { borderColor: live ? palette.accent : palette.hairline, backgroundColor: fill },
-            ]}
-          >
-            <Icon
-              name={chosen ? "radiobox-marked" : "radiobox-blank"}
-              colour={live ? "accentInk" : "softInk"}
-            />
-            <AppText colour={readOnly && !chosen ? "softInk" : "ink"} style={layout.shrink}>
-              {option.label}
-            </AppText>
-          </Tappable>
-        );
-      })}
+      {options.map((option, index) => (
+        <Option
+          key={String(option.value)}
+          index={index}
+          label={option.label}
+          chosen={option.value === value}
+          onPick={pick}
+        />
+      ))}
     </View>
   );
 }

@@ -92,7 +92,6 @@ function Studies({ studies, links, chosen, setChosen }: Props) {
           <StudyRow study={item} chosen={chosen?.has(item.id)} onAction={act} />
         )}
         extraData={chosen}
-        maxToRenderPerBatch={3}
         {...LIST_WINDOW}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.list}

@@ -1,8 +1,10 @@
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSteady } from "@/lib/hooks/use-steady";
 import { useAppSelector } from "@/lib/hooks/use-store";
 import { isActive, type Roster } from "@/lib/records/roster";
+import type { Person } from "@/lib/study/shapes";
 import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { Button } from "../basics/button";
@@ -31,6 +33,31 @@ export function PickerPage({ title, onClose, footer, children }: FrameProps) {
   );
 }
 
+interface RowProps {
+  person: Person;
+  on: boolean;
+  onToggle: (person: Person) => unknown;
+}
+
+const TickRow = memo(function TickRow({ person, on, onToggle }: RowProps) {
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={on}
+      onPress={() => onToggle(person)}
+      style={[layout.row, styles.row, { backgroundColor: usePalette().surface }]}
+    >
+      <Icon
+        name={on ? "checkbox-marked" : "checkbox-blank-outline"}
+        colour={on ? "accentInk" : "softInk"}
+      />
+      <AppText size="large" style={layout.fill}>
+        {person.name}
+      </AppText>
+    </Tappable>
+  );
+});
+
 interface Props {
   title: string;
   /** Null ticks everybody. */
@@ -43,7 +70,6 @@ interface Props {
 /** Ticks some of the active roster. */
 export function PeoplePicker({ title, initial, onAccept, onClose }: Props) {
   const { t } = useTranslation();
-  const { surface } = usePalette();
   const people = useAppSelector((state) => state.roster).filter(isActive);
   const [ticked, setTicked] = useState(() => new Set(initial ?? people.map(({ id }) => id)));
   const chosen = people.filter(({ id }) => ticked.has(id)).map(({ id }) => id);
@@ -53,6 +79,7 @@ export function PeoplePicker({ title, initial, onAccept, onClose }: Props) {
     for (const { id } of some) next[on ? "add" : "delete"](id);
     setTicked(next);
   }
+  const toggle = useSteady((person: Person) => tick([person], !ticked.has(person.id)));
   const accept = async () =>
     (await onAccept(chosen.length === people.length ? null : chosen)) && onClose();
 
@@ -77,25 +104,7 @@ export function PeoplePicker({ title, initial, onAccept, onClose }: Props) {
           </View>
         )}
       >
-        {(person) => {
-          const on = ticked.has(person.id);
-          return (
-            <Tappable
-              role="checkbox"
-              aria-checked={on}
-              onPress={() => tick([person], !on)}
-              style={[layout.row, styles.row, { backgroundColor: surface }]}
-            >
-              <Icon
-                name={on ? "checkbox-marked" : "checkbox-blank-outline"}
-                colour={on ? "accentInk" : "softInk"}
-              />
-              <AppText size="large" style={layout.fill}>
-                {person.name}
-              </AppText>
-            </Tappable>
-          );
-        }}
+        {(person) => <TickRow person={person} on={ticked.has(person.id)} onToggle={toggle} />}
       </PeopleList>
     </PickerPage>
   );

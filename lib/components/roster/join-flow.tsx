@@ -36,7 +36,7 @@ export function JoinFlow({ person, studies, onClose }: Props) {
     return (
       <PickerPage title={t("people.joinPick", { name: person.name })} onClose={onClose}>
         <PeopleList people={others}>
-          {(other) => <PersonRow person={other} onPress={() => pick(other)} />}
+          {(other) => <PersonRow person={other} onPress={pick} />}
         </PeopleList>
       </PickerPage>
     );

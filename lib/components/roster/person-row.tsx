@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Attendance } from "@/lib/storage/repositories";
@@ -12,14 +13,14 @@ import { Tappable } from "../basics/tappable";
 interface Props {
   person: Person;
   attendance?: Attendance;
-  onPress: () => unknown;
+  onPress: (person: Person) => unknown;
 }
 
-export function PersonRow({ person, attendance, onPress }: Props) {
+export const PersonRow = memo(function PersonRow({ person, attendance, onPress }: Props) {
   const { t } = useTranslation();
   return (
     <Tappable
-      onPress={onPress}
+      onPress={() => onPress(person)}
       style={[layout.wrap, styles.row, { backgroundColor: usePalette().surface }]}
     >
       <AppText size="large" style={layout.shrink}>
@@ -33,7 +34,7 @@ export function PersonRow({ person, attendance, onPress }: Props) {
       )}
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -5,12 +5,16 @@ import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
 import { isActive } from "@/lib/records/roster";
 import { readAttendance } from "@/lib/state/roster-thunks";
 import type { Attendance } from "@/lib/storage/repositories";
+import type { Person } from "@/lib/study/shapes";
 import { Button } from "../basics/button";
 import { Explanation } from "../basics/explanation";
 import { Page } from "../basics/page";
 import { PeopleList } from "../people/people-list";
 import { AddNamesPrompt } from "./add-names-prompt";
 import { PersonRow } from "./person-row";
+
+const showPerson = ({ id }: Person) =>
+  router.navigate({ pathname: "/roster/[id]", params: { id } });
 
 export function RosterScreen() {
   const { t } = useTranslation();
@@ -41,9 +45,7 @@ export function RosterScreen() {
             <PersonRow
               person={person}
               attendance={attendance.get(person.id)}
-              onPress={() =>
-                router.navigate({ pathname: "/roster/[id]", params: { id: person.id } })
-              }
+              onPress={showPerson}
             />
           )}
         </PeopleList>
