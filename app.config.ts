@@ -47,7 +47,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
-    versionCode: 2,
+    versionCode: 3,
     allowBackup: false,
     // Predictive back would bypass the handler that keeps panelists in the app.
     predictiveBackGestureEnabled: false,

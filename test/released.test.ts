@@ -219,3 +219,11 @@ describe("the people of 1.1.0", () => {
     );
   });
 });
+
+test("the roster, handouts, edits and histories of 1.2.0 open as they were written", async () => {
+  const written = JSON.parse(fileOf("1.2.0", "backup.json").toString());
+  const { studies, roster } = await sqlRepositories(fileOf("1.2.0", "sensory.db"));
+  expect(await roster.load()).toMatchObject(written.roster);
+  for (const record of written.studies)
+    expect(await studies.load(record.study.id)).toMatchObject(record);
+});
