@@ -65,6 +65,12 @@ interface Circumstances {
 export const isClosedTo = (sessionId: string | undefined, ballot: PanelResponse | undefined) =>
   sessionId !== undefined && ballot !== undefined && ballot.sessionId !== sessionId;
 
+/** Those whom an assistant cannot name, since a name is for all of a person's answers. */
+export const peopleClosedTo = (
+  sessionId: string | undefined,
+  responses: readonly PanelResponse[],
+) => new Set(responses.filter((one) => isClosedTo(sessionId, one)).map(({ personId }) => personId));
+
 /** Stores or corrects a tray's ballot. */
 export function withBallot(
   before: StudyAndRoster,
@@ -103,6 +109,7 @@ export function withBallot(
   const label =
     trimmed(name ?? panelistLabel) || (study.rounds > 1 ? (handout?.mark ?? panelistLabel) : "");
   if (label === panelistLabel) return { ...held, record };
+  insist(!peopleClosedTo(sessionId, responses).has(personId), "a person from before the lock");
   return alone
     ? withAnswerReassigned({ ...held, record }, id, label, newId())
     : withPersonReassigned({ ...held, record }, personId, label, newId());

@@ -4,7 +4,7 @@ import { groupsOf, isCounted } from "@/lib/study/people";
 import { ownTrays } from "@/lib/study/trays";
 import { ballotView, marksOn } from "./ballots";
 import { newHandouts, turnsOf } from "./handouts";
-import { isClosedTo, isTakenByTablet, standingBallot } from "./keying";
+import { isClosedTo, isTakenByTablet, peopleClosedTo, standingBallot } from "./keying";
 
 /** A tray as whoever keys in the ballots sees it: codes, and no sample or right answer. */
 export interface PaperRow {
@@ -16,6 +16,7 @@ export interface PaperRow {
   /** The mark that its ballot was dealt under, or the name that it has instead. */
   label: string;
   isNamed: boolean;
+  takesName: boolean;
   comment: string;
   /** Why it takes no ballot: the tablet answered it, or it was keyed before the lock. */
   taken: "tablet" | "earlier" | null;
@@ -35,6 +36,7 @@ export function paperRows(held: StudyAndRoster, sessionId?: string): PaperRow[] 
   const turns = turnsOf(held, handouts);
   const dealtMarks = new Set(handouts.map(({ mark }) => mark));
   const byTray = new Map(groupsOf(responses, ({ tray }) => tray).map((own) => [own[0].tray, own]));
+  const closed = peopleClosedTo(sessionId, responses);
   const view = ballotView(study, study.trays[0]);
 
   return ownTrays(study).map(({ number: tray, cups }) => {
@@ -55,6 +57,7 @@ export function paperRows(held: StudyAndRoster, sessionId?: string): PaperRow[] 
       personId: who?.personId,
       label,
       isNamed: label !== "" && !dealtMarks.has(label),
+      takesName: !closed.has(who?.personId ?? ""),
       comment: ballot?.comment ?? "",
       taken,
       besides: taken ? null : besidesBallot(own),

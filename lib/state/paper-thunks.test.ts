@@ -196,6 +196,18 @@ test("an assistant under the lock neither sees nor changes what was keyed before
 describe("with rounds", () => {
   const study = readyStudy("triangle", { targetPanelists: 3, rounds: 3 });
 
+  test("an assistant cannot give a person's earlier ballots to somebody else", async () => {
+    const paper = await keying(study);
+    await paper.enter(1, 0, { name: "佐藤" });
+    for (const step of [setPin("2580"), startSession("triangle-1", "keying")])
+      await paper.dispatch(step);
+    await paper.enter(2, 0, { name: "鈴木" });
+    await paper.enter(3, 0);
+    await paper.enter(4, 0, { name: "田中" });
+    expect(paper.labels()).toEqual(["佐藤", "佐藤", "田中"]);
+    expect([2, 4].map((tray) => paper.row(tray).takesName)).toEqual([false, true]);
+  });
+
   test("one name covers a person's earlier and later ballots, and nobody else's", async () => {
     const paper = await keying(study);
     for (const tray of [3, 4]) await paper.enter(tray, 0);

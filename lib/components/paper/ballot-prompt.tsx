@@ -106,19 +106,21 @@ export function BallotPrompt({ record, tray, onClose }: Props) {
             />,
           ])}
           <FieldError text={tried && marks.includes(null) ? t("entry.answerNeeded") : undefined} />
-          <NameField
-            held={held}
-            entry={name}
-            label={t("entry.name")}
-            help={
-              ballot.sheets > 1 && !alone
-                ? t("responses.namesPerson", { label: ballot.label, n: ballot.sheets })
-                : undefined
-            }
-            fault={nameFault}
-            onSubmitEditing={() => void save()}
-          />
-          {ballot.sheets > 1 && (
+          {ballot.takesName && (
+            <NameField
+              held={held}
+              entry={name}
+              label={t("entry.name")}
+              help={
+                ballot.sheets > 1 && !alone
+                  ? t("responses.namesPerson", { label: ballot.label, n: ballot.sheets })
+                  : undefined
+              }
+              fault={nameFault}
+              onSubmitEditing={() => void save()}
+            />
+          )}
+          {ballot.takesName && ballot.sheets > 1 && (
             <Toggle label={t("responses.alone")} on={alone} onChange={setAlone} />
           )}
           <TextField
