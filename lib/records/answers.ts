@@ -13,7 +13,7 @@ import { withTrays } from "./tray-plan";
 
 // What can happen to one of a study's responses.
 
-export function responseOf({ responses }: StudyRecord, id: string): PanelResponse {
+function responseOf({ responses }: StudyRecord, id: string): PanelResponse {
   const response = responses.find((candidate) => candidate.id === id);
   insist(response !== undefined, "no such response");
   return response;

@@ -19,7 +19,7 @@ import { EMPTY_DESK, sessionOf, withSession, withTrayOpened, type SessionStart }
 // The leader's screen between panelists: which tray comes next, and for whom.
 
 /** The label for somebody new, and the one to fill in beforehand, which may be none. */
-export function labelsOffered(held: StudyAndRoster) {
+function labelsOffered(held: StudyAndRoster) {
   const { study, responses } = held.record;
   const rounds = expectedRounds(held.record);
   const people = peopleIn(responses);

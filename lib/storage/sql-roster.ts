@@ -7,7 +7,7 @@ import type { SqlConnection } from "./sql-connection";
 import { parseStored } from "./stored-json";
 
 /** A damaged entry is passed over: its responses still carry its id and name. */
-export async function getRoster(sql: SqlConnection): Promise<Roster> {
+async function getRoster(sql: SqlConnection): Promise<Roster> {
   const rows = await sql.getAllAsync<{ body: string }>(
     "SELECT body FROM people ORDER BY rowid",
     [],
