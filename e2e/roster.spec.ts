@@ -22,7 +22,7 @@ test("a person is renamed, joined, split, retired and erased from their page", a
   await expect(app.row("佐藤")).toHaveText(/2試験.*2027-01-06/);
   await app.row("佐藤").click();
   await app.sees("2回中2回正答しました");
-  await expect(app.row("月曜")).toHaveText(/正答 1\/1/);
+  await expect(app.row("月曜 ")).toHaveText(/正答 1\/1/);
 
   await app.row("名前を変更").click();
   await app.fill({ 名前: hostile });

@@ -21,7 +21,7 @@ test("a backup is written whole where the leader chooses, after a fresh tap if n
   await app.tap("P01の回答を除外");
   await app.fill({ 理由: "かぜ気味" });
   await app.tap("除外する");
-  await app.sees("除外の理由");
+  await expect(page.getByRole("dialog")).toBeHidden();
   await app.visit("/");
 
   await refuseNext("AbortError");
