@@ -12,3 +12,5 @@ export function restartHost() {}
 export function keepOffline(): Promise<void> {
   return Promise.resolve();
 }
+
+export function keepListsFilling() {}

@@ -1,8 +1,10 @@
+import { InteractionManager } from "react-native";
 import type { HostObstacle } from "./host";
 
 const LOCK = "database";
 /** After a reload the old page can hold the lock a moment longer. */
 const PATIENCE_MS = 700;
+const FRAME_MS = 16;
 
 async function fileSystemObstacle(): Promise<HostObstacle | null> {
   try {
@@ -41,4 +43,9 @@ export async function keepOffline(): Promise<void> {
 /** expo-sqlite's worker cannot recover from a failed start, so a retry needs a new page. */
 export function restartHost() {
   location.reload();
+}
+
+/** Without a deadline a list adds its rows when the browser is idle, which a busy one may never be. */
+export function keepListsFilling() {
+  InteractionManager.setDeadline(FRAME_MS);
 }

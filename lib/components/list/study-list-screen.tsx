@@ -10,7 +10,6 @@ import { Button, IconAction } from "../basics/button";
 import { Drawer } from "../basics/drawer";
 import { Explanation } from "../basics/explanation";
 import { layout } from "../basics/layout";
-import { LIST_WINDOW } from "../basics/list-window";
 import { Page, pageStyles } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 import { SearchField } from "../basics/search-field";
@@ -92,7 +91,9 @@ function Studies({ studies, links, chosen, setChosen }: Props) {
           <StudyRow study={item} chosen={chosen?.has(item.id)} onAction={act} />
         )}
         extraData={chosen}
-        {...LIST_WINDOW}
+        // The first tap after a start waits for the batch that is being drawn.
+        maxToRenderPerBatch={3}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.list}
         ListEmptyComponent={

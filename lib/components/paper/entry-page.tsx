@@ -19,13 +19,11 @@ import type { State } from "@/lib/state/store";
 import { numbersOf, ownTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Callout } from "../basics/callout";
-import { LIST_WINDOW } from "../basics/list-window";
 import { Page, pageStyles } from "../basics/page";
 import { EntryRow, type RowActions } from "./entry-row";
 import { MissingTrays } from "./missing-trays";
 
 const NARROWEST_ONE_LINE_ROW = 600;
-const CHOICES_IN_VIEW = 15;
 const USUAL_ROW_HEIGHT = 68;
 
 /** A list keeps its focused row drawn, but hears of it by an event that react-native-web drops. */
@@ -96,7 +94,8 @@ const drawnPart = ({ handouts: _, history: __, deletedResponses: ___, ...study }
 
 const Rows = memo(
   function Rows({ study, actions }: { study: Study; actions: RowActions }) {
-    const narrow = useWindowDimensions().width < NARROWEST_ONE_LINE_ROW;
+    const { width, height } = useWindowDimensions();
+    const narrow = width < NARROWEST_ONE_LINE_ROW;
     const trays = numbersOf(ownTrays(study));
     const list = useFollowedCursor(trays);
     const [rowHeight, setRowHeight] = useState(USUAL_ROW_HEIGHT);
@@ -116,8 +115,8 @@ const Rows = memo(
         data={trays}
         keyExtractor={String}
         CellRendererComponent={Cell}
-        initialNumToRender={Math.ceil(CHOICES_IN_VIEW / view.questions.length)}
-        {...LIST_WINDOW}
+        initialNumToRender={Math.ceil(height / USUAL_ROW_HEIGHT / view.questions.length)}
+        windowSize={3}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         contentContainerStyle={pageStyles.list}
         ListHeaderComponentStyle={styles.header}

@@ -15,7 +15,6 @@ import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
 import { Explanation } from "../basics/explanation";
 import { layout } from "../basics/layout";
-import { LIST_WINDOW } from "../basics/list-window";
 import { Page, pageStyles } from "../basics/page";
 import { Prompt } from "../basics/prompt";
 import type { StudyScreenProps } from "../shell/study-route";
@@ -81,7 +80,7 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
         }
         ListHeaderComponentStyle={doubled.length > 0 && styles.counts}
         initialNumToRender={20}
-        {...LIST_WINDOW}
+        windowSize={3}
         contentContainerStyle={pageStyles.list}
         ListEmptyComponent={
           <Explanation

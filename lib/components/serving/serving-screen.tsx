@@ -14,7 +14,6 @@ import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
 import { DataTable } from "../basics/data-table";
 import { layout, Section, Surface } from "../basics/layout";
-import { LIST_WINDOW } from "../basics/list-window";
 import { Page, pageStyles } from "../basics/page";
 import type { StudyScreenProps } from "../shell/study-route";
 import { TrayCups } from "./tray-cups";
@@ -55,7 +54,7 @@ export function ServingScreen({ record }: StudyScreenProps) {
         data={trays}
         keyExtractor={(tray) => String(tray.number)}
         initialNumToRender={12}
-        {...LIST_WINDOW}
+        windowSize={3}
         contentContainerStyle={pageStyles.list}
         ListHeaderComponent={
           <>

@@ -6,7 +6,6 @@ import { useLateParts } from "@/lib/hooks/use-late-parts";
 import { AppText } from "../basics/app-text";
 import { Drawer } from "../basics/drawer";
 import { Surface } from "../basics/layout";
-import { LIST_WINDOW } from "../basics/list-window";
 import { Page, pageStyles } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 
@@ -22,7 +21,7 @@ export function LicencesScreen() {
         data={packages}
         keyExtractor={({ name }) => name}
         initialNumToRender={16}
-        {...LIST_WINDOW}
+        windowSize={3}
         contentContainerStyle={pageStyles.list}
         renderItem={({ item }) => (
           <Surface flush style={styles.row}>

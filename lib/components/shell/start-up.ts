@@ -1,6 +1,6 @@
 // Runs ahead of the router, to be the first to hear of Back and to open the storage meanwhile.
 import "@/lib/device/browser-history";
-import { keepOffline } from "@/lib/device/host";
+import { keepListsFilling, keepOffline } from "@/lib/device/host";
 import { noteError } from "@/lib/error-log";
 import { launcher } from "@/lib/hooks/use-launch";
 
@@ -8,6 +8,8 @@ import { launcher } from "@/lib/hooks/use-launch";
 const FIRST_PAINT_MS = 200;
 
 const fillCache = () => void keepOffline().catch((error: unknown) => noteError("start-up", error));
+
+keepListsFilling();
 
 const stopListening = launcher.subscribe(() => {
   stopListening();
