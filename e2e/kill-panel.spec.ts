@@ -9,10 +9,15 @@ const LONGEST_DELAY_MS = 40;
 function turn(app, label) {
   return [
     async () => (await app.typePin(PIN.slice(0, -1)), app.button(PIN.at(-1))),
-    async () => (
-      await app.fill({ "パネリストの番号や名前（任意）": label }),
-      app.button("回答を始める")
-    ),
+    async () => {
+      // A kill may have left the last sheet unfinished.
+      const [start, goOn] = [app.button("回答を始める"), app.button("次の人・次のトレイ")];
+      await expect(start).toBeVisible();
+      if (await goOn.isVisible()) await goOn.click();
+      await expect(goOn).toBeHidden();
+      await app.fill({ "パネリストの番号や名前（任意）": label });
+      return start;
+    },
     async () => (await app.page.getByRole("radio").first().click(), app.button("回答を送信")),
   ];
 }

@@ -7,8 +7,9 @@ export async function fillSheet(app, shift = 0) {
   const onward = next.or(app.button("回答を送信"));
   for (let number = 0; ; number++) {
     await expect(onward).toBeDisabled();
-    const items = await page.getByRole("radiogroup").or(page.getByRole("slider")).all();
-    for (const [index, item] of items.entries()) {
+    const items = page.getByRole("radiogroup").or(page.getByRole("slider"));
+    await expect(items.first()).toBeVisible();
+    for (const [index, item] of (await items.all()).entries()) {
       const choices = await item.getByRole("radio").all();
       const turn = index + shift + number;
       if (choices.length > 0) await choices[turn % choices.length].click();
