@@ -58,6 +58,8 @@ export default defineConfig(
         "error",
         { allowConstantLoopConditions: true },
       ],
+      // tsc checks this, and sooner.
+      "import/namespace": "off",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
