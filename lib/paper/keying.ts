@@ -49,6 +49,7 @@ export function isTakenByTablet(responses: readonly PanelResponse[], tray: numbe
 
 /** A ballot that this tablet never printed is dealt as it is keyed, with the rest of its person's. */
 function withRunDealt(held: StudyAndRoster, tray: number): StudyAndRoster {
+  if (held.record.study.handouts.some((handout) => handout.tray === tray)) return held;
   const dealt = newHandouts(held).filter(({ personId }) => personId !== null);
   const owner = dealt.find((handout) => handout.tray === tray)?.personId;
   const run = dealt.filter(({ personId }) => personId === owner);
