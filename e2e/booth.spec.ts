@@ -1,5 +1,5 @@
 import { beginAs, handToPanel, NAME_LIST, NAMES, openBooth } from "./support/booth";
-import { storedDatabase } from "./support/database";
+import { holdDatabase, storedDatabase } from "./support/database";
 import { ROUTE_ADDRESSES, watchForSecrets } from "./support/lock";
 import { expect, test } from "./support/test";
 
@@ -79,6 +79,19 @@ test("Back, a reload and every address end on the names, and a minute's idling d
     await expect(app.heading(NAME_LIST), address).toBeVisible();
   }
   expect([await beginAs(app, "上田"), leaks]).toEqual([3, []]);
+});
+
+test("「別の人です」 on a slow disk ends on the names, though the sheet was asked for", async ({
+  app,
+  page,
+}) => {
+  await openBooth(app);
+  await app.row("青木").click();
+  const release = await holdDatabase(page);
+  await app.tap("回答を始める");
+  await app.tap("別の人です");
+  await release();
+  expect(await beginAs(app, "上田")).toBe(2);
 });
 
 test.describe("hurried taps", () => {

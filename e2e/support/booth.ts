@@ -32,5 +32,6 @@ export async function beginAs(app, name) {
   await app.row(name).click();
   const told = await app.heading(/を取ってください/).innerText();
   await app.tap("回答を始める");
+  await expect(app.button("回答を送信")).toBeVisible();
   return Number(/\d+/.exec(told)[0]);
 }

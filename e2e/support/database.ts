@@ -36,3 +36,19 @@ export function failNextStatement(page, words) {
     };
   }, words);
 }
+
+/** Keeps the database waiting, as a slow disk does, until the result is called. */
+export async function holdDatabase(page) {
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    const held = [];
+    Worker.prototype.postMessage = function (...message) {
+      held.push(() => postMessage.apply(this, message));
+    };
+    window.releaseDatabase = () => {
+      Worker.prototype.postMessage = postMessage;
+      held.forEach((send) => send());
+    };
+  });
+  return () => page.evaluate(() => window.releaseDatabase());
+}

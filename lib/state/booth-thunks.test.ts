@@ -5,8 +5,8 @@ import { newRecord } from "@/lib/records/lifecycle";
 import { servingPage } from "@/lib/export/print/serving-page";
 import { leaderFrom, leaderWith } from "@/test/support/leader";
 import { NOW, readyStudy } from "@/test/support/studies";
-import { chooseBoothPeople, openBooth, openBoothSheet } from "./booth-thunks";
-import { boothSheetLeft, itemMarked, pageTurned } from "./panel-slice";
+import { chooseBoothPeople, leaveBoothSheet, openBooth, openBoothSheet } from "./booth-thunks";
+import { itemMarked, pageTurned } from "./panel-slice";
 import {
   admitLeader,
   endSession,
@@ -71,7 +71,7 @@ test("people answer under their own names until they have had their rounds, and 
 test("a tray that was opened and left is passed over, through a restart too, until the leader has seen it", async () => {
   const first = await opened(await lab());
   await first.begin("甲");
-  first.dispatch(boothSheetLeft());
+  await first.dispatch(leaveBoothSheet());
   await first.begin("乙");
   const booth = inBooth(await leaderWith([], first.stored));
   await booth.open("t");
@@ -86,6 +86,33 @@ test("a tray that was opened and left is passed over, through a restart too, unt
   await booth.dispatch(openBooth());
   expect(booth.tray()).toBe(1);
 });
+
+test("stepping back while the sheet is still being opened ends on the names", async () => {
+  const booth = await opened(await lab());
+  await Promise.all([booth.begin("甲"), booth.dispatch(leaveBoothSheet())]);
+  expect([booth.getState().panel.phase.name, booth.tray()]).toEqual(["handBack", 2]);
+});
+
+const WAYS_OFF_THE_DESK = {
+  sheet: [openSheet(1, "P01"), { phase: "sheet", mode: undefined, locked: true }],
+  booth: [openBooth(), { phase: "handBack", mode: "booth", locked: true }],
+  end: [endSession(), { phase: "handBack", mode: undefined, locked: false }],
+};
+
+test.each(Object.keys(WAYS_OFF_THE_DESK))(
+  "of the desk's buttons tapped during one write, the first counts: %s",
+  async (first) => {
+    const leader = await lab();
+    for (const step of [setPin("2580"), startSession("t")]) await leader.dispatch(step);
+    const [step, expected] = WAYS_OFF_THE_DESK[first];
+    const taps = [step, ...Object.values(WAYS_OFF_THE_DESK).map(([other]) => other)];
+    const outcomes = await Promise.all(taps.map(leader.dispatch));
+    const { lock } = await leader.stored.pin.load();
+    const phase = leader.getState().panel.phase.name;
+    expect({ phase, mode: lock?.mode, locked: lock !== null }).toEqual(expected);
+    expect(outcomes).toEqual([true, false, false, false]);
+  },
+);
 
 test("only the active roster is listed, or the part that the leader ticked", async () => {
   const leader = await lab();
@@ -107,7 +134,7 @@ test("only the PIN leaves it, and a sheet from the desk is handed back as ever",
     false,
     false,
   ]);
-  for (const step of [admitLeader("2580"), openSheet(1, "P01"), boothSheetLeft()])
+  for (const step of [admitLeader("2580"), openSheet(1, "P01"), leaveBoothSheet()])
     await booth.dispatch(step);
   expect([booth.getState().panel.phase.name, (await booth.stored.pin.load()).lock.mode]).toEqual([
     "sheet",

@@ -1,8 +1,15 @@
 import { withBoothOpened, withBoothPeople, withBoothSheetOpened } from "@/lib/records/booth";
 import type { Person } from "@/lib/study/shapes";
 import { changeStudy } from "./changes";
-import { leaderLeft } from "./panel-slice";
-import { leadersLock, openSheetAfter, setLockMode, startOf } from "./panel-thunks";
+import { boothSheetLeft } from "./panel-slice";
+import {
+  fromDesk,
+  leadersLock,
+  openSheetAfter,
+  setLockMode,
+  startOf,
+  stepByStep,
+} from "./panel-thunks";
 import type { Thunk } from "./store";
 
 export const chooseBoothPeople =
@@ -15,26 +22,27 @@ export const chooseBoothPeople =
     );
   };
 
-export const openBooth = (): Thunk => async (dispatch, getState) => {
-  const lock = leadersLock(getState());
-  const isOpen =
-    lock !== null &&
-    (await dispatch(
-      changeStudy(lock.studyId, (record) => withBoothOpened(record, startOf(lock))),
-    )) &&
-    (await dispatch(setLockMode(lock, "booth")));
-  if (isOpen) dispatch(leaderLeft());
-  return isOpen;
-};
+export const openBooth = () =>
+  fromDesk(
+    (lock) => async (dispatch) =>
+      (await dispatch(
+        changeStudy(lock.studyId, (record) => withBoothOpened(record, startOf(lock))),
+      )) && dispatch(setLockMode(lock, "booth")),
+  );
 
 export const openBoothSheet =
   ({ id, name }: Person, tray: number): Thunk =>
-  async (dispatch, getState) => {
-    const { lock, phase } = getState().panel;
-    if (lock?.mode !== "booth" || phase.name !== "handBack") return false;
-    return dispatch(
-      openSheetAfter(lock, { tray, panelistLabel: name }, (held) =>
-        withBoothSheetOpened(held, startOf(lock), id, tray),
-      ),
-    );
-  };
+  (dispatch, getState) =>
+    stepByStep(async () => {
+      const { lock, phase } = getState().panel;
+      if (lock?.mode !== "booth" || phase.name !== "handBack") return false;
+      return dispatch(
+        openSheetAfter(lock, { tray, panelistLabel: name }, (held) =>
+          withBoothSheetOpened(held, startOf(lock), id, tray),
+        ),
+      );
+    });
+
+/** Also leaves a sheet that is still being opened. */
+export const leaveBoothSheet = (): Thunk<void> => (dispatch) =>
+  stepByStep(() => void dispatch(boothSheetLeft()));

@@ -59,8 +59,9 @@ export const panelSlice = createSlice({
     leaderReturned(state) {
       state.lastStudyId = null;
     },
-    lockModeChanged({ lock }, { payload }: PayloadAction<PanelLock["mode"]>) {
-      if (lock) lock.mode = payload;
+    lockModeChanged(state, { payload: mode }: PayloadAction<PanelLock["mode"]>) {
+      if (state.lock && state.lock.mode !== mode) state.lock.mode = mode;
+      if (mode) state.phase = initialState.phase;
     },
     boothSheetLeft(state) {
       if (state.lock?.mode === "booth" && editableSheet(state)) state.phase = initialState.phase;

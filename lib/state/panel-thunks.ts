@@ -7,6 +7,7 @@ import { withSessionEnded } from "@/lib/records/sessions";
 import { withTrays } from "@/lib/records/tray-plan";
 import { methodOf, type StudyRecord } from "@/lib/methods/table";
 import type { PanelLock } from "@/lib/storage/repositories";
+import { serialQueue } from "@/lib/storage/serial-queue";
 import { REMARK_LENGTH } from "@/lib/study/limits";
 import { lengthFault } from "@/lib/study/problems";
 import type { Desk } from "@/lib/study/shapes";
@@ -32,6 +33,18 @@ export const startOf = ({ sessionId, startedAt }: PanelLock) => ({ id: sessionId
 /** The lock, while the leader is at the desk. */
 export const leadersLock = ({ panel }: State) =>
   panel.phase.name === "leader" ? panel.lock : null;
+
+/** A step waits for its write, and a second tap meanwhile must meet the screen that the first leads to. */
+export const stepByStep = serialQueue();
+
+/** A step that leaves the desk, and so does nothing if an earlier one has. */
+export const fromDesk =
+  (step: (lock: PanelLock) => Thunk): Thunk =>
+  (dispatch, getState) =>
+    stepByStep(async () => {
+      const lock = leadersLock(getState());
+      return lock !== null && dispatch(step(lock));
+    });
 
 export const startSession = (studyId: string, mode?: "keying") =>
   attempt("save", async (dispatch, getState, services) => {
@@ -72,8 +85,7 @@ export const changeDesk =
 /** What the tablet shows whenever it is locked from now on. */
 export const setLockMode = (lock: PanelLock, mode: PanelLock["mode"]) =>
   attempt("save", async (dispatch, _, services) => {
-    if (lock.mode === mode) return;
-    await amendPin(services, () => ({ lock: { ...lock, mode } }));
+    if (lock.mode !== mode) await amendPin(services, () => ({ lock: { ...lock, mode } }));
     dispatch(lockModeChanged(mode));
   });
 
@@ -101,18 +113,16 @@ export const openSheetAfter =
     );
   };
 
-export const openSheet =
-  (tray: number, panelistLabel: string): Thunk =>
-  async (dispatch, getState) => {
-    const lock = leadersLock(getState());
-    if (!lock || !(await dispatch(setLockMode(lock, undefined)))) return false;
+export const openSheet = (tray: number, panelistLabel: string) =>
+  fromDesk((lock) => async (dispatch) => {
+    if (!(await dispatch(setLockMode(lock, undefined)))) return false;
     return dispatch(
       openSheetAfter(lock, { tray, panelistLabel }, (held) => {
         insist(!labelFault(held, panelistLabel), "a label past a limit");
         return withSheetOpened(held.record, startOf(lock), tray, panelistLabel);
       }),
     );
-  };
+  });
 
 export function isSendable({ blind, marks, comment }: OpenSheet): boolean {
   return (
@@ -163,10 +173,7 @@ const unlock =
     );
   };
 
-export const endSession = (): Thunk => async (dispatch, getState) => {
-  const lock = leadersLock(getState());
-  return lock !== null && dispatch(unlock(lock));
-};
+export const endSession = () => fromDesk(unlock);
 
 /** An assistant's keying has no desk to return to, so the PIN ends it. */
 export const endKeying =

@@ -6,7 +6,7 @@ import { useStudyAndRoster } from "@/lib/hooks/use-study-and-roster";
 import type { StudyRecord } from "@/lib/methods/table";
 import { boothPeople, boothTray } from "@/lib/records/booth";
 import { roundsOf } from "@/lib/records/rounds";
-import { openBoothSheet } from "@/lib/state/booth-thunks";
+import { leaveBoothSheet, openBoothSheet } from "@/lib/state/booth-thunks";
 import { startOf } from "@/lib/state/panel-thunks";
 import type { PanelLock } from "@/lib/storage/repositories";
 import type { Person } from "@/lib/study/shapes";
@@ -36,7 +36,10 @@ export function Booth({ record, lock, thanks }: Props) {
   const [view, setView] = useState<
     "thanks" | "names" | "leader" | { person: Person; tray: number }
   >(thanks ? "thanks" : "names");
-  const showNames = useCallback(() => setView("names"), []);
+  const showNames = useCallback(
+    () => void dispatch(leaveBoothSheet()).then(() => setView("names")),
+    [dispatch],
+  );
 
   if (view === "leader") return <LeaderGate topic="booth" onResume={showNames} />;
   if (typeof view === "object") {

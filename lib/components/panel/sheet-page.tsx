@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { useSheet } from "@/lib/hooks/use-sheet";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
 import { phrase } from "@/lib/i18n";
-import { boothSheetLeft, commentTyped, itemMarked } from "@/lib/state/panel-slice";
+import { leaveBoothSheet } from "@/lib/state/booth-thunks";
+import { commentTyped, itemMarked } from "@/lib/state/panel-slice";
 import { REMARK_LENGTH } from "@/lib/study/limits";
 import { lengthFault } from "@/lib/study/problems";
 import { AppText } from "../basics/app-text";
@@ -86,7 +87,7 @@ export function SheetPage() {
             <Button
               look="plain"
               label={t("booth.notMe")}
-              onPress={() => dispatch(boothSheetLeft())}
+              onPress={() => dispatch(leaveBoothSheet())}
             />
           )}
           <IconAction
