@@ -62,8 +62,20 @@ test.describe(() => {
   });
 });
 
-test("a search finds a study beyond those that the first screen read", async ({ app, page }) => {
+test("a search that is typed before the whole list has been read is kept, and finds the oldest", async ({
+  app,
+  page,
+}) => {
   await app.restore([named("最古", 99), ...range(25).map((seed) => named(`試験${seed}`, seed))]);
+  await page.addInitScript(() => {
+    const { postMessage } = Worker.prototype;
+    const typed = new Promise((resolve) => addEventListener("input", resolve));
+    Worker.prototype.postMessage = function (...message) {
+      if (document.querySelector('[role="searchbox"]'))
+        void typed.then(() => postMessage.apply(this, message));
+      else postMessage.apply(this, message);
+    };
+  });
   await app.open();
   await page.getByRole("searchbox").fill("最古");
   await expect(app.row("最古")).toBeVisible();

@@ -11,6 +11,10 @@ export type OpenFault = "missing" | "unreadable" | "failed";
 interface StudiesState {
   /** Null until it has been read. */
   list: StudySummary[] | null;
+  /** False while the list holds only the first screenful. */
+  isWhole: boolean;
+  /** How often the whole list has grown. */
+  additions: number;
   /** The one study held in memory. */
   current: StudyRecord | null;
   backup: BackupStatus;
@@ -18,6 +22,8 @@ interface StudiesState {
 
 const initialState: StudiesState = {
   list: null,
+  isWhole: false,
+  additions: 0,
   current: null,
   backup: { answersLeftOut: 0, writtenAt: null },
 };
@@ -32,9 +38,14 @@ export const studiesSlice = createSlice({
   name: "studies",
   initialState,
   reducers: {
+    newestRead(state, { payload }: PayloadAction<StudySummary[]>) {
+      state.list = payload;
+    },
     listRead(state, { payload }: PayloadAction<StudySummary[]>) {
+      const { list, isWhole } = original(state);
+      if (isWhole && payload.length > (list?.length ?? 0)) state.additions++;
+      state.isWhole = true;
       // Unchanged rows keep their identity, so coming back to the list redraws only what changed.
-      const { list } = original(state);
       if (equal(list, payload)) return;
       const known = new Map(list?.map((summary) => [summary.id, summary]));
       state.list = payload.map((summary) => {
@@ -68,5 +79,12 @@ export const studiesSlice = createSlice({
       }),
 });
 
-export const { listRead, verdictRead, backupStatusRead, studyOpened, studyChanged, studyRemoved } =
-  studiesSlice.actions;
+export const {
+  newestRead,
+  listRead,
+  verdictRead,
+  backupStatusRead,
+  studyOpened,
+  studyChanged,
+  studyRemoved,
+} = studiesSlice.actions;

@@ -10,7 +10,14 @@ import { changeStudy, changeStudyQuietly, inTurn, readStudy } from "./changes";
 import { rosterStored } from "./roster-slice";
 import { selectReport } from "./selectors";
 import type { Thunk } from "./store";
-import { listRead, studyOpened, studyRemoved, verdictRead, type OpenFault } from "./studies-slice";
+import {
+  listRead,
+  newestRead,
+  studyOpened,
+  studyRemoved,
+  verdictRead,
+  type OpenFault,
+} from "./studies-slice";
 
 const FIRST_SCREENFUL = 20;
 
@@ -25,7 +32,7 @@ export const readNewestStudies =
   async (dispatch, getState, { studies }) => {
     if (getState().panel.lock) return;
     const newest = await studies.list(FIRST_SCREENFUL).catch(() => null);
-    if (newest) dispatch(listRead(newest));
+    if (newest) dispatch(newestRead(newest));
   };
 
 /** Makes a study the current one, and gives the reason where it cannot. */

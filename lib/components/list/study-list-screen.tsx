@@ -40,7 +40,10 @@ function toggled(ids: Props["chosen"], id: string) {
 function Studies({ studies, links, chosen, setChosen }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [query, setQuery] = useState("");
+  // A search that was left in the field must not hide a study that has just been made.
+  const additions = useAppSelector((state) => state.studies.additions);
+  const [search, setSearch] = useState({ text: "", additions });
+  const query = search.additions === additions ? search.text : "";
   const [open, setOpen] = useState<{ action: RowAction; study: StudySummary } | null>(null);
   const close = () => setOpen(null);
 
@@ -60,13 +63,6 @@ function Studies({ studies, links, chosen, setChosen }: Props) {
     [dispatch, setChosen],
   );
 
-  // A search that was left in the field must not hide a study that has just been made.
-  const [seen, setSeen] = useState({ count: studies.length, additions: 0 });
-  if (seen.count !== studies.length) {
-    const isAdded = studies.length > seen.count;
-    setSeen({ count: studies.length, additions: seen.additions + Number(isAdded && query !== "") });
-    if (isAdded) setQuery("");
-  }
   const found = studiesMatching(studies, query);
 
   return (
@@ -83,7 +79,11 @@ function Studies({ studies, links, chosen, setChosen }: Props) {
             {links}
           </>
         )}
-        <SearchField key={seen.additions} label={t("list.search")} onChange={setQuery} />
+        <SearchField
+          key={additions}
+          label={t("list.search")}
+          onChange={(text) => setSearch({ text, additions })}
+        />
       </View>
       <FlatList
         data={found}
