@@ -14,6 +14,7 @@ import { isPart } from "@/lib/study/shares";
 import { ownTrays } from "@/lib/study/trays";
 import { idsOfBallot } from "@/lib/tablets/twins";
 import { leaderFrom, leaderWith } from "./support/leader";
+import { throughShapes } from "./support/repositories";
 import { SEEDED } from "./support/properties";
 import { NOW, readyStudy } from "./support/studies";
 
@@ -46,7 +47,9 @@ const step = record({
 });
 
 async function studiesOn({ stored: { studies } }) {
-  return Promise.all((await studies.list()).map(({ id }) => studies.load(id)));
+  const records = await Promise.all((await studies.list()).map(({ id }) => studies.load(id)));
+  expect(records).toEqual(records.map(throughShapes));
+  return records;
 }
 
 const nameless = (stored) => ({

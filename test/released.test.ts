@@ -20,7 +20,7 @@ import { isPart } from "@/lib/study/shares";
 import { restoreFile } from "./support/files";
 import { leaderWith } from "./support/leader";
 import { reading } from "./support/reading";
-import { sqlRepositories } from "./support/repositories";
+import { sqlRepositories, throughShapes } from "./support/repositories";
 import { openSqlJs } from "./support/sql-js";
 
 // Each folder holds what a release wrote, and is never changed afterwards.
@@ -57,6 +57,7 @@ describe.each(readdirSync(folder))("what release %s wrote", (release) => {
         if (lastTray) expect(record.sessions[index].openedTrays.at(-1)).toBe(lastTray);
       }
       expect(recordFault(record)).toBeNull();
+      expect(record).toStrictEqual(throughShapes(record));
       expect(reportOf(record).charts.length > 0).toBe(!isPart(record.study));
       expect(responsesCsv(record.study, record.responses, true)).not.toContain("undefined");
     }

@@ -66,7 +66,7 @@ export function asStudy(study: StudyWith<ConfigOf> & { method: MethodId }): Stud
   return study as Study;
 }
 
-/** Building a shape costs more than using it, so each is built once. */
+/** Building a shape costs more than using it, so each is built once. They are compiled, since a backup has tens of thousands of rows. */
 function oncePerMethod<Shape>(build: (id: MethodId) => Shape): (id: MethodId) => Shape {
   const built: Partial<Record<MethodId, Shape>> = {};
   return (id) => (built[id] ??= build(id));
@@ -77,10 +77,9 @@ export const studyShapeOf = oncePerMethod((id) => {
     method: z.literal(id),
     config: methodOf(id).configShape,
   });
-  return z.pipe(shape, z.transform(asStudy));
+  return z.compile(z.pipe(shape, z.transform(asStudy)));
 });
 
-/** Compiled, since a study has hundreds of them and a backup tens of thousands. */
 export const responseShapeOf = oncePerMethod((id) =>
   z.compile(z.extend(commonResponseShape, { answers: methodOf(id).answersShape })),
 );

@@ -1,3 +1,4 @@
+import type { ZodMiniType } from "zod/mini";
 import {
   methodIdShape,
   responseShapeOf,
@@ -12,18 +13,22 @@ import type { BackupStatus, Repositories, StudySummary } from "./repositories";
 import type { SqlConnection } from "./sql-connection";
 import { prunedRoster, putPeople } from "./sql-roster";
 import { addRows, noRows, putRows } from "./sql-rows";
-import { parseStored, readStored, UnreadableData } from "./stored-json";
+import { checked, readStored, UnreadableData } from "./stored-json";
 
 const NO_LIMIT = -1;
 const STUDIES_PER_BATCH = 50;
 const RESPONSES_PER_BATCH = 1000;
 
-export function parseResponses(method: MethodId, bodies: readonly string[]): PanelResponse[] {
-  const shape = responseShapeOf(method);
-  return bodies.map((body) => parseStored(shape, body, "response"));
+/** The rows' bodies are joined by commas. Read as one array, they share the work on their keys. */
+function parseAll<Value>(shape: ZodMiniType<Value>, bodies: string | null, kind: string): Value[] {
+  return readStored(kind, () =>
+    (JSON.parse(`[${bodies ?? ""}]`) as unknown[]).map((body) => checked(shape, body)),
+  );
 }
 
-/** Sessions and responses are one to a line, which JSON allows. Null where there are none. */
+export const parseResponses = (method: MethodId, bodies: string | null): PanelResponse[] =>
+  parseAll(responseShapeOf(method), bodies, "response");
+
 type RecordRow = Record<"id" | "method" | "body" | "trays", string> &
   Record<"sessions" | "responses", string | null>;
 
@@ -31,8 +36,8 @@ type RecordRow = Record<"id" | "method" | "body" | "trays", string> &
 const recordRows = (sql: SqlConnection, ids: readonly string[]) =>
   sql.getAllAsync<RecordRow>(
     `SELECT id, method, body, (SELECT body FROM trays WHERE study_id = studies.id) AS trays,
-       (SELECT group_concat(body, char(10) ORDER BY rowid) FROM sessions WHERE study_id = studies.id) AS sessions,
-       (SELECT group_concat(body, char(10) ORDER BY rowid) FROM responses WHERE study_id = studies.id) AS responses
+       (SELECT group_concat(body ORDER BY rowid) FROM sessions WHERE study_id = studies.id) AS sessions,
+       (SELECT group_concat(body ORDER BY rowid) FROM responses WHERE study_id = studies.id) AS responses
      FROM studies WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],
   );
@@ -40,16 +45,15 @@ const recordRows = (sql: SqlConnection, ids: readonly string[]) =>
 function parseRecord(row: RecordRow): StudyRecord {
   const method = methodIdShape.safeParse(row.method).data;
   if (!method) throw new UnreadableData("A stored study has an unknown method");
-  const lines = (text: string | null) => text?.split("\n") ?? [];
   return {
     study: readStored("study", () =>
-      studyShapeOf(method).parse({
+      checked(studyShapeOf(method), {
         ...JSON.parse(row.body),
         trays: JSON.parse(row.trays) as unknown,
       }),
     ),
-    sessions: lines(row.sessions).map((body) => parseStored(sessionShape, body, "session")),
-    responses: parseResponses(method, lines(row.responses)),
+    sessions: parseAll(sessionShape, row.sessions, "session"),
+    responses: parseResponses(method, row.responses),
   };
 }
 

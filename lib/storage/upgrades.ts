@@ -56,6 +56,8 @@ type Response2 = {
 
 type Study2 = {
   id: string;
+  method: string;
+  config: object;
   rounds: number;
   targetPanelists: number;
   firstTarget: number;
@@ -114,6 +116,13 @@ function runsBegun(
   });
 }
 
+/** A paired study could carry the purpose of similarity over from a triangle form, and ignored it. */
+function withAddedQuestions({ method, config }: Study2) {
+  if (["paired_difference", "paired_preference"].includes(method))
+    return { ...config, addedQuestions: [], purpose: "difference" };
+  return ["triangle", "duo_trio"].includes(method) ? { ...config, addedQuestions: [] } : config;
+}
+
 export function toVersion3(record: RawRecord): RawRecord {
   const [old, answered] = [record.study as Study2, record.responses as Response2[]];
   const people = peopleByLabel(old, answered);
@@ -136,6 +145,7 @@ export function toVersion3(record: RawRecord): RawRecord {
   return {
     study: {
       ...study,
+      config: withAddedQuestions(old),
       handouts: runsBegun(old, responses),
       ballotsOutdated: false,
       history: historySoFar(old, answered.filter(({ excluded }) => !excluded).length),

@@ -9,9 +9,10 @@ export const listShape = <Item extends z.ZodMiniType>(item: Item, { max }: Bound
   z.array(item).check(z.maxLength(max));
 export const indexShape = z.int().check(z.gte(0));
 export const idShape = z.string().check(z.regex(/^[\w~-]{1,100}$/));
+/** In UTC to the millisecond, as the app writes it, so that times compare as text. */
 export const timeShape = z.pipe(
   z.iso.datetime({ offset: true }),
-  z.transform((time) => new Date(time).toISOString()),
+  z.transform((time) => (/\.\d{3}Z$/.test(time) ? time : new Date(time).toISOString())),
 );
 export const alphaShape = z.literal(ALPHAS);
 const codeShape = z.string().check(z.regex(/^[1-9]\d\d$/));
@@ -104,8 +105,7 @@ export const commonStudyShape = z.object({
   /** For the record, and never shown to a panelist. */
   remarks: z.string(),
   samples: z.array(sampleShape),
-  // Compiled when first used, since they are most of a study.
-  trays: z.lazy(() => z.compile(z.array(trayShape))),
+  trays: z.array(trayShape),
   /** 1 where the study is whole; any other number holds only that tablet's share. */
   tablet: indexShape,
   shares: z.array(shareShape),

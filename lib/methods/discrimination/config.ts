@@ -13,7 +13,6 @@ const questionShape = z.object({
   task: z.enum(["stronger", "preferred"]),
   attribute: z.string(),
 });
-const addedQuestionsShape = listShape(questionShape, ADDED_QUESTIONS);
 
 const eitherSampleShape = z.nullable(z.literal([0, 1]));
 
@@ -29,21 +28,8 @@ export const configShape = z.object({
   similarityLimit: z.literal(PD_CHOICES),
   plannedEffect: z.literal(PD_CHOICES),
   codes: z.enum(["shared", "perCup"]),
-  addedQuestions: z._default(addedQuestionsShape, () => []),
+  addedQuestions: listShape(questionShape, ADDED_QUESTIONS),
 });
-
-/**
- * Before paired tests could show similarity, or had added questions, a paired study could carry that
- * purpose over from a triangle form, and ignored it. It must go on doing so.
- */
-export const pairedConfigShape = z.pipe(
-  z.extend(configShape, { addedQuestions: z.optional(addedQuestionsShape) }),
-  z.transform(({ addedQuestions, ...config }): DiscriminationConfig =>
-    addedQuestions
-      ? { ...config, addedQuestions }
-      : { ...config, addedQuestions: [], purpose: "difference" },
-  ),
-);
 
 /** A null code is "no preference". */
 const choiceShape = z.nullable(z.string());

@@ -7,7 +7,6 @@ import {
   answersShape,
   configShape,
   defaultConfig,
-  pairedConfigShape,
   type DiscriminationAnswers,
   type DiscriminationConfig,
 } from "./config";
@@ -24,7 +23,7 @@ import {
 } from "./questions";
 import { describeChoice } from "./report-tables";
 import { outcome, tallyOf } from "./tally";
-import { isPaired, takesNoPreference, type Task } from "./tasks";
+import { takesNoPreference, type Task } from "./tasks";
 import { twoSidedReport } from "./two-sided-report";
 
 /**
@@ -57,7 +56,7 @@ export function discrimination(
   return {
     task,
     hint: task.hint,
-    configShape: isPaired(task) ? pairedConfigShape : configShape,
+    configShape,
     answersShape,
     defaultConfig,
     sampleCount: { min: 2, max: 2 },
