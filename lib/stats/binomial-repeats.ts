@@ -1,6 +1,6 @@
 import { sum } from "./arrays";
 import { binomialChances, binomialLower, firstCount, termsFrom, type Interval } from "./binomial";
-import { totalChances, type Outcome } from "./distributions";
+import { totalChances } from "./distributions";
 import { solveIncreasing } from "./solve";
 
 // The total correct where people taste more than once. Each person either tells the samples apart,
@@ -28,26 +28,30 @@ export function totalTrials({ groups }: Panel): number {
 function guessedChances({ groups }: Panel, pd: number): number[] {
   return totalChances(
     groups.map(({ people, trials }) =>
-      binomialChances(people, 1 - pd).map((chance, guessers): Outcome => [
-        guessers * trials,
+      binomialChances(people, 1 - pd).map((chance, guessers) => ({
+        score: guessers * trials,
         chance,
-      ]),
+      })),
     ),
   );
 }
 
-function lowerTail(guessed: readonly number[], chance: number, correct: number): number {
-  const wrong = guessed.length - 1 - correct;
-  if (wrong <= 0) return 1;
-  // The chances that the wrong answers reach their number at the m-th guess, and by it.
+/** P(total ≤ correct), given the chances of each number of guesses. Only those depend on pd. */
+function lowerTail(panel: Panel, correct: number): (guessed: readonly number[]) => number {
+  const { chance } = panel;
+  const wrong = totalTrials(panel) - correct;
+  if (wrong <= 0) return () => 1;
+  // The chances that the wrong answers reach their number at each guess from the first that can.
   const atGuess = termsFrom(1 - chance, wrong, correct, (k) => (chance * (wrong + k)) / (k + 1));
-  let byGuess = 0;
-  let tail = 0;
-  for (let m = wrong; m < guessed.length; m++) {
-    byGuess += atGuess[m - wrong];
-    tail += guessed[m] * byGuess;
-  }
-  return Math.min(1, tail);
+  return (guessed) => {
+    let byGuess = 0;
+    let tail = 0;
+    for (let m = wrong; m < guessed.length; m++) {
+      byGuess += atGuess[m - wrong];
+      tail += guessed[m] * byGuess;
+    }
+    return Math.min(1, tail);
+  };
 }
 
 /** P(total ≤ correct). */
@@ -55,22 +59,21 @@ export function atMostCorrect(panel: Panel, pd: number, correct: number): number
   const { chance, groups } = panel;
   return groups.every(({ trials }) => trials === 1)
     ? binomialLower(correct, totalTrials(panel), chance + pd * (1 - chance))
-    : lowerTail(guessedChances(panel, pd), chance, correct);
+    : lowerTail(panel, correct)(guessedChances(panel, pd));
 }
 
 /** The greatest x with P(total ≤ x) ≤ alpha, or null where even 0 is too likely. */
 export function maximumCorrect(panel: Panel, pd: number, alpha: number): number | null {
   const guessed = guessedChances(panel, pd);
-  const tooMany = firstCount(
-    guessed.length - 1,
-    (x) => lowerTail(guessed, panel.chance, x) > alpha,
-  );
+  const tooMany = firstCount(guessed.length - 1, (x) => lowerTail(panel, x)(guessed) > alpha);
   return tooMany === 0 ? null : tooMany - 1;
 }
 
 /** The limits of pd that leave `tail` outside each end. */
 export function discriminatorInterval(panel: Panel, correct: number, tail: number): Interval {
-  const pdWhereMoreThan = (count: number, target: number) =>
-    solveIncreasing((pd) => 1 - atMostCorrect(panel, pd, count), target, 0, 1);
+  function pdWhereMoreThan(count: number, target: number) {
+    const atMost = lowerTail(panel, count);
+    return solveIncreasing((pd) => 1 - atMost(guessedChances(panel, pd)), target, 0, 1);
+  }
   return [pdWhereMoreThan(correct - 1, tail), pdWhereMoreThan(correct, 1 - tail)];
 }

@@ -25,19 +25,22 @@ export function fUpper(f: number, df1: number, df2: number): number {
   return betaLower(df2 / (df2 + df1 * f), df2 / 2, df1 / 2);
 }
 
-export type Outcome = [score: number, chance: number];
+export interface Outcome {
+  score: number;
+  chance: number;
+}
 
 /** The chance of every total, from 0 up, of one whole-number score from each independent draw. */
 export function totalChances(draws: readonly Outcome[][]): number[] {
-  let chances = [1];
+  let totals = [1];
   for (const outcomes of draws) {
-    const next = zeros(chances.length + Math.max(...outcomes.map(([score]) => score)));
-    for (const [score, chance] of outcomes) {
-      if (chance === 0) continue;
-      for (let total = 0; total < chances.length; total++)
-        next[total + score] += chances[total] * chance;
+    const next = zeros(totals.length + Math.max(...outcomes.map(({ score }) => score)));
+    for (let total = 0; total < totals.length; total++) {
+      // Scores that come in steps leave most totals out of reach.
+      if (totals[total] === 0) continue;
+      for (const { score, chance } of outcomes) next[total + score] += totals[total] * chance;
     }
-    chances = next;
+    totals = next;
   }
-  return chances;
+  return totals;
 }

@@ -23,7 +23,7 @@ export function isDivided(people: People): boolean {
     const [never, ...chances] = binomialChances(trials, 1 / 2);
     return chances.map((chance, index): Outcome => {
       const misses = index + 1;
-      return [lead(misses, trials - misses), chance / (1 - never)];
+      return { score: lead(misses, trials - misses), chance: chance / (1 - never) };
     });
   });
   const wrongWay = sum(erring.map(({ right, wrong }) => lead(wrong, right)));
@@ -33,9 +33,6 @@ export function isDivided(people: People): boolean {
 /** The chance of every total correct, had each person's margin fallen to either side by chance. */
 export function marginChances(people: People): number[] {
   return totalChances(
-    people.map(({ right, wrong }): Outcome[] => [
-      [right, 1 / 2],
-      [wrong, 1 / 2],
-    ]),
+    people.map(({ right, wrong }) => [right, wrong].map((score) => ({ score, chance: 1 / 2 }))),
   );
 }

@@ -1,6 +1,6 @@
 import { sum } from "./arrays";
 import { binomialChances } from "./binomial";
-import { totalChances, type Outcome } from "./distributions";
+import { totalChances } from "./distributions";
 import { chanceOfAtLeast } from "./divided-panels";
 
 /** What guessing gives over trials of several kinds, each with its own chance of being right. */
@@ -11,7 +11,7 @@ export function guessing(chances: readonly number[]) {
   }));
   const totals = totalChances(
     kinds.map(({ chance, trials }) =>
-      binomialChances(trials, chance).map((share, right): Outcome => [right, share]),
+      binomialChances(trials, chance).map((share, score) => ({ score, chance: share })),
     ),
   );
   return {

@@ -1,3 +1,4 @@
+import { range } from "./arrays";
 import { normalLower } from "./distributions";
 import { solveIncreasing } from "./solve";
 
@@ -24,17 +25,19 @@ export const DUO_TRIO: Protocol = {
   },
 };
 
+/** The points of Simpson's rule for Owen's T, over the angles from 0 to π/3. */
+const OWEN_POINTS = range(SIMPSON_STEPS + 1).map((i) => ({
+  weight: (i === 0 || i === SIMPSON_STEPS ? 1 : i & 1 ? 4 : 2) / (3 * SIMPSON_STEPS),
+  decay: 1 / (12 * Math.cos((i * Math.PI) / 3 / SIMPSON_STEPS) ** 2),
+}));
+
 export const TRIANGLE: Protocol = {
   chance: 1 / 3,
-  /** 1 − 4·T(d/√6, √3), with Owen's T integrated over the angle by Simpson's rule. */
+  /** 1 − 4·T(d/√6, √3). */
   proportionCorrect(d) {
-    const step = Math.PI / 3 / SIMPSON_STEPS;
-    let total = 0;
-    for (let i = 0; i <= SIMPSON_STEPS; i++) {
-      const weight = i === 0 || i === SIMPSON_STEPS ? 1 : i & 1 ? 4 : 2;
-      total += weight * Math.exp((-d * d) / (12 * Math.cos(i * step) ** 2));
-    }
-    return 1 - (2 * total * step) / (3 * Math.PI);
+    let mean = 0;
+    for (const { weight, decay } of OWEN_POINTS) mean += weight * Math.exp(-d * d * decay);
+    return 1 - (2 / 3) * mean;
   },
 };
 

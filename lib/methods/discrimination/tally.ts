@@ -2,7 +2,6 @@ import { say, type Message } from "@/lib/study/message";
 import type { Served } from "@/lib/study/method";
 import { byPerson } from "@/lib/study/people";
 import type { DiscriminationAnswers, DiscriminationConfig } from "./config";
-import { chosenCodes } from "./questions";
 import type { Task } from "./tasks";
 
 export type Answer = Served<DiscriminationAnswers>;
@@ -12,9 +11,11 @@ export type Answer = Served<DiscriminationAnswers>;
  * is), and the sample picked for each added question.
  */
 export function outcome(task: Task, config: DiscriminationConfig, { response, tray }: Answer) {
-  const [chosen, ...added] = chosenCodes(response.answers).map(
-    (code) => tray.cups.find((cup) => cup.code === code)?.sample ?? null,
-  );
+  const sampleOf = (code: string | null) =>
+    tray.cups.find((cup) => cup.code === code)?.sample ?? null;
+  const { chosenCode, addedCodes = [] } = response.answers;
+  const chosen = sampleOf(chosenCode);
+  const added = addedCodes.map(sampleOf);
   const right = task.rightSample(config, tray);
   return { response, tray, chosen, added, correct: right === null ? null : chosen === right };
 }
