@@ -46,7 +46,7 @@ test("sixty studies fit the screen's width, and a pass mark names who reached it
 test("twelve studies and fourteen people print on two pages", async ({ page }) => {
   for (const alike of [false, true]) {
     const rows = panelStudies(12, { alike }).map(rowOf);
-    const overview = overviewOf({ rows, unread: [], others: [] }, PANEL, "date")(75);
+    const overview = overviewOf({ rows, unread: [], others: [] }, PANEL, "date").whole(75);
     expect(await printedNumbers(page, overviewPage(overview, NOW).html)).toHaveLength(2);
   }
 });

@@ -74,7 +74,7 @@ test("nothing in any report is wider than the paper, or cut off by its chart's e
     { rows: records.map(rowOf), unread: [], others: [] },
     [],
     "date",
-  )(null);
+  ).whole(null);
   const printouts = [
     overviewPage(together, NOW),
     ...records.map((record) => reportPage(record, "namedHandout", NOW)),

@@ -40,31 +40,30 @@ export interface Overview extends Chosen {
   parts: Part[];
 }
 
-/** Several studies as one report, given a pass mark, which only its last part depends on. There must be a row. */
+/** Several studies as one report. There must be a row. */
 export function overviewOf({ rows, unread, others }: Selection, roster: Roster, order: RowOrder) {
   const shown = inOrder(rows, order);
   const records = shown.map(({ record }) => record);
-  const tests = answersOnce(records, roster);
   const days = rows.map((row) => row.heldAt).sort();
   const [min, max] = [days[0], days[days.length - 1]].map(toTheDay);
   const period = min === max ? min : say("design.range", { min, max });
   const title = say("overview.documentTitle", { period });
-  const ofStudies = [
-    partOf("rows", rowsReport(shown, unread)),
-    partOf("pooled", pooledReport(shown, tests, others)),
-  ];
-  return (passMark: number | null): Overview => {
-    const people = peopleReport(
-      tests,
-      roster,
-      ({ record }) => records.indexOf(record) + 1,
-      passMark,
-    );
+  const opening = partOf("rows", rowsReport(shown, unread));
+
+  // The later parts go through every answer again, so they wait until they are asked for.
+  let later: { pooled: Part; people: ReturnType<typeof peopleReport> } | undefined;
+  function laterParts() {
+    const tests = answersOnce(records, roster);
     return {
-      title,
-      records,
-      roster,
-      parts: [...ofStudies, ...(people ? [partOf("people", people)] : [])],
+      pooled: partOf("pooled", pooledReport(shown, tests, others)),
+      people: peopleReport(tests, roster, ({ record }) => records.indexOf(record) + 1),
     };
-  };
+  }
+
+  function whole(passMark: number | null): Overview {
+    const { pooled, people } = (later ??= laterParts());
+    const ofPeople = people ? [partOf("people", people(passMark))] : [];
+    return { title, records, roster, parts: [opening, pooled, ...ofPeople] };
+  }
+  return { title, opening, whole };
 }

@@ -35,7 +35,7 @@ function overview(records, { roster = [], order = "date", mark = null, others = 
     { rows: records.map(rowOf), unread: [], others },
     roster.map((name) => listed(name)),
     order,
-  )(mark);
+  ).whole(mark);
   const parts = Object.fromEntries(made.parts.map(({ id, report }) => [id, report]));
   return { ...made, ...parts, text: overviewText(made, NOW) };
 }

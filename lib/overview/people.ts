@@ -88,19 +88,18 @@ function totalColumns(mark: number | null): Column[] {
   return [...columns, [say("overview.column.verdict"), verdict]];
 }
 
-/** Named people against the tests that have a right answer. Null where there is no such test. */
+/** Named people against the tests that have a right answer, for any pass mark. Null where there is no such test. */
 export function peopleReport(
   allTests: readonly AnsweredTest[],
   roster: Roster,
   numberOf: (test: AnsweredTest) => number,
-  mark: number | null,
-): ReportBody | null {
+): ((mark: number | null) => ReportBody) | null {
   const tests = allTests.filter(hasRightAnswer);
   const answers = sum(tests.map((test) => test.answers.length));
   if (answers === 0) return null;
   const records = recordsOf(tests, roster);
   if (records.length === 0)
-    return { ...EMPTY_BODY, conclusion: [say("overview.people.nobody", { n: answers })] };
+    return () => ({ ...EMPTY_BODY, conclusion: [say("overview.people.nobody", { n: answers })] });
 
   const named = sum(records.map(({ trials }) => trials));
   const repeated =
@@ -113,11 +112,10 @@ export function peopleReport(
   const byStudy = tests
     .filter((test) => test.answers.some(({ person }) => person))
     .map((test): Column => [numberOf(test), ({ byTest }) => scoreCell(byTest.get(test))]);
-  const grids = () =>
-    chunksOf(byStudy, STUDIES_PER_TABLE).map((columns) =>
-      table(say("overview.people.byStudy"), columns),
-    );
-  return {
+  const grids = chunksOf(byStudy, STUDIES_PER_TABLE).map((columns) =>
+    table(say("overview.people.byStudy"), columns),
+  );
+  return (mark) => ({
     ...EMPTY_BODY,
     conclusion: [
       say("overview.people.size", {
@@ -130,8 +128,8 @@ export function peopleReport(
     tables:
       byStudy.length <= STUDIES_BESIDE_TOTALS
         ? [table(say("overview.people.byStudy"), [...byStudy, ...totalColumns(mark)])]
-        : [table(say("overview.people.totals"), totalColumns(mark)), ...grids()],
-  };
+        : [table(say("overview.people.totals"), totalColumns(mark)), ...grids],
+  });
 }
 
 /** One person's total in words, and their score by study id. Null where no study has a right answer. */

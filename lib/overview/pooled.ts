@@ -136,6 +136,5 @@ export function pooledReport(
       ...report.cautions,
     ],
     charts: answers.length > MOST_CHARTED ? [] : report.charts,
-    tables: [],
   };
 }

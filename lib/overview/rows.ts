@@ -1,5 +1,5 @@
 import type { StudyRecord } from "@/lib/methods/table";
-import { reportOf, type StudyReport } from "@/lib/records/results";
+import { findingsOf, reportOf, type StudyReport } from "@/lib/records/results";
 import { sum } from "@/lib/stats/arrays";
 import { decimal, pFigure } from "@/lib/study/figures";
 import { say, type Message, type MessageKey, type Wording } from "@/lib/study/message";
@@ -21,7 +21,7 @@ export interface Row {
 
 export const rowOf = (record: StudyRecord): Row => ({
   record,
-  report: reportOf(record),
+  report: reportOf(record, findingsOf(record, { withBreakdown: false })),
   heldAt: heldAt(record),
 });
 

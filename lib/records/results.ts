@@ -98,12 +98,18 @@ function shortfallReport(study: Study, { counted, people }: Turnout): Report | n
 }
 
 /** What the counted responses alone say, or why they say nothing yet. It is the costly part of a report. */
-export function findingsOf({ study, responses }: StudyRecord): Report & { isJudged: boolean } {
+export function findingsOf(
+  { study, responses }: StudyRecord,
+  { withBreakdown = true } = {},
+): Report & { isJudged: boolean } {
   const turnout = turnoutOf(study, responses);
   const unjudged = isPart(study) ? partReport(study, turnout) : shortfallReport(study, turnout);
   if (unjudged) return { ...unjudged, isJudged: false };
   const served = turnout.counted.map((response) => servedOf(study, response));
-  return { ...methodOf(study.method).report(study, served), isJudged: true };
+  const method = methodOf(study.method);
+  const report = method.report(study, served);
+  const breakdown = (withBreakdown && method.breakdown?.(study, served)) || [];
+  return { ...report, tables: [...report.tables, ...breakdown], isJudged: true };
 }
 
 export interface StudyReport extends Report {

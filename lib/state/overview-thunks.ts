@@ -59,8 +59,10 @@ export const readSelection =
   (ids: readonly string[], onProgress?: Progress): Thunk<Selection> =>
   async (dispatch, _, { studies }) => {
     const chosen = new Set(ids);
-    const list = await studies.list();
-    const { items: rows, damaged } = await dispatch(readStudies([...chosen], rowOf, onProgress));
+    const [{ items: rows, damaged }, list] = await Promise.all([
+      dispatch(readStudies([...chosen], rowOf, onProgress)),
+      studies.list(),
+    ]);
     const alike = likePool(
       rows,
       list.filter(({ id }) => !chosen.has(id)),

@@ -65,6 +65,8 @@ export interface Method<Config, Answers, View> extends CsvLayout<Config, Answers
   fits(config: Config, tray: Tray, answers: Answers): boolean;
 
   report(study: StudyWith<Config>, counted: Served<Answers>[]): Report;
+  /** Further tables for a study's own results, which a page of several studies has no use for. */
+  breakdown?(study: StudyWith<Config>, counted: Served<Answers>[]): Table[];
   /** What count the planned panel needs for its verdict, in a sentence. */
   neededAtPlan?(study: StudyWith<Config>): Message | undefined;
   /** One response in a few lines, for the list of responses. */

@@ -53,61 +53,77 @@ function Exports({ overview }: { overview: Overview }) {
   );
 }
 
+interface LaterProps {
+  whole: (passMark: number | null) => Overview;
+  passMark: number | null;
+  onPassMark: (passMark: number | null) => void;
+}
+
+function LaterParts({ whole, passMark, onPassMark }: LaterProps) {
+  const { t } = useTranslation();
+  const overview = useMemo(() => whole(passMark), [whole, passMark]);
+  const marks = [
+    { value: null, label: t("overview.pass.without") },
+    ...PASS_MARKS.map((value) => ({ value, label: `${value}%` })),
+  ];
+  return (
+    <>
+      {overview.parts.slice(1).map((part) => (
+        <PartView key={part.id} part={part} subject={phrase(overview.title)}>
+          {part.id === "people" && part.report.tables.length > 0 && (
+            <OptionField<number | null>
+              label={t("overview.pass.label")}
+              options={marks}
+              value={passMark}
+              onChange={onPassMark}
+            />
+          )}
+        </PartView>
+      ))}
+      <Exports overview={overview} />
+    </>
+  );
+}
+
 function OverviewPage({ selection }: { selection: Selection }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const roster = useAppSelector((state) => state.roster);
   const [order, setOrder] = useState<RowOrder>("date");
   const [passMark, setPassMark] = useState<number | null>(null);
-  const atMark = useMemo(() => overviewOf(selection, roster, order), [selection, roster, order]);
-  const overview = useMemo(() => atMark(passMark), [atMark, passMark]);
+  const { title, opening, whole } = useMemo(
+    () => overviewOf(selection, roster, order),
+    [selection, roster, order],
+  );
   useEffect(() => void dispatch(noteRowsSeen(selection.rows)), [dispatch, selection]);
 
   const orders = (["date", "name"] as const).map((value) => ({
     value,
     label: t(`overview.order.${value}`),
   }));
-  const marks = [
-    { value: null, label: t("overview.pass.without") },
-    ...PASS_MARKS.map((value) => ({ value, label: `${value}%` })),
-  ];
-  const [first, ...later] = overview.parts.map((part) => (
-    <PartView key={part.id} part={part} subject={phrase(overview.title)}>
-      {part.id === "rows" && (
+  return (
+    <Page
+      wide
+      title={phrase(title)}
+      footer={
+        <Button
+          icon="printer-outline"
+          label={t("report.print")}
+          onPress={() => dispatch(printOverview(whole(passMark)))}
+          style={styles.print}
+        />
+      }
+    >
+      <PartView part={opening} subject={phrase(title)}>
         <Options
           label={t("overview.order.label")}
           options={orders}
           value={order}
           onChange={setOrder}
         />
-      )}
-      {part.id === "people" && part.report.tables.length > 0 && (
-        <OptionField<number | null>
-          label={t("overview.pass.label")}
-          options={marks}
-          value={passMark}
-          onChange={setPassMark}
-        />
-      )}
-    </PartView>
-  ));
-  return (
-    <Page
-      wide
-      title={phrase(overview.title)}
-      footer={
-        <Button
-          icon="printer-outline"
-          label={t("report.print")}
-          onPress={() => dispatch(printOverview(overview))}
-          style={styles.print}
-        />
-      }
-    >
-      {first}
+      </PartView>
       <Afterwards>
-        {later}
-        <Exports overview={overview} />
+        <LaterParts whole={whole} passMark={passMark} onPassMark={setPassMark} />
       </Afterwards>
     </Page>
   );

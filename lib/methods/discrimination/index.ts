@@ -21,7 +21,7 @@ import {
   worded,
   type Question,
 } from "./questions";
-import { describeChoice } from "./report-tables";
+import { describeChoice, detailTables } from "./report-tables";
 import { outcome, tallyOf } from "./tally";
 import { takesNoPreference, type Task } from "./tasks";
 import { twoSidedReport } from "./two-sided-report";
@@ -121,6 +121,7 @@ export function discrimination(
       const tally = tallyOf(task, study.config, counted);
       return withAddedQuestions(report(task, study, tally), task, study, tally);
     },
+    breakdown: (study, counted) => detailTables(task, study, tallyOf(task, study.config, counted)),
     neededAtPlan: (study) => neededAtPlan(task, study),
     recap(study, served) {
       const answer = outcome(task, study.config, served);

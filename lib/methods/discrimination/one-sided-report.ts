@@ -12,7 +12,6 @@ import {
   type Finding,
 } from "./one-sided-findings";
 import { criticalMarker, estimateFigure, evidence, testFigures } from "./report-parts";
-import { detailTables } from "./report-tables";
 import { amount, countCorrect, type Tally } from "./tally";
 import type { Task } from "./tasks";
 
@@ -148,6 +147,6 @@ export function oneSidedReport(task: Task, study: DiscriminationStudy, tally: Ta
     cautions,
     charts: [chanceChart(counts, finding)],
     figures: [...testFigures(decision, aim, unit), ...estimateFigures(counts, finding, tally)],
-    tables: detailTables(task, study, tally, [[correctTotal, countCorrect]]),
+    tables: [],
   };
 }

@@ -3,11 +3,12 @@ import { shownLabel } from "@/lib/study/panelist-labels";
 import type { Table } from "@/lib/study/report";
 import type { DiscriminationStudy } from "./config";
 import { orderName, trayOrderName } from "./deal";
-import type { Outcome, Tally } from "./tally";
-import type { Task } from "./tasks";
+import { countChosen, countCorrect, type Outcome, type Tally } from "./tally";
+import { takesNoPreference, type Task } from "./tasks";
+import { neverChose, personalVote } from "./votes";
 
 /** A heading, and what to show under it for a row's answers. */
-export type Column = [heading: Wording, cell: (outcomes: Outcome[]) => Wording];
+type Column = [heading: Wording, cell: (outcomes: Outcome[]) => Wording];
 
 function tabulate(first: Wording, rows: [Wording, Outcome[]][], columns: Column[]) {
   return {
@@ -67,14 +68,36 @@ function commentTable(study: DiscriminationStudy, outcomes: Outcome[]): Table {
   };
 }
 
-/** The `counts` by person, with what they come to for each, and by order; then any comments. */
+function voteCell({ samples }: DiscriminationStudy, own: Outcome[]): Wording {
+  const vote = personalVote(own);
+  if (vote !== null) return samples[vote].label;
+  return say(neverChose(own) ? "sheet.noPreference" : "discrimination.tie");
+}
+
+/** What is counted in every row, and what that comes to for a person. */
+function columnsOf(
+  task: Task,
+  study: DiscriminationStudy,
+): Record<"counts" | "personal", Column[]> {
+  const { config, samples } = study;
+  if (task.tail(config) !== "both")
+    return { counts: [[say("discrimination.correctTotal"), countCorrect]], personal: [] };
+  return {
+    counts: [0, 1, ...(takesNoPreference(task, config) ? [null] : [])].map((choice) => [
+      choice === null ? say("sheet.noPreference") : samples[choice].label,
+      (own) => countChosen(own, choice),
+    ]),
+    personal: [[say("discrimination.personalVote"), (own) => voteCell(study, own)]],
+  };
+}
+
+/** The counts by person and by order, then any comments. */
 export function detailTables(
   task: Task,
   study: DiscriminationStudy,
   { outcomes, people, panel }: Tally,
-  counts: Column[],
-  personal: Column[] = [],
 ): Table[] {
+  const { counts, personal } = columnsOf(task, study);
   return [
     peopleTable(panel === "repeats" ? people : [], [...counts, ...personal]),
     orderTable(task, study, outcomes, counts),

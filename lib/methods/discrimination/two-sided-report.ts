@@ -2,7 +2,6 @@ import { percent, percentBeside } from "@/lib/study/figures";
 import { say, type Message, type Wording } from "@/lib/study/message";
 import type { Report } from "@/lib/study/report";
 import { significanceVerdict } from "../shared/verdicts";
-import { voteOf } from "./analysis";
 import type { DiscriminationStudy } from "./config";
 import {
   criticalMarker,
@@ -11,25 +10,15 @@ import {
   testFigures,
   tooFewCautions,
 } from "./report-parts";
-import { detailTables, type Column } from "./report-tables";
-import { amount, countChosen, type Outcome, type Tally } from "./tally";
-import { takesNoPreference, type Task } from "./tasks";
-import { votesOf, type Votes } from "./votes";
-
-const personalVote = (own: Outcome[]) => voteOf(own.map(({ chosen }) => chosen));
-const neverChose = (own: Outcome[]) => own.every(({ chosen }) => chosen === null);
+import { amount, type Tally } from "./tally";
+import { type Task } from "./tasks";
+import { neverChose, personalVote, votesOf, type Votes } from "./votes";
 
 /** What the people with no vote did: choose neither sample, or each as often. */
 function undecidedKind({ people, panel }: Tally) {
   const undecided = people.filter((own) => personalVote(own) === null);
   if (panel === "alone" || undecided.every(neverChose)) return "abstained";
   return undecided.some(neverChose) ? "mixed" : "tied";
-}
-
-function voteCell({ samples }: DiscriminationStudy, own: Outcome[]): Wording {
-  const vote = personalVote(own);
-  if (vote !== null) return samples[vote].label;
-  return say(neverChose(own) ? "sheet.noPreference" : "discrimination.tie");
 }
 
 function conclusionOf(
@@ -155,23 +144,13 @@ function undecidedFindings({ samples }: DiscriminationStudy, tally: Tally, cast:
 
 /** For the tests that have no right answer: paired preference and two-sided paired difference. */
 export function twoSidedReport(task: Task, study: DiscriminationStudy, tally: Tally): Report {
-  const { config, alpha, samples } = study;
+  const { alpha } = study;
   const cast = votesOf(tally, alpha, ({ chosen }) => chosen);
-  const choices = [0, 1, ...(takesNoPreference(task, config) ? [null] : [])];
   return {
     verdict: significanceVerdict(cast.analysis.p, alpha),
     ...(cast.counts[0] + cast.counts[1] > 0
       ? decidedFindings(task, study, tally, cast)
       : undecidedFindings(study, tally, cast)),
-    tables: detailTables(
-      task,
-      study,
-      tally,
-      choices.map((choice): Column => [
-        choice === null ? say("sheet.noPreference") : samples[choice].label,
-        (own) => countChosen(own, choice),
-      ]),
-      [[say("discrimination.personalVote"), (own) => voteCell(study, own)]],
-    ),
+    tables: [],
   };
 }

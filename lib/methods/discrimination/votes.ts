@@ -8,6 +8,9 @@ export interface Votes {
   analysis: VoteAnalysis;
 }
 
+export const personalVote = (own: Outcome[]) => voteOf(own.map(({ chosen }) => chosen));
+export const neverChose = (own: Outcome[]) => own.every(({ chosen }) => chosen === null);
+
 /** Each person has one vote; where there is only one person, each trial has. */
 export function votesOf(
   { outcomes, people, panel }: Tally,
