@@ -3,6 +3,7 @@ import type { Method } from "@/lib/study/method";
 import {
   commonResponseShape,
   commonStudyShape,
+  sessionShape,
   type ResponseWith,
   type Session,
   type StudyWith,
@@ -66,20 +67,21 @@ export function asStudy(study: StudyWith<ConfigOf> & { method: MethodId }): Stud
   return study as Study;
 }
 
-/** Building a shape costs more than using it, so each is built once. They are compiled, since a backup has tens of thousands of rows. */
+/** Building a shape costs more than using it, so each is built once. */
 function oncePerMethod<Shape>(build: (id: MethodId) => Shape): (id: MethodId) => Shape {
   const built: Partial<Record<MethodId, Shape>> = {};
   return (id) => (built[id] ??= build(id));
 }
 
-export const studyShapeOf = oncePerMethod((id) => {
-  const shape = z.extend(commonStudyShape, {
-    method: z.literal(id),
-    config: methodOf(id).configShape,
+export const recordShapeOf = oncePerMethod((id) => {
+  const { configShape, answersShape } = methodOf(id);
+  const study = z.extend(commonStudyShape, { method: z.literal(id), config: configShape });
+  return z.object({
+    study: z.pipe(study, z.transform(asStudy)),
+    sessions: z.array(sessionShape),
+    responses: z.array(z.extend(commonResponseShape, { answers: answersShape })),
   });
-  return z.compile(z.pipe(shape, z.transform(asStudy)));
 });
 
-export const responseShapeOf = oncePerMethod((id) =>
-  z.compile(z.extend(commonResponseShape, { answers: methodOf(id).answersShape })),
-);
+/** For many studies at once. One alone is checked sooner than this is compiled. */
+export const compiledRecordShapeOf = oncePerMethod((id) => z.compile(recordShapeOf(id)));

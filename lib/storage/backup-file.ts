@@ -1,16 +1,11 @@
 import * as z from "zod/mini";
 import { recordFault } from "@/lib/records/integrity";
-import {
-  methodIdShape,
-  responseShapeOf,
-  studyShapeOf,
-  type StudyRecord,
-} from "@/lib/methods/table";
+import { methodIdShape, compiledRecordShapeOf, type StudyRecord } from "@/lib/methods/table";
 import type { StudyAndRoster } from "@/lib/records/identity";
 import type { Roster } from "@/lib/records/roster";
 import { LABEL_LENGTH, NAME_LENGTH } from "@/lib/study/limits";
 import { say, type Message } from "@/lib/study/message";
-import { personShape, sessionShape } from "@/lib/study/shapes";
+import { personShape } from "@/lib/study/shapes";
 import { checkText } from "@/lib/study/problems";
 import { objectsUnder } from "./json-slices";
 import { DATA_VERSION, upgraded, type RawRecord } from "./upgrades";
@@ -101,15 +96,14 @@ function checkedRecord(entry: unknown, version: number, position: number): Study
 
   const raw = upgradedIfWhole(entry, version);
   if (!raw) throw refusal("answers");
-  const study = shaped(studyShapeOf(head.method), raw.study);
-  if (!study) throw refusal("design");
-  const sessions = shaped(z.array(sessionShape), raw.sessions);
-  const responses = shaped(z.array(responseShapeOf(head.method)), raw.responses);
+  const shape = compiledRecordShapeOf(head.method);
+  const record = shaped(shape, raw);
+  if (!record) throw refusal(z.validate(shape.shape.study, raw.study) ? "answers" : "design");
   const roster = shaped(rosterShape, raw.roster ?? []);
-  if (!sessions || !responses || !roster) throw refusal("answers");
-  const fault = recordFault({ study, sessions, responses });
+  if (!roster) throw refusal("answers");
+  const fault = recordFault(record);
   if (fault) throw refusal(fault);
-  return { record: { study, sessions, responses }, roster };
+  return { record, roster };
 }
 
 export interface BackupFile {

@@ -1,34 +1,22 @@
-import type { ZodMiniType } from "zod/mini";
+import { validate } from "zod/mini";
 import {
+  compiledRecordShapeOf,
   methodIdShape,
-  responseShapeOf,
-  studyShapeOf,
-  type MethodId,
-  type PanelResponse,
+  recordShapeOf,
   type StudyRecord,
 } from "@/lib/methods/table";
-import { sessionShape } from "@/lib/study/shapes";
 import type { Database } from "./database";
 import type { BackupStatus, Repositories, StudySummary } from "./repositories";
 import type { SqlConnection } from "./sql-connection";
 import { prunedRoster, putPeople } from "./sql-roster";
 import { addRows, noRows, putRows } from "./sql-rows";
-import { checked, readStored, UnreadableData } from "./stored-json";
+import { readStored, UnreadableData } from "./stored-json";
 
 const NO_LIMIT = -1;
 const STUDIES_PER_BATCH = 50;
 const RESPONSES_PER_BATCH = 1000;
 
-/** The rows' bodies are joined by commas. Read as one array, they share the work on their keys. */
-function parseAll<Value>(shape: ZodMiniType<Value>, bodies: string | null, kind: string): Value[] {
-  return readStored(kind, () =>
-    (JSON.parse(`[${bodies ?? ""}]`) as unknown[]).map((body) => checked(shape, body)),
-  );
-}
-
-export const parseResponses = (method: MethodId, bodies: string | null): PanelResponse[] =>
-  parseAll(responseShapeOf(method), bodies, "response");
-
+/** Sessions and responses are joined by commas, and null where there are none. */
 type RecordRow = Record<"id" | "method" | "body" | "trays", string> &
   Record<"sessions" | "responses", string | null>;
 
@@ -42,19 +30,22 @@ const recordRows = (sql: SqlConnection, ids: readonly string[]) =>
     [JSON.stringify(ids)],
   );
 
-function parseRecord(row: RecordRow): StudyRecord {
+export const parseBodies = (joined: string | null) => JSON.parse(`[${joined ?? ""}]`) as unknown;
+
+/** The app stored it in today's shape, so it is checked and not copied. */
+function parseRecord(row: RecordRow, shapeOf = recordShapeOf): StudyRecord {
   const method = methodIdShape.safeParse(row.method).data;
   if (!method) throw new UnreadableData("A stored study has an unknown method");
-  return {
-    study: readStored("study", () =>
-      checked(studyShapeOf(method), {
-        ...JSON.parse(row.body),
-        trays: JSON.parse(row.trays) as unknown,
-      }),
-    ),
-    sessions: parseAll(sessionShape, row.sessions, "session"),
-    responses: parseResponses(method, row.responses),
-  };
+  return readStored("study", () => {
+    const study = { ...JSON.parse(row.body), trays: JSON.parse(row.trays) as unknown } as unknown;
+    const record = {
+      study,
+      sessions: parseBodies(row.sessions),
+      responses: parseBodies(row.responses),
+    };
+    if (!validate(shapeOf(method), record)) throw new TypeError("Not of its shape");
+    return record as StudyRecord;
+  });
 }
 
 export function sqlStudies({ read, write, writeOnce }: Database): Repositories["studies"] {
@@ -69,11 +60,12 @@ export function sqlStudies({ read, write, writeOnce }: Database): Repositories["
           [limit],
         ),
       ),
-    load: async (id) => (await read((sql) => recordRows(sql, [id]))).map(parseRecord).at(0) ?? null,
+    load: async (id) =>
+      (await read((sql) => recordRows(sql, [id]))).map((row) => parseRecord(row)).at(0) ?? null,
     loadMany: async (ids) =>
       (await read((sql) => recordRows(sql, ids))).map((row) => ({
         id: row.id,
-        parse: () => parseRecord(row),
+        parse: () => parseRecord(row, compiledRecordShapeOf),
       })),
     async save(record, before, people = []) {
       const rows = addRows(noRows(), record, { before, backedUp: false });

@@ -1,4 +1,4 @@
-import { validate, type ZodMiniType } from "zod/mini";
+import type { ZodMiniType } from "zod/mini";
 
 /** Its message names the kind of data and never quotes it, so it is safe to log. */
 export class UnreadableData extends Error {
@@ -11,12 +11,6 @@ export function readStored<Value>(kind: string, parse: () => Value): Value {
   } catch {
     throw new UnreadableData(`A stored ${kind} is damaged`);
   }
-}
-
-/** What the app stored has been through its shape once, so it needs checking and no copy. */
-export function checked<Value>(shape: ZodMiniType<Value>, value: unknown): Value {
-  if (!validate(shape, value)) throw new TypeError("Not of its shape");
-  return value as Value;
 }
 
 export function parseStored<Value>(shape: ZodMiniType<Value>, text: string, kind: string): Value {

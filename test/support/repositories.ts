@@ -1,20 +1,15 @@
 import { randomUUID } from "node:crypto";
-import { responseShapeOf, studyShapeOf } from "@/lib/methods/table";
+import { recordShapeOf } from "@/lib/methods/table";
 import { withNames } from "@/lib/records/identity";
 import { DEFAULT_SETTINGS } from "@/lib/storage/repositories";
 import { openRepositories } from "@/lib/storage/sql-repositories";
-import { sessionShape } from "@/lib/study/shapes";
 import { expectedAnswers } from "@/lib/study/trays";
 import { openSqlJs } from "./sql-js";
 
 const copy = (value) => JSON.parse(JSON.stringify(value));
 
 /** Reading a database only checks it, so what is stored must leave nothing for a shape to drop or convert. */
-export const throughShapes = ({ study, sessions, responses }) => ({
-  study: studyShapeOf(study.method).parse(study),
-  sessions: sessions.map((session) => sessionShape.parse(session)),
-  responses: responses.map((response) => responseShapeOf(study.method).parse(response)),
-});
+export const throughShapes = (record) => recordShapeOf(record.study.method).parse(record);
 
 /** Counts writes, and fails the one that it is told to. */
 function writeFaults() {

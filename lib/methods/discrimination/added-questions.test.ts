@@ -5,7 +5,7 @@ import { reportOf } from "@/lib/records/results";
 import { reading } from "@/test/support/reading";
 import { answeredRecord, labelledRecord, NOW, readyStudy } from "@/test/support/studies";
 import { marksOf, onPages } from ".";
-import { methodOf, studyShapeOf } from "../table";
+import { methodOf, recordShapeOf } from "../table";
 
 const added = (...questions) =>
   questions.map(([task, attribute], index) => ({ id: `q${index + 1}`, task, attribute }));
@@ -116,7 +116,9 @@ test("a strength needs its attribute, and no question is asked twice", () => {
 
 test("questions survive storing and duplicating, and a triangle test asks none", () => {
   const copy = duplicateOf(tasting.study, "複製", { id: "copy", seed: 2, now: NOW });
-  expect(studyShapeOf(copy.method).parse(copy).config.addedQuestions).toEqual(addedQuestions);
+  expect(recordShapeOf(copy.method).shape.study.parse(copy).config.addedQuestions).toEqual(
+    addedQuestions,
+  );
   const triangle = readyStudy("triangle", { config: { addedQuestions } });
   expect(methodOf("triangle").sheet(triangle.config, triangle.trays[0]).pageSizes).toEqual([1]);
 });
