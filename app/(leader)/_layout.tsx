@@ -4,22 +4,18 @@ import { goBack } from "@/lib/components/basics/page";
 import { backToParent } from "@/lib/components/shell/back-to-parent";
 import { CrashGuard } from "@/lib/components/shell/crash-guard";
 import { useStackOptions } from "@/lib/components/shell/stack-options";
-import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
-import { leaderReturned } from "@/lib/state/panel-slice";
+import { useAppSelector } from "@/lib/hooks/use-store";
 
 export const unstable_settings = { anchor: "index" };
 
 export default function LeaderLayout() {
   const screenOptions = useStackOptions();
-  const dispatch = useAppDispatch();
   const locked = useAppSelector((state) => state.panel.lock !== null);
   const lastStudyId = useAppSelector((state) => state.panel.lastStudyId);
 
   useEffect(() => {
-    if (lastStudyId === null) return;
-    router.navigate(`/study/${lastStudyId}`);
-    dispatch(leaderReturned());
-  }, [dispatch, lastStudyId]);
+    if (lastStudyId !== null) router.navigate(`/study/${lastStudyId}`);
+  }, [lastStudyId]);
 
   // The root stack keeps a removed screen for as long as it takes to fade out.
   if (locked) return null;

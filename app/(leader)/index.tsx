@@ -1,1 +1,1 @@
-export { StudyListScreen as default } from "@/lib/components/list/study-list-screen";
+export { ListRoute as default } from "@/lib/components/list/list-route";
