@@ -1,7 +1,7 @@
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { isolated } from "@/lib/study/bidi";
-import type { Message, Wording } from "@/lib/study/message";
+import { say, type Message, type Wording } from "@/lib/study/message";
 import ja from "@/locales/ja.json";
 
 declare module "i18next" {
@@ -31,3 +31,6 @@ export function phrase(wording: Wording): string {
   const template = String(i18n.getResource("ja", "translation", wording.key) ?? wording.key);
   return fill(template, wording.values);
 }
+
+/** Outside React, and for rows, to which `useTranslation` would add a fifth of their time. */
+export const phraseOf = (...message: Parameters<typeof say>) => phrase(say(...message));

@@ -1,5 +1,4 @@
-import { phrase } from "@/lib/i18n";
-import { say } from "@/lib/study/message";
+import { phraseOf } from "@/lib/i18n";
 import { CORNER, FONTS, PALETTES, TOUCH_SIZE } from "@/lib/theme";
 
 /** A browser's dialog above all of the app's, in the toast's colours. Gives true within the tap on `action`. */
@@ -26,7 +25,7 @@ export function askForTap(text: string, action: string): Promise<boolean> {
       return element;
     }
     dialog.onclose = () => finish(false);
-    dialog.append(message, button(phrase(say("common.cancel")), false), button(action, true));
+    dialog.append(message, button(phraseOf("common.cancel"), false), button(action, true));
     document.body.append(dialog);
     dialog.showModal();
   });

@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Alert, Dimensions, Platform } from "react-native";
-import { phrase } from "@/lib/i18n";
-import { say, type MessageKey } from "@/lib/study/message";
+import { phraseOf } from "@/lib/i18n";
+import type { MessageKey } from "@/lib/study/message";
 import { writeWhole } from "./disk";
 import { FILE_TYPES, type Delivery, type OutgoingFile } from "./file-types";
 import { withReserve } from "./reserve";
@@ -62,19 +62,19 @@ async function saveToFolder(outgoing: OutgoingFile): Promise<Delivery> {
   await writeWithReserve(outgoing, () =>
     folder.createFile(freeName(folder, outgoing.name), FILE_TYPES[outgoing.type].mimeType),
   );
-  showToast(phrase(say("destination.saved")));
+  showToast(phraseOf("destination.saved"));
   return "saved";
 }
 
 function askDestination(name: string): Promise<typeof sendToApp | null> {
   return new Promise((resolve) => {
     const answer = (key: MessageKey, destination: typeof sendToApp | null) => ({
-      text: phrase(say(key)),
+      text: phraseOf(key),
       onPress: () => resolve(destination),
     });
     Alert.alert(
-      phrase(say("destination.title")),
-      phrase(say(Platform.OS === "ios" ? "destination.iosBody" : "destination.body", { name })),
+      phraseOf("destination.title"),
+      phraseOf(Platform.OS === "ios" ? "destination.iosBody" : "destination.body", { name }),
       [
         answer("common.cancel", null),
         answer("destination.app", sendToApp),

@@ -1,5 +1,4 @@
-import { phrase } from "@/lib/i18n";
-import { say } from "@/lib/study/message";
+import { phraseOf } from "@/lib/i18n";
 import { FILE_TYPES, type Delivery, type OutgoingFile } from "./file-types";
 import { askForTap } from "./fresh-tap";
 import { safariMode } from "./home-screen";
@@ -41,8 +40,8 @@ async function openDialog<Result>(name: string, open: () => Promise<Result>) {
     });
   return attempt().catch(async (error: unknown) => {
     if (!isNamed(error, "NotAllowedError", "SecurityError")) throw error;
-    const text = phrase(say("destination.ready", { name }));
-    return (await askForTap(text, phrase(say("destination.share")))) ? attempt() : null;
+    const text = phraseOf("destination.ready", { name });
+    return (await askForTap(text, phraseOf("destination.share"))) ? attempt() : null;
   });
 }
 

@@ -1,8 +1,8 @@
 import { barValue } from "@/lib/charts/bars";
 import { shareFigures } from "@/lib/charts/intervals";
 import { rankedPoints } from "@/lib/charts/number-line";
-import { phrase } from "@/lib/i18n";
-import { say, type Wording } from "@/lib/study/message";
+import { phrase, phraseOf } from "@/lib/i18n";
+import type { Wording } from "@/lib/study/message";
 import type { Chart } from "@/lib/study/report";
 
 /** A chart's values in the order drawn. Line and chance charts have theirs elsewhere in the report. */
@@ -26,5 +26,5 @@ export function chartAlternative(chart: Chart): string {
   const values = chartFigures(chart).map(({ label, figures }) => `${phrase(label)} ${figures}`);
   return values.length > 0
     ? `${phrase(chart.title)}: ${values.join(", ")}`
-    : phrase(say("chart.seeTable", { title: chart.title }));
+    : phraseOf("chart.seeTable", { title: chart.title });
 }

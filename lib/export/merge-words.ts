@@ -1,7 +1,7 @@
 import type { PanelResponse, Study } from "@/lib/methods/table";
 import { ballotView, marksOn } from "@/lib/paper/ballots";
 import { trayOf } from "@/lib/study/trays";
-import { phrase } from "@/lib/i18n";
+import { phrase, phraseOf } from "@/lib/i18n";
 import type { Twins } from "@/lib/tablets/merge";
 import type { MergePreview } from "@/lib/tablets/merge-preview";
 import { joinNames } from "@/lib/study/bidi";
@@ -32,7 +32,7 @@ export function mergeWords(preview: MergePreview): Message[] {
 function keyedAs(study: Study, ballot: PanelResponse): string {
   const view = ballotView(study, trayOf(study, ballot.tray));
   const codes = marksOn(view, ballot).map(
-    (mark) => view.codes.at(mark) ?? phrase(say("sheet.noPreference")),
+    (mark) => view.codes.at(mark) ?? phraseOf("sheet.noPreference"),
   );
   return phrase(
     ballot.excluded ? say("merge.excludedAs", { codes: codes.join(" ") }) : codes.join(" "),

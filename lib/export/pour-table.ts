@@ -1,4 +1,4 @@
-import { phrase } from "@/lib/i18n";
+import { phraseOf } from "@/lib/i18n";
 import type { Study } from "@/lib/methods/table";
 import { say, type Message } from "@/lib/study/message";
 import type { Table } from "@/lib/study/report";
@@ -21,7 +21,7 @@ export function holderMark(study: Study, tray: number): Message | undefined {
 /** A code that one cup alone carries needs no count beside it. */
 function codeList({ byCode }: PourCount): string {
   return byCode
-    .map(({ code, cups }) => (cups === 1 ? code : phrase(say("serving.codeCups", { code, cups }))))
+    .map(({ code, cups }) => (cups === 1 ? code : phraseOf("serving.codeCups", { code, cups })))
     .join(", ");
 }
 

@@ -1,7 +1,6 @@
 import { StorageFull } from "@/lib/device/storage-full";
-import { phrase } from "@/lib/i18n";
+import { phraseOf } from "@/lib/i18n";
 import { noteError } from "@/lib/error-log";
-import { say } from "@/lib/study/message";
 import type { Services } from "./services";
 import type { Thunk } from "./store";
 
@@ -10,7 +9,7 @@ export type Failure = "read" | "save" | "delete" | "export" | "print" | "restore
 export function reportFailure({ device }: Services, failure: Failure, error: unknown) {
   noteError(failure, error);
   const isFull = error instanceof StorageFull && failure !== "read" && failure !== "print";
-  device.toast(phrase(say(isFull ? `storageFull.${failure}` : `failure.${failure}`)));
+  device.toast(phraseOf(isFull ? `storageFull.${failure}` : `failure.${failure}`));
 }
 
 /**

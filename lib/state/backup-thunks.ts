@@ -1,6 +1,6 @@
 import { noteError } from "@/lib/error-log";
 import { fileName } from "@/lib/export/file-name";
-import { phrase } from "@/lib/i18n";
+import { phraseOf } from "@/lib/i18n";
 import { createBackup } from "@/lib/storage/backup";
 import { joinNames } from "@/lib/study/bidi";
 import { say } from "@/lib/study/message";
@@ -44,7 +44,7 @@ const exportBackupFile =
     );
     const day = toTheDay(now);
     const name = fileName(
-      phrase(say("file.backup")),
+      phraseOf("file.backup"),
       number > 1 || left > 0 ? `${day}_${number}` : day,
       "json",
     );

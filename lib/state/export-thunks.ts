@@ -2,10 +2,10 @@ import type { OutgoingFile } from "@/lib/device/file-types";
 import { responsesCsv, servingCsv } from "@/lib/export/csv";
 import { fileName } from "@/lib/export/file-name";
 import { summaryText } from "@/lib/export/summary";
-import { phrase } from "@/lib/i18n";
+import { phraseOf } from "@/lib/i18n";
 import { readLog } from "@/lib/error-log";
 import { methodOf, type Study, type StudyRecord } from "@/lib/methods/table";
-import { say, type MessageKey } from "@/lib/study/message";
+import type { MessageKey } from "@/lib/study/message";
 import { attempt } from "./attempt";
 import type { Thunk } from "./store";
 import { noteResultsSeen } from "./study-thunks";
@@ -18,7 +18,7 @@ export const exportFile = (
   write: (now: string) => OutgoingFile["contents"] | Promise<OutgoingFile["contents"]>,
 ) =>
   attempt("export", async (_, __, { device }) => {
-    const name = fileName(title, phrase(say(kind)), type);
+    const name = fileName(title, phraseOf(kind), type);
     await device.sendFile({ name, type, contents: await write(device.now()) });
   });
 

@@ -1,9 +1,8 @@
 import { StorageFull } from "@/lib/device/storage-full";
 import { noteError } from "@/lib/error-log";
-import { phrase } from "@/lib/i18n";
+import { phraseOf } from "@/lib/i18n";
 import type { PinRecord } from "@/lib/storage/repositories";
 import { serialQueue } from "@/lib/storage/serial-queue";
-import { say } from "@/lib/study/message";
 import { attempt, reportFailure } from "./attempt";
 import { LOCKOUT_MS, MAX_FAILURES, pinStatusChanged, triesStatus } from "./pin-slice";
 import type { Services } from "./services";
@@ -32,7 +31,7 @@ export async function amendPinIfRoom(
   } catch (error) {
     if (!(error instanceof StorageFull)) throw error;
     noteError("PIN", error);
-    services.device.toast(phrase(say("storageFull.notice")));
+    services.device.toast(phraseOf("storageFull.notice"));
     return false;
   }
 }

@@ -1,8 +1,7 @@
-import { phrase } from "@/lib/i18n";
+import { phraseOf } from "@/lib/i18n";
 import { withPersonReassigned } from "@/lib/records/identity";
 import { withErased, withJoined, withListed, withPerson, withRenamed } from "@/lib/records/roster";
 import type { Attendance, StudyAttended } from "@/lib/storage/repositories";
-import { say } from "@/lib/study/message";
 import { derivedId, headcount } from "@/lib/study/people";
 import type { Person } from "@/lib/study/shapes";
 import { eraseExports, reportFailure } from "./attempt";
@@ -47,7 +46,7 @@ export const joinPeople = (kept: Person, absorbed: Person) =>
 export const eraseName =
   (id: string): Thunk =>
   async (dispatch, _, services) => {
-    const standIn = phrase(say("people.standIn", { tag: derivedId(id).slice(-STAND_IN_LENGTH) }));
+    const standIn = phraseOf("people.standIn", { tag: derivedId(id).slice(-STAND_IN_LENGTH) });
     const erased = await dispatch(changeRoster((roster) => withErased(roster, id, standIn)));
     if (erased) eraseExports(services);
     return erased;

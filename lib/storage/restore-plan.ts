@@ -1,9 +1,8 @@
-import { phrase } from "@/lib/i18n";
+import { phraseOf } from "@/lib/i18n";
 import type { StudyRecord } from "@/lib/methods/table";
 import type { StudyAndRoster } from "@/lib/records/identity";
 import type { Roster } from "@/lib/records/roster";
 import { NAME_LENGTH } from "@/lib/study/limits";
-import { say } from "@/lib/study/message";
 import type { Person } from "@/lib/study/shapes";
 import { familyOf } from "@/lib/study/shares";
 import { withSuffix } from "@/lib/study/typed-text";
@@ -17,7 +16,7 @@ import type { Progress } from "./repositories";
 const copyName = (name: string, number: number) =>
   withSuffix(
     name,
-    phrase(say("backup.copySuffix", { number: number > 1 ? number : "" })),
+    phraseOf("backup.copySuffix", { number: number > 1 ? number : "" }),
     NAME_LENGTH,
   );
 

@@ -1,7 +1,6 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { phrase } from "@/lib/i18n";
+import { phrase, phraseOf } from "@/lib/i18n";
 import { sum } from "@/lib/stats/arrays";
 import type { Table } from "@/lib/study/report";
 import { usePalette, WIDE_WIDTH } from "@/lib/theme";
@@ -21,7 +20,6 @@ const breadth = (text: string) => text.length + text.replace(/[ -~−]/g, "").le
 /** Columns share the width in proportion to their content, and scroll sideways where it runs out. */
 export const DataTable = memo(function DataTable({ table }: { table: Table }) {
   const palette = usePalette();
-  const { t } = useTranslation();
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const { hint, textColumns = 1 } = table;
   const title = phrase(table.title);
@@ -43,7 +41,7 @@ export const DataTable = memo(function DataTable({ table }: { table: Table }) {
     <Section title={title} beside={hint && <HintButton id={hint} topic={title} />}>
       {sum(widths) + PAGE_AND_ROW_PADDING > Math.min(windowWidth, WIDE_WIDTH) && (
         <AppText size="small" colour="softInk" style={styles.figure}>
-          {t("common.scrollSideways")}
+          {phraseOf("common.scrollSideways")}
         </AppText>
       )}
       <Surface flush>

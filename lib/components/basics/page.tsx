@@ -86,6 +86,9 @@ const column = {
   paddingHorizontal: 16,
 } as const;
 
+/** For a FlatList. A tap waits for the batch of rows that is being drawn, so batches are small. */
+export const LAZY_ROWS = { maxToRenderPerBatch: 3, windowSize: 3 };
+
 export const pageStyles = StyleSheet.create({
   column,
   /** Its rows bring their own margins: where a FlatList's window ends in a gap, it draws every row. */

@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSteady } from "@/lib/hooks/use-steady";
+import { phraseOf } from "@/lib/i18n";
 import type { Roster } from "@/lib/records/roster";
 import type { roundsOf } from "@/lib/records/rounds";
 import type { Person } from "@/lib/study/shapes";
@@ -21,7 +21,6 @@ interface NameProps {
 }
 
 const Name = memo(function Name({ person, counted, left, columns, onPick }: NameProps) {
-  const { t } = useTranslation();
   const { surface, inactive } = usePalette();
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
@@ -35,7 +34,7 @@ const Name = memo(function Name({ person, counted, left, columns, onPick }: Name
         </AppText>
         {counted > 0 && (
           <AppText centred size="small" colour="softInk">
-            {left === 0 ? t("serving.served") : t("booth.left", { n: left })}
+            {left === 0 ? phraseOf("serving.served") : phraseOf("booth.left", { n: left })}
           </AppText>
         )}
       </Tappable>

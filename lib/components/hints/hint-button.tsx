@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { HINT_ASSETS, type HintId } from "@/assets/hints";
 import { readTextAsset } from "@/lib/device/files";
 import { showToast } from "@/lib/device/toast";
 import { noteError } from "@/lib/error-log";
+import { phraseOf } from "@/lib/i18n";
 import { Button, IconAction } from "../basics/button";
 import { Drawer } from "../basics/drawer";
 import { HintText } from "./hint-text";
@@ -16,7 +16,6 @@ interface Props {
 }
 
 export function HintButton({ id, topic, spelledOut }: Props) {
-  const { t } = useTranslation();
   const [markdown, setMarkdown] = useState<string | null>(null);
 
   async function open() {
@@ -24,7 +23,7 @@ export function HintButton({ id, topic, spelledOut }: Props) {
       setMarkdown(await readTextAsset(HINT_ASSETS[id]));
     } catch (error) {
       noteError("hint", error);
-      showToast(t("failure.read"));
+      showToast(phraseOf("failure.read"));
     }
   }
 
@@ -36,7 +35,7 @@ export function HintButton({ id, topic, spelledOut }: Props) {
         <IconAction
           icon="information-outline"
           size={24}
-          label={t("common.hint", { topic })}
+          label={phraseOf("common.hint", { topic })}
           onPress={open}
         />
       )}

@@ -1,5 +1,4 @@
-import { phrase } from "@/lib/i18n";
-import { say } from "@/lib/study/message";
+import { phraseOf } from "@/lib/i18n";
 import type { StudyState } from "@/lib/study/shapes";
 import { Tag, type Tone } from "../basics/callout";
 
@@ -11,5 +10,5 @@ const TONES: Record<StudyState, Tone> = {
 };
 
 export function StateTag({ state }: { state: StudyState }) {
-  return <Tag tone={TONES[state]} text={phrase(say(`state.${state}`))} />;
+  return <Tag tone={TONES[state]} text={phraseOf(`state.${state}`)} />;
 }

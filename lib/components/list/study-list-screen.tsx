@@ -10,7 +10,7 @@ import { Button, IconAction } from "../basics/button";
 import { Drawer } from "../basics/drawer";
 import { Explanation } from "../basics/explanation";
 import { layout } from "../basics/layout";
-import { Page, pageStyles } from "../basics/page";
+import { LAZY_ROWS, Page, pageStyles } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 import { SearchField } from "../basics/search-field";
 import { useFileJob } from "../files/use-file-job";
@@ -91,9 +91,7 @@ function Studies({ studies, links, chosen, setChosen }: Props) {
           <StudyRow study={item} chosen={chosen?.has(item.id)} onAction={act} />
         )}
         extraData={chosen}
-        // The first tap after a start waits for the batch that is being drawn.
-        maxToRenderPerBatch={3}
-        windowSize={3}
+        {...LAZY_ROWS}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.list}
         ListEmptyComponent={

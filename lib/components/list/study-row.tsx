@@ -2,10 +2,9 @@ import { memo, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAppDispatch } from "@/lib/hooks/use-store";
 import { readVerdict } from "@/lib/state/study-thunks";
-import { phrase } from "@/lib/i18n";
+import { phraseOf } from "@/lib/i18n";
 import type { StudySummary } from "@/lib/storage/repositories";
 import { toTheDay } from "@/lib/study/times";
-import { say } from "@/lib/study/message";
 import { CORNER, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
 import { IconAction } from "../basics/button";
@@ -35,19 +34,19 @@ export const StudyRow = memo(function StudyRow({ study, chosen, onAction }: Prop
   const { id, state, verdict } = study;
   const lacksVerdict = state === "closed" && verdict === null;
   useEffect(() => void (lacksVerdict && dispatch(readVerdict(id))), [dispatch, id, lacksVerdict]);
-  const name = study.name || phrase(say("list.untitled"));
+  const name = study.name || phraseOf("list.untitled");
 
   const facts = (
     <>
       <AppText size="large">{name}</AppText>
       <View style={layout.wrap}>
         <StateTag state={state} />
-        {verdict && <AppText bold>{phrase(say(verdict))}</AppText>}
+        {verdict && <AppText bold>{phraseOf(verdict)}</AppText>}
         <AppText size="small" colour="softInk">
-          {`${phrase(say(`method.${study.method}.name`))}　${toTheDay(study.createdAt)}`}
+          {`${phraseOf(`method.${study.method}.name`)}　${toTheDay(study.createdAt)}`}
         </AppText>
         <AppText colour="softInk" style={styles.count}>
-          {phrase(say("list.progress", { n: study.counted, target: study.planned }))}
+          {phraseOf("list.progress", { n: study.counted, target: study.planned })}
         </AppText>
       </View>
     </>
@@ -89,7 +88,7 @@ export const StudyRow = memo(function StudyRow({ study, chosen, onAction }: Prop
         >
           <Icon name={icon} colour={ink} />
           <AppText size="small" colour={ink}>
-            {phrase(say(`common.${action}`))}
+            {phraseOf(`common.${action}`)}
           </AppText>
         </Tappable>
       ))}
@@ -110,7 +109,7 @@ export const StudyRow = memo(function StudyRow({ study, chosen, onAction }: Prop
           <IconAction
             icon="dots-vertical"
             size={26}
-            label={phrase(say("list.menu", { name }))}
+            label={phraseOf("list.menu", { name })}
             onPress={() => onAction("menu", study)}
           />
         </View>

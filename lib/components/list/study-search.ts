@@ -1,6 +1,5 @@
-import { phrase } from "@/lib/i18n";
+import { phraseOf } from "@/lib/i18n";
 import type { StudySummary } from "@/lib/storage/repositories";
-import { say } from "@/lib/study/message";
 import { toTheDay } from "@/lib/study/times";
 import { searchKey } from "@/lib/study/typed-text";
 
@@ -27,7 +26,7 @@ function textOf(study: StudySummary): string {
   const text =
     texts.get(study) ??
     folded(
-      [name, sampleLabels, toTheDay(createdAt), ...words.map((key) => phrase(say(key)))].join(" "),
+      [name, sampleLabels, toTheDay(createdAt), ...words.map((key) => phraseOf(key))].join(" "),
     );
   texts.set(study, text);
   return text;

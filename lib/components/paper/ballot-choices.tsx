@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type ViewProps } from "react-native";
+import { phraseOf } from "@/lib/i18n";
 import type { DiscriminationView } from "@/lib/methods/discrimination";
 import { CORNER, TOUCH_SIZE, usePalette } from "@/lib/theme";
 import { AppText } from "../basics/app-text";
@@ -28,10 +28,9 @@ interface Props extends Pick<ViewProps, "onFocus" | "style"> {
 
 /** A ballot's choices in its own order, as a radio group. */
 export function BallotChoices({ label, view, mark, onMark, disabled, keyboard, ...group }: Props) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const { reference, codes, offersNoPreference } = view;
-  const choices = offersNoPreference ? [...codes, t("sheet.noPreference")] : codes;
+  const choices = offersNoPreference ? [...codes, phraseOf("sheet.noPreference")] : codes;
   const resting = {
     backgroundColor: palette.surface,
     borderColor: disabled ? palette.hairline : palette.outline,

@@ -19,7 +19,7 @@ import type { State } from "@/lib/state/store";
 import { numbersOf, ownTrays } from "@/lib/study/trays";
 import { AppText } from "../basics/app-text";
 import { Callout } from "../basics/callout";
-import { Page, pageStyles } from "../basics/page";
+import { LAZY_ROWS, Page, pageStyles } from "../basics/page";
 import { EntryRow, type RowActions } from "./entry-row";
 import { MissingTrays } from "./missing-trays";
 
@@ -116,7 +116,7 @@ const Rows = memo(
         keyExtractor={String}
         CellRendererComponent={Cell}
         initialNumToRender={Math.ceil(height / USUAL_ROW_HEIGHT / view.questions.length)}
-        windowSize={3}
+        {...LAZY_ROWS}
         getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
         contentContainerStyle={pageStyles.list}
         ListHeaderComponentStyle={styles.header}

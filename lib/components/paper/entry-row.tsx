@@ -1,10 +1,9 @@
 import equal from "fast-deep-equal";
 import { memo, useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { focusOn } from "@/lib/device/focus";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
-import { phrase } from "@/lib/i18n";
+import { phrase, phraseOf } from "@/lib/i18n";
 import type { DiscriminationView } from "@/lib/methods/discrimination";
 import { placedAt, type Place } from "@/lib/paper/keys";
 import { cursorMoved } from "@/lib/state/keying-slice";
@@ -57,7 +56,6 @@ function useRow(studyId: string, index: number) {
 
 export const EntryRow = memo(function EntryRow(props: Props) {
   const { studyId, index, view, hasRounds, closed, narrow, actions, onHeight } = props;
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const palette = usePalette();
   const { row, startsRun, draft, cursor } = useRow(studyId, index) ?? {};
@@ -67,11 +65,13 @@ export const EntryRow = memo(function EntryRow(props: Props) {
   if (!row) return null;
 
   const { tray, codes, label, comment, taken, besides } = row;
-  const title = t("panel.tray", { n: tray });
+  const title = phraseOf("panel.tray", { n: tray });
   const locked = closed || taken !== null;
   const status = draft?.includes(null) ? "partial" : (taken ?? besides);
   const remark = joinNames(
-    [cursor?.typed ?? "", status ? t(`entry.${status}`) : "", label, comment].filter(Boolean),
+    [cursor?.typed ?? "", status ? phraseOf(`entry.${status}`) : "", label, comment].filter(
+      Boolean,
+    ),
     "　",
   );
   const isMany = view.questions.length > 1;
@@ -131,7 +131,7 @@ export const EntryRow = memo(function EntryRow(props: Props) {
             <IconAction
               icon="pencil-outline"
               size={24}
-              label={t("entry.details", { n: tray })}
+              label={phraseOf("entry.details", { n: tray })}
               onPress={() => actions.edit(tray)}
             />
           )}
@@ -139,7 +139,7 @@ export const EntryRow = memo(function EntryRow(props: Props) {
             <IconAction
               icon="close"
               size={24}
-              label={t("entry.clear", { n: tray })}
+              label={phraseOf("entry.clear", { n: tray })}
               onPress={() => actions.clear(tray)}
             />
           )}

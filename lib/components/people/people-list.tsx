@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { peopleMatching, type Roster } from "@/lib/records/roster";
 import type { Person } from "@/lib/study/shapes";
 import { Explanation } from "../basics/explanation";
-import { pageStyles } from "../basics/page";
+import { LAZY_ROWS, pageStyles } from "../basics/page";
 import { SearchField } from "../basics/search-field";
 
 /** So few names are read sooner than searched. */
@@ -39,7 +39,7 @@ export function PeopleList({ people, tools, columns = 1, children }: Props) {
         numColumns={columns}
         renderItem={({ item }) => children(item)}
         initialNumToRender={Math.ceil(ROWS_IN_VIEW / Math.min(columns, 1.5))}
-        windowSize={3}
+        {...LAZY_ROWS}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.list}
         ListEmptyComponent={<Explanation icon="magnify" title={t("people.noMatch")} />}

@@ -1,7 +1,6 @@
 import { memo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { phrase } from "@/lib/i18n";
+import { phrase, phraseOf } from "@/lib/i18n";
 import { servedOf } from "@/lib/records/results";
 import { methodOf, type PanelResponse, type Study } from "@/lib/methods/table";
 import { localTime } from "@/lib/study/figures";
@@ -23,7 +22,6 @@ interface Props {
 }
 
 function Answer({ study, response }: Omit<Props, "onAction">) {
-  const { t } = useTranslation();
   const [unfolded, setUnfolded] = useState(false);
   const method = methodOf(study.method);
   const served = servedOf(study, response);
@@ -42,7 +40,7 @@ function Answer({ study, response }: Omit<Props, "onAction">) {
         {folded && (
           <Button
             look="plain"
-            label={t("responses.showAll")}
+            label={phraseOf("responses.showAll")}
             onPress={() => setUnfolded(true)}
             style={styles.more}
           />
@@ -53,7 +51,6 @@ function Answer({ study, response }: Omit<Props, "onAction">) {
 }
 
 export const ResponseRow = memo(function ResponseRow({ study, response, onAction }: Props) {
-  const { t } = useTranslation();
   const palette = usePalette();
   const label = shownLabel(response);
   const toggle = response.excluded ? "include" : "exclude";
@@ -61,7 +58,7 @@ export const ResponseRow = memo(function ResponseRow({ study, response, onAction
   return (
     <View style={[styles.row, { backgroundColor, borderColor: palette.hairline }]}>
       <AppText size="small" colour="softInk" style={styles.tray}>
-        {t("panel.tray", { n: response.tray })}
+        {phraseOf("panel.tray", { n: response.tray })}
       </AppText>
       <AppText bold level={2} style={styles.label}>
         {label}
@@ -69,37 +66,38 @@ export const ResponseRow = memo(function ResponseRow({ study, response, onAction
       <Answer study={study} response={response} />
       <View style={styles.actions}>
         <AppText size="small" colour="softInk" style={styles.when}>
-          {`${t(`responses.source.${response.source}`)}\n${localTime(response.submittedAt).slice(5, 16)}`}
+          {`${phraseOf(`responses.source.${response.source}`)}\n${localTime(response.submittedAt).slice(5, 16)}`}
         </AppText>
         <Button
           look="plain"
-          label={t(`responses.${toggle}`)}
-          spokenLabel={t(`responses.${toggle}Spoken`, { label })}
+          label={phraseOf(`responses.${toggle}`)}
+          spokenLabel={phraseOf(`responses.${toggle}Spoken`, { label })}
           onPress={() => onAction(toggle, response)}
           style={styles.toggle}
         />
         <IconAction
           icon="pencil-outline"
           size={22}
-          label={t("responses.relabelSpoken", { label })}
+          label={phraseOf("responses.relabelSpoken", { label })}
           onPress={() => onAction("relabel", response)}
         />
         <IconAction
           icon="trash-can-outline"
           size={22}
-          label={t("responses.deleteSpoken", { label })}
+          label={phraseOf("responses.deleteSpoken", { label })}
           onPress={() => onAction("delete", response)}
         />
       </View>
       {response.comment !== "" && (
         <AppText size="small" colour="softInk" style={styles.remark}>
-          {t("responses.comment", { comment: response.comment })}
+          {phraseOf("responses.comment", { comment: response.comment })}
         </AppText>
       )}
       {response.excluded && (
         <AppText bold size="small" colour="caution" style={styles.remark}>
-          {t("responses.reasonShown", { reason: response.excludeReason })}
-          {response.tastedTray !== null && t("responses.tasted", { tray: response.tastedTray })}
+          {phraseOf("responses.reasonShown", { reason: response.excludeReason })}
+          {response.tastedTray !== null &&
+            phraseOf("responses.tasted", { tray: response.tastedTray })}
         </AppText>
       )}
     </View>

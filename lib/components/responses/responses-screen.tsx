@@ -15,7 +15,7 @@ import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
 import { Explanation } from "../basics/explanation";
 import { layout } from "../basics/layout";
-import { Page, pageStyles } from "../basics/page";
+import { LAZY_ROWS, Page, pageStyles } from "../basics/page";
 import { Prompt } from "../basics/prompt";
 import type { StudyScreenProps } from "../shell/study-route";
 import { ExcludePrompt } from "./exclude-prompt";
@@ -80,7 +80,7 @@ export function ResponsesScreen({ record }: StudyScreenProps) {
         }
         ListHeaderComponentStyle={doubled.length > 0 && styles.counts}
         initialNumToRender={20}
-        windowSize={3}
+        {...LAZY_ROWS}
         contentContainerStyle={pageStyles.list}
         ListEmptyComponent={
           <Explanation

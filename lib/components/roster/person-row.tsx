@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { phraseOf } from "@/lib/i18n";
 import type { Attendance } from "@/lib/storage/repositories";
 import type { Person } from "@/lib/study/shapes";
 import { toTheDay } from "@/lib/study/times";
@@ -17,7 +17,6 @@ interface Props {
 }
 
 export const PersonRow = memo(function PersonRow({ person, attendance, onPress }: Props) {
-  const { t } = useTranslation();
   return (
     <Tappable
       onPress={() => onPress(person)}
@@ -26,10 +25,13 @@ export const PersonRow = memo(function PersonRow({ person, attendance, onPress }
       <AppText size="large" style={layout.shrink}>
         {person.name}
       </AppText>
-      {person.standing === "retired" && <Tag tone="quiet" text={t("people.retired")} />}
+      {person.standing === "retired" && <Tag tone="quiet" text={phraseOf("people.retired")} />}
       {attendance && (
         <AppText size="small" colour="softInk" style={styles.attendance}>
-          {t("people.attendance", { n: attendance.studies, day: toTheDay(attendance.lastAt) })}
+          {phraseOf("people.attendance", {
+            n: attendance.studies,
+            day: toTheDay(attendance.lastAt),
+          })}
         </AppText>
       )}
     </Tappable>

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppDispatch, useAppSelector } from "@/lib/hooks/use-store";
@@ -10,6 +10,7 @@ import { Button } from "../basics/button";
 import { Explanation } from "../basics/explanation";
 import { Page } from "../basics/page";
 import { PeopleList } from "../people/people-list";
+import { WhenShown } from "../shell/when-shown";
 import { AddNamesPrompt } from "./add-names-prompt";
 import { PersonRow } from "./person-row";
 
@@ -22,13 +23,11 @@ export function RosterScreen() {
   const roster = useAppSelector((state) => state.roster);
   const [attendance, setAttendance] = useState(new Map<string, Attendance>());
   const [adding, setAdding] = useState(false);
-  useFocusEffect(
-    useCallback(() => {
-      void dispatch(readAttendance()).then((rows) =>
-        setAttendance(new Map(rows.map((row) => [row.personId, row]))),
-      );
-    }, [dispatch]),
-  );
+  const refresh = useCallback(() => {
+    void dispatch(readAttendance()).then((rows) =>
+      setAttendance(new Map(rows.map((row) => [row.personId, row]))),
+    );
+  }, [dispatch]);
 
   // Of an erased name nothing is left to show once its answers are gone.
   const inactive = roster.filter(
@@ -39,6 +38,7 @@ export function RosterScreen() {
 
   return (
     <Page title={t("people.title")} unscrolled={people.length > 0}>
+      <WhenShown run={refresh} />
       {people.length > 0 ? (
         <PeopleList people={people} tools={() => add}>
           {(person) => (

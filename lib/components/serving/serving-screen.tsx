@@ -14,7 +14,7 @@ import { Button } from "../basics/button";
 import { Callout } from "../basics/callout";
 import { DataTable } from "../basics/data-table";
 import { layout, Section, Surface } from "../basics/layout";
-import { Page, pageStyles } from "../basics/page";
+import { LAZY_ROWS, Page, pageStyles } from "../basics/page";
 import type { StudyScreenProps } from "../shell/study-route";
 import { TrayCups } from "./tray-cups";
 import { TrayStatusTag } from "./tray-status-tag";
@@ -54,7 +54,7 @@ export function ServingScreen({ record }: StudyScreenProps) {
         data={trays}
         keyExtractor={(tray) => String(tray.number)}
         initialNumToRender={12}
-        windowSize={3}
+        {...LAZY_ROWS}
         contentContainerStyle={pageStyles.list}
         ListHeaderComponent={
           <>

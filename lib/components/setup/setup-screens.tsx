@@ -3,9 +3,8 @@ import { newId, newSeed } from "@/lib/device/crypto";
 import { useAppSelector } from "@/lib/hooks/use-store";
 import { blankStudy, duplicateOf } from "@/lib/records/drafts";
 import type { MethodId, Study } from "@/lib/methods/table";
-import { phrase } from "@/lib/i18n";
+import { phraseOf } from "@/lib/i18n";
 import { NAME_LENGTH } from "@/lib/study/limits";
-import { say } from "@/lib/study/message";
 import { withSuffix } from "@/lib/study/typed-text";
 import type { StudyScreenProps } from "../shell/study-route";
 import { StudyForm } from "./study-form";
@@ -32,7 +31,7 @@ export function CopyStudyScreen({
 }: StudyScreenProps & { typed?: Study }) {
   const [copy] = useState(() => {
     const origin = newOrigin();
-    const name = withSuffix(study.name, phrase(say("list.copySuffix")), NAME_LENGTH);
+    const name = withSuffix(study.name, phraseOf("list.copySuffix"), NAME_LENGTH);
     const edited = duplicateOf(typed, typed.name === study.name ? name : typed.name, origin);
     const remarks = typed.remarks === study.remarks ? "" : typed.remarks;
     return { original: duplicateOf(study, name, origin), typed: { ...edited, remarks } };

@@ -1,4 +1,4 @@
-import { phrase } from "@/lib/i18n";
+import { phrase, phraseOf } from "@/lib/i18n";
 import { say } from "@/lib/study/message";
 import { runsOf } from "@/lib/study/shares";
 
@@ -7,5 +7,5 @@ export function trayRuns(numbers: readonly number[]): string {
   const runs = runsOf(numbers).map(([min, max]) =>
     phrase(min === max ? min : say("design.range", { min, max })),
   );
-  return phrase(say("tablets.trays", { runs: runs.join(", "), n: numbers.length }));
+  return phraseOf("tablets.trays", { runs: runs.join(", "), n: numbers.length });
 }

@@ -1,5 +1,5 @@
 import { textWidth } from "@/lib/charts/text";
-import { phrase } from "@/lib/i18n";
+import { phrase, phraseOf } from "@/lib/i18n";
 import { historyLines } from "@/lib/records/history-words";
 import { designFacts } from "@/lib/records/results";
 import type { PanelResponse, Study, StudyRecord } from "@/lib/methods/table";
@@ -32,7 +32,7 @@ export function samplesSection(study: Study): Markup {
     const [letters, digits] = [true, false].map((isLetter) =>
       byCode.map(({ code }) => code).filter((code) => /\D/.test(code) === isLetter),
     );
-    const many = phrase(say("report.manyCodes", { n: digits.length }));
+    const many = phraseOf("report.manyCodes", { n: digits.length });
     const codes = [...letters, ...(digits.length > MOST_CODES ? [many] : digits)].join(", ");
     return markup`<li><span>${letteredLabel(sample, label)}</span><b>${codes}</b></li>`;
   });

@@ -1,4 +1,4 @@
-import { phrase } from "@/lib/i18n";
+import { phrase, phraseOf } from "@/lib/i18n";
 import { servedOf } from "@/lib/records/results";
 import { methodOf, type StudyRecord } from "@/lib/methods/table";
 import { say, type Wording } from "@/lib/study/message";
@@ -39,7 +39,7 @@ function answersTable({ study, responses }: StudyRecord, withNames: boolean): Ta
   const counted = responses.filter(isCounted).sort((a, b) => a.tray - b.tray);
   const paper = counted.filter(onPaper).length;
   const method = methodOf(study.method);
-  const between = phrase(say("report.between"));
+  const between = phraseOf("report.between");
   const offered: [Wording, boolean, (response: (typeof counted)[number]) => Wording][] = [
     [say("report.tray"), true, ({ tray }) => tray],
     [say("result.panelist"), withNames, shownLabel],

@@ -1,5 +1,5 @@
 import { percent, percentBeside } from "@/lib/study/figures";
-import { say, type Message, type Wording } from "@/lib/study/message";
+import { say, type Message } from "@/lib/study/message";
 import type { Report } from "@/lib/study/report";
 import { significanceVerdict } from "../shared/verdicts";
 import type { DiscriminationStudy } from "./config";
