@@ -94,10 +94,28 @@ test("nothing in any report is wider than the paper, or cut off by its chart's e
   }
 });
 
-test("a chart is saved as a picture on white, even in the dark", async ({ app, page }) => {
+test("a chart is saved as a picture on white, even in the dark and after leaving its screen", async ({
+  app,
+  page,
+}) => {
   await page.emulateMedia({ colorScheme: "dark" });
   await app.show(showcased("qda"), "results");
-  const [download] = await Promise.all([page.waitForEvent("download"), app.tap(/を画像で保存$/)]);
+  await page.evaluate(() => {
+    const load = document.fonts.load.bind(document.fonts);
+    const arrived = new Promise((resolve) => (window.letFontsArrive = resolve));
+    document.fonts.load = (...font) => (
+      (window.awaitsFont = true),
+      arrived.then(() => load(...font))
+    );
+  });
+  await app.tap(/を画像で保存$/);
+  await page.waitForFunction("window.awaitsFont");
+  await app.tap("戻る");
+  await app.sees("試験の条件");
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    page.evaluate("letFontsArrive()"),
+  ]);
   expect(download.suggestedFilename()).toMatch(/^しょうゆの風味プロファイル_.+\.png$/);
   const picture = await page.evaluate(
     async (base64) => {
