@@ -22,7 +22,8 @@ export default defineConfig({
     actionTimeout: 30_000,
     // Filling the offline cache costs more than most tests do. Those that need it ask for it.
     serviceWorkers: "block",
-    launchOptions: launchOptions(),
+    // A test's page is gone before optimising its code has paid off.
+    launchOptions: launchOptions("--js-flags=--no-opt --no-maglev --liftoff-only"),
   },
   webServer: { command: "node scripts/serve.mjs", port: Number(port), env: { PORT: port } },
 });

@@ -13,7 +13,7 @@ function findChromium() {
   return process.env.CHROMIUM_PATH ?? [...onPath, playwrights].find((path) => existsSync(path));
 }
 
-const launchOptions = () => ({
+const launchOptions = (...moreArgs) => ({
   executablePath: findChromium(),
   args: [
     "--disable-background-networking",
@@ -22,6 +22,7 @@ const launchOptions = () => ({
     "--disable-quic",
     // No test can answer the system's save dialog, so a backup is a download unless a test stands in for it.
     "--disable-blink-features=FileSystemAccessLocal",
+    ...moreArgs,
   ],
 });
 
