@@ -6,7 +6,7 @@ import { useLateParts } from "@/lib/hooks/use-late-parts";
 import { AppText } from "../basics/app-text";
 import { Drawer } from "../basics/drawer";
 import { Surface } from "../basics/layout";
-import { Page, pageStyles } from "../basics/page";
+import { LAZY_ROWS, Page, pageStyles } from "../basics/page";
 import { ActionRow } from "../basics/rows";
 
 type Package = LateParts["licences"]["packages"][number];
@@ -21,7 +21,7 @@ export function LicencesScreen() {
         data={packages}
         keyExtractor={({ name }) => name}
         initialNumToRender={16}
-        windowSize={3}
+        {...LAZY_ROWS}
         contentContainerStyle={pageStyles.list}
         renderItem={({ item }) => (
           <Surface flush style={styles.row}>
